@@ -1,0 +1,17 @@
+import type { Point } from '@keyround/core/values/geo';
+import type { Instant } from '@keyround/core/values/time';
+
+export interface Fix extends Point {
+  accuracy_m: number;
+  mocked: boolean;
+  at: Instant;
+}
+
+export type LocationFailure = 'denied' | 'unavailable';
+
+export interface Location {
+  /** Asks for permission where needed, then reports fresh fixes. Returns the way to stop. */
+  watch(onFix: (fix: Fix) => void, onFailure: (reason: LocationFailure) => void): () => void;
+  /** Answers at once and asks the person nothing. */
+  lastKnown(): Promise<Fix | null>;
+}
