@@ -12,6 +12,8 @@ export type LocationFailure = 'denied' | 'unavailable';
 export interface Location {
   /** Asks for permission where needed, then reports fresh fixes. Returns the way to stop. */
   watch(onFix: (fix: Fix) => void, onFailure: (reason: LocationFailure) => void): () => void;
+  /** Whether it is allowed and switched on. Asks the person nothing. */
+  isUsable(): Promise<boolean>;
   /** Answers at once and asks the person nothing. */
   lastKnown(): Promise<Fix | null>;
 }
