@@ -1,0 +1,19 @@
+import type { Icon as Iconsax } from 'iconsax-react-nativejs';
+import { View } from 'react-native';
+import type { Ink } from '../theme/palette';
+import { useTheme } from '../theme/useTheme';
+
+/** The default export of `iconsax-react-nativejs/dist/esm/<Name>`. */
+export type Glyph = Iconsax;
+
+type Props = { icon: Glyph; color?: Ink; size?: number; filled?: boolean };
+
+/** Decoration: the control or row around it carries the name. */
+export function Icon({ icon: Shape, color = 'secondary', size = 20, filled }: Props) {
+  const { inks } = useTheme();
+  return (
+    <View aria-hidden>
+      <Shape size={size} color={inks[color]} variant={filled ? 'Bold' : 'Linear'} />
+    </View>
+  );
+}

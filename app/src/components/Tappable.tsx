@@ -1,0 +1,82 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  Animated,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { useSpring } from '../hooks/useSpring';
+import { motion } from '../theme/motion';
+import { makeStyles, useTheme } from '../theme/useTheme';
+
+type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+  onPress?: () => void;
+  /** `tint` suits a row inside a card, which has no shape of its own to shrink. */
+  feedback?: 'spring' | 'tint';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+};
+
+const SpringPressable = Animated.createAnimatedComponent(Pressable);
+
+export function Tappable({
+  feedback = 'spring',
+  role = 'button',
+  style,
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...rest
+}: Props) {
+  const styles = useStyles();
+  const { reducedMotion } = useTheme();
+  const [pressed, setPressed] = useState(false);
+  const [hovered, setHovered] = useState(false);
+  const springs = feedback === 'spring';
+  const scale = useSpring(pressed && springs && !reducedMotion ? motion.pressedScale : 1);
+  const touched = springs
+    ? [hovered && styles.hovered, pressed && styles.pressed]
+    : (hovered || pressed) && styles.tinted;
+
+  return (
+    <SpringPressable
+      role={role}
+      {...(Platform.OS === 'web' && role !== 'button' && !rest.disabled && pressOnSpace(onPress))}
+      {...rest}
+      onPress={() => onPress?.()}
+      onPressIn={(event) => {
+        setPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setPressed(false);
+        onPressOut?.(event);
+      }}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={[styles.focusRing, style, touched, rest.disabled && styles.disabled, { transform: [{ scale }] }]}
+    />
+  );
+}
+
+/** In a browser only buttons answer the space bar by themselves; checkboxes, radios and tabs should too. */
+const pressOnSpace = (onPress?: () => void): object => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.();
+  },
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  // The browser draws the ring, and only for the keyboard. With no width set, phones draw none.
+  focusRing: { outlineColor: colors.accent },
+  hovered: { opacity: 0.88 },
+  pressed: { opacity: 0.76 },
+  tinted: { backgroundColor: colors.highlight },
+  disabled: { opacity: 0.45 },
+}));

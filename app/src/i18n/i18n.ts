@@ -1,0 +1,52 @@
+import { languageOf, languages, type Language } from '@keyround/core/values/language';
+import { createInstance } from 'i18next';
+import * as namespaces from './resources';
+
+export type Namespace = keyof typeof namespaces;
+
+type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+export type TextKey<Name extends Namespace> = WithoutPlural<keyof (typeof namespaces)[Name]['en']> & string;
+
+/** Narrower than i18next's own `t`, whose types slow the compiler down on thousands of keys. */
+export type Translate<Name extends Namespace> = (
+  key: TextKey<Name>,
+  values?: Record<string, string | number>,
+) => string;
+
+/** Spanish has a plural form for whole millions, which reads like `_other` when written in digits. */
+function withMillions(texts: Record<string, string>) {
+  const forMillions = Object.entries(texts)
+    .filter(([key]) => key.endsWith('_other'))
+    .map(([key, text]) => [key.replace(/_other$/, '_many'), text] as const);
+  return { ...texts, ...Object.fromEntries(forMillions) };
+}
+
+const resourcesIn = (language: Language) =>
+  Object.fromEntries(
+    Object.entries(namespaces).map(([name, texts]) => [name, withMillions(texts[language])]),
+  );
+
+export const i18n = createInstance();
+
+// Hermes has no Intl.PluralRules. i18next then tells one from other by itself, which suits both languages.
+void i18n.init({
+  resources: Object.fromEntries(languages.map((language) => [language, resourcesIn(language)])),
+  lng: 'en',
+  fallbackLng: 'en',
+  ns: Object.keys(namespaces),
+  defaultNS: 'common',
+  keySeparator: false,
+  nsSeparator: false,
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export const currentLanguage = () => languageOf(i18n.language);
+
+export const setLanguage = (language: Language) => void i18n.changeLanguage(language);
+
+/** A namespace's `t` for code outside components. */
+export function textsOf<Name extends Namespace>(name: Name, language = currentLanguage()): Translate<Name> {
+  const t = i18n.getFixedT<string>(language, name);
+  return (key: string, values = {}) => t(key, { replace: values, count: values.count as number | undefined });
+}
