@@ -18,7 +18,7 @@ const siteInput = z.object({
   duty_phone: input.phone.optional(),
 });
 
-const site = z.object({
+export const site = z.object({
   id: reply.id,
   org_id: reply.id,
   name: z.string(),

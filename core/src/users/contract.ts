@@ -38,6 +38,15 @@ export const userEndpoints = {
     reply: me,
     records: ['user', 'organization'],
   },
+  editMe: {
+    summary: 'Edit one’s own profile',
+    method: 'PATCH',
+    path: '/me',
+    permission: 'account',
+    input: z.object({ name: input.line, phone: input.phone, language: z.enum(languages) }).partial(),
+    reply: me,
+    records: ['user'],
+  },
   listUsers: {
     summary: 'List the people that the caller may see, by name',
     method: 'GET',

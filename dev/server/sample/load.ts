@@ -1,0 +1,34 @@
+import { isBefore, msBetween, plusDays, systemClock, type Instant } from '@keyround/core/values/time';
+import { dateAt, instantAt } from '@keyround/server/platform/wallClock';
+import { startStage } from '../stage';
+import { sampleOrganization } from './organization';
+import { SAMPLE_DAYS, type Sample } from './sample';
+
+/** Each makes its standing records at once, and books its history as scenes. */
+const chapters: ((sample: Sample) => Promise<void> | void)[] = [];
+
+export async function loadSample(environment: Parameters<typeof startStage>[1], now = systemClock.now()) {
+  const stage = await startStage(plusDays(now, -SAMPLE_DAYS - 2), environment);
+  try {
+    const cast = await sampleOrganization(stage);
+    const { timezone } = cast.tower;
+    const scenes: { instant: Instant; play: () => Promise<unknown> }[] = [];
+    const today = dateAt(now, timezone);
+    const sample: Sample = {
+      ...cast,
+      stage,
+      now,
+      day: (offset) => plusDays(today, offset),
+      timeOn: (offset, time) => instantAt(plusDays(today, offset), time, timezone),
+      at: (instant, play) => void (isBefore(instant, now) && scenes.push({ instant, play })),
+    };
+    for (const chapter of chapters) await chapter(sample);
+    for (const { instant, play } of scenes.toSorted((a, b) => msBetween(b.instant, a.instant))) {
+      stage.clock.set(instant);
+      await play();
+    }
+    await stage.jobsDone();
+  } finally {
+    await stage.stop();
+  }
+}

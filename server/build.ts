@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import manifest from './package.json' with { type: 'json' };
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // `core/` is TypeScript source, so it goes into the bundle.
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@keyround/')),
+});

@@ -1,0 +1,29 @@
+import { Problem } from '@keyround/core/problems/problem';
+import { sql } from 'kysely';
+
+/** For `executeTakeFirstOrThrow`: a record that is missing and one that is out of scope look alike. */
+export const notFound = () => new Problem('not_found');
+
+/** Like `in`, but one statement serves lists of any length, the empty one too. */
+export const isAnyOf = (column: string, values: readonly unknown[]) =>
+  // Only a plain equality lets an index hand over its rows already sorted.
+  values.length === 1
+    ? sql<boolean>`${sql.ref(column)} = ${values[0]}`
+    : sql<boolean>`${sql.ref(column)} = any(${values})`;
+
+/** A list's filters: each column equals its value, or any of them. Undefined values filter nothing. */
+export function matching(filters: Record<string, unknown>) {
+  const given = Object.entries(filters).filter(([, value]) => value !== undefined);
+  const conditions = given.map(([column, value]) => isAnyOf(column, [value].flat()));
+  return sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
+}
+
+/** Whether a column of `search_text` holds what was typed, with `%` and `_` as plain characters. */
+export const holdsText = (column: string, typed: string) =>
+  sql<boolean>`${sql.ref(column)} like search_text(${`%${typed.replace(/[\\%_]/g, '\\$&')}%`})`;
+
+/** The columns that a create or edit names: its input without the id and the stamp. */
+export function columnsOf<Input extends { id?: string; client_id?: string; at?: string }>(input: Input) {
+  const { id, client_id, at, ...columns } = input;
+  return columns;
+}

@@ -1,0 +1,61 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+import { columnParsers } from './columnParsers';
+import { DatabaseAway, isConnectionFailure } from './failures';
+import type { DB } from './schema.generated';
+
+export type Database = Kysely<DB>;
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const CONNECTION_LIFETIME_S = 3600;
+const MAX_PREPARED_PER_CONNECTION = 500;
+
+export function createPool(url: string, size: number, onError: (error: Error) => void) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_S,
+    min: 1,
+    keepAlive: true,
+    types: columnParsers,
+    // Compiling a short query takes far longer than running it.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+  });
+  // The pool listens only to idle connections, and an unheard error on a busy one ends the process.
+  pool.on('error', onError).on('connect', (client) => client.on('error', onError));
+  return pool;
+}
+
+function markIfAway(error: unknown): never {
+  throw isConnectionFailure(error)
+    ? new DatabaseAway('The database did not answer.', { cause: error })
+    : error;
+}
+
+/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
+function preparing(client: pg.PoolClient): PostgresPoolClient {
+  const names = new Map<string, string>();
+  function query(text: string | Cursor, values: unknown[] = []) {
+    if (typeof text !== 'string') return client.query(text);
+    if (values.length > 0 && names.size < MAX_PREPARED_PER_CONNECTION && !names.has(text)) {
+      names.set(text, `keyround_${names.size}`);
+    }
+    return client.query({ name: names.get(text), text, values }).catch(markIfAway);
+  }
+  return { query: query as PostgresPoolClient['query'], release: (discard) => client.release(discard) };
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  async function connect() {
+    const client = await pool.connect().catch(markIfAway);
+    const prepared = clients.get(client) ?? preparing(client);
+    clients.set(client, prepared);
+    return prepared;
+  }
+  return new Kysely({
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() }, cursor: Cursor }),
+  });
+}

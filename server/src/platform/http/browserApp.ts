@@ -1,0 +1,29 @@
+import fastifyStatic from '@fastify/static';
+import { Problem } from '@keyround/core/problems/problem';
+import type { FastifyInstance } from 'fastify';
+import { BROWSER_APP_DIR } from '../paths';
+import type { Settings } from '../settings';
+
+const HASH_IN_NAME = /[.-][0-9a-f]{32}\./;
+const NOT_A_SCREEN = /^\/(api|_expo|assets)\//;
+
+export async function serveBrowserApp(http: FastifyInstance, settings: Settings) {
+  http.get('/config.json', () => ({ google_maps_key: settings.GOOGLE_MAPS_KEY ?? null }));
+  await http.register(fastifyStatic, {
+    root: BROWSER_APP_DIR,
+    preCompressed: true,
+    // In development the bundler serves the app, and this folder may not exist.
+    suppressWarning: true,
+    cacheControl: false,
+    setHeaders: (response, path) =>
+      void response.header(
+        'cache-control',
+        HASH_IN_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+  // Every screen has a URL, and the app finds the screen itself.
+  http.setNotFoundHandler((request, response) => {
+    if (request.method !== 'GET' || NOT_A_SCREEN.test(request.url)) throw new Problem('not_found');
+    return response.sendFile('index.html');
+  });
+}

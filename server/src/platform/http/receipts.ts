@@ -1,0 +1,40 @@
+import { Problem } from '@keyround/core/problems/problem';
+import type { Context } from '../context';
+import { AlreadyStored } from './handler';
+
+export interface Receipt {
+  user_id: string;
+  client_id: string;
+  content_hash: Buffer;
+}
+
+/** Runs a write unless its receipt is there already. A twin that arrives meanwhile waits on the receipt's key. */
+export async function runOnce({ db, now }: Context, receipt: Receipt | null, run: () => Promise<unknown>) {
+  const key = receipt && { user_id: receipt.user_id, client_id: receipt.client_id };
+  if (key) {
+    const claim = await db
+      .insertInto('receipts')
+      .values({ ...receipt, received_at: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+    if (!claim.numInsertedOrUpdatedRows) {
+      const first = await db
+        .selectFrom('receipts')
+        .select(['content_hash', 'result'])
+        .where((eb) => eb.and(key))
+        .executeTakeFirstOrThrow();
+      if (!first.content_hash.equals(receipt.content_hash)) throw new Problem('client_id_reused');
+      return { result: first.result ?? key.client_id, isNew: false };
+    }
+  }
+  const outcome = await run();
+  const result = outcome instanceof AlreadyStored ? outcome.id : outcome;
+  if (key && result !== key.client_id) {
+    await db
+      .updateTable('receipts')
+      .set({ result: JSON.stringify(result) })
+      .where((eb) => eb.and(key))
+      .execute();
+  }
+  return { result, isNew: !(outcome instanceof AlreadyStored) };
+}

@@ -1,0 +1,8 @@
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+
+// Found by the package's name, since this file's own place changes when it is bundled.
+const serverDir = dirname(createRequire(import.meta.url).resolve('@keyround/server/package.json'));
+
+export const MIGRATIONS_DIR = join(serverDir, 'migrations');
+export const BROWSER_APP_DIR = join(serverDir, '../web/dist');

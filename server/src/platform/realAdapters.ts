@@ -1,0 +1,11 @@
+import { systemClock } from '@keyround/core/values/time';
+import type { Adapters } from './context';
+import { diskFiles } from './files/diskFiles';
+import { smtpMailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+export const realAdapters = (settings: Settings): Adapters => ({
+  clock: systemClock,
+  mailer: smtpMailer(settings),
+  files: diskFiles(settings.FILES_DIR),
+});

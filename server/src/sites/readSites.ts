@@ -1,0 +1,42 @@
+import type { Received } from '@keyround/core/api/contract';
+import type { Instant } from '@keyround/core/values/time';
+import type { MemberContext } from '../platform/context';
+import { holdsText, notFound } from '../platform/database/conditions';
+import { readPage } from '../platform/database/paging';
+import { atOwnSites, reachesSite } from '../platform/scope';
+
+export const visibleSites = ({ db, caller }: MemberContext) =>
+  db
+    .selectFrom('sites')
+    .selectAll()
+    .where(atOwnSites(caller, 'sites', 'id'));
+
+/** Also how other features check a `site_id` that they were handed. */
+export const getSite = (ctx: MemberContext, { id }: { id: string }) =>
+  visibleSites(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** The site of a record made at `at`, which counts even if the caller has been moved off it since. */
+export async function getSiteAsOf(ctx: MemberContext, id: string, at: Instant) {
+  if (reachesSite(ctx.caller, id)) return { ...(await getSite(ctx, { id })), leftSince: false };
+  const site = await ctx.db
+    .selectFrom('site_members as member')
+    .innerJoin('sites', (join) =>
+      join.onRef('sites.org_id', '=', 'member.org_id').onRef('sites.id', '=', 'member.site_id'),
+    )
+    .selectAll('sites')
+    .where('member.user_id', '=', ctx.caller.id)
+    .where('member.site_id', '=', id)
+    .where('member.left_at', '>', at)
+    .executeTakeFirstOrThrow(notFound);
+  return { ...site, leftSince: true };
+}
+
+export function listSites(ctx: MemberContext, input: Received<'listSites'>) {
+  let sites = visibleSites(ctx).where('archived', '=', input.archived);
+  if (input.q) sites = sites.where(holdsText('sort_name', input.q));
+  return readPage(sites, input, { by: ['sort_name', 'id'] });
+}
+
+export const getMySites = async (ctx: MemberContext) => ({
+  sites: await visibleSites(ctx).orderBy('sort_name').orderBy('id').execute(),
+});
