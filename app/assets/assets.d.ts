@@ -1,0 +1,10 @@
+/** Metro turns these files into references that expo-asset resolves. */
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.jpg' {
+  const asset: number;
+  export default asset;
+}
