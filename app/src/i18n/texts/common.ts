@@ -4,6 +4,7 @@ export const common = defineTexts({
   en: {
     appName: 'Keyround',
     tagline: 'Buildings and crews',
+    actions: 'Actions',
     add: 'Add',
     all: 'All',
     allSites: 'All sites',
@@ -86,6 +87,7 @@ export const common = defineTexts({
   es: {
     appName: 'Keyround',
     tagline: 'Edificios y equipos',
+    actions: 'Acciones',
     add: 'Añadir',
     all: 'Todos',
     allSites: 'Todos los sitios',

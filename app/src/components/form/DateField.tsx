@@ -1,0 +1,67 @@
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDevice } from '../../domain/device';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { useBoxStyles } from '../InputBox';
+import { RoundButton } from '../RoundButton';
+import { Text } from '../Text';
+import { Field } from './Field';
+import { useField, type FieldProps } from './useField';
+
+type Props<Values extends FieldValues> = FieldProps<Values> & { mode: 'date' | 'time' };
+
+/** Holds `YYYY-MM-DD`. */
+export const DateField = <Values extends FieldValues>(props: FieldProps<Values>) => (
+  <PickerField {...props} mode="date" />
+);
+
+/** Holds `HH:MM`. */
+export const TimeField = <Values extends FieldValues>(props: FieldProps<Values>) => (
+  <PickerField {...props} mode="time" />
+);
+
+function PickerField<Values extends FieldValues>({ form, name, mode, disabled, ...frame }: Props<Values>) {
+  const t = useTexts('common');
+  const styles = useBoxStyles();
+  const format = useFormat();
+  const { DateInput } = useDevice();
+  const { value: held, onChange, focusRef, error } = useField(form, name);
+  const value = typeof held === 'string' && held !== '' ? held : null;
+  // A browser reports a year while it is still being typed, with up to six digits.
+  const inWords = value && /^\d{4}-/.test(value) ? format.date(value) : value;
+  const caption = inWords ?? t(mode === 'date' ? 'chooseDate' : 'chooseTime');
+
+  return (
+    <Field {...frame} error={error}>
+      <View
+        ref={focusRef}
+        tabIndex={-1}
+        style={[styles.box, error !== undefined && styles.invalid, disabled && styles.fixed]}
+      >
+        {disabled ? (
+          <Text variant="input">{inWords}</Text>
+        ) : (
+          <DateInput
+            mode={mode}
+            value={value}
+            onChange={onChange}
+            accessibilityLabel={frame.label}
+            caption={caption}
+          />
+        )}
+        {frame.optional && value !== null && !disabled && (
+          <View style={styles.trailing}>
+            <RoundButton
+              icon={CloseCircle}
+              label={t('clear')}
+              variant="bare"
+              onPress={() => onChange(null)}
+            />
+          </View>
+        )}
+      </View>
+    </Field>
+  );
+}

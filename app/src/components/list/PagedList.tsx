@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useScrollDirection } from '../../hooks/useScrollDirection';
+import { useTexts } from '../../i18n/useTexts';
+import { space } from '../../theme/measures';
+import { useIsWide } from '../../theme/useIsWide';
+import { FootRoomContext } from '../screen/chrome';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import { NotLoaded, RefreshFailure } from '../states/QueryState';
+import { CardEntry } from './CardEntry';
+import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './declaration';
+import { LoadMore } from './LoadMore';
+import { itemsOf, loadNextPage, type ListQuery } from './paging';
+import { TableEntry, TableFoot, TableHead } from './Table';
+
+type VacancyProps = {
+  empty: EmptyStateProps;
+  /** A search or filter is on, so having no items means that nothing matches. */
+  filtered?: boolean;
+  onClearFilters?: () => void;
+};
+
+type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> &
+  VacancyProps & {
+    query: ListQuery<Item>;
+    /** The search box and filter chips. */
+    header?: ReactNode;
+  };
+
+// New records arrive at the top, and should push the rest down rather than hide above them.
+const topStaysInView = { disabled: true };
+
+/** The body of a `<Screen scroll={false}>`: cards on a phone, a table when wide, loaded page by page. */
+export function PagedList<Item, SortKey extends string>(props: Props<Item, SortKey>) {
+  const { query, header, columns, onOpen, sort, onSort } = props;
+  const isWide = useIsWide();
+  const footRoom = useContext(FootRoomContext);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const scrollDirection = useScrollDirection();
+
+  const entries = entriesOf(itemsOf(query.data), props);
+  const table = isWide && columns && entries.length > 0 ? { columns, ...endColumnsOf(entries) } : undefined;
+  const tools = (
+    <View style={[styles.tools, Boolean(header ?? query.error) && styles.spaced]}>
+      {header}
+      <RefreshFailure query={query} />
+    </View>
+  );
+
+  function renderEntry({ item: entry }: { item: Entry<Item> }) {
+    const onPress = onOpen && (() => onOpen(entry.item));
+    if (table) return <TableEntry {...table} entry={entry} onPress={onPress} />;
+    return (
+      <View style={styles.spaced}>
+        <CardEntry entry={entry} onPress={onPress} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.fill, { marginBottom: -footRoom }]}>
+      {isWide && tools}
+      <View role={table && 'table'} style={[styles.fill, !isWide && styles.edgeToEdge]}>
+        {table && <TableHead {...table} sort={sort} onSort={onSort} />}
+        <FlashList
+          {...scrollDirection}
+          data={entries}
+          keyExtractor={(entry) => entry.key}
+          getItemType={(entry) => (entry.groupLabel ? 'labelled' : 'plain')}
+          renderItem={renderEntry}
+          ListHeaderComponent={isWide ? null : tools}
+          ListEmptyComponent={query.data === undefined ? <NotLoaded query={query} /> : <Vacancy {...props} />}
+          ListFooterComponent={
+            <View style={{ paddingBottom: footRoom }}>
+              {table && <TableFoot />}
+              {query.hasNextPage && (
+                <View role={table && 'row'}>
+                  <View role={table && 'cell'}>
+                    <LoadMore query={query} />
+                  </View>
+                </View>
+              )}
+            </View>
+          }
+          onEndReached={() => loadNextPage(query)}
+          onEndReachedThreshold={1}
+          refreshControl={refreshControl}
+          maintainVisibleContentPosition={topStaysInView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={isWide ? undefined : styles.gutters}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Vacancy({ empty, filtered, onClearFilters }: VacancyProps) {
+  const t = useTexts('common');
+  if (!filtered) return <EmptyState {...empty} />;
+  return (
+    <EmptyState
+      icon={SearchNormal1}
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={onClearFilters && { label: t('clearFilters'), onPress: onClearFilters }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tools: { gap: space.small },
+  spaced: { paddingBottom: space.gap },
+  edgeToEdge: { marginHorizontal: -space.gutter },
+  gutters: { paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { useIsWide } from '../../theme/useIsWide';
+import { Stack } from '../Stack';
+import { CardEntry } from './CardEntry';
+import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './declaration';
+import { TableEntry, TableFoot, TableHead } from './Table';
+
+type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> & { items: readonly Item[] };
+
+/** A few records inside a screen that scrolls. All are drawn at once, so a long list takes `PagedList`. */
+export function ShortList<Item, SortKey extends string>({
+  items,
+  columns,
+  onOpen,
+  sort,
+  onSort,
+  ...declaration
+}: Props<Item, SortKey>) {
+  const isWide = useIsWide();
+  if (items.length === 0) return null;
+  const entries = entriesOf(items, declaration);
+  const propsOf = (entry: Entry<Item>) => ({ entry, onPress: onOpen && (() => onOpen(entry.item)) });
+
+  if (!isWide || !columns) {
+    return (
+      <Stack>
+        {entries.map((entry) => (
+          <CardEntry key={entry.key} {...propsOf(entry)} />
+        ))}
+      </Stack>
+    );
+  }
+  const table = { columns, ...endColumnsOf(entries) };
+  return (
+    <View role="table">
+      <TableHead {...table} sort={sort} onSort={onSort} />
+      {entries.map((entry) => (
+        <TableEntry key={entry.key} {...table} {...propsOf(entry)} />
+      ))}
+      <TableFoot />
+    </View>
+  );
+}
