@@ -29,8 +29,7 @@ function PickerField<Values extends FieldValues>({ form, name, mode, disabled, .
   const { DateInput } = useDevice();
   const { value: held, onChange, focusRef, error } = useField(form, name);
   const value = typeof held === 'string' && held !== '' ? held : null;
-  // A browser reports a year while it is still being typed, with up to six digits.
-  const inWords = value && /^\d{4}-/.test(value) ? format.date(value) : value;
+  const inWords = value && mode === 'date' ? format.date(value) : value;
   const caption = inWords ?? t(mode === 'date' ? 'chooseDate' : 'chooseTime');
 
   return (
