@@ -6,7 +6,10 @@ const TESTS = '\\.test\\.tsx?$';
 function serverFeatures() {
   const source = readFileSync(`${__dirname}/server/src/features.ts`, 'utf8');
   const folders = new Map(
-    [...source.matchAll(/\{ (\w+) \} from '\.\/(\w+)\/feature'/g)].map(([, name, folder]) => [name, folder]),
+    [...source.matchAll(/\{ (\w+) \} from '\.\/(?!platform)(\w+)\/feature'/g)].map(([, name, folder]) => [
+      name,
+      folder,
+    ]),
   );
   return source
     .split('createFeatures')[1]

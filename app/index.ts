@@ -1,0 +1,4 @@
+import { launch } from './src/infrastructure/launch';
+import { createPhoneDevice } from './src/infrastructure/phone/phoneDevice';
+
+launch(createPhoneDevice());

@@ -1,0 +1,41 @@
+import { DEVICE_TIME_HEADER } from '@keyround/core/api/endpoint';
+import { describeRequest } from '@keyround/core/api/request';
+import { Problem, type ErrorBody } from '@keyround/core/problems/problem';
+import axios from 'axios';
+import type { Connect } from '../api/api';
+import { ApiError } from '../api/apiError';
+
+const CALL_TIMEOUT_MS = 20_000;
+/** On one bar of signal a photo needs longer, and would otherwise be tried for ever. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export const connectApi: Connect = ({ serverUrl, clock, language }) => ({
+  serverUrl,
+  async call(name, input, { accessToken, file, signal } = {}) {
+    const { method, path, body, headers } = describeRequest(name, input, file as Blob | undefined);
+    const { status, data } = await axios
+      .request<{ error?: ErrorBody } | string | null>({
+        method,
+        url: serverUrl + path,
+        data: body,
+        signal,
+        timeout: file ? UPLOAD_TIMEOUT_MS : CALL_TIMEOUT_MS,
+        validateStatus: null,
+        headers: {
+          ...(file && { 'content-type': 'multipart/form-data' }),
+          ...headers,
+          ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+          'accept-language': language(),
+          [DEVICE_TIME_HEADER]: clock.now(),
+        },
+      })
+      .catch(() => Promise.reject(new Problem('unreachable')));
+
+    const json = typeof data === 'object' ? data : null;
+    if (json && status < 300) return json as never;
+    if (json?.error?.code) throw new ApiError(status, json.error);
+    if (status === 413) throw new ApiError(status, new Problem('too_large').body(language()));
+    // A proxy or a Wi-Fi login page answered, which is neither a confirmation nor a refusal.
+    throw new Problem('unreachable');
+  },
+});

@@ -1,0 +1,22 @@
+import type { EndpointName } from '@keyround/core/api/contract';
+import { sitesOffline } from '../services/sitesOffline';
+import type { OfflineFeature } from './queuedWrite';
+
+const offlineFeatures = [sitesOffline] satisfies OfflineFeature[];
+
+export type KeptName = keyof UnionOfKept;
+type UnionOfKept = { [Feature in (typeof offlineFeatures)[number] as keyof Feature['kept']]: true };
+export type QueuedName = (typeof offlineFeatures)[number]['writes'][number]['endpoint'];
+
+const all: OfflineFeature[] = offlineFeatures;
+const kinds = new Map(all.flatMap(({ writes }) => writes.map((kind) => [kind.endpoint, kind] as const)));
+
+export const keptReads = all.flatMap(({ kept }) =>
+  Object.entries(kept).map(([name, roles]) => ({ name: name as KeptName, roles })),
+);
+
+export function kindOf(endpoint: EndpointName) {
+  const kind = kinds.get(endpoint);
+  if (!kind) throw new Error(`${endpoint} is not a queued write.`);
+  return kind;
+}

@@ -1,0 +1,22 @@
+import { Screen } from '../../components/screen/Screen';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { useSites } from '../../services/sites';
+import { useMember, useSession } from '../../session/useSession';
+
+/** A guard's or technician's first screen. Each card belongs to its feature. */
+export function TodayScreen() {
+  const t = useTexts('common');
+  const format = useFormat();
+  const { role } = useMember();
+  const { cache } = useSession();
+  const { current, zoneOf } = useSites();
+  return (
+    <Screen
+      home
+      title={format.greeting(zoneOf(current?.id))}
+      subtitle={[t(`role.${role}`), current?.name]}
+      onRefresh={() => cache.queries.invalidateQueries()}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScreenChromeContext } from '../components/screen/chrome';
+import { Segments } from '../components/screen/Segments';
+import { Avatar } from '../components/Avatar';
+import { useMember } from '../session/useSession';
+import { useIsWide } from '../theme/useIsWide';
+import { goBack, goTo } from './navigate';
+import { useMenu } from './useMenu';
+
+type Props = { name: string; children: ReactNode };
+
+/** What stands around every screen of a member's: the way back, sibling screens, and the app-wide controls. */
+export function Chrome({ name, children }: Props) {
+  const me = useMember();
+  const isWide = useIsWide();
+  const { tabs, profile } = useMenu();
+  const isTop = useNavigation().getState()?.type === 'tab';
+  const siblings = tabs.find(({ members }) => members.some(({ key }) => key === name))?.members ?? [];
+  const hasTabBar = !isWide && (siblings.length > 0 || name === profile.key);
+
+  const chrome = {
+    hasTabBar,
+    onBack: hasTabBar || (isWide && isTop) ? undefined : goBack,
+    leading: !isWide && name === tabs[0]?.key && <Avatar name={me.name} />,
+    subNavigation: !isWide && siblings.length > 1 && (
+      <Segments items={siblings} selected={siblings.find(({ key }) => key === name)?.key} onSelect={goTo} />
+    ),
+  };
+  return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
+}

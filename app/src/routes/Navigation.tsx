@@ -1,0 +1,74 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePublicApi } from '../session/useSession';
+import { useIsWide } from '../theme/useIsWide';
+import { useTheme } from '../theme/useTheme';
+import { Chrome } from './Chrome';
+import { navigationRef, TOP } from './navigate';
+import { linksFor, reachableScreens, roleOf, type Standing } from './reachable';
+import { RoleSideBar } from './RoleSideBar';
+import type { ScreenName } from './screen';
+import { screens } from './screens';
+
+type Props = { standing: Standing; first: ComponentType };
+
+const Stack = createNativeStackNavigator();
+
+/** One stack for the whole app, so that a screen has one URL and any screen can open any other. */
+export function Navigation({ standing, first }: Props) {
+  const { serverUrl } = usePublicApi();
+  const { scheme, colors } = useTheme();
+  const isWide = useIsWide();
+  const [current, setCurrent] = useState<ScreenName>();
+  const isMember = roleOf(standing) !== null;
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  function noteCurrent() {
+    const name = navigationRef.getCurrentRoute()?.name;
+    setCurrent(name === TOP ? undefined : (name as ScreenName | undefined));
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linksFor(standing, serverUrl)}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
+      onReady={noteCurrent}
+      onStateChange={noteCurrent}
+    >
+      <View style={[styles.row, { backgroundColor: colors.page }]}>
+        {isMember && isWide && <RoleSideBar current={current} />}
+        <View style={styles.stack}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name={TOP} component={first} />
+            <Stack.Group
+              screenLayout={
+                isMember ? ({ route, children }) => <Chrome name={route.name}>{children}</Chrome> : undefined
+              }
+            >
+              {reachableScreens(standing).pushed.map((name) => (
+                <Stack.Screen key={name} name={name} component={screens[name].component} getId={recordIdOf} />
+              ))}
+            </Stack.Group>
+          </Stack.Navigator>
+        </View>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+/** Another record of the same kind opens over this one, and a double tap opens it once. */
+const recordIdOf = ({ params }: { params?: { id?: string } }) => params?.id;
+
+function pageTitle(name = TOP) {
+  const label = name === TOP ? undefined : screens[name as ScreenName].menu?.label();
+  return label ? `${label} · Keyround` : 'Keyround';
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  stack: { flex: 1 },
+});

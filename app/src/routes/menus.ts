@@ -1,0 +1,33 @@
+import type { Role } from '@keyround/core/access/roles';
+import type { TextKey } from '../i18n/i18n';
+import type { ScreenName } from './screen';
+
+export interface Tab {
+  /** The tab opens the first, and takes its icon. Several get a row to switch between them. */
+  screens: [ScreenName, ...ScreenName[]];
+  /** Unless given, the first screen's. */
+  label?: TextKey<'shell'>;
+}
+
+interface RoleMenu {
+  tabs: Tab[];
+  /** These follow the tabs' screens in the side bar. On a phone other screens lead to them. */
+  more: ScreenName[];
+}
+
+const managerTabs: Tab[] = [];
+
+export const menus: Record<Role, RoleMenu> = {
+  admin: { tabs: managerTabs, more: ['Sites'] },
+  supervisor: { tabs: managerTabs, more: [] },
+  technician: { tabs: [{ screens: ['Today'] }], more: [] },
+  guard: { tabs: [{ screens: ['Today'] }], more: [] },
+  occupant: { tabs: [], more: [] },
+};
+
+/** The screens that stand side by side under the bar. Every other one is pushed over them. */
+export const topScreensOf = (role: Role): ScreenName[] => [
+  ...menus[role].tabs.flatMap((tab) => tab.screens),
+  'Profile',
+  ...menus[role].more,
+];

@@ -1,0 +1,28 @@
+import { useTexts } from '../i18n/useTexts';
+import { useMember } from '../session/useSession';
+import { menus } from './menus';
+import type { ScreenName } from './screen';
+import { screens } from './screens';
+import type { Destination } from './tabBar/destination';
+
+/** The role's menu, in the reader's language. */
+export function useMenu() {
+  const t = useTexts('shell');
+  const { tabs, more } = menus[useMember().role];
+
+  function destination(key: ScreenName): Destination<ScreenName> {
+    const { menu } = screens[key];
+    if (!menu) throw new Error(`${key} is in a menu, but has no label or icon.`);
+    return { key, icon: menu.icon, label: menu.label() };
+  }
+
+  return {
+    profile: destination('Profile'),
+    more: more.map(destination),
+    tabs: tabs.map(({ screens: names, label }) => ({
+      ...destination(names[0]),
+      ...(label && { label: t(label) }),
+      members: names.map(destination),
+    })),
+  };
+}

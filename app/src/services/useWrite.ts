@@ -1,0 +1,52 @@
+import { contract, type EndpointName, type Reply, type Sent } from '@keyround/core/api/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import type { Api } from '../api/api';
+import { ApiError } from '../api/apiError';
+import { useDevice } from '../domain/device';
+import { toast } from '../feedback/toast';
+import { useSession } from '../session/useSession';
+
+/** Sends a write that needs a connection, then fetches again whatever shows what it changed. */
+export function useWrite(): Api['call'] {
+  const { api, cache } = useSession();
+  const { newId } = useDevice();
+  // The same write tried again keeps its id, so a reply that was lost cannot make it count twice.
+  const unanswered = useRef(new Map<string, string>());
+  return async (name, input, options) => {
+    const content = JSON.stringify([name, input]);
+    const clientId = unanswered.current.get(content) ?? newId();
+    unanswered.current.set(content, clientId);
+    const reply = await api.call(name, { client_id: clientId, ...input }, options);
+    unanswered.current.delete(content);
+    void cache.refresh(contract[name].records);
+    return reply;
+  };
+}
+
+/** For a button with no form around it: busy while `work` runs, and a failure is a toast. */
+export function useAction<Input = void>(work: (input: Input) => Promise<unknown>) {
+  const { mutate, isPending } = useMutation({ mutationFn: work, onError: toast.failure });
+  return { run: mutate, busy: isPending };
+}
+
+/**
+ * An editor's save: an edit of record `id`, or else a create under an id made when the form opened. If a create that
+ * timed out did arrive, and the form has been changed since, it carries on as an edit.
+ */
+export function useSave<Create extends EndpointName, Edit extends EndpointName>(
+  create: Create,
+  edit: Edit,
+  id?: string,
+) {
+  const write = useWrite();
+  const [clientId] = useState(useDevice().newId);
+  return async (values: Sent<Create>): Promise<Reply<Create> | Reply<Edit>> => {
+    const asEdit = () => write(edit, { ...values, id: id ?? clientId } as unknown as Sent<Edit>);
+    if (id) return asEdit();
+    return write(create, { ...values, client_id: clientId }).catch((error: unknown) => {
+      if (error instanceof ApiError && error.body.code === 'client_id_reused') return asEdit();
+      throw error;
+    });
+  };
+}

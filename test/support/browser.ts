@@ -1,0 +1,88 @@
+import { linkIn } from '@keyround/dev/server/mailbox';
+import { test as base, expect } from '@playwright/test';
+import { findChromium } from './chromium';
+import { createFakeCamera } from './fakeCamera';
+import { button } from './screen';
+import { SITE_CENTRE, startTestServer } from './testServer';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1440, height: 900 };
+
+/** The production build of the app in Chromium, with a server and database of its own for each test. */
+export const test = base.extend({
+  settings: [{}, { option: true }],
+
+  camera: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const camera = createFakeCamera();
+      await use(camera);
+      camera.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
+  launchOptions: [
+    ({ camera }, use) =>
+      use({ executablePath: findChromium(), args: ['--disable-gpu', ...camera.launchArgs] }),
+    { scope: 'worker' },
+  ],
+
+  server: async ({ settings, browser }, use) => {
+    const server = await startTestServer(settings);
+    server.clock.letRun();
+    await use({
+      ...server,
+      /** Moves the server's clock and every open browser's together. */
+      async moveClocks(instant) {
+        server.clock.set(instant);
+        await Promise.all(browser.contexts().map((context) => context.clock.setSystemTime(instant)));
+      },
+    });
+    await server.stop();
+  },
+
+  /** Opens the app on a device of its own: signed in as `person` by a mailed link, or signed out without one. */
+  openApp: async ({ browser, server, camera }, use) => {
+    const faults = [];
+    await use(async (person = null, { path = '/', ...device } = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        viewport: PHONE,
+        locale: 'en-GB',
+        // Far from the sites' own zone, which is the only one that may matter.
+        timezoneId: 'Asia/Tokyo',
+        reducedMotion: 'reduce',
+        permissions: ['geolocation', 'camera'],
+        geolocation: { latitude: SITE_CENTRE.lat, longitude: SITE_CENTRE.lng, accuracy: 10 },
+        ...device,
+      });
+      context.on('weberror', (failure) => faults.push(failure.error().stack));
+      context.on('console', (message) => {
+        // The browser itself logs each refused or failed request.
+        if (
+          message.type() === 'error' &&
+          !/^(Failed to load resource|WebSocket connection)/.test(message.text())
+        )
+          faults.push(message.text());
+      });
+      context.on('request', (request) => {
+        if (request.url().startsWith('http') && !request.url().startsWith(server.url))
+          faults.push(`Contacted ${request.url()}`);
+      });
+      await context.clock.setSystemTime(server.clock.now());
+      const page = await context.newPage();
+      if (person) {
+        await server.visitor.call('sendMagicLink', { email: person.email });
+        await page.goto(linkIn(await server.mailbox.take(person.email, /^(Sign in|Inicia sesión)/)));
+        await button(page, /^Continu/).click();
+        await expect(page).not.toHaveURL(/\/link/);
+      }
+      if (!person || path !== '/') await page.goto(path);
+      return page;
+    });
+    camera.clear();
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});

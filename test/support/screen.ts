@@ -1,0 +1,49 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { join } from 'node:path';
+
+// Screens that are covered stay in the page. These find only what a person can see or a screen reader can reach.
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const tab = (page, name) => page.getByRole('tab', { name });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { name });
+/** The screen in front. */
+export const screen = (page) => page.getByRole('main');
+export const sheet = (page) => page.getByRole('dialog').last();
+
+const SCREENSHOT_SIZES = [
+  { width: 390, height: 844, colorScheme: 'light' },
+  { width: 320, height: 844, colorScheme: 'dark' },
+  { width: 1440, height: 844, colorScheme: 'light' },
+];
+const LAYOUT_MS = 350;
+
+async function saveScreenshots(page, name) {
+  const original = page.viewportSize();
+  for (const { colorScheme, ...size } of SCREENSHOT_SIZES) {
+    await page.setViewportSize(size);
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(LAYOUT_MS);
+    await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${size.width}.png`) });
+  }
+  await page.setViewportSize(original);
+}
+
+/** Checks the screen for access faults and sideways scroll. With SCREENSHOTS set to a folder, saves it there in three sizes. */
+export async function inspect(page, name) {
+  if (process.env.SCREENSHOTS) await saveScreenshots(page, name);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  const faults = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+  );
+  expect.soft(faults, `access faults on ${name}`).toEqual([]);
+  expect
+    .soft(
+      await page.evaluate('document.documentElement.scrollWidth > innerWidth'),
+      `sideways scroll on ${name}`,
+    )
+    .toBe(false);
+}
