@@ -52,7 +52,7 @@ export function InputBox({ icon, trailing, invalid, onPage, onFocus, onBlur, ...
   );
 }
 
-const BORDER_PT = 1.5;
+const BORDER_PT = 2;
 
 export const useBoxStyles = makeStyles(({ colors, inks }) => ({
   box: {
@@ -60,7 +60,7 @@ export const useBoxStyles = makeStyles(({ colors, inks }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: radius.card,
     borderWidth: BORDER_PT,
     borderColor: 'transparent',

@@ -39,7 +39,7 @@ export function Text({ variant = 'body', color, align, heading, fill, evenDigits
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { ...typeface, flexShrink: 1 },
+  base: { ...typeface, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   fill: { flexGrow: 1, flexBasis: 0 },
   evenDigits: { fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/measures';
 import type { TextVariant } from '../theme/typography';
-import { Button, type Action } from './Button';
+import type { Action } from './Button';
+import { InlineLink } from './InlineLink';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -14,16 +13,7 @@ export function TitleRow({ title, variant, action }: Props) {
       <Text variant={variant} heading={2} fill>
         {title}
       </Text>
-      {action && (
-        <View style={styles.action}>
-          <Button {...action} variant="link" />
-        </View>
-      )}
+      {action && <InlineLink {...action} />}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  // The link keeps its full touch target without making the row taller than its text.
-  action: { maxWidth: '60%', marginVertical: -space.gap, marginRight: -space.small },
-});

@@ -47,9 +47,10 @@ const light = {
     warning: '#B45309',
     danger: '#BE123C',
   } satisfies Record<Ink, string>,
+  // Opaque, so that text on them keeps its contrast over the page's glow.
   washes: {
     neutral: '#F3F1EC',
-    accent: 'rgba(234, 118, 0, 0.12)',
+    accent: '#FCEFE0',
     good: '#ECFDF5',
     warning: '#FFFBEB',
     danger: '#FFF1F2',
@@ -87,7 +88,7 @@ const dark: Palette = {
   },
   washes: {
     neutral: '#2A2623',
-    accent: 'rgba(234, 118, 0, 0.22)',
+    accent: '#4C3014',
     good: '#193027',
     warning: '#3D2717',
     danger: '#421C22',

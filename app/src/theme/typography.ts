@@ -24,7 +24,7 @@ export const typography = {
   meta: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   overline: {
     fontSize: 12,
-    lineHeight: 16,
+    lineHeight: 18,
     fontWeight: '700',
     letterSpacing: 0.3,
     textTransform: 'uppercase',

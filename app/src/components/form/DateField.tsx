@@ -5,7 +5,6 @@ import { useDevice } from '../../domain/device';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useBoxStyles } from '../InputBox';
-import { RoundButton } from '../RoundButton';
 import { Text } from '../Text';
 import { Field } from './Field';
 import { useField, type FieldProps } from './useField';
@@ -30,10 +29,15 @@ function PickerField<Values extends FieldValues>({ form, name, mode, disabled, .
   const { value: held, onChange, focusRef, error } = useField(form, name);
   const value = typeof held === 'string' && held !== '' ? held : null;
   const inWords = value && mode === 'date' ? format.date(value) : value;
+  const clearable = frame.optional && value !== null && !disabled;
   const caption = inWords ?? t(mode === 'date' ? 'chooseDate' : 'chooseTime');
 
   return (
-    <Field {...frame} error={error}>
+    <Field
+      {...frame}
+      error={error}
+      action={clearable && { label: t('clear'), onPress: () => onChange(null) }}
+    >
       <View
         ref={focusRef}
         tabIndex={-1}
@@ -49,16 +53,6 @@ function PickerField<Values extends FieldValues>({ form, name, mode, disabled, .
             accessibilityLabel={frame.label}
             caption={caption}
           />
-        )}
-        {frame.optional && value !== null && !disabled && (
-          <View style={styles.trailing}>
-            <RoundButton
-              icon={CloseCircle}
-              label={t('clear')}
-              variant="bare"
-              onPress={() => onChange(null)}
-            />
-          </View>
         )}
       </View>
     </Field>

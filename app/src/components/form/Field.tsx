@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n/useTexts';
+import type { Action } from '../Button';
+import { InlineLink } from '../InlineLink';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 
@@ -9,10 +11,16 @@ type NoteProps = {
   /** For the control's `aria-describedby`. */
   noteId?: string;
 };
-type Props = NoteProps & { label: string; optional?: boolean; children: ReactNode };
+type Props = NoteProps & {
+  label: string;
+  optional?: boolean;
+  /** A link beside the label. */
+  action?: Action | false;
+  children: ReactNode;
+};
 
 /** The label over any control, and its error or hint under it. */
-export function Field({ label, optional, children, ...note }: Props) {
+export function Field({ label, optional, action, children, ...note }: Props) {
   const t = useTexts('common');
   return (
     <Stack gap="small">
@@ -20,7 +28,7 @@ export function Field({ label, optional, children, ...note }: Props) {
         <Text variant="overline" fill>
           {label}
         </Text>
-        {optional && <Text variant="meta">{t('optional')}</Text>}
+        {action ? <InlineLink {...action} /> : optional && <Text variant="meta">{t('optional')}</Text>}
       </Row>
       {children}
       <FieldNote {...note} />

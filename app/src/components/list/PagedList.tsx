@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { NotLoaded, RefreshFailure } from '../states/QueryState';
 import { CardEntry } from './CardEntry';
 import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './declaration';
 import { LoadMore } from './LoadMore';
+import { LongList } from './LongList';
 import { itemsOf, loadNextPage, type ListQuery } from './paging';
 import { TableEntry, TableFoot, TableHead } from './Table';
 
@@ -29,9 +29,6 @@ type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> &
     /** The search box and filter chips. */
     header?: ReactNode;
   };
-
-// New records arrive at the top, and should push the rest down rather than hide above them.
-const topStaysInView = { disabled: true };
 
 /** The body of a `<Screen scroll={false}>`: cards on a phone, a table when wide, loaded page by page. */
 export function PagedList<Item, SortKey extends string>(props: Props<Item, SortKey>) {
@@ -65,7 +62,7 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
       {isWide && tools}
       <View role={table && 'table'} style={[styles.fill, !isWide && styles.edgeToEdge]}>
         {table && <TableHead {...table} sort={sort} onSort={onSort} />}
-        <FlashList
+        <LongList
           {...scrollDirection}
           data={entries}
           keyExtractor={(entry) => entry.key}
@@ -88,7 +85,6 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
           onEndReached={() => loadNextPage(query)}
           onEndReachedThreshold={1}
           refreshControl={refreshControl}
-          maintainVisibleContentPosition={topStaysInView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={isWide ? undefined : styles.gutters}
         />

@@ -208,6 +208,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.tight,
   },
-  pills: { width: 124 },
+  pills: { width: 140, paddingLeft: space.inset },
   controls: { width: 132, alignItems: 'flex-end' },
 }));

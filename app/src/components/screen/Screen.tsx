@@ -6,6 +6,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollDirection } from '../../hooks/useScrollDirection';
 import { contentWidth, height, space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
+import { Columns } from '../detail/Columns';
 import { Reveal } from '../Reveal';
 import { Backdrop } from './Backdrop';
 import { FootRoomContext, ScreenChromeContext } from './chrome';
@@ -14,7 +15,10 @@ import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 export type ScreenProps = HeaderProps & {
   /** Off for a screen whose content scrolls by itself, such as a `PagedList`. */
   scroll?: boolean;
-  /** `readable` where the screen scrolls and `full` where it doesn't, unless given. */
+  /**
+   * `readable` where the screen scrolls and `full` where it doesn't, unless given. `wide` is for `Columns`.
+   * `narrow` with no title centres the content, as on sign-in.
+   */
   width?: keyof typeof contentWidth;
   onRefresh?: () => unknown;
   /** The main action, docked at the foot. */
@@ -43,6 +47,7 @@ export function Screen({
 
   const column = [styles.column, isWide && styles.wideGutter, { maxWidth: contentWidth[width] }];
   const clearance = Math.max(insets.bottom, space.inset) + (hasTabBar ? height.tabBar + space.gap : 0);
+  const isCover = width === 'narrow' && header.title === undefined;
   const footRoom = footer ? 0 : clearance;
 
   return (
@@ -63,16 +68,21 @@ export function Screen({
             extraHeight={ABOVE_KEYBOARD_PT}
             contentInset={noInset}
             tabIndex={0}
+            contentContainerStyle={isCover && styles.cover}
             style={isWide && footer ? styles.hugContent : styles.fill}
           >
-            <Reveal style={[column, { paddingBottom: footRoom }]}>{children}</Reveal>
+            <Reveal style={[column, isCover && styles.airy, { paddingBottom: footRoom }]}>{children}</Reveal>
           </KeyboardAwareScrollView>
         ) : (
           <View style={[column, styles.fill, { paddingBottom: footRoom }]}>
             <FootRoomContext value={footRoom}>{children}</FootRoomContext>
           </View>
         )}
-        {footer ? <View style={[column, styles.footer, { paddingBottom: clearance }]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[column, styles.footer, { paddingBottom: clearance }]}>
+            {isWide && width === 'wide' ? <Columns aside={<View />}>{footer}</Columns> : footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -83,6 +93,8 @@ const styles = StyleSheet.create({
   // In a tall window the footer follows short content, instead of sitting far below it.
   hugContent: { flexGrow: 0 },
   column: { width: '100%', alignSelf: 'center', gap: space.gap, paddingHorizontal: space.gutter },
+  cover: { flexGrow: 1, justifyContent: 'center', paddingBottom: height.action },
+  airy: { gap: space.section },
   wideGutter: { paddingHorizontal: 24 },
   head: { paddingBottom: space.gap },
   footer: { gap: space.small, paddingTop: space.gap },

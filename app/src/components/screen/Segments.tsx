@@ -69,11 +69,11 @@ const useStyles = makeStyles(({ colors }) => ({
   track: { maxWidth: '100%', borderRadius: radius.round, backgroundColor: colors.card, overflow: 'hidden' },
   hug: { alignSelf: 'flex-start' },
   grow: { flexGrow: 1 },
-  list: { flexGrow: 1, flexDirection: 'row' },
+  list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.tight },
   target: {
     flexGrow: 1,
     minHeight: height.touch,
-    padding: space.tight,
+    paddingVertical: space.tight,
     borderRadius: radius.round,
     outlineOffset: -2,
   },

@@ -1,5 +1,4 @@
 import { searchText } from '@keyround/core/values/searchText';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/useTexts';
@@ -8,6 +7,7 @@ import { joinMeta } from '../../utils/joinMeta';
 import { Button } from '../Button';
 import { CheckRow } from '../CheckRow';
 import { LoadMore } from '../list/LoadMore';
+import { LongList } from '../list/LongList';
 import { loadNextPage } from '../list/paging';
 import { SearchBox } from '../list/SearchBox';
 import { NotLoaded } from '../states/QueryState';
@@ -90,7 +90,7 @@ export function OptionSheet<Value extends OptionValue>({
       {isLong && <SearchBox placeholder={t('search')} value={search} onChange={onSearch} inCard />}
       <View role={multiple ? 'group' : 'radiogroup'} style={isLong && styles.fill}>
         {isLong ? (
-          <FlashList
+          <LongList
             key={search}
             data={loaded}
             keyExtractor={(option) => String(option.value)}
