@@ -2,10 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import type { KeyValueStore, PhotoStore, SecretStore } from '../../domain/storage';
-
-/** Android writes a larger value without complaint, and then cannot read it back. */
-const MAX_VALUE_BYTES = 2_000_000;
+import { PART_MARK, partedStore } from './partedStore';
 
 /** Our keys hold server addresses. SecureStore takes only letters, digits and `._-`, and file names are short. */
 const plainName = (key: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, key);
@@ -19,17 +18,18 @@ export const secrets: SecretStore = {
   remove: async (key) => SecureStore.deleteItemAsync(await plainName(key), keychain),
 };
 
-const isTooLarge = (value: string) =>
-  value.length * 3 > MAX_VALUE_BYTES && new TextEncoder().encode(value).length > MAX_VALUE_BYTES;
+const wholeStore: SecretStore = {
+  get: (key) => AsyncStorage.getItem(key),
+  set: (key, value) => AsyncStorage.setItem(key, value),
+  remove: (key) => AsyncStorage.removeItem(key),
+};
 
 export const storage: KeyValueStore = {
-  get: (key) => AsyncStorage.getItem(key),
-  async set(key, value) {
-    if (isTooLarge(value)) throw new Error(`The value of ${key} is over ${MAX_VALUE_BYTES} bytes.`);
-    await AsyncStorage.setItem(key, value);
+  ...(Platform.OS === 'android' ? partedStore : wholeStore),
+  async keys(prefix) {
+    const all = await AsyncStorage.getAllKeys();
+    return all.filter((key) => key.startsWith(prefix) && !key.startsWith(PART_MARK)).sort();
   },
-  remove: (key) => AsyncStorage.removeItem(key),
-  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort(),
   onChangeElsewhere: () => () => undefined,
 };
 
