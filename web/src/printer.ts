@@ -9,7 +9,8 @@ async function loadFrame({ name, html }: Printout) {
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   await new Promise((resolve) => {
-    frame.onload = resolve;
+    // Called during the load event, `print` returns at once and opens its dialog later.
+    frame.onload = () => setTimeout(resolve);
     document.body.append(frame);
   });
   return frame;
