@@ -40,11 +40,7 @@ export function PositionOptions({ controls }: { controls: Controls }) {
       <Group title={point ? `Position ${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}` : 'Position'}>
         {places.map((place, index) => option(index, place.name, place))}
         {nearest &&
-          option(
-            'away',
-            `${AWAY_M} m away`,
-            pointAt(nearest, { east: 0.8 * AWAY_M, north: 0.6 * AWAY_M - 0.1 }),
-          )}
+          option('away', `${AWAY_M} m away`, pointAt(nearest, { east: 0.8 * AWAY_M, north: 0.6 * AWAY_M }))}
         {showsCheckpoints ? (
           labels.map((label) => label.method === 'qr' && option(label.value, label.name, pointOf(label)))
         ) : (
