@@ -11,6 +11,8 @@ const reasons = {
     NSLocationWhenInUseUsageDescription:
       'Keyround records where you are only when you check in or out, scan a checkpoint, report an incident or send an SOS.',
     NSPhotoLibraryUsageDescription: 'Keyround attaches the photos that you choose to requests and reports.',
+    NSLocalNetworkUsageDescription:
+      'Keyround connects to your organization’s server when it is on this network.',
     NFCReaderUsageDescription: 'Keyround reads the NFC tags on checkpoints and equipment.',
   },
   es: {
@@ -19,6 +21,8 @@ const reasons = {
     NSLocationWhenInUseUsageDescription:
       'Keyround guarda dónde estás solo cuando registras tu entrada o salida, escaneas un punto de control, informas de un incidente o envías un SOS.',
     NSPhotoLibraryUsageDescription: 'Keyround adjunta las fotos que elijas a solicitudes e informes.',
+    NSLocalNetworkUsageDescription:
+      'Keyround se conecta al servidor de tu organización cuando está en esta red.',
     NFCReaderUsageDescription: 'Keyround lee las etiquetas NFC de los puntos de control y los equipos.',
   },
 };
