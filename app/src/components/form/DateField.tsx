@@ -1,4 +1,3 @@
-import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDevice } from '../../domain/device';

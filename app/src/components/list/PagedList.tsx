@@ -83,9 +83,7 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
             </View>
           }
           onEndReached={() => loadNextPage(query)}
-          onEndReachedThreshold={1}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={isWide ? undefined : styles.gutters}
         />
       </View>

@@ -99,7 +99,6 @@ export function OptionSheet<Value extends OptionValue>({
             ListEmptyComponent={vacancy}
             ListFooterComponent={query && <LoadMore query={query} />}
             onEndReached={query && (() => loadNextPage(query))}
-            keyboardShouldPersistTaps="handled"
           />
         ) : (
           <>
