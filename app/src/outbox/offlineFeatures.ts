@@ -1,8 +1,24 @@
 import type { EndpointName } from '@keyround/core/api/contract';
+import { alertsOffline } from '../services/alertsOffline';
+import { assetsOffline } from '../services/assetsOffline';
+import { attendanceOffline } from '../services/attendanceOffline';
+import { incidentsOffline } from '../services/incidentsOffline';
+import { partsOffline } from '../services/partsOffline';
+import { patrolsOffline } from '../services/patrolsOffline';
 import { sitesOffline } from '../services/sitesOffline';
+import { workOrdersOffline } from '../services/workOrdersOffline';
 import type { OfflineFeature } from './queuedWrite';
 
-const offlineFeatures = [sitesOffline] satisfies OfflineFeature[];
+const offlineFeatures = [
+  sitesOffline,
+  attendanceOffline,
+  assetsOffline,
+  partsOffline,
+  workOrdersOffline,
+  patrolsOffline,
+  incidentsOffline,
+  alertsOffline,
+] satisfies OfflineFeature[];
 
 export type KeptName = keyof UnionOfKept;
 type UnionOfKept = { [Feature in (typeof offlineFeatures)[number] as keyof Feature['kept']]: true };

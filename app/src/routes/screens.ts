@@ -1,7 +1,27 @@
+import { alertScreens } from '../pages/alerts/screens';
+import { assetScreens } from '../pages/assets/screens';
+import { attendanceScreens } from '../pages/attendance/screens';
+import { auditScreens } from '../pages/audit/screens';
 import { authScreens } from '../pages/auth/screens';
+import { checkpointScreens } from '../pages/checkpoints/screens';
+import { inboxScreens } from '../pages/inbox/screens';
+import { incidentScreens } from '../pages/incidents/screens';
+import { inviteScreens } from '../pages/invites/screens';
+import { organizationScreens } from '../pages/organizations/screens';
+import { partScreens } from '../pages/parts/screens';
+import { patrolRouteScreens } from '../pages/patrolRoutes/screens';
+import { patrolScreens } from '../pages/patrols/screens';
+import { pmPlanScreens } from '../pages/pmPlans/screens';
 import { profileScreens } from '../pages/profile/screens';
+import { requestScreens } from '../pages/requests/screens';
+import { rosterScreens } from '../pages/roster/screens';
 import { siteScreens } from '../pages/sites/screens';
+import { syncScreens } from '../pages/sync/screens';
+import { tagScreens } from '../pages/tags/screens';
+import { timesheetScreens } from '../pages/timesheets/screens';
 import { todayScreens } from '../pages/today/screens';
+import { userScreens } from '../pages/users/screens';
+import { workOrderScreens } from '../pages/workOrders/screens';
 import type { ScreenEntry, ScreenName } from './screen';
 
 export const screens: Record<ScreenName, ScreenEntry> = {
@@ -9,4 +29,24 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   ...profileScreens,
   ...todayScreens,
   ...siteScreens,
+  ...organizationScreens,
+  ...userScreens,
+  ...inviteScreens,
+  ...tagScreens,
+  ...rosterScreens,
+  ...attendanceScreens,
+  ...timesheetScreens,
+  ...assetScreens,
+  ...partScreens,
+  ...workOrderScreens,
+  ...pmPlanScreens,
+  ...checkpointScreens,
+  ...patrolRouteScreens,
+  ...patrolScreens,
+  ...incidentScreens,
+  ...requestScreens,
+  ...inboxScreens,
+  ...alertScreens,
+  ...auditScreens,
+  ...syncScreens,
 };

@@ -1,9 +1,26 @@
 import type { z } from 'zod';
+import { alertEndpoints } from '../alerts/contract';
+import { assetEndpoints } from '../assets/contract';
+import { attendanceEndpoints } from '../attendance/contract';
+import { auditEndpoints } from '../audit/contract';
 import { authEndpoints } from '../auth/contract';
+import { checkpointEndpoints } from '../checkpoints/contract';
+import { inboxEndpoints } from '../inbox/contract';
+import { incidentEndpoints } from '../incidents/contract';
 import { inviteEndpoints } from '../invites/contract';
 import { organizationEndpoints } from '../organizations/contract';
+import { partEndpoints } from '../parts/contract';
+import { patrolRouteEndpoints } from '../patrolRoutes/contract';
+import { patrolEndpoints } from '../patrols/contract';
+import { pmPlanEndpoints } from '../pmPlans/contract';
+import { pushEndpoints } from '../push/contract';
+import { requestEndpoints } from '../requests/contract';
+import { rosterEndpoints } from '../roster/contract';
 import { siteEndpoints } from '../sites/contract';
+import { tagEndpoints } from '../tags/contract';
+import { timesheetEndpoints } from '../timesheets/contract';
 import { userEndpoints } from '../users/contract';
+import { workOrderEndpoints } from '../workOrders/contract';
 import type { ReceivedBy, SentTo } from './endpoint';
 
 /** Every endpoint. The server's routes, the app's client and the OpenAPI document come from here. */
@@ -13,6 +30,23 @@ export const contract = {
   ...siteEndpoints,
   ...userEndpoints,
   ...inviteEndpoints,
+  ...tagEndpoints,
+  ...rosterEndpoints,
+  ...attendanceEndpoints,
+  ...timesheetEndpoints,
+  ...assetEndpoints,
+  ...partEndpoints,
+  ...workOrderEndpoints,
+  ...pmPlanEndpoints,
+  ...checkpointEndpoints,
+  ...patrolRouteEndpoints,
+  ...patrolEndpoints,
+  ...incidentEndpoints,
+  ...requestEndpoints,
+  ...pushEndpoints,
+  ...inboxEndpoints,
+  ...alertEndpoints,
+  ...auditEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -1,11 +1,32 @@
 import { isBefore, msBetween, plusDays, systemClock, type Instant } from '@keyround/core/values/time';
 import { dateAt, instantAt } from '@keyround/server/platform/wallClock';
 import { startStage } from '../stage';
+import { sampleAlerts } from './alerts';
+import { sampleAssets } from './assets';
+import { sampleAttendance } from './attendance';
+import { sampleIncidents } from './incidents';
 import { sampleOrganization } from './organization';
+import { sampleParts } from './parts';
+import { samplePatrols } from './patrols';
+import { samplePmPlans } from './pmPlans';
+import { sampleRequests } from './requests';
+import { sampleRoster } from './roster';
 import { SAMPLE_DAYS, type Sample } from './sample';
+import { sampleWorkOrders } from './workOrders';
 
 /** Each makes its standing records at once, and books its history as scenes. */
-const chapters: ((sample: Sample) => Promise<void> | void)[] = [];
+const chapters: ((sample: Sample) => Promise<void> | void)[] = [
+  sampleRoster,
+  sampleAttendance,
+  sampleAssets,
+  sampleParts,
+  sampleWorkOrders,
+  samplePmPlans,
+  samplePatrols,
+  sampleIncidents,
+  sampleRequests,
+  sampleAlerts,
+];
 
 export async function loadSample(environment: Parameters<typeof startStage>[1], now = systemClock.now()) {
   const stage = await startStage(plusDays(now, -SAMPLE_DAYS - 2), environment);

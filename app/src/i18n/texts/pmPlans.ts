@@ -1,0 +1,3 @@
+import { defineTexts } from '../defineTexts';
+
+export const pmPlans = defineTexts({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+import type { Screens } from '../../routes/screen';
+
+export const workOrderScreens = {} satisfies Screens;

@@ -1,0 +1,3 @@
+import type { OfflineFeature } from '../outbox/queuedWrite';
+
+export const alertsOffline = { kept: {}, writes: [] } satisfies OfflineFeature;

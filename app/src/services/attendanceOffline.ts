@@ -1,0 +1,3 @@
+import type { OfflineFeature } from '../outbox/queuedWrite';
+
+export const attendanceOffline = { kept: {}, writes: [] } satisfies OfflineFeature;

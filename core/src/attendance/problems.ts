@@ -1,0 +1,3 @@
+import type { ProblemEntries } from '../problems/entry';
+
+export const attendanceProblems = {} satisfies ProblemEntries;

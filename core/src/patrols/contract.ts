@@ -1,0 +1,3 @@
+import type { Endpoints } from '../api/endpoint';
+
+export const patrolEndpoints = {} as const satisfies Endpoints;
