@@ -20,8 +20,8 @@ const offlineFeatures = [
   alertsOffline,
 ] satisfies OfflineFeature[];
 
-export type KeptName = keyof UnionOfKept;
-type UnionOfKept = { [Feature in (typeof offlineFeatures)[number] as keyof Feature['kept']]: true };
+type KeptBy<Feature> = Feature extends { kept: infer Kept } ? keyof Kept : never;
+export type KeptName = KeptBy<(typeof offlineFeatures)[number]>;
 export type QueuedName = (typeof offlineFeatures)[number]['writes'][number]['endpoint'];
 
 const all: OfflineFeature[] = offlineFeatures;

@@ -53,7 +53,7 @@ export function useParams<Name extends ScreenName>() {
   const { params = {} } = useRoute();
   const navigation = useNavigation();
   const change = (changes: Partial<ScreenParams[Name]>) =>
-    navigation.dispatch(CommonActions.setParams(changes as object));
+    navigation.dispatch(CommonActions.setParams(changes));
   return [params as NonNullable<ScreenParams[Name]>, change] as const;
 }
 
