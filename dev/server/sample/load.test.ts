@@ -1,0 +1,31 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { Actor } from '../actor';
+import { scratchDatabase } from '../databases';
+import { startStage } from '../stage';
+import { loadSample } from './load';
+import { SAMPLE_PASSWORD, sampleLogin } from './organization';
+
+const LOADED_AT = '2027-03-17T10:40:00.000Z';
+
+test('the sample organization loads, with a login for each role', { timeout: 300_000 }, async () => {
+  const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
+  const environment = {
+    DATABASE_URL: database.url,
+    FILES_DIR: await mkdtemp(join(tmpdir(), 'keyround-files-')),
+  };
+  onTestFinished(() => Promise.all([database.drop(), rm(environment.FILES_DIR, { recursive: true })]));
+  await loadSample(environment, LOADED_AT);
+
+  const stage = await startStage(LOADED_AT, environment);
+  onTestFinished(stage.stop);
+  for (const role of ['admin', 'supervisor', 'technician', 'guard', 'occupant']) {
+    const tokens = await stage.visitor.call('signIn', {
+      email: sampleLogin(role),
+      password: SAMPLE_PASSWORD,
+    });
+    expect(await new Actor(stage.url, tokens).call('getMe')).toMatchObject({ role });
+  }
+});
