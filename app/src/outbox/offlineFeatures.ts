@@ -18,13 +18,13 @@ const offlineFeatures = [
   patrolsOffline,
   incidentsOffline,
   alertsOffline,
-] satisfies OfflineFeature[];
+] as const;
 
 type KeptBy<Feature> = Feature extends { kept: infer Kept } ? keyof Kept : never;
 export type KeptName = KeptBy<(typeof offlineFeatures)[number]>;
 export type QueuedName = (typeof offlineFeatures)[number]['writes'][number]['endpoint'];
 
-const all: OfflineFeature[] = offlineFeatures;
+const all: readonly OfflineFeature[] = offlineFeatures;
 const kinds = new Map(all.flatMap(({ writes }) => writes.map((kind) => [kind.endpoint, kind] as const)));
 
 export const keptReads = all.flatMap(({ kept }) =>
