@@ -1,4 +1,4 @@
-export const PHOTO_LONG_SIDE_PX = 1600;
+const PHOTO_LONG_SIDE_PX = 1600;
 export const PHOTO_JPEG_QUALITY = 0.7;
 
 export interface PixelSize {

@@ -1,5 +1,5 @@
 /** A code must be out of view for this long before it counts as scanned again. */
-export const RESCAN_GAP_MS = 2000;
+const RESCAN_GAP_MS = 2000;
 
 /** Decoders report a code on every frame. The returned function says whether a report is a new scan. */
 export function trackSightings() {
