@@ -59,4 +59,12 @@ export const userEndpoints = {
     reply: reply.pageOf(user),
     records: ['user'],
   },
+  getUser: {
+    summary: 'Read a person',
+    method: 'GET',
+    path: '/users/{id}',
+    permission: 'users.read',
+    reply: user,
+    records: ['user'],
+  },
 } as const satisfies Endpoints;

@@ -1,8 +1,8 @@
 import type { Feature } from '../platform/feature';
 import { writeRecord } from '../platform/http/handler';
 import { editMe } from './editMe';
-import { getMe, listUsers } from './readUsers';
+import { getMe, getUser, listUsers } from './readUsers';
 
 export const users: Feature = {
-  routes: { getMe, editMe: writeRecord(editMe, getMe), listUsers },
+  routes: { getMe, editMe: writeRecord(editMe, getMe), listUsers, getUser },
 };

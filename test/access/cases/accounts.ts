@@ -15,6 +15,7 @@ export default {
     roles: STAFF,
     arrange: async ({ site, guard }) => ({ input: { site_id: site.id, limit: 200 }, shows: guard.id }),
   },
+  getUser: { roles: STAFF, arrange: async ({ guard }) => ({ input: { id: guard.id }, shows: guard.id }) },
   createInvite: {
     roles: ADMIN,
     arrange: async ({ site }) => ({ input: { email: newEmail(), role: 'guard', site_ids: [site.id] } }),
