@@ -1,0 +1,47 @@
+import { stringify } from 'csv-stringify/sync';
+import { Readable } from 'node:stream';
+import { Download } from '../http/download';
+
+/** Rows read from the database, and written out, at a time. Pass it to the query's `stream`. */
+export const CSV_BATCH_ROWS = 1000;
+
+/** A `number` column may hold decimal text, which is written as it is. */
+export type CsvColumn<Row> = { header: string } & (
+  | { text: (row: Row) => string | null | undefined }
+  | { number: (row: Row) => number | string | null | undefined }
+);
+
+// The library's own escaping goes by a value's first character alone, and would turn -5 into text.
+const FORMULA_START = /^([\t\r\n]|\s*[=+\-@＝＋－＠])/;
+const asText = (value: string | null | undefined) =>
+  value && FORMULA_START.test(value) ? `'${value}` : value;
+
+const lines = (records: unknown[][], bom = false) =>
+  stringify(records, { bom, record_delimiter: 'windows', quoted_match: /[\r\n]/ });
+
+async function* chunksOf<Row>(columns: readonly CsvColumn<Row>[], rows: Iterable<Row> | AsyncIterable<Row>) {
+  const cells = columns.map((column) =>
+    'text' in column ? (row: Row) => asText(column.text(row)) : column.number,
+  );
+  // The heading waits for the first rows, so that a query that fails still gets an error for its reply.
+  let heading = lines([columns.map(({ header }) => asText(header))], true);
+  let batch: unknown[][] = [];
+  for await (const row of rows) {
+    batch.push(cells.map((cell) => cell(row)));
+    if (batch.length < CSV_BATCH_ROWS) continue;
+    yield heading + lines(batch);
+    [heading, batch] = ['', []];
+  }
+  yield heading + lines(batch);
+}
+
+/** A CSV file that spreadsheets open as UTF-8, written as fast as it is read. `fileName` is ours, never a user's. */
+export const csvDownload = <Row>(
+  fileName: string,
+  columns: readonly CsvColumn<Row>[],
+  rows: Iterable<Row> | AsyncIterable<Row>,
+) =>
+  new Download(Readable.from(chunksOf(columns, rows), { objectMode: false }), {
+    'content-type': 'text/csv; charset=utf-8',
+    'content-disposition': `attachment; filename="${fileName}"`,
+  });
