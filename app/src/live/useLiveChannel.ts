@@ -1,0 +1,62 @@
+import { recordTypes, type RecordType } from '@keyround/core/api/recordTypes';
+import type { PushPayload } from '@keyround/core/push/pushService';
+import { useEffect } from 'react';
+import type { ServerCache } from '../session/serverCache';
+import { useSession } from '../session/useSession';
+import { createSignal, useSignal } from '../utils/signal';
+import { openLiveChannel } from './liveChannel';
+import { createRefresher } from './refresher';
+
+const POLL_MS = 30_000;
+/** Opening the app or renewing a token takes a moment, which is not worth a word. */
+const GRACE_MS = 4000;
+
+const isDown = createSignal(false);
+
+/** The notice that last came down the socket. */
+export const latestNotice = createSignal<PushPayload | null>(null);
+
+/** Whether the socket is down, so that screens are only as fresh as the last poll. */
+export const useIsLiveDown = () => useSignal(isDown);
+
+async function refresh(cache: ServerCache, types: RecordType[]) {
+  // React Query doesn't restart a first fetch, whose answer may be older than the change.
+  const firstFetches = cache.queries.isFetching({ predicate: ({ state }) => state.data === undefined });
+  await cache.refresh(types);
+  if (firstFetches > 0) await cache.refresh(types);
+}
+
+/** Keeps what is on screen current: by the socket's events, and by polling while it is down. */
+export function useLiveChannel() {
+  const { api, cache } = useSession();
+  useEffect(() => {
+    const changed = createRefresher((types) => refresh(cache, types));
+    let stopFallback: (() => void) | undefined;
+
+    function startFallback() {
+      const grace = setTimeout(() => isDown.set(true), GRACE_MS);
+      const polling = setInterval(() => changed(recordTypes), POLL_MS);
+      return () => {
+        clearTimeout(grace);
+        clearInterval(polling);
+        stopFallback = undefined;
+        isDown.set(false);
+      };
+    }
+
+    stopFallback = startFallback();
+    const close = openLiveChannel(api, {
+      ready() {
+        stopFallback?.();
+        changed(recordTypes);
+      },
+      change: ({ type }) => changed([type]),
+      notice: (payload) => latestNotice.set(payload),
+      lost: () => void (stopFallback ??= startFallback()),
+    });
+    return () => {
+      close();
+      stopFallback?.();
+    };
+  }, [api, cache]);
+}
