@@ -54,5 +54,5 @@ export const createFeatures = (): Feature[] => [
   inbox,
   alerts,
   audit,
-  live,
+  live(),
 ];

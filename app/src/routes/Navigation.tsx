@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType } from 'react';
+import { Fragment, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePublicApi } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
 import { Chrome } from './Chrome';
+import { MemberShell } from './MemberShell';
 import { navigationRef, TOP } from './navigate';
 import { linksFor, reachableScreens, roleOf, type Standing } from './reachable';
 import { RoleSideBar } from './RoleSideBar';
@@ -23,6 +24,7 @@ export function Navigation({ standing, first }: Props) {
   const isWide = useIsWide();
   const [current, setCurrent] = useState<ScreenName>();
   const isMember = roleOf(standing) !== null;
+  const Shell = isMember ? MemberShell : Fragment;
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   function noteCurrent() {
@@ -39,23 +41,32 @@ export function Navigation({ standing, first }: Props) {
       onReady={noteCurrent}
       onStateChange={noteCurrent}
     >
-      <View style={[styles.row, { backgroundColor: colors.page }]}>
-        {isMember && isWide && <RoleSideBar current={current} />}
-        <View style={styles.stack}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name={TOP} component={first} />
-            <Stack.Group
-              screenLayout={
-                isMember ? ({ route, children }) => <Chrome name={route.name}>{children}</Chrome> : undefined
-              }
-            >
-              {reachableScreens(standing).pushed.map((name) => (
-                <Stack.Screen key={name} name={name} component={screens[name].component} getId={recordIdOf} />
-              ))}
-            </Stack.Group>
-          </Stack.Navigator>
+      <Shell>
+        <View style={[styles.row, { backgroundColor: colors.page }]}>
+          {isMember && isWide && <RoleSideBar current={current} />}
+          <View style={styles.stack}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name={TOP} component={first} />
+              <Stack.Group
+                screenLayout={
+                  isMember
+                    ? ({ route, children }) => <Chrome name={route.name}>{children}</Chrome>
+                    : undefined
+                }
+              >
+                {reachableScreens(standing).pushed.map((name) => (
+                  <Stack.Screen
+                    key={name}
+                    name={name}
+                    component={screens[name].component}
+                    getId={recordIdOf}
+                  />
+                ))}
+              </Stack.Group>
+            </Stack.Navigator>
+          </View>
         </View>
-      </View>
+      </Shell>
     </NavigationContainer>
   );
 }
