@@ -1,3 +1,15 @@
 import type { ProblemEntries } from '../problems/entry';
 
-export const tagProblems = {} satisfies ProblemEntries;
+export const tagProblems = {
+  not_registered: { status: 404, en: 'Not registered', es: 'No registrado' },
+  tag_in_use: {
+    status: 409,
+    en: 'That code or tag is already on another asset or checkpoint.',
+    es: 'Ese código o etiqueta ya está en otro activo o punto de control.',
+  },
+  invalid_nfc_id: {
+    status: 400,
+    en: 'Enter the tag’s id in hexadecimal, like 04:0A:1B:2C.',
+    es: 'Escribe el identificador en hexadecimal, como 04:0A:1B:2C.',
+  },
+} satisfies ProblemEntries;

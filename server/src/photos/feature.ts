@@ -1,3 +1,4 @@
 import type { Feature } from '../platform/feature';
+import { deletePhotoFiles } from './removePhotos';
 
-export const photos: Feature = {};
+export const photos: Feature = { jobs: { deletePhotoFiles } };

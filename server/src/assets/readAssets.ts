@@ -1,0 +1,57 @@
+import type { Received } from '@keyround/core/api/contract';
+import { photosOf } from '../photos/readPhotos';
+import type { MemberContext } from '../platform/context';
+import { holdsText, matching, notFound } from '../platform/database/conditions';
+import { readPage } from '../platform/database/paging';
+import { atOwnSites } from '../platform/scope';
+
+/** Its `status` is the shown one, so a count by it equals the list filtered by it. */
+export const visibleAssets = ({ db, caller }: MemberContext) =>
+  db.selectFrom('assets').where(atOwnSites(caller, 'assets'));
+
+export const listedColumns = [
+  'id',
+  'site_id',
+  'name',
+  'code',
+  'category',
+  'location',
+  'status',
+  'maker',
+  'model',
+  'serial',
+  'install_date',
+  'warranty_date',
+  'qr_value',
+  'barcode',
+  'nfc_uid',
+] as const;
+
+/** How other features check an `asset_id` that they were handed. */
+export const findAsset = (ctx: MemberContext, { id }: { id: string }) =>
+  visibleAssets(ctx)
+    .select(['org_id', 'id', 'site_id', 'name', 'edited_status'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+
+export const getAsset = (ctx: MemberContext, { id }: { id: string }) =>
+  visibleAssets(ctx)
+    .select([...listedColumns, 'edited_status', photosOf('asset', 'assets').as('photos')])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+
+export function listAssets(ctx: MemberContext, input: Received<'listAssets'>) {
+  const { site_id, category, status } = input;
+  let assets = visibleAssets(ctx).select(listedColumns).where(matching({ site_id, category, status }));
+  if (input.q) assets = assets.where(holdsText('search', input.q));
+  return readPage(assets, input, { by: ['sort_name', 'id'] });
+}
+
+export const countAssets = async (ctx: MemberContext, { site_id }: Received<'countAssets'>) => ({
+  counts: await visibleAssets(ctx)
+    .select((eb) => ['category', 'status', eb.fn.countAll<number>().as('count')])
+    .where(matching({ site_id }))
+    .groupBy(['category', 'status'])
+    .orderBy('category')
+    .execute(),
+});
