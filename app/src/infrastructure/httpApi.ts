@@ -1,20 +1,23 @@
+import type { EndpointName } from '@keyround/core/api/contract';
 import { DEVICE_TIME_HEADER } from '@keyround/core/api/endpoint';
 import { describeRequest } from '@keyround/core/api/request';
 import { Problem, type ErrorBody } from '@keyround/core/problems/problem';
-import axios from 'axios';
-import type { Connect } from '../api/api';
+import axios, { type AxiosResponse } from 'axios';
+import type { CallOptions, Connect } from '../api/api';
 import { ApiError } from '../api/apiError';
 
 const CALL_TIMEOUT_MS = 20_000;
 /** On one bar of signal a photo needs longer, and would otherwise be tried for ever. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export const connectApi: Connect = ({ serverUrl, clock, language }) => ({
-  serverUrl,
-  async call(name, input, { accessToken, file, signal } = {}) {
+type Body = { error?: ErrorBody } | string | null;
+
+export const connectApi: Connect = ({ serverUrl, clock, language }) => {
+  function request(name: EndpointName, input: object, options: CallOptions & { etag?: string } = {}) {
+    const { accessToken, file, signal, etag } = options;
     const { method, path, body, headers } = describeRequest(name, input, file as Blob | undefined);
-    const { status, data } = await axios
-      .request<{ error?: ErrorBody } | string | null>({
+    return axios
+      .request<Body>({
         method,
         url: serverUrl + path,
         data: body,
@@ -25,17 +28,30 @@ export const connectApi: Connect = ({ serverUrl, clock, language }) => ({
           ...(file && { 'content-type': 'multipart/form-data' }),
           ...headers,
           ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+          ...(etag && { 'if-none-match': etag }),
           'accept-language': language(),
           [DEVICE_TIME_HEADER]: clock.now(),
         },
       })
       .catch(() => Promise.reject(new Problem('unreachable')));
+  }
 
+  function replyIn({ status, data }: AxiosResponse<Body>) {
     const json = typeof data === 'object' ? data : null;
     if (json && status < 300) return json as never;
     if (json?.error?.code) throw new ApiError(status, json.error);
     if (status === 413) throw new ApiError(status, new Problem('too_large').body(language()));
     // A proxy or a Wi-Fi login page answered, which is neither a confirmation nor a refusal.
     throw new Problem('unreachable');
-  },
-});
+  }
+
+  return {
+    serverUrl,
+    call: async (name, input, options) => replyIn(await request(name, input, options)),
+    async readIfChanged(name, etag, options) {
+      const response = await request(name, {}, { ...options, etag });
+      if (etag && response.status === 304) return null;
+      return { data: replyIn(response), etag: response.headers.etag as string | undefined };
+    },
+  };
+};

@@ -1,4 +1,3 @@
-import type { EndpointName } from '@keyround/core/api/contract';
 import { alertsOffline } from '../services/alertsOffline';
 import { assetsOffline } from '../services/assetsOffline';
 import { attendanceOffline } from '../services/attendanceOffline';
@@ -7,7 +6,7 @@ import { partsOffline } from '../services/partsOffline';
 import { patrolsOffline } from '../services/patrolsOffline';
 import { sitesOffline } from '../services/sitesOffline';
 import { workOrdersOffline } from '../services/workOrdersOffline';
-import type { OfflineFeature } from './queuedWrite';
+import type { KindOf, OfflineFeature } from './queuedWrite';
 
 const offlineFeatures = [
   sitesOffline,
@@ -31,8 +30,6 @@ export const keptReads = all.flatMap(({ kept }) =>
   Object.entries(kept).map(([name, roles]) => ({ name: name as KeptName, roles })),
 );
 
-export function kindOf(endpoint: EndpointName) {
-  const kind = kinds.get(endpoint);
-  if (!kind) throw new Error(`${endpoint} is not a queued write.`);
-  return kind;
-}
+export const keepers = all.flatMap(({ Keeper }) => Keeper ?? []);
+
+export const kindOf: KindOf = (endpoint) => kinds.get(endpoint);

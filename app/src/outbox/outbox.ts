@@ -1,132 +1,106 @@
 import type { EndpointName } from '@keyround/core/api/contract';
 import { Problem } from '@keyround/core/problems/problem';
-import type { Api } from '../api/api';
-import { isRefusal } from '../api/failure';
 import type { Device } from '../domain/device';
 import type { KeyValueStore } from '../domain/storage';
+import { createDelivery, type DeliveryNeeds } from './delivery';
 import { openItemStore } from './itemStore';
-import { lanes, type AnyQueuedWrite, type Lane, type OutboxItem } from './queuedWrite';
-import { createSender } from './sender';
+import type { OutboxItem } from './queuedWrite';
+import { laneOf } from './sendingOrder';
 
-interface Needs {
+type Write = Pick<OutboxItem, 'endpoint' | 'input'>;
+type Unstamped = { client_id?: string; at?: string } & Record<string, unknown>;
+
+interface Needs extends DeliveryNeeds {
   device: Pick<Device, 'clock' | 'newId' | 'photos' | 'exclusively'>;
   store: KeyValueStore;
-  api: Api;
-  kindOf: (endpoint: EndpointName) => Pick<AnyQueuedWrite, 'lane' | 'waitsFor'>;
-  /** Stores the server's reply. The item leaves only after that. */
-  onConfirmed: (item: OutboxItem, reply: unknown) => Promise<void>;
-  /** Tells of items that the server has answered, here or in another tab. */
-  onAnswered: (items: OutboxItem[]) => void;
+  titleOf: (write: Write, earlier: OutboxItem[]) => string;
+  /** Runs `save`, and once more after freeing space if it fails. */
+  withRoom: (save: () => Promise<void>) => Promise<void>;
 }
 
-const namesIt = (input: OutboxItem['input'], earlier: OutboxItem) =>
-  Object.values(input).includes(earlier.id);
+/** A second press of the same button is stamped later, and is still the same write. */
+const contentOf = ({ endpoint, input }: Write) => JSON.stringify([endpoint, { ...input, at: undefined }]);
+
+const notStored = () => Promise.reject(new Problem('not_stored'));
 
 /** Field writes take one path, online or not: store, then send. */
-export async function openOutbox({ device, store, api, kindOf, onConfirmed, onAnswered }: Needs) {
-  const stored = await openItemStore(store);
-  const { items } = stored;
-  let lastPosition = 0;
-  let closed = false;
+export async function openOutbox(needs: Needs) {
+  const { device, store, kindOf, titleOf, withRoom, onAnswered, closed } = needs;
+  const stored = await openItemStore(store, device.photos);
+  const { items, find } = stored;
+  const send = createDelivery(stored, needs);
+  const inTurn = <Result>(work: () => Promise<Result>) => device.exclusively('outbox intake', work);
+  const save = (item: OutboxItem, photoUri?: string) =>
+    withRoom(() => stored.put(item, photoUri)).catch(notStored);
 
-  const find = (id: string) => items.get().find((item) => item.id === id);
-
-  const nextIn = (lane: Lane) =>
-    items.get().find((item, index, all) => {
-      const { lane: itsLane = 'record', waitsFor = namesIt } = kindOf(item.endpoint);
-      return (
-        itsLane === lane &&
-        !item.refusal &&
-        !all.slice(0, index).some((earlier) => waitsFor(item.input, earlier))
-      );
-    });
-
-  async function discard({ id, hasPhoto }: OutboxItem) {
-    await stored.remove(id);
-    if (hasPhoto) await device.photos.remove(id);
-  }
-
-  async function send(item: OutboxItem) {
-    const file = item.hasPhoto ? await device.photos.asPart(await device.photos.uriOf(item.id)) : undefined;
-    try {
-      await onConfirmed(item, await api.call(item.endpoint, item.input, { file }));
-      await discard(item);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      await stored.put({ ...item, refusal: error.body });
+  async function append(write: Write, photoUri?: string) {
+    const id = write.input.client_id;
+    const twin = find(id);
+    // The server kept nothing of a write that it refused, so a corrected one can take its place.
+    if (twin && !twin.refusal) {
+      if (contentOf(twin) !== contentOf(write)) throw new Problem('client_id_reused');
+      return;
     }
+    const item = {
+      ...write,
+      id,
+      position: twin?.position ?? (items.get().at(-1)?.position ?? 0) + 1,
+      title: titleOf(write, items.get()),
+      hasPhoto: photoUri !== undefined,
+    };
+    // An SOS goes even from a phone that can store nothing.
+    if (laneOf(item, kindOf) === 'urgent') await stored.put(item, photoUri).catch(() => stored.hold(item));
+    else await save(item, photoUri);
   }
 
-  async function drain(lane: Lane) {
-    const answered: OutboxItem[] = [];
-    try {
-      for (let item = nextIn(lane); item && !closed; item = nextIn(lane)) {
-        // Another tab may have sent it while this one waited for the lock.
-        if (await store.get(item.id)) await send(item);
-        else await stored.reload(item.id);
-        answered.push(item);
-      }
-    } finally {
-      if (answered.length > 0) {
-        onAnswered(answered);
-        // Items in other lanes may have waited for these.
-        for (const other of senders) if (other.lane !== lane) void other.wake();
-      }
-    }
+  /** Changes a parked item and sends it again, unless another tab has dealt with it. */
+  async function unpark(id: string, changes: Partial<OutboxItem> = {}) {
+    const parked = find(id);
+    if (parked?.refusal) await save({ ...parked, ...changes, refusal: undefined });
+    return parked?.refusal !== undefined;
   }
 
-  const senders = lanes.map((lane) => ({
-    lane,
-    wake: createSender(lane, () => device.exclusively(`outbox ${lane}`, () => drain(lane))),
-  }));
-  const sendAll = async () => void (await Promise.all(senders.map(({ wake }) => wake())));
-
-  const stopWatching = store.onChangeElsewhere((id) => {
-    const known = find(id);
-    void stored.reload(id).then(() => (known ? onAnswered([known]) : sendAll()));
+  const stopFollowing = stored.follow((before) => {
+    if (before) onAnswered([before]);
+    void send();
   });
+  closed.addEventListener('abort', stopFollowing);
+  void inTurn(() => stored.dropOrphanedPhotos());
 
   return {
     items,
     /** Tries now. Resolves when each lane is empty or has failed. */
-    send: sendAll,
+    send,
     /** Resolves with the write's id once it is on disk, and rejects with `not_stored` if it isn't. */
-    async add(endpoint: EndpointName, given: { client_id?: string; at?: string }, photoUri?: string) {
+    async add(endpoint: EndpointName, given: Unstamped, photoUri?: string) {
       const input = {
         ...given,
         client_id: given.client_id ?? device.newId(),
         at: given.at ?? device.clock.now(),
       };
-      if (find(input.client_id)) return input.client_id;
-      lastPosition = Math.max(lastPosition, items.get().at(-1)?.position ?? 0) + 1;
-      const item = {
-        id: input.client_id,
-        position: lastPosition,
-        endpoint,
-        input,
-        hasPhoto: photoUri !== undefined,
-      };
-      try {
-        if (photoUri) await device.photos.keep(item.id, photoUri);
-        await stored.put(item);
-      } catch {
-        throw new Problem('not_stored');
-      }
-      void sendAll();
-      return item.id;
+      const work = () => append({ endpoint, input }, photoUri);
+      // One at a time, or a write would overtake the one before it while that one's photo is copied.
+      if (laneOf({ endpoint }, kindOf) === 'urgent') await device.exclusively('outbox urgent intake', work);
+      else await inTurn(() => stored.catchUp().then(work, notStored));
+      void send();
+      return input.client_id;
     },
     /** Sends a parked item again, unchanged. */
-    async retry({ refusal, ...item }: OutboxItem) {
-      await stored.put(item);
-      await sendAll();
+    async retry({ id }: OutboxItem) {
+      await unpark(id);
+      await send();
+    },
+    /** Puts another write in a parked item's place and under its id, so that those waiting for it still find it. */
+    async replace({ id, input: refused }: OutboxItem, endpoint: EndpointName, given: Unstamped) {
+      const write = { endpoint, input: { ...given, client_id: id, at: given.at ?? refused.at } };
+      const changes = { ...write, title: titleOf(write, items.get()), hasPhoto: false };
+      if (!(await unpark(id, changes))) throw new Problem('not_found');
+      await stored.dropPhoto(id);
+      void send();
     },
     async discard(item: OutboxItem) {
-      await discard(item);
-      void sendAll();
-    },
-    close() {
-      closed = true;
-      stopWatching();
+      await stored.remove([item]);
+      void send();
     },
   };
 }

@@ -1,10 +1,10 @@
 import type { Reply, Sent } from '@keyround/core/api/contract';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { Loadable } from '../components/states/QueryState';
 import { useRead } from '../services/useRead';
-import { useMe, useSession } from '../session/useSession';
+import { useSession } from '../session/useSession';
 import { useSignal } from '../utils/signal';
-import { kindOf, type KeptName, type QueuedName } from './offlineFeatures';
+import type { KeptName, QueuedName } from './offlineFeatures';
 
 type Unstamped<Name extends QueuedName> = Omit<Sent<Name>, 'client_id' | 'at'> & {
   client_id?: string;
@@ -22,19 +22,19 @@ export const useQueue = (): Queue => useSession().outbox.add;
 export const useOutboxItems = () => useSignal(useSession().outbox.items);
 
 /** The write with this id while it is only on this device. It has a `refusal` if it needs attention. */
-export const useUnsent = (id: string | null | undefined) => useOutboxItems().find((item) => item.id === id);
+export function useUnsent(id: string | null | undefined) {
+  const { items } = useSession().outbox;
+  return useSyncExternalStore(items.subscribe, () => items.get().find((item) => item.id === id));
+}
 
 /** A kept read, with the writes that are waiting laid over it. */
 export function useKept<Name extends KeptName>(name: Name): Loadable<Reply<Name>> {
   const { data, error, isFetching, isPaused, refetch } = useRead(name, {} as Sent<Name>);
+  const { overlays, me } = useSession();
   const items = useOutboxItems();
-  const me = useMe();
-  const overlaid = useMemo(() => {
-    if (data === undefined) return undefined;
-    return items.reduce<Reply<Name>>((soFar, { endpoint, input, refusal }) => {
-      const { shows } = kindOf(endpoint);
-      return shows?.in === name && !refusal ? shows.waiting(soFar, input, me) : soFar;
-    }, data);
-  }, [data, items, me, name]);
+  const overlaid = useMemo(
+    () => data && overlays.withWaiting(name, data, items, me),
+    [overlays, name, data, items, me],
+  );
   return { data: overlaid, error, isFetching, isPaused, refetch };
 }

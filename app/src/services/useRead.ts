@@ -9,8 +9,6 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
-import type { Api } from '../api/api';
-import { readKey } from '../session/serverCache';
 import { useSession } from '../session/useSession';
 
 type ReadName = {
@@ -24,11 +22,6 @@ export type ListName = {
       : never;
 }[ReadName];
 export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
-
-export const readOptions = <Name extends ReadName>(api: Api, name: Name, input: Sent<Name>) => ({
-  queryKey: readKey(name, input),
-  queryFn: ({ signal }: { signal: AbortSignal }) => api.call(name, input, { signal }),
-});
 
 /** A covered screen stays mounted. It stops fetching, and catches up when it is shown again. */
 function useIsShown() {
@@ -49,9 +42,9 @@ export function useRead<Name extends ReadName>(
   input: Sent<Name> | null,
   options?: Partial<UseQueryOptions<Reply<Name>>>,
 ) {
-  const { api } = useSession();
+  const { cache } = useSession();
   const enabled = useIsShown() && input !== null;
-  return useQuery<Reply<Name>>({ ...readOptions(api, name, input as Sent<Name>), enabled, ...options });
+  return useQuery<Reply<Name>>({ ...cache.readOptions(name, input as Sent<Name>), enabled, ...options });
 }
 
 const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);

@@ -1,40 +1,55 @@
-import { focusManager, onlineManager, useQueries } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../domain/device';
 import { useOnReturn } from '../hooks/useOnReturn';
-import { keptReads } from '../outbox/offlineFeatures';
+import { keepers, keptReads } from '../outbox/offlineFeatures';
 import { meRefreshed } from '../redux/deviceState';
-import { readOptions, useRead } from '../services/useRead';
+import { useSignal } from '../utils/signal';
+import { KEPT_REFRESH_MS } from './keptRead';
 import { useSession } from './useSession';
+
+/** A signal often comes back with no word from the system. */
+const PROBE_MS = 10_000;
+
+const unseen = {
+  refetchInterval: KEPT_REFRESH_MS,
+  refetchIntervalInBackground: true,
+  meta: { unseen: true },
+};
 
 /** Fetches what a shift needs before it is needed, and sends the outbox whenever there is a new chance. */
 export function KeepCurrent() {
-  const { api, outbox, me } = useSession();
+  const { cache, outbox, reachable, me } = useSession();
   const { network } = useDevice();
   const dispatch = useDispatch();
+  const isReachable = useSignal(reachable);
 
   const kept = keptReads.filter(({ roles }) => me.role && roles.includes(me.role));
   useQueries({
-    queries: kept.map(({ name }) => ({ ...readOptions(api, name, {}), notifyOnChangeProps: [] })),
+    queries: kept.map(({ name }) => ({ ...cache.readOptions(name, {}), ...unseen, notifyOnChangeProps: [] })),
   });
 
-  const { data: latestMe } = useRead('getMe', {}, { persister: undefined });
+  const { data: latestMe } = useQuery({
+    ...cache.readOptions('getMe', {}),
+    ...unseen,
+    ...(!isReachable && { refetchInterval: PROBE_MS }),
+    persister: undefined,
+  });
   useEffect(() => void (latestMe && dispatch(meRefreshed(latestMe))), [latestMe, dispatch]);
 
+  // The system's word is only a hint, which the next request confirms or overturns.
+  useEffect(() => network.watch((connected) => reachable.set(connected)), [network, reachable]);
+
   useEffect(() => {
-    // The system's word on the network is a hint: a building's own Wi-Fi may reach the server and nothing else.
-    void outbox.send();
-    return network.watch((connected) => {
-      onlineManager.setOnline(connected);
-      if (connected) void outbox.send();
-    });
-  }, [network, outbox]);
+    onlineManager.setOnline(isReachable);
+    if (isReachable) void outbox.send();
+  }, [isReachable, outbox]);
 
   useOnReturn(() => {
     focusManager.onFocus();
     void outbox.send();
   });
 
-  return null;
+  return keepers.map((Keeper, index) => <Keeper key={index} />);
 }

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../domain/device';
+import { keptReads, kindOf } from '../outbox/offlineFeatures';
 import { signedOut } from '../redux/deviceState';
 import { useDeviceState } from '../redux/store';
 import { KeepCurrent } from './KeepCurrent';
@@ -19,14 +20,23 @@ export function SessionGate({ children }: { children: ReactNode }) {
   const dispatch = useDispatch();
   const me = useDeviceState((state) => state.me);
   const [opened, setOpened] = useState<Session | null>(null);
-  const open = useEffectEvent(() => me && openSession(device, api, me, () => dispatch(signedOut(me.id))));
+  const open = useEffectEvent(
+    () =>
+      me &&
+      openSession(me, {
+        device,
+        publicApi: api,
+        features: { keptReads, kindOf },
+        onEnded: () => dispatch(signedOut(me.id)),
+      }),
+  );
 
   useEffect(() => {
     const opening = open();
     void opening?.then(setOpened);
     return () => {
       setOpened(null);
-      void opening?.then(({ outbox }) => outbox.close());
+      void opening?.then(({ close }) => close());
     };
   }, [me?.id, api]);
 

@@ -23,3 +23,22 @@ export const storeUnder = (store: KeyValueStore, prefix: string): KeyValueStore 
       if (key.startsWith(prefix)) listener(key.slice(prefix.length));
     }),
 });
+
+export async function emptyStore(store: KeyValueStore) {
+  await Promise.all((await store.keys('')).map(store.remove));
+}
+
+export const outboxStore = (storage: KeyValueStore, account: string) =>
+  storeUnder(storage, `outbox/${account}/`);
+
+const allCaches = (storage: KeyValueStore) => storeUnder(storage, 'cache/');
+
+export const cacheStore = (storage: KeyValueStore, account: string) =>
+  storeUnder(allCaches(storage), `${account}/`);
+
+/** Finishes any sign-out that a kill cut short. */
+export async function dropOtherCaches(storage: KeyValueStore, account: string) {
+  const caches = allCaches(storage);
+  const others = (await caches.keys('')).filter((key) => !key.startsWith(`${account}/`));
+  await Promise.all(others.map(caches.remove));
+}

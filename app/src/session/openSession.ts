@@ -2,51 +2,85 @@ import { contract } from '@keyround/core/api/contract';
 import type { Me } from '@keyround/core/users/contract';
 import type { Api } from '../api/api';
 import type { Device } from '../domain/device';
-import { kindOf } from '../outbox/offlineFeatures';
+import { currentLanguage } from '../i18n/i18n';
+import type { keptReads } from '../outbox/offlineFeatures';
 import { openOutbox } from '../outbox/outbox';
-import { accountKey, storeUnder, tokenStore } from './accountStorage';
-import { createServerCache } from './serverCache';
+import { createOverlays } from '../outbox/overlays';
+import type { KindOf } from '../outbox/queuedWrite';
+import { accountKey, cacheStore, dropOtherCaches, outboxStore, tokenStore } from './accountStorage';
+import { watchConnection } from './connection';
+import { openServerCache } from './serverCache';
 import { signApi } from './signedApi';
 
+interface Needs {
+  device: Device;
+  publicApi: Api;
+  features: { keptReads: typeof keptReads; kindOf: KindOf };
+  /** `byForce` is for a session that the server refused to renew. */
+  onEnded: (how: { byForce: boolean }) => void;
+}
+
 /** One person's API, cache and outbox on this device. */
-export async function openSession(device: Device, publicApi: Api, me: Me, onEnded: () => void) {
+export async function openSession(me: Me, { device, publicApi, features, onEnded }: Needs) {
   const account = accountKey(publicApi.serverUrl, me.id);
+  const closing = new AbortController();
+  const closed = closing.signal;
+  // Named for the account, so that nobody waits behind the last person's request.
+  const exclusively: Device['exclusively'] = (lock, work) => device.exclusively(`${account} ${lock}`, work);
   const tokens = tokenStore(device.secrets, account);
-  const cache = createServerCache(storeUnder(device.storage, `${account}/cache/`));
+
+  const connection = watchConnection(publicApi);
+  const api = signApi(connection.api, {
+    store: tokens,
+    exclusively,
+    closed,
+    onRefused: () => void end({ byForce: true }),
+  });
+  const cache = await openServerCache({
+    api,
+    store: cacheStore(device.storage, account),
+    exclusively,
+    keptNames: features.keptReads.map(({ name }) => name),
+    closed,
+  });
+  const overlays = createOverlays(features.kindOf, cache.kept);
+  const outbox = await openOutbox({
+    device: { ...device, exclusively },
+    store: outboxStore(device.storage, account),
+    api,
+    closed,
+    kindOf: features.kindOf,
+    language: currentLanguage,
+    withRoom: cache.withRoom,
+    titleOf: (write, earlier) => overlays.titleOf(write, earlier, me),
+    async onConfirmed(confirmations) {
+      for (const name of overlays.readsShowing(confirmations.map(({ item }) => item))) {
+        await cache.rewrite(name, (data) => overlays.withConfirmed(name, data, confirmations, me));
+      }
+    },
+    onAnswered(items) {
+      const touched = [...items.map(({ endpoint }) => endpoint), ...overlays.readsShowing(items)];
+      void cache.refresh([...new Set(touched.flatMap((name) => contract[name]?.records ?? []))]);
+    },
+  });
+  void dropOtherCaches(device.storage, account);
 
   /** Unsent items stay, for when this person signs in again. */
-  function end() {
-    outbox.close();
-    onEnded();
-    void cache.clear();
+  async function end(how: { byForce: boolean }) {
+    closing.abort();
+    onEnded(how);
+    await Promise.all([tokens.clear(), cache.clear()]);
   }
-
-  const api = signApi(publicApi, tokens, device, end);
-  const outbox = await openOutbox({
-    device,
-    api,
-    kindOf,
-    store: storeUnder(device.storage, `${account}/outbox/`),
-    async onConfirmed({ endpoint, input }, reply) {
-      const { shows } = kindOf(endpoint);
-      if (shows)
-        await cache.rewrite(
-          shows.in,
-          (data) => shows.confirmed?.(data, reply, input) ?? shows.waiting(data, input, me),
-        );
-    },
-    onAnswered: (items) => void cache.refresh(items.flatMap(({ endpoint }) => contract[endpoint].records)),
-  });
 
   async function signOut() {
     const held = await tokens.read();
-    await tokens.clear();
-    end();
+    await end({ byForce: false });
     // With no signal the server is never told, but no copy of the token is left to use.
     if (held) await publicApi.call('signOut', { refresh_token: held.refresh_token }).catch(() => {});
   }
 
-  return { userId: me.id, api, cache, outbox, signOut };
+  const { reachable } = connection;
+  return { userId: me.id, api, reachable, cache, outbox, overlays, signOut, close: () => closing.abort() };
 }
 
 export type Session = Awaited<ReturnType<typeof openSession>>;

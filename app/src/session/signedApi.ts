@@ -1,6 +1,6 @@
 import type { Tokens } from '@keyround/core/auth/contract';
 import { Problem } from '@keyround/core/problems/problem';
-import type { Api } from '../api/api';
+import { wrapApi, type Api } from '../api/api';
 import { ApiError } from '../api/apiError';
 import type { Device } from '../domain/device';
 import type { TokenStore } from './accountStorage';
@@ -12,55 +12,81 @@ export interface SignedApi extends Api {
   renew(refused: string): Promise<string>;
 }
 
+interface Needs {
+  store: TokenStore;
+  exclusively: Device['exclusively'];
+  /** After this nothing is sent as this person, and no token is stored. */
+  closed: AbortSignal;
+  onRefused: () => void;
+}
+
 const isUnauthorized = (error: unknown) => error instanceof ApiError && error.status === 401;
 
 /** Calls as one person. Any number of 401s cause one refresh, and only a refused refresh ends the session. */
-export function signApi(
-  api: Api,
-  store: TokenStore,
-  { exclusively }: Pick<Device, 'exclusively'>,
-  onEnded: () => void,
-): SignedApi {
+export function signApi(api: Api, { store, exclusively, closed, onRefused }: Needs): SignedApi {
   let tokens: Tokens | null = null;
+  /** The refresh token last seen on disk. It lags behind `tokens` while the disk is full. */
+  let onDisk: string | undefined;
+  let renewing: Promise<string> | undefined;
 
-  function end(): never {
-    tokens = null;
-    onEnded();
+  function requireOpen() {
+    if (closed.aborted) throw new Problem('unauthenticated');
+  }
+
+  function refuse(): never {
+    requireOpen();
+    onRefused();
     throw new Problem('unauthenticated');
   }
 
-  const accessToken = async () => (tokens ??= (await store.read()) ?? end()).access_token;
+  /** Takes in tokens that another tab has stored. */
+  async function latestTokens() {
+    const stored = (await store.read()) ?? refuse();
+    if (!tokens || stored.refresh_token !== onDisk) tokens = stored;
+    onDisk = stored.refresh_token;
+    return tokens;
+  }
+
+  async function accessToken() {
+    const { access_token } = tokens ?? (await latestTokens());
+    requireOpen();
+    return access_token;
+  }
+
+  async function refresh(refused: string) {
+    const { access_token, refresh_token } = await latestTokens();
+    requireOpen();
+    if (access_token !== refused) return access_token;
+    const renewed = await api
+      .call('refreshTokens', { refresh_token }, { signal: closed })
+      .catch((error: unknown) => {
+        if (isUnauthorized(error)) refuse();
+        throw error;
+      });
+    requireOpen();
+    // A full disk must not stop the sending that would empty it.
+    await store.write(renewed).then(
+      () => (onDisk = renewed.refresh_token),
+      () => {},
+    );
+    tokens = renewed;
+    return renewed.access_token;
+  }
 
   const renew = (refused: string) =>
-    exclusively('refresh', async () => {
-      // Another call or another tab may have refreshed while this one waited.
-      if (tokens && tokens.access_token !== refused) return tokens.access_token;
-      tokens = (await store.read()) ?? end();
-      if (tokens.access_token !== refused) return tokens.access_token;
-      const renewed = await api
-        .call('refreshTokens', { refresh_token: tokens.refresh_token })
-        .catch(async (error: unknown) => {
-          if (!isUnauthorized(error)) throw error;
-          await store.clear();
-          return end();
-        });
-      await store.write(renewed);
-      tokens = renewed;
-      return renewed.access_token;
-    });
+    (renewing ??= exclusively('refresh', () => refresh(refused)).finally(() => (renewing = undefined)));
 
   return {
-    serverUrl: api.serverUrl,
-    accessToken,
-    renew,
-    async call(name, input, options) {
+    ...wrapApi(api, async (send, options) => {
       const first = await accessToken();
       try {
-        return await api.call(name, input, { ...options, accessToken: first });
+        return await send({ ...options, accessToken: first });
       } catch (error) {
         if (!isUnauthorized(error)) throw error;
-        return api.call(name, input, { ...options, accessToken: await renew(first) });
+        return send({ ...options, accessToken: await renew(first) });
       }
-    },
+    }),
+    accessToken,
+    renew,
   };
 }

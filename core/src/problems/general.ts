@@ -58,4 +58,14 @@ export const generalProblems = {
     en: 'This was not saved: the device could not store it. Free some space and try again.',
     es: 'No se guardó: el dispositivo no pudo almacenarlo. Libera espacio y vuelve a intentarlo.',
   },
+  photo_lost: {
+    status: 500,
+    en: 'Its photo is no longer on this device, so it cannot be sent as it is.',
+    es: 'Su foto ya no está en este dispositivo, así que no se puede enviar tal cual.',
+  },
+  other_version: {
+    status: 500,
+    en: 'Another version of the app saved this. Update the app, then try again.',
+    es: 'Esto lo guardó otra versión de la app. Actualízala y vuelve a intentarlo.',
+  },
 } satisfies ProblemEntries;

@@ -9,6 +9,7 @@ import { createHash } from 'node:crypto';
 import type { Account, Context, RequestContext } from '../context';
 import { transact } from '../database/transact';
 import type { Feature } from '../feature';
+import { isKeptOnDevices, sendIfChanged } from './conditionalReads';
 import { Download } from './download';
 import type { Handler, Write } from './handler';
 import { runOnce, type Receipt } from './receipts';
@@ -89,6 +90,7 @@ function addRoute(
   http.route({
     method: endpoint.method,
     url: API_PREFIX + fillPath(endpoint, (parameter) => `:${parameter}`),
+    onSend: isKeptOnDevices(endpoint) ? [sendIfChanged] : [],
     async handler(request, response) {
       const base = newContext();
       const caller = await admit(base, request, endpoint, identify);
