@@ -1,3 +1,17 @@
 import type { Feature } from '../platform/feature';
+import { writeRecord } from '../platform/http/handler';
+import { patrolNews } from './news/patrols';
+import { requestNews } from './news/requests';
+import { getMyInbox, listNotices } from './readInbox';
+import { emptyInbox, forgetOldNotices, markNoticesRead, muteNotices } from './tendInbox';
 
-export const inbox: Feature = {};
+export const inbox: Feature = {
+  routes: {
+    listNotices,
+    getMyInbox,
+    markNoticesRead: writeRecord(markNoticesRead, getMyInbox),
+    muteNotices: writeRecord(muteNotices, getMyInbox),
+  },
+  on: { ...patrolNews, ...requestNews, 'user.deleted': emptyInbox },
+  sweeps: { forgetOldNotices: { everyMinutes: 60, run: forgetOldNotices } },
+};

@@ -1,0 +1,3 @@
+import type { Kinds } from './kind';
+
+export const requestKinds = {} as const satisfies Kinds;
