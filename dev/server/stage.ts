@@ -9,6 +9,7 @@ import { Actor } from './actor';
 import { freePort } from './freePort';
 import { startMailbox } from './mailbox';
 import { movableClock } from './movableClock';
+import { recordingPush } from './recordingPush';
 
 const JOB_POLL_MS = 15;
 
@@ -19,6 +20,7 @@ export async function startStage(
 ) {
   const mailbox = await startMailbox();
   const clock = movableClock(now);
+  const push = recordingPush(clock);
   const port = environment.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const settings = readSettings({
@@ -30,7 +32,7 @@ export async function startStage(
     LOG_LEVEL: 'error',
     ...environment,
   });
-  const server = await createServer(settings, { ...realAdapters(settings), clock });
+  const server = await createServer(settings, { ...realAdapters(settings), clock, push });
   await server.start({ scheduleSweeps: false });
   const { db } = server.newContext();
 
@@ -39,6 +41,7 @@ export async function startStage(
     settings,
     clock,
     mailbox,
+    push,
     db,
     /** Has no token. */
     visitor: new Actor(url),

@@ -1,4 +1,5 @@
 import type { Role } from '@keyround/core/access/roles';
+import type { PushSender } from '@keyround/core/push/pushService';
 import type { Language } from '@keyround/core/values/language';
 import type { Clock, Instant } from '@keyround/core/values/time';
 import type { FastifyBaseLogger } from 'fastify';
@@ -13,6 +14,8 @@ export interface Adapters {
   clock: Clock;
   mailer: Mailer;
   files: Files;
+  /** Takes the pushes where the settings name no gateway. */
+  push?: PushSender;
 }
 
 /** The first argument of every use case. */

@@ -26,6 +26,10 @@ const schema = z.object({
   MAIL_FROM: z.string().includes('@', { error: 'must hold an e-mail address' }),
   FILES_DIR: z.string(),
   GOOGLE_MAPS_KEY: z.string().optional(),
+  PUSH_GATEWAY_URL: z
+    .url({ protocol: /^https?$/, error: 'must look like http://gateway:8088/api/push' })
+    .optional(),
+  APP_ID: z.string().default('app.keyround'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
