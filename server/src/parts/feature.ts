@@ -1,3 +1,18 @@
 import type { Feature } from '../platform/feature';
+import { writeRecord } from '../platform/http/handler';
+import { adjustStock } from './moveStock';
+import { countParts, getMyParts, getPart, listParts } from './readParts';
+import { createPart, editPart } from './savePart';
 
-export const parts: Feature = {};
+export const parts: Feature = {
+  routes: {
+    listParts,
+    countParts,
+    getMyParts,
+    getPart,
+    createPart: writeRecord(createPart, getPart),
+    editPart: writeRecord(editPart, getPart),
+    adjustStock: writeRecord(adjustStock, getPart),
+  },
+  constraints: { one_part_per_sku: 'sku_taken' },
+};

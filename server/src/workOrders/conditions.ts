@@ -1,0 +1,26 @@
+import type { Instant } from '@keyround/core/values/time';
+import { sql } from 'kysely';
+import type { Member } from '../platform/context';
+import { atOwnSites, inOrganization } from '../platform/scope';
+
+// Conditions on `work_orders`. The lists and the figures that open them share these, and so always agree.
+
+export const visibleTo = (caller: Member) =>
+  caller.role === 'technician'
+    ? sql<boolean>`(${inOrganization(caller, 'work_orders')} and work_orders.assignee_id = ${caller.id})`
+    : atOwnSites(caller, 'work_orders');
+
+/** Neither done nor cancelled. */
+export const isOpenOrder = sql<boolean>`(work_orders.closed_at is null)`;
+
+export const isUnassignedOrder = sql<boolean>`(${isOpenOrder} and work_orders.assignee_id is null)`;
+
+export const isOverdueOrder = (now: Instant) =>
+  sql<boolean>`(${isOpenOrder} and work_orders.due_at is not null and work_orders.due_at < ${now})`;
+
+/** PM compliance's denominator: preventive orders that are done or whose original due time has passed. */
+export const countsForCompliance = (now: Instant) =>
+  sql<boolean>`(work_orders.plan_date is not null and (work_orders.completed_at is not null or work_orders.plan_due_at < ${now}))`;
+
+/** Its numerator. */
+export const wasDoneAsPlanned = sql<boolean>`(work_orders.plan_date is not null and (work_orders.completed_at <= work_orders.plan_due_at) is true)`;

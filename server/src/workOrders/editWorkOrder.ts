@@ -1,0 +1,53 @@
+import type { Received } from '@keyround/core/api/contract';
+import { Problem } from '@keyround/core/problems/problem';
+import { isDeepStrictEqual } from 'node:util';
+import type { MemberContext } from '../platform/context';
+import { getSite } from '../sites/readSites';
+import { assignment } from './assign';
+import { changeOrder, lockOrder, type Change } from './changeOrder';
+import { labourCorrection } from './labour';
+import type { OrderRow } from './orderRow';
+import { checkAssetIsAt, checklistFrom, dueColumns, getAssignee } from './references';
+
+type Input = Received<'editWorkOrder'>;
+
+async function fieldEdit(ctx: MemberContext, order: OrderRow, input: Input): Promise<Change | undefined> {
+  const { title, description, priority, asset_id } = input;
+  const { timezone } = await getSite(ctx, { id: order.site_id });
+  const checklist = input.checklist && checklistFrom(input.checklist, order.checklist);
+  const changed = Object.entries({
+    title,
+    description,
+    priority,
+    asset_id,
+    checklist,
+    ...dueColumns(input, timezone),
+  }).filter(
+    ([field, value]) => value !== undefined && !isDeepStrictEqual(value, order[field as keyof OrderRow]),
+  );
+  if (changed.length === 0) return undefined;
+  const set: Partial<OrderRow> = Object.fromEntries(changed);
+  if (set.asset_id) await checkAssetIsAt(ctx, set.asset_id, order.site_id);
+  return { set, entries: [{ kind: 'edited', detail: { fields: Object.keys(set) } }] };
+}
+
+async function reassignment(ctx: MemberContext, order: OrderRow, { assignee_id }: Input) {
+  if (assignee_id === undefined || assignee_id === order.assignee_id) return undefined;
+  if (assignee_id === null) throw new Problem('assignee_required');
+  return assignment(order, await getAssignee(ctx, assignee_id, [order.site_id]));
+}
+
+export async function editWorkOrder(ctx: MemberContext, input: Input) {
+  const order = await lockOrder(ctx, input.id);
+  const edits = [await fieldEdit(ctx, order, input), await reassignment(ctx, order, input)];
+  if (order.closed_at && edits.some(Boolean)) throw new Problem('order_closed');
+  const changes = [...edits, await labourCorrection(ctx, order, input)].filter(
+    (change) => change !== undefined,
+  );
+  if (changes.length === 0) return order.id;
+  await changeOrder(ctx, ctx.caller.id, order, {
+    set: changes.reduce((all, { set }) => ({ ...all, ...set }), {}),
+    entries: changes.flatMap(({ entries }) => entries),
+  });
+  return order.id;
+}

@@ -1,0 +1,99 @@
+import type { Received } from '@keyround/core/api/contract';
+import type { OrderFilters } from '@keyround/core/workOrders/contract';
+import { sql, type Expression } from 'kysely';
+import type { MemberContext } from '../platform/context';
+import { holdsText, isAnyOf, matching } from '../platform/database/conditions';
+import { readPage } from '../platform/database/paging';
+import { inOrganization } from '../platform/scope';
+import { endOfDay, startOfDay } from '../platform/wallClock';
+import {
+  countsForCompliance,
+  isOpenOrder,
+  isOverdueOrder,
+  isUnassignedOrder,
+  visibleTo,
+  wasDoneAsPlanned,
+} from './conditions';
+import { orderSummaries } from './readOrders';
+
+const sortKeys = {
+  number: [],
+  title: [sql.ref('sort_title')],
+  priority: [sql.ref('priority')],
+  due: [sql`coalesce(due_at, 'infinity')`],
+  cost: [sql.ref('cost')],
+};
+
+function answersSearch({ caller }: MemberContext, q: string) {
+  const number = /^#?(\d{1,9})$/.exec(q)?.[1];
+  const assets = sql`select id from assets where ${inOrganization(caller, 'assets')} and ${holdsText('assets.search', q)}`;
+  return sql<boolean>`(${holdsText('sort_title', q)} or asset_id = any(array(${assets})) ${number ? sql`or number = ${number}` : sql``})`;
+}
+
+/** Each site counts its days by its own clock. */
+async function fallsInRange(
+  { db, caller }: MemberContext,
+  { from = '1800-01-01', to = '2199-12-31', dated }: OrderFilters,
+) {
+  if (dated === 'planned') return sql<boolean>`plan_date between ${from} and ${to}`;
+  const zones = await db
+    .selectFrom('sites')
+    .select(['timezone', sql<string[]>`array_agg(id)`.as('ids')])
+    .where(inOrganization(caller, 'sites'))
+    .groupBy('timezone')
+    .execute();
+  const column = sql.ref(dated === 'completed' ? 'completed_at' : 'work_orders.created_at');
+  const inZones = zones.map(
+    ({ timezone, ids }) =>
+      sql`(${isAnyOf('work_orders.site_id', ids)} and ${column} between ${startOfDay(from, timezone)} and ${endOfDay(to, timezone)})`,
+  );
+  return sql<boolean>`(${sql.join([sql`false`, ...inZones], sql` or `)})`;
+}
+
+const whether = (wanted: boolean | undefined, condition: Expression<boolean>) =>
+  wanted !== undefined && (wanted ? condition : sql<boolean>`not ${condition}`);
+
+async function conditionsOf(ctx: MemberContext, filters: OrderFilters) {
+  const { q, site_id, status, priority, source, source_id, asset_id, assignee_id, compliance } = filters;
+  return [
+    visibleTo(ctx.caller),
+    matching({
+      'work_orders.site_id': site_id,
+      'work_orders.status': status,
+      priority,
+      source,
+      source_id,
+      asset_id,
+      assignee_id,
+    }),
+    whether(filters.open, isOpenOrder),
+    whether(filters.overdue, isOverdueOrder(ctx.now)),
+    whether(filters.unassigned, isUnassignedOrder),
+    compliance && countsForCompliance(ctx.now),
+    compliance && compliance !== 'counted' && whether(compliance === 'on_time', wasDoneAsPlanned),
+    q && answersSearch(ctx, q),
+    (filters.from ?? filters.to) && (await fallsInRange(ctx, { dated: compliance && 'planned', ...filters })),
+  ].filter((condition) => typeof condition === 'object');
+}
+
+export async function listWorkOrders(ctx: MemberContext, input: Received<'listWorkOrders'>) {
+  const conditions = await conditionsOf(ctx, input);
+  const orders = orderSummaries(ctx).where((eb) => eb.and(conditions));
+  return readPage(orders, input, { by: [...sortKeys[input.sort], 'number'], direction: input.direction });
+}
+
+export const countWorkOrders = (
+  { db, caller, now }: MemberContext,
+  { site_id }: Received<'countWorkOrders'>,
+) =>
+  db
+    .selectFrom('work_orders')
+    .select([
+      sql<number>`count(*)`.as('open'),
+      sql<number>`count(*) filter (where ${isOverdueOrder(now)})`.as('overdue'),
+      sql<number>`count(*) filter (where ${isUnassignedOrder})`.as('unassigned'),
+    ])
+    .where(visibleTo(caller))
+    .where(isOpenOrder)
+    .where(matching({ site_id }))
+    .executeTakeFirstOrThrow();

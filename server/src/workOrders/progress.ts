@@ -1,0 +1,48 @@
+import type { Received } from '@keyround/core/api/contract';
+import { Problem } from '@keyround/core/problems/problem';
+import { answeredStep, stepDetail, withStep } from '@keyround/core/workOrders/checklist';
+import { isClosed, mayCancel, transitionProblem } from '@keyround/core/workOrders/transitions';
+import { emit, type MemberContext } from '../platform/context';
+import { admitWorkAfterCancel, changeOrder, lockOrder } from './changeOrder';
+import { madeAt } from './timeline';
+
+export async function setWorkOrderStatus(ctx: MemberContext, input: Received<'setWorkOrderStatus'>) {
+  const { status } = input;
+  const order = await lockOrder(ctx, input.id, input.at);
+  const entries = [{ ...input, kind: status as Exclude<typeof status, 'open'> }];
+  if (status === 'cancelled' && !mayCancel(ctx.caller, order)) throw new Problem('forbidden');
+  const isWork = status === 'in_progress' || status === 'on_hold' || status === 'done';
+  if (isWork && (await admitWorkAfterCancel(ctx, order, input))) {
+    await changeOrder(ctx, ctx.caller.id, order, { entries });
+    return order.id;
+  }
+  const problem = transitionProblem(order, status, input.note);
+  if (problem) throw problem;
+  const at = madeAt(ctx, input);
+  const set = {
+    status,
+    started_at: order.started_at ?? (isWork ? at : null),
+    closed_at: isClosed(status) ? at : null,
+  };
+  await changeOrder(ctx, ctx.caller.id, order, { set, entries });
+  return order.id;
+}
+
+export async function answerStep(ctx: MemberContext, input: Received<'answerStep'>) {
+  const order = await lockOrder(ctx, input.id, input.at);
+  if (order.closed_at && !(await admitWorkAfterCancel(ctx, order, input))) throw new Problem('order_closed');
+  const step = answeredStep(order.checklist, { ...input, at: input.at ?? ctx.now });
+  if (step instanceof Problem) throw step;
+  await changeOrder(ctx, ctx.caller.id, order, {
+    set: { checklist: withStep(order.checklist, step.key, step) },
+    entries: [{ ...input, kind: 'step', detail: stepDetail(step) }],
+  });
+  return order.id;
+}
+
+export async function commentOnWorkOrder(ctx: MemberContext, input: Received<'commentOnWorkOrder'>) {
+  const order = await lockOrder(ctx, input.id, input.at);
+  await changeOrder(ctx, ctx.caller.id, order, { entries: [{ ...input, kind: 'comment' }] });
+  await emit(ctx, 'work_order.commented', { order, actorId: ctx.caller.id, note: input.note });
+  return order.id;
+}

@@ -1,0 +1,116 @@
+import { DAY_MS, plusMs } from '@keyround/core/values/time';
+import type { Step } from '@keyround/core/workOrders/checklist';
+import type { OrderEvent, Origin } from '@keyround/core/workOrders/records';
+import { sql } from 'kysely';
+import { photosOf } from '../photos/readPhotos';
+import type { MemberContext } from '../platform/context';
+import { notFound } from '../platform/database/conditions';
+import { inOrganization } from '../platform/scope';
+import { isOpenOrder, isOverdueOrder, visibleTo } from './conditions';
+import { partsOfOrder, rateOfOrder } from './costing';
+
+const MAX_KEPT_ORDERS = 1000;
+const KEPT_AFTER_CLOSING_MS = DAY_MS;
+
+/** Not yet limited to what the caller may see. */
+export const orderSummaries = ({ db, now }: MemberContext) =>
+  db
+    .selectFrom('work_orders')
+    .leftJoin('assets', (join) =>
+      join.onRef('assets.org_id', '=', 'work_orders.org_id').onRef('assets.id', '=', 'work_orders.asset_id'),
+    )
+    .select([
+      'work_orders.id',
+      'work_orders.org_id',
+      'work_orders.site_id',
+      'work_orders.status',
+      'work_orders.created_at',
+      'number',
+      'asset_id',
+      'source',
+      'source_id',
+      'title',
+      'work_orders.description',
+      'priority',
+      'assignee_id',
+      'due_at',
+      'due_date',
+      'skipped_dates',
+      'labour_hours',
+      'cost',
+      'work_orders.created_by',
+      'completed_at',
+      'assets.code as asset_code',
+      'assets.name as asset_name',
+      sql<string | null>`(select name from users where id = assignee_id)`.as('assignee_name'),
+      rateOfOrder.as('labour_rate'),
+      isOverdueOrder(now).as('overdue'),
+    ]);
+
+const ISO_8601 = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+const eventsOfOrder = sql<OrderEvent[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', event.id, 'kind', kind, 'note', note, 'detail', detail, 'after_close', after_close, 'flags', flags,
+    'user_id', user_id, 'user_name', (select name from users where id = user_id),
+    'at', to_char(at, ${ISO_8601}), 'received_at', to_char(received_at, ${ISO_8601}),
+    'photos', ${photosOf('work_order_event', 'event')}
+  ) order by kind <> 'created', at, position), '[]')
+  from work_order_events event where event.org_id = work_orders.org_id and event.work_order_id = work_orders.id
+)`;
+
+const wholeOrders = (ctx: MemberContext) =>
+  orderSummaries(ctx)
+    .innerJoin('sites', (join) =>
+      join.onRef('sites.org_id', '=', 'work_orders.org_id').onRef('sites.id', '=', 'work_orders.site_id'),
+    )
+    .select([
+      'sites.name as site_name',
+      'sites.timezone',
+      'assets.location as asset_location',
+      sql<Origin[]>`origins`.as('origins'),
+      sql<Step[]>`checklist`.as('checklist'),
+      partsOfOrder.as('parts'),
+      eventsOfOrder.as('events'),
+      photosOf('work_order', 'work_orders').as('photos'),
+    ]);
+
+export const getWorkOrder = (ctx: MemberContext, { id }: { id: string }) =>
+  wholeOrders(ctx)
+    .where(visibleTo(ctx.caller))
+    .where('work_orders.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+
+const withheld = {
+  description: '',
+  labour_rate: '0',
+  cost: '0',
+  origins: [],
+  checklist: [],
+  parts: [],
+  events: [],
+  photos: [],
+};
+
+/** The reply to a write. Someone whose work arrives after the order has changed hands learns only that it has. */
+export async function getOrderWrittenTo(ctx: MemberContext, { id }: { id: string }) {
+  const order = await wholeOrders(ctx)
+    .select(visibleTo(ctx.caller).as('visible'))
+    .where(inOrganization(ctx.caller, 'work_orders'))
+    .where('work_orders.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return order.visible ? order : { ...order, ...withheld };
+}
+
+export const getMyWorkOrders = async (ctx: MemberContext) => ({
+  orders: await wholeOrders(ctx)
+    .where(visibleTo(ctx.caller))
+    .where('assignee_id', '=', ctx.caller.id)
+    .where((eb) => eb.or([isOpenOrder, eb('closed_at', '>', plusMs(ctx.now, -KEPT_AFTER_CLOSING_MS))]))
+    .orderBy(isOpenOrder, 'desc')
+    .orderBy('priority', 'desc')
+    .orderBy('due_at')
+    .orderBy('number')
+    .limit(sql.lit(MAX_KEPT_ORDERS))
+    .execute(),
+});

@@ -1,0 +1,45 @@
+import { Problem } from '@keyround/core/problems/problem';
+import { editedChecklist, type Step, type StepInput } from '@keyround/core/workOrders/checklist';
+import type { DueInput } from '@keyround/core/workOrders/contract';
+import { assignableRoles } from '@keyround/core/workOrders/records';
+import type { Role } from '@keyround/core/access/roles';
+import { randomBytes } from 'node:crypto';
+import type { MemberContext } from '../platform/context';
+import { notFound } from '../platform/database/conditions';
+import { inOrganization, reachesSite } from '../platform/scope';
+import { endOfDay, instantAt } from '../platform/wallClock';
+import { getPerson } from '../users/getPerson';
+
+// What an order's or plan's input names, checked and made ready to store.
+
+/** A technician sees an order because it is theirs, wherever it is. A supervisor sees it only at their own sites. */
+export const canWorkAt = ({ role, site_ids }: { role: Role; site_ids: string[] }, siteId: string) =>
+  role === 'technician' || role === 'admin' || (role === 'supervisor' && site_ids.includes(siteId));
+
+export async function getAssignee(ctx: MemberContext, id: string, siteIds: string[]) {
+  const person = await getPerson(ctx, id, { roles: assignableRoles, field: 'assignee_id' });
+  if (siteIds.every((siteId) => canWorkAt(person, siteId))) return person;
+  throw new Problem('person_at_other_site', {}, { assignee_id: new Problem('person_at_other_site') });
+}
+
+export async function checkAssetIsAt({ db, caller }: MemberContext, assetId: string, siteId: string) {
+  const asset = await db
+    .selectFrom('assets')
+    .select('site_id')
+    .where(inOrganization(caller, 'assets'))
+    .where('id', '=', assetId)
+    .executeTakeFirstOrThrow(notFound);
+  if (asset.site_id === siteId) return;
+  throw reachesSite(caller, asset.site_id) ? new Problem('asset_at_other_site') : notFound();
+}
+
+/** Nothing, if the input says nothing of when the work is due. */
+export function dueColumns({ due_at, due_date, due_time }: DueInput, timeZone: string) {
+  if (due_at === undefined && due_date === undefined) return {};
+  if (!due_date) return { due_at: due_at ?? null, due_date: null };
+  if (due_time) return { due_at: instantAt(due_date, due_time, timeZone), due_date: null };
+  return { due_at: endOfDay(due_date, timeZone), due_date };
+}
+
+export const checklistFrom = (steps: StepInput[] = [], stored: Step[] = []) =>
+  editedChecklist(stored, steps, () => randomBytes(6).toString('hex'));
