@@ -1,6 +1,5 @@
 create type patrol_status as enum
   ('scheduled', 'in_progress', 'completed', 'out_of_order', 'late', 'incomplete', 'missed');
-create type scan_method as enum ('qr', 'nfc');
 
 create table checkpoints (
   org_id uuid not null,
@@ -11,6 +10,10 @@ create table checkpoints (
   lat double precision not null,
   lng double precision not null,
   instruction text not null default '',
+  qr_value text not null,
+  barcode text,
+  nfc_uid text,
+  labelled_at timestamptz not null,
   archived boolean not null default false,
   created_at timestamptz not null,
   primary key (org_id, id),
@@ -18,6 +21,8 @@ create table checkpoints (
 );
 create index checkpoints_by_name on checkpoints (org_id, sort_name, id);
 create index checkpoints_by_site on checkpoints (org_id, site_id, sort_name, id);
+create trigger checkpoint_labels after insert or update of qr_value, barcode, nfc_uid on checkpoints
+  for each row execute function keep_labels('checkpoint');
 
 create table routes (
   org_id uuid not null,
@@ -116,7 +121,7 @@ create table patrol_scans (
   checkpoint_id uuid not null,
   at timestamptz not null,
   received_at timestamptz not null,
-  method scan_method not null,
+  method label_method not null,
   lat double precision,
   lng double precision,
   accuracy_m double precision,

@@ -12,11 +12,11 @@ export type Handler<Ctx, Input, Answer> =
   ((ctx: Ctx, input: Input) => Promise<Answer>) | Write<Ctx, Input, Answer>;
 
 /** A write's result when it found its record there already, which makes a create answer 200. */
-export class AlreadyStored {
-  readonly id: string;
+export class AlreadyStored<Result = string> {
+  readonly result: Result;
 
-  constructor(id: string) {
-    this.id = id;
+  constructor(result: Result) {
+    this.result = result;
   }
 }
 
@@ -31,7 +31,7 @@ export const writeRecord = <Ctx, Input, Answer>(
 
 /** Any other write. What it returns, such as a count, is the reply and is kept for replays. */
 export const write = <Ctx, Input, Answer>(
-  run: (ctx: Ctx, input: Input) => Promise<Answer>,
+  run: (ctx: Ctx, input: Input) => Promise<Answer | AlreadyStored<Answer>>,
 ): Write<Ctx, Input, Answer> => ({
   run,
   reply: (_ctx, result: Answer) => result,

@@ -28,7 +28,7 @@ export async function runOnce({ db, now }: Context, receipt: Receipt | null, run
     }
   }
   const outcome = await run();
-  const result = outcome instanceof AlreadyStored ? outcome.id : outcome;
+  const result: unknown = outcome instanceof AlreadyStored ? outcome.result : outcome;
   if (key && result !== key.client_id) {
     await db
       .updateTable('receipts')

@@ -1,0 +1,40 @@
+import type { Received } from '@keyround/core/api/contract';
+import type { PatrolScan, RunFlag } from '@keyround/core/patrols/contract';
+import { Problem } from '@keyround/core/problems/problem';
+import type { MemberContext } from '../platform/context';
+import { AlreadyStored } from '../platform/http/handler';
+import { timingFlags } from '../platform/timingFlags';
+import { findLabelAsOf } from '../tags/labels';
+import { lockOwnRun, refuseIfFinishedBefore, rejudge } from './evidence';
+
+/** Gives the scan that counts for the checkpoint, as judged now. */
+export async function scanCheckpoint(ctx: MemberContext, input: Received<'scanCheckpoint'>) {
+  const { client_id, at, method, lat = null, lng = null, accuracy_m = null, mocked = false } = input;
+  const run = await lockOwnRun(ctx, input);
+  const label = await findLabelAsOf(ctx, input, at);
+  if (label?.owner_kind !== 'checkpoint' || !run.route.checkpoints.some(({ id }) => id === label.owner_id)) {
+    throw new Problem('not_on_route');
+  }
+  refuseIfFinishedBefore(run, at);
+
+  const flags: RunFlag[] = timingFlags(ctx, at);
+  if (label.revoked_at) flags.push('label_replaced');
+  const scan = {
+    org_id: run.org_id,
+    run_id: run.id,
+    id: client_id,
+    checkpoint_id: label.owner_id,
+    at,
+    received_at: ctx.now,
+    method,
+    lat,
+    lng,
+    accuracy_m,
+    mocked,
+    flags,
+  };
+  await ctx.db.insertInto('patrol_scans').values(scan).execute();
+  const counted = await rejudge(ctx, run, { flags });
+  const first = counted.find(({ checkpoint_id }) => checkpoint_id === scan.checkpoint_id) as PatrolScan;
+  return first.id === scan.id ? first : new AlreadyStored(first);
+}
