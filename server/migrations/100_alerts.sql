@@ -99,3 +99,6 @@ create table alert_reaches (
   foreign key (org_id, alert_id) references alerts,
   foreign key (org_id, user_id) references users (org_id, id)
 );
+
+-- Every notice for managers, and every SOS, looks for these few among all of an organization's people.
+create index users_who_manage on users (org_id, role) where role in ('admin', 'supervisor');

@@ -52,7 +52,7 @@ export const createFeatures = (): Feature[] => [
   requests,
   push,
   inbox,
-  alerts,
+  alerts(),
   audit,
   live(),
 ];

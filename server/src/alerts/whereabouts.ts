@@ -1,0 +1,60 @@
+import { HOUR_MS, isBefore, MINUTE_MS, msBetween, plusMs, type Instant } from '@keyround/core/values/time';
+import type { Received } from '@keyround/core/api/contract';
+import { sql } from 'kysely';
+import type { MemberContext } from '../platform/context';
+import { atOwnSites } from '../platform/scope';
+
+/** A shift places someone at its site from this long before it starts until this long after it ends. */
+const AROUND_SHIFT_MS = 2 * HOUR_MS;
+/** A clock that seems out by less may only have been slow to arrive. */
+const TRAVEL_MS = MINUTE_MS / 2;
+
+/** A time from the sender's clock, on ours. A position that seems an hour old sends help to the wrong place. */
+export function onOurClock({ now, deviceTime }: MemberContext, instant: Instant) {
+  const behindMs = deviceTime ? msBetween(deviceTime, now) : 0;
+  const corrected = Math.abs(behindMs) > TRAVEL_MS ? plusMs(instant, behindMs) : instant;
+  return isBefore(now, corrected) ? now : corrected;
+}
+
+/** The columns of the position that was sent, unless there is none or a newer one is known. */
+export function newerPosition(ctx: MemberContext, sent: Received<'locateSos'>, knownAt: Instant | null) {
+  const { lat, lng, accuracy_m = null } = sent;
+  const located_at = onOurClock(ctx, sent.located_at ?? sent.at);
+  if (lat === undefined || lng === undefined || (knownAt && isBefore(located_at, knownAt))) return undefined;
+  return { lat, lng, accuracy_m, located_at };
+}
+
+/**
+ * Of the caller's own sites: the one that their phone names, since it knows of check-ins that we don't yet; else that
+ * of their open check-in or run, whichever is newer; else that of their shift; else that of their earlier hold;
+ * else their first.
+ */
+export async function siteOfSos(
+  { db, caller, now }: MemberContext,
+  namedId?: string,
+  earlierId?: string | null,
+) {
+  const presentSince = sql`greatest(
+    (select in_at from stays where user_id = ${caller.id} and open and site_id = sites.id),
+    (select started_at from patrol_runs
+      where org_id = sites.org_id and guard_id = ${caller.id} and status = 'in_progress' and site_id = sites.id)
+  )`;
+  const timeFromShift = sql`(
+    select min(greatest(starts_at - ${now}, ${now} - ends_at)) from roster_entries
+    where user_id = ${caller.id} and site_id = sites.id and date >= ${now.slice(0, 10)}::date - 3
+      and starts_at <= ${plusMs(now, AROUND_SHIFT_MS)} and ends_at > ${plusMs(now, -AROUND_SHIFT_MS)}
+  )`;
+  const site = await db
+    .selectFrom('sites')
+    .select('id')
+    .where(atOwnSites(caller, 'sites', 'id'))
+    .where('archived', 'is', false)
+    .orderBy(sql`id is not distinct from ${namedId ?? null}`, 'desc')
+    .orderBy(presentSince, (order) => order.desc().nullsLast())
+    .orderBy(timeFromShift)
+    .orderBy(sql`array_position(${[earlierId ?? null, ...caller.siteIds]}::uuid[], id)`)
+    .orderBy('created_at')
+    .limit(1)
+    .executeTakeFirst();
+  return site?.id ?? null;
+}
