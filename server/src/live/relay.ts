@@ -71,6 +71,7 @@ export function createRelay<Message>({ db, settings, log }: Context, { onMessage
   async function listenUntilLost(onListening: () => void) {
     const client = new pg.Client({
       connectionString: settings.DATABASE_URL,
+      application_name: CHANNEL,
       connectionTimeoutMillis: HEARTBEAT_MS,
       query_timeout: HEARTBEAT_MS,
     });
