@@ -19,6 +19,8 @@ export interface Tagged<Data> {
 export interface Api {
   serverUrl: string;
   call<Name extends EndpointName>(name: Name, input: Sent<Name>, options?: CallOptions): Promise<Reply<Name>>;
+  /** The photo at a record's `url`, as a `data:` address: an image tag cannot send the bearer header. */
+  picture(url: string, options?: CallOptions): Promise<string>;
   /** A read with no input. Gives null if it still is what `etag` names. */
   readIfChanged<Name extends EndpointName>(
     name: Name,
@@ -37,6 +39,7 @@ type Around = <Answer>(
 /** The same API, with each request made through `around`. */
 export const wrapApi = (api: Api, around: Around): Api => ({
   serverUrl: api.serverUrl,
+  picture: (url, options = {}) => around((given) => api.picture(url, given), options),
   call: (name, input, given = {}) => around((options) => api.call(name, input, options), given),
   readIfChanged: (name, etag, given = {}) =>
     around((options) => api.readIfChanged(name, etag, options), given),

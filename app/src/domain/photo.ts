@@ -1,5 +1,6 @@
-const PHOTO_LONG_SIDE_PX = 1600;
-export const PHOTO_JPEG_QUALITY = 0.7;
+import { MAX_PHOTO_PX, PHOTO_QUALITY_PERCENT } from '@keyround/core/photos/limits';
+
+export const PHOTO_JPEG_QUALITY = PHOTO_QUALITY_PERCENT / 100;
 
 export interface PixelSize {
   width: number;
@@ -18,6 +19,6 @@ export interface PhotoLibrary {
 
 /** The size at which a picture is stored. A small one is never enlarged. */
 export function storedSize({ width, height }: PixelSize): PixelSize {
-  const scale = Math.min(1, PHOTO_LONG_SIDE_PX / Math.max(width, height));
+  const scale = Math.min(1, MAX_PHOTO_PX / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }

@@ -8,9 +8,17 @@ import { ApiError } from '../api/apiError';
 
 const CALL_TIMEOUT_MS = 20_000;
 /** On one bar of signal a photo needs longer, and would otherwise be tried for ever. */
-const UPLOAD_TIMEOUT_MS = 120_000;
+const PHOTO_TIMEOUT_MS = 120_000;
 
 type Body = { error?: ErrorBody } | string | null;
+
+const asDataAddress = (blob: Blob) =>
+  new Promise<string>((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Problem('unexpected'));
+    reader.readAsDataURL(blob);
+  });
 
 export const connectApi: Connect = ({ serverUrl, clock, language }) => {
   function request(name: EndpointName, input: object, options: CallOptions & { etag?: string } = {}) {
@@ -22,7 +30,7 @@ export const connectApi: Connect = ({ serverUrl, clock, language }) => {
         url: serverUrl + path,
         data: body,
         signal,
-        timeout: file ? UPLOAD_TIMEOUT_MS : CALL_TIMEOUT_MS,
+        timeout: file ? PHOTO_TIMEOUT_MS : CALL_TIMEOUT_MS,
         validateStatus: null,
         headers: {
           ...(file && { 'content-type': 'multipart/form-data' }),
@@ -52,6 +60,23 @@ export const connectApi: Connect = ({ serverUrl, clock, language }) => {
       const response = await request(name, {}, { ...options, etag });
       if (etag && response.status === 304) return null;
       return { data: replyIn(response), etag: response.headers.etag as string | undefined };
+    },
+    async picture(url, { accessToken, signal } = {}) {
+      const { status, headers, data } = await axios
+        .get<Blob>(serverUrl + url, {
+          signal,
+          responseType: 'blob',
+          timeout: PHOTO_TIMEOUT_MS,
+          validateStatus: null,
+          headers: { ...(accessToken && { authorization: `Bearer ${accessToken}` }) },
+        })
+        .catch(() => Promise.reject(new Problem('unreachable')));
+      if (status === 200 && headers['content-type'] === 'image/jpeg') return asDataAddress(data);
+      if (![401, 403, 404].includes(status)) throw new Problem('unreachable');
+      throw new ApiError(
+        status,
+        new Problem(status === 401 ? 'unauthenticated' : 'not_found').body(language()),
+      );
     },
   };
 };

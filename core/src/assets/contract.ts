@@ -42,7 +42,12 @@ const assetFacts = z.object({
 /** What lists, pickers and a technician's device all know of an asset. */
 export type AssetSummary = z.output<typeof assetName> & z.output<typeof assetFacts>;
 
-const listedAsset = z.object({ ...assetName.shape, ...assetFacts.shape, ...labelFields });
+const listedAsset = z.object({
+  ...assetName.shape,
+  ...assetFacts.shape,
+  ...labelFields,
+  label_url: z.string().meta({ description: 'What its QR label encodes' }),
+});
 export type ListedAsset = z.output<typeof listedAsset>;
 
 const asset = listedAsset.extend({ edited_status: status, photos: z.array(photo) });

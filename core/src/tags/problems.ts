@@ -12,4 +12,10 @@ export const tagProblems = {
     en: 'Enter the tag’s id in hexadecimal, like 04:0A:1B:2C.',
     es: 'Escribe el identificador en hexadecimal, como 04:0A:1B:2C.',
   },
+  // The app raises this one itself.
+  too_many_labels: {
+    status: 422,
+    en: 'Up to {limit} labels can be printed at once. Narrow the list with its filters.',
+    es: 'Se pueden imprimir hasta {limit} etiquetas a la vez. Acota la lista con sus filtros.',
+  },
 } satisfies ProblemEntries;

@@ -1,4 +1,6 @@
 import type { Received } from '@keyround/core/api/contract';
+import { labelUrl } from '@keyround/core/tags/labelValue';
+import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
@@ -27,6 +29,11 @@ export const listedColumns = [
   'nfc_uid',
 ] as const;
 
+const listedAssets = (ctx: MemberContext) =>
+  visibleAssets(ctx)
+    .select(listedColumns)
+    .select(sql<string>`${labelUrl(ctx.settings.PUBLIC_URL, '')} || qr_value`.as('label_url'));
+
 /** How other features check an `asset_id` that they were handed. */
 export const findAsset = (ctx: MemberContext, { id }: { id: string }) =>
   visibleAssets(ctx)
@@ -35,14 +42,14 @@ export const findAsset = (ctx: MemberContext, { id }: { id: string }) =>
     .executeTakeFirstOrThrow(notFound);
 
 export const getAsset = (ctx: MemberContext, { id }: { id: string }) =>
-  visibleAssets(ctx)
-    .select([...listedColumns, 'edited_status', photosOf('asset', 'assets').as('photos')])
+  listedAssets(ctx)
+    .select(['edited_status', photosOf('asset', 'assets').as('photos')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 
 export function listAssets(ctx: MemberContext, input: Received<'listAssets'>) {
   const { site_id, category, status } = input;
-  let assets = visibleAssets(ctx).select(listedColumns).where(matching({ site_id, category, status }));
+  let assets = listedAssets(ctx).where(matching({ site_id, category, status }));
   if (input.q) assets = assets.where(holdsText('search', input.q));
   return readPage(assets, input, { by: ['sort_name', 'id'] });
 }
