@@ -1,16 +1,28 @@
 import { z } from 'zod';
+import { roles } from '../access/roles';
 import type { Endpoints } from '../api/endpoint';
 import * as input from '../api/inputs';
 import * as reply from '../api/replies';
 import { refusedAs } from '../problems/validation';
+import { user } from '../users/contract';
 
 export const MIN_PASSWORD_CHARS = 8;
+export const LINK_MINUTES = 15;
+export const signUpModes = ['open', 'invite'] as const;
 
-const secret = input.verbatim(512).min(1);
+export const secret = input.verbatim(512).min(1);
 const tokens = z.object({ access_token: z.string(), refresh_token: z.string() });
 export type Tokens = z.output<typeof tokens>;
 
 export const authEndpoints = {
+  describeServer: {
+    summary: 'Tell a phone that this is a Keyround server, and who may sign up',
+    method: 'GET',
+    path: '/server',
+    permission: 'public',
+    reply: z.object({ product: z.literal('Keyround'), sign_up: z.enum(signUpModes) }),
+    records: [],
+  },
   sendMagicLink: {
     summary: 'Mail a sign-in link and code',
     method: 'POST',
@@ -19,6 +31,21 @@ export const authEndpoints = {
     input: z.object({ email: input.email }),
     reply: reply.nothing,
     status: 202,
+    records: [],
+  },
+  describeLink: {
+    summary: 'Tell what a mailed token would do, without using it up',
+    method: 'POST',
+    path: '/auth/link',
+    permission: 'public',
+    input: z.object({ token: secret }),
+    reply: z.object({
+      purpose: z.enum(['sign_in', 'invite', 'address_change']),
+      email: z.string(),
+      invite: z
+        .object({ organization_name: z.string(), sender_name: z.string(), role: z.enum(roles) })
+        .optional(),
+    }),
     records: [],
   },
   verifySignIn: {
@@ -60,6 +87,30 @@ export const authEndpoints = {
     reply: reply.nothing,
     records: [],
   },
+  signOutEverywhere: {
+    summary: 'End all of one’s sessions',
+    method: 'POST',
+    path: '/me/sign-out',
+    permission: 'account',
+    reply: reply.nothing,
+    records: [],
+  },
+  signOutUser: {
+    summary: 'End all of a person’s sessions, as when their phone is lost',
+    method: 'POST',
+    path: '/users/{id}/sign-out',
+    permission: 'users.manage',
+    reply: user,
+    records: ['user'],
+  },
+  getSignInState: {
+    summary: 'Read how one’s account is signed in to',
+    method: 'GET',
+    path: '/me/sign-in',
+    permission: 'account',
+    reply: z.object({ has_password: z.boolean(), needs_current_password: z.boolean(), sessions: z.number() }),
+    records: ['user'],
+  },
   setPassword: {
     summary: 'Set or change one’s password',
     method: 'PUT',
@@ -71,5 +122,14 @@ export const authEndpoints = {
     }),
     reply: reply.nothing,
     records: ['user'],
+  },
+  leaveOrganization: {
+    summary:
+      'Leave an organization that nobody else has joined, and carry on in a new account with these tokens',
+    method: 'POST',
+    path: '/me/leave',
+    permission: 'account',
+    reply: tokens,
+    records: [],
   },
 } as const satisfies Endpoints;

@@ -19,15 +19,40 @@ export const organization = z.object({
   created_at: reply.instant,
 });
 
+const organizationInput = z.object({
+  name: input.line,
+  timezone: input.timeZone,
+  currency: currency.optional(),
+});
+/** Only managers are told the rate. */
+export const ratedOrganization = organization.extend({ labour_rate: reply.decimal.optional() });
+
 export const organizationEndpoints = {
   createOrganization: {
     summary: 'Create an organization, with the caller as its admin',
     method: 'POST',
     path: '/organizations',
     permission: 'account',
-    input: z.object({ name: input.line, timezone: input.timeZone, currency: currency.optional() }),
-    reply: organization,
+    input: organizationInput,
+    reply: ratedOrganization,
     status: 201,
     records: ['organization', 'user'],
+  },
+  getOrganization: {
+    summary: 'Read one’s organization',
+    method: 'GET',
+    path: '/organizations/{id}',
+    permission: 'organization.read',
+    reply: ratedOrganization,
+    records: ['organization'],
+  },
+  editOrganization: {
+    summary: 'Edit one’s organization',
+    method: 'PATCH',
+    path: '/organizations/{id}',
+    permission: 'organization.manage',
+    input: organizationInput.extend({ labour_rate: input.price, emergency_phone: input.phone }).partial(),
+    reply: ratedOrganization,
+    records: ['organization'],
   },
 } as const satisfies Endpoints;

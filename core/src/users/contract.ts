@@ -19,15 +19,26 @@ const me = z.object({
 });
 export type Me = z.output<typeof me>;
 
-const user = z.object({
+export const user = z.object({
   id: reply.id,
+  org_id: reply.id,
   name: z.string(),
   phone: z.string(),
   role: z.enum(roles),
   site_ids: z.array(reply.id),
   active: z.boolean(),
+  deleted: z.boolean(),
+  // Only managers are told the rest.
+  email: z.string().optional(),
+  staff_number: z.string().optional(),
+  labour_rate: reply.decimal.nullable().optional(),
+  last_seen_at: reply.instant.nullable().optional(),
 });
 export type User = z.output<typeof user>;
+
+const userInFull = user.extend({ pending_email: z.string().nullable().optional() });
+
+export const siteIds = input.ids(1000);
 
 export const userEndpoints = {
   getMe: {
@@ -47,6 +58,15 @@ export const userEndpoints = {
     reply: me,
     records: ['user'],
   },
+  deleteMe: {
+    summary:
+      'Delete one’s account. Contact details and selfies go, and the organization keeps its work records',
+    method: 'DELETE',
+    path: '/me',
+    permission: 'account',
+    reply: reply.nothing,
+    records: [],
+  },
   listUsers: {
     summary: 'List the people that the caller may see, by name',
     method: 'GET',
@@ -64,7 +84,45 @@ export const userEndpoints = {
     method: 'GET',
     path: '/users/{id}',
     permission: 'users.read',
-    reply: user,
+    reply: userInFull,
+    records: ['user'],
+  },
+  editUser: {
+    summary: 'Edit, deactivate or reactivate a person. A new address counts once they confirm it by mail',
+    method: 'PATCH',
+    path: '/users/{id}',
+    permission: 'users.manage',
+    input: z
+      .object({
+        name: input.line,
+        email: input.email,
+        phone: input.phone,
+        staff_number: input.text(40),
+        role: z.enum(roles),
+        site_ids: siteIds,
+        labour_rate: input.price.nullable(),
+        active: z.boolean(),
+        /** Who takes over the work of someone being deactivated. */
+        successor_id: input.id.nullable(),
+      })
+      .partial(),
+    reply: userInFull,
+    records: ['user', 'roster_entry', 'work_order', 'pm_plan'],
+  },
+  getHandover: {
+    summary: 'Count the work that deactivating a person would hand over',
+    method: 'GET',
+    path: '/users/{id}/handover',
+    permission: 'users.manage',
+    reply: z.object({ user, shifts: z.number(), work_orders: z.number(), pm_plans: z.number() }),
+    records: ['user', 'roster_entry', 'work_order', 'pm_plan'],
+  },
+  deleteUser: {
+    summary: 'Delete the account of a deactivated person, who cannot sign in to do it',
+    method: 'DELETE',
+    path: '/users/{id}',
+    permission: 'users.manage',
+    reply: userInFull,
     records: ['user'],
   },
 } as const satisfies Endpoints;

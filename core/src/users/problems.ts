@@ -16,4 +16,25 @@ export const userProblems = {
     en: 'This person does not work at that site.',
     es: 'Esta persona no trabaja en esa sede.',
   },
+  last_admin: {
+    status: 409,
+    en: 'An organization needs an administrator. Make someone else one first.',
+    es: 'La organización necesita un administrador. Nombra antes a otra persona.',
+  },
+  account_deleted: {
+    status: 409,
+    en: 'This account was deleted. Invite the person again instead.',
+    es: 'Esta cuenta se eliminó. Vuelve a invitar a la persona.',
+  },
+  still_active: {
+    status: 409,
+    en: 'Deactivate this person before deleting their account.',
+    es: 'Desactiva a esta persona antes de eliminar su cuenta.',
+  },
+  address_taken: {
+    status: 409,
+    field: 'email',
+    en: 'Another account already has this address.',
+    es: 'Otra cuenta ya tiene este correo.',
+  },
 } satisfies ProblemEntries;

@@ -1,18 +1,36 @@
+import { transact } from '../platform/database/transact';
 import type { Feature } from '../platform/feature';
-import { write } from '../platform/http/handler';
+import { write, writeRecord } from '../platform/http/handler';
+import { dropLapsedThrottles } from '../platform/throttle';
+import { getUser } from '../users/readUsers';
+import { describeLink } from './describeLink';
+import { leaveOrganization } from './leaveOrganization';
+import { getSignInState, setPassword, signIn } from './passwords';
 import { sendMagicLink } from './sendMagicLink';
-import { setPassword, signIn } from './passwords';
-import { refreshTokens, signOut } from './sessions';
+import { dropExpiredSessions, endSessions, refreshTokens, signOut } from './sessions';
+import { signOutEverywhere, signOutUser } from './signOutEverywhere';
 import { verifySignIn } from './verifySignIn';
 
 export const auth: Feature = {
   routes: {
-    sendMagicLink: write(sendMagicLink),
+    describeServer: ({ settings }) => Promise.resolve({ product: 'Keyround', sign_up: settings.SIGN_UP }),
+    sendMagicLink,
+    describeLink,
+    getSignInState,
     verifySignIn: write(verifySignIn),
     refreshTokens: write(refreshTokens),
     signOut: write(signOut),
-    // Hashing is slow, so these hold no transaction; nor may a password reach a receipt's quick hash.
+    signOutEverywhere: write(signOutEverywhere),
+    signOutUser: writeRecord(signOutUser, getUser),
+    // No receipts: neither a password nor a token may be kept in one. Hashing is slow, too, and holds no transaction.
     signIn,
     setPassword,
+    leaveOrganization: (ctx) => transact(ctx, leaveOrganization),
+  },
+  // Otherwise reactivating someone would bring a lost phone back to life.
+  on: { 'user.deactivated': (ctx, { userId }) => endSessions(ctx, userId) },
+  sweeps: {
+    dropExpiredSessions: { everyMinutes: 60, run: dropExpiredSessions },
+    dropLapsedThrottles: { everyMinutes: 15, run: dropLapsedThrottles },
   },
 };

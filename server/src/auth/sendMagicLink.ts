@@ -1,11 +1,15 @@
 import type { Received } from '@keyround/core/api/contract';
+import { LINK_MINUTES } from '@keyround/core/auth/contract';
 import { MINUTE_MS, plusMs } from '@keyround/core/values/time';
 import { randomInt } from 'node:crypto';
 import type { RequestContext } from '../platform/context';
+import { transact } from '../platform/database/transact';
 import { queueMail } from '../platform/mail/queue';
 import { randomToken, secretHash } from '../platform/secrets';
+import { spend } from '../platform/throttle';
+import { languageAt, linkWith } from '../users/letters';
+import { linksFromOneSender, unusedLinks } from './throttles';
 
-const LINK_MINUTES = 15;
 const CODE_DIGITS = 6;
 
 const wording = {
@@ -25,8 +29,10 @@ const wording = {
   },
 };
 
-export async function sendMagicLink(ctx: RequestContext, { email }: Received<'sendMagicLink'>) {
-  const { db, settings, now, language } = ctx;
+async function mailLink(ctx: RequestContext, email: string) {
+  const { db, settings, now } = ctx;
+  await spend(ctx, unusedLinks, email);
+  const language = await languageAt(ctx, email, ctx.language);
   const token = randomToken();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   await db
@@ -44,10 +50,16 @@ export async function sendMagicLink(ctx: RequestContext, { email }: Received<'se
     language,
     subject: words.subject,
     paragraphs: [words.text],
-    action: { label: words.action, url: `${settings.PUBLIC_URL}/link#token=${token}` },
+    action: { label: words.action, url: linkWith(settings, token) },
     code: { label: words.code, value: code },
     footnote: words.footnote,
   };
   await queueMail(ctx, letter, { awaited: true });
+}
+
+export async function sendMagicLink(ctx: RequestContext, { email }: Received<'sendMagicLink'>) {
+  // Counted before the transaction, so that a shift behind one address doesn't queue on one row.
+  await spend(ctx, linksFromOneSender, ctx.ip);
+  await transact(ctx, (tx) => mailLink(tx, email));
   return {};
 }

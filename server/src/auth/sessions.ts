@@ -2,7 +2,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { Problem } from '@keyround/core/problems/problem';
 import { DAY_MS, MINUTE_MS, plusMs } from '@keyround/core/values/time';
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../platform/context';
+import { emit, type Context } from '../platform/context';
 import { randomToken, secretHash } from '../platform/secrets';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
@@ -56,11 +56,44 @@ export async function refreshTokens(ctx: Context, input: Received<'refreshTokens
   return issueTokens(ctx, session, hash);
 }
 
-export async function signOut({ db, settings }: Context, input: Received<'signOut'>) {
+export async function signOut(ctx: Context, input: Received<'signOut'>) {
+  const { db, settings } = ctx;
   const session = db
     .selectFrom('session_tokens')
     .select('session_id')
     .where('refresh_hash', '=', secretHash(settings, input.refresh_token));
-  await db.deleteFrom('sessions').where('id', 'in', session).execute();
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('id', 'in', session)
+    .returning('user_id')
+    .executeTakeFirst();
+  if (ended) await emit(ctx, 'user.access_changed', { userId: ended.user_id });
   return {};
+}
+
+/** Ends a person's sessions, and spends the mailed links that could start another. */
+export async function endSessions(ctx: Context, userId: string, { except }: { except?: string } = {}) {
+  const { db } = ctx;
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('id', 'is distinct from', except ?? null)
+    .execute();
+  const address = db.selectFrom('users').select('email').where('id', '=', userId);
+  await db.deleteFrom('sign_in_links').where('email', '=', address).execute();
+  await emit(ctx, 'user.access_changed', { userId });
+}
+
+export async function dropExpiredSessions({ db, now }: Context) {
+  const liveTokens = db
+    .selectFrom('session_tokens')
+    .select('session_id')
+    .where('refresh_expires_at', '>', now);
+  await db
+    .deleteFrom('sessions')
+    .where('started_at', '<', plusMs(now, -REFRESH_LIFETIME_MS))
+    .where(({ not, exists, ref }) => not(exists(liveTokens.where('session_id', '=', ref('sessions.id')))))
+    .execute();
+  await db.deleteFrom('sign_in_links').where('expires_at', '<=', now).execute();
+  await db.deleteFrom('address_changes').where('expires_at', '<=', now).execute();
 }

@@ -1,7 +1,21 @@
 import type { Feature } from '../platform/feature';
-import { write } from '../platform/http/handler';
-import { createInvite } from './createInvite';
+import { write, writeRecord } from '../platform/http/handler';
+import { acceptInvite, declineInvite, declineMailedInvite, dropUnansweredInvites } from './answerInvite';
+import { getInvite, getMyOffers, listInvites } from './readInvites';
+import { createInvite, createInvites, resendInvite, revokeInvite } from './sendInvites';
 
 export const invites: Feature = {
-  routes: { createInvite: write(createInvite) },
+  routes: {
+    listInvites,
+    getInvite,
+    getMyOffers,
+    createInvite: writeRecord(createInvite, getInvite),
+    createInvites: write(createInvites),
+    resendInvite: writeRecord(resendInvite, getInvite),
+    revokeInvite: write(revokeInvite),
+    acceptInvite: write(acceptInvite),
+    declineInvite: write(declineInvite),
+    declineMailedInvite: write(declineMailedInvite),
+  },
+  sweeps: { dropUnansweredInvites: { everyMinutes: 60, run: dropUnansweredInvites } },
 };

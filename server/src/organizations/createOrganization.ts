@@ -4,10 +4,17 @@ import type { AccountContext } from '../platform/context';
 import { columnsOf } from '../platform/database/conditions';
 import { newRecordId } from '../platform/http/handler';
 
-export async function createOrganization(
-  { db, caller, now }: AccountContext,
-  input: Received<'createOrganization'>,
-) {
+/** On a server that is joined by invite only the first account may, and only while there is nothing to be invited to. */
+export async function mayCreateOrganization({ db, caller, settings }: AccountContext) {
+  if (settings.SIGN_UP === 'open') return true;
+  const accounts = db.selectFrom('users').select('id').where('deleted', 'is', false).limit(1);
+  if (await accounts.where('org_id', 'is not', null).executeTakeFirst()) return false;
+  return (await accounts.orderBy('created_order').executeTakeFirst())?.id === caller.id;
+}
+
+export async function createOrganization(ctx: AccountContext, input: Received<'createOrganization'>) {
+  const { db, caller, now } = ctx;
+  if (!(await mayCreateOrganization(ctx))) throw new Problem('sign_up_by_invite');
   const id = newRecordId(input);
   await db
     .insertInto('organizations')

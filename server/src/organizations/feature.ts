@@ -1,8 +1,13 @@
 import type { Feature } from '../platform/feature';
 import { writeRecord } from '../platform/http/handler';
 import { createOrganization } from './createOrganization';
-import { readOrganization } from './readOrganization';
+import { editOrganization } from './editOrganization';
+import { getOrganization, readOrganization } from './readOrganization';
 
 export const organizations: Feature = {
-  routes: { createOrganization: writeRecord(createOrganization, readOrganization) },
+  routes: {
+    getOrganization,
+    createOrganization: writeRecord(createOrganization, readOrganization),
+    editOrganization: writeRecord(editOrganization, readOrganization),
+  },
 };

@@ -1,3 +1,4 @@
+import { signUpModes } from '@keyround/core/auth/contract';
 import { z } from 'zod';
 
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -26,6 +27,12 @@ const schema = z.object({
   MAIL_FROM: z.string().includes('@', { error: 'must hold an e-mail address' }),
   FILES_DIR: z.string(),
   GOOGLE_MAPS_KEY: z.string().optional(),
+  SIGN_UP: z.enum(signUpModes, 'must be open or invite').default('open'),
+  INVITES_PER_DAY: z.coerce
+    .number('must be a whole number')
+    .int('must be a whole number')
+    .min(1, 'must be 1 or more')
+    .default(500),
   PUSH_GATEWAY_URL: z
     .url({ protocol: /^https?$/, error: 'must look like http://gateway:8088/api/push' })
     .optional(),

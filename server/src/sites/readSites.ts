@@ -1,7 +1,7 @@
 import type { Received } from '@keyround/core/api/contract';
 import type { Instant } from '@keyround/core/values/time';
 import type { MemberContext } from '../platform/context';
-import { holdsText, notFound } from '../platform/database/conditions';
+import { holdsText, isAnyOf, notFound } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites, reachesSite } from '../platform/scope';
 
@@ -14,6 +14,12 @@ export const visibleSites = ({ db, caller }: MemberContext) =>
 /** Also how other features check a `site_id` that they were handed. */
 export const getSite = (ctx: MemberContext, { id }: { id: string }) =>
   visibleSites(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** Refuses a list that holds any site beyond the caller's. */
+export async function checkSites(ctx: MemberContext, ids: string[]) {
+  const found = await visibleSites(ctx).clearSelect().select('id').where(isAnyOf('id', ids)).execute();
+  if (found.length < ids.length) throw notFound();
+}
 
 /** The site of a record made at `at`, which counts even if the caller has been moved off it since. */
 export async function getSiteAsOf(ctx: MemberContext, id: string, at: Instant) {

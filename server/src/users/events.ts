@@ -1,4 +1,7 @@
-import type { Role } from '@keyround/core/access/roles';
+import { isStaff, staffRoles, type Role } from '@keyround/core/access/roles';
+import { isDeepStrictEqual } from 'node:util';
+import { emit, type Context } from '../platform/context';
+import type { UserRecord } from './userRecord';
 
 declare module '../platform/events' {
   interface Events {
@@ -17,4 +20,24 @@ declare module '../platform/events' {
     /** Their role, sites or standing changed, or a session of theirs ended: whatever holds the old access must let go. */
     'user.access_changed': { userId: string };
   }
+}
+
+const accessOf = ({ role, active, site_ids }: UserRecord) => [role, active, site_ids];
+
+/** Tells open screens and the audit log of a change to a member. `before` is null when they join. */
+export async function announceUser<Record extends UserRecord>(
+  ctx: Context,
+  actorId: string,
+  before: Record | null,
+  after: Record,
+) {
+  const record = { type: 'user', id: after.id, orgId: after.org_id } as const;
+  const siteIds = [...new Set([...(before?.site_ids ?? []), ...after.site_ids])];
+  const audience = { alsoUsers: [after.id], alsoRoles: isStaff(after.role) ? staffRoles : [] };
+  for (const siteId of siteIds) await emit(ctx, 'record.changed', { ...record, ...audience, siteId });
+  if (after.role === 'admin' || siteIds.length === 0)
+    await emit(ctx, 'record.changed', { ...record, siteId: null, alsoUsers: [after.id] });
+  await emit(ctx, 'record.audited', { ...record, actorId, label: after.name, before, after });
+  if (before && !isDeepStrictEqual(accessOf(before), accessOf(after)))
+    await emit(ctx, 'user.access_changed', { userId: after.id });
 }

@@ -1,8 +1,21 @@
 import type { Feature } from '../platform/feature';
-import { writeRecord } from '../platform/http/handler';
+import { write, writeRecord } from '../platform/http/handler';
+import { deleteMe, deleteUser } from './deleteAccount';
 import { editMe } from './editMe';
+import { editUser } from './editUser';
+import { getHandover } from './getHandover';
 import { getMe, getUser, listUsers } from './readUsers';
 
 export const users: Feature = {
-  routes: { getMe, editMe: writeRecord(editMe, getMe), listUsers, getUser },
+  routes: {
+    getMe,
+    listUsers,
+    getUser,
+    getHandover,
+    editMe: writeRecord(editMe, getMe),
+    deleteMe: write(deleteMe),
+    editUser: writeRecord(editUser, getUser),
+    deleteUser: writeRecord(deleteUser, getUser),
+  },
+  constraints: { users_email_key: 'address_taken' },
 };

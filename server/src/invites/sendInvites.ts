@@ -1,0 +1,100 @@
+import type { Received } from '@keyround/core/api/contract';
+import { INVITE_DAYS } from '@keyround/core/invites/contract';
+import { Problem } from '@keyround/core/problems/problem';
+import { DAY_MS, plusMs } from '@keyround/core/values/time';
+import { randomUUID } from 'node:crypto';
+import { spendInvites } from '../organizations/inviteAllowance';
+import { readOrganization } from '../organizations/readOrganization';
+import type { MemberContext } from '../platform/context';
+import { isAnyOf, notFound } from '../platform/database/conditions';
+import { newRecordId } from '../platform/http/handler';
+import { queueMail } from '../platform/mail/queue';
+import { inOrganization } from '../platform/scope';
+import { randomToken, secretHash } from '../platform/secrets';
+import { checkSites } from '../sites/readSites';
+import { languageAt, linkWith } from '../users/letters';
+import { visibleUsers } from '../users/visibleUsers';
+import { announceInvite } from './events';
+import { inviteLetter } from './inviteLetter';
+import { getInvite } from './readInvites';
+
+type Draft = Pick<Received<'createInvite'>, 'email' | 'role' | 'site_ids' | 'language'> & { id: string };
+
+/** Each takes the place of the organization's earlier invite to that address, whose link stops working. */
+async function send(ctx: MemberContext, drafts: Draft[]) {
+  const { db, caller, settings, now } = ctx;
+  await spendInvites(ctx, drafts.length);
+  const organization = await readOrganization(ctx, { id: caller.orgId });
+  const sender = caller.name ? `${caller.name} (${caller.email})` : caller.email;
+  for (const { id, email, role, site_ids, language = ctx.language } of drafts) {
+    const token = randomToken();
+    const invite = {
+      org_id: caller.orgId,
+      id,
+      email,
+      role,
+      site_ids,
+      language,
+      token_hash: secretHash(settings, token),
+      invited_by: caller.id,
+      created_at: now,
+      expires_at: plusMs(now, INVITE_DAYS * DAY_MS),
+    };
+    await db
+      .insertInto('invites')
+      .values(invite)
+      .onConflict((conflict) => conflict.columns(['email', 'org_id']).doUpdateSet(invite))
+      .execute();
+    const letter = inviteLetter({
+      to: email,
+      language: await languageAt(ctx, email, language),
+      sender,
+      organization: organization.name,
+      role,
+      url: linkWith(settings, token),
+    });
+    await queueMail(ctx, letter);
+    await announceInvite(ctx, invite);
+  }
+}
+
+async function withoutMembers(ctx: MemberContext, emails: string[]) {
+  const members = await visibleUsers(ctx).select('email').where(isAnyOf('email', emails)).execute();
+  const joined = new Set(members.map(({ email }) => email));
+  return emails.filter((email) => !joined.has(email));
+}
+
+export async function createInvite(ctx: MemberContext, input: Received<'createInvite'>) {
+  await checkSites(ctx, input.site_ids);
+  if ((await withoutMembers(ctx, [input.email])).length === 0) throw new Problem('already_member');
+  const id = newRecordId(input);
+  await send(ctx, [{ ...input, id }]);
+  return id;
+}
+
+export async function createInvites(ctx: MemberContext, input: Received<'createInvites'>) {
+  await checkSites(ctx, input.site_ids);
+  const named = [...new Set(input.emails)];
+  const emails = await withoutMembers(ctx, named);
+  await send(
+    ctx,
+    emails.map((email) => ({ ...input, email, id: randomUUID() })),
+  );
+  return { invited: emails.length, already_members: named.length - emails.length };
+}
+
+export async function resendInvite(ctx: MemberContext, { id }: Received<'resendInvite'>) {
+  await send(ctx, [await getInvite(ctx, { id })]);
+  return id;
+}
+
+export async function revokeInvite(ctx: MemberContext, { id }: Received<'revokeInvite'>) {
+  const invite = await ctx.db
+    .deleteFrom('invites')
+    .where(inOrganization(ctx.caller, 'invites'))
+    .where('id', '=', id)
+    .returning(['org_id', 'id'])
+    .executeTakeFirstOrThrow(notFound);
+  await announceInvite(ctx, invite);
+  return {};
+}
