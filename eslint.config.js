@@ -24,7 +24,7 @@ export default defineConfig(
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: {
       parserOptions: {
-        project: ['./tsconfig.server.json', './tsconfig.app.json'],
+        project: ['./tsconfig.server.json', './tsconfig.app.json', './tsconfig.worker.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },

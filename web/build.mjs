@@ -4,6 +4,7 @@ import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { buildServiceWorker } from './worker/build.mjs';
 
 const served = join(import.meta.dirname, 'dist');
 const sourceMaps = join(import.meta.dirname, 'source-maps');
@@ -43,3 +44,4 @@ for (const file of readdirSync(served, { recursive: true })) {
   if (file.endsWith('.map')) renameSync(join(served, file), join(sourceMaps, basename(file)));
   else if (/\.(js|wasm)$/.test(file)) compressBeside(join(served, file));
 }
+await buildServiceWorker(served);

@@ -1,6 +1,7 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { height, radius, space } from '../theme/measures';
 import type { Tone } from '../theme/palette';
@@ -9,7 +10,16 @@ import { Button, type Action } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
-type Props = { message: string; title?: string; tone?: Tone; icon?: Glyph; action?: Action | false };
+type Props = {
+  message: string;
+  title?: string;
+  /** A lesser line under the message. */
+  note?: string;
+  tone?: Tone;
+  icon?: Glyph;
+  action?: Action | false;
+  trailing?: ReactNode;
+};
 
 export const toneIcons: Record<Tone, Glyph> = {
   neutral: InfoCircle,
@@ -19,7 +29,7 @@ export const toneIcons: Record<Tone, Glyph> = {
   danger: Danger,
 };
 
-export function Banner({ message, title, tone = 'warning', icon, action }: Props) {
+export function Banner({ message, title, note, tone = 'warning', icon, action, trailing }: Props) {
   const { washes, colors } = useTheme();
   return (
     <View
@@ -37,7 +47,13 @@ export function Banner({ message, title, tone = 'warning', icon, action }: Props
         <Text variant={title ? 'meta' : 'label'} color={tone}>
           {message}
         </Text>
+        {note ? (
+          <Text variant="meta" color={tone}>
+            {note}
+          </Text>
+        ) : null}
       </View>
+      {trailing}
       {action && (
         <View style={styles.action}>
           <Button {...action} variant="link" color={tone} />

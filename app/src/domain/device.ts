@@ -13,6 +13,7 @@ import type { Printer } from './printer';
 import type { Sounds, Vibrate } from './signals';
 import type { KeyValueStore, PhotoStore, SecretStore } from './storage';
 import type { Telephone } from './telephone';
+import type { Updates } from './updates';
 
 /** Everything that differs between a phone, a browser and development. An entry point hands it to the app. */
 export interface Device {
@@ -41,6 +42,8 @@ export interface Device {
   notifications: Notifications;
   /** Opens this app's page in the system's settings. Null in browsers, where screens explain instead. */
   openSettings: (() => Promise<void>) | null;
+  /** Absent on phones, which their stores update. */
+  updates?: Updates;
   Map: MapView;
   DateInput: DateInput;
 }

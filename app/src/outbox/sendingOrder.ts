@@ -20,11 +20,11 @@ export const nextToSend = (items: OutboxItem[], lane: Lane, kindOf: KindOf) =>
       !items.slice(0, index).some((earlier) => waitsFor(item, earlier, kindOf)),
   );
 
-/** The items that cannot go until this one has, directly or through others. */
-export function heldUpBy(blocker: OutboxItem, items: OutboxItem[], kindOf: KindOf) {
-  const stuck = [blocker];
-  for (const item of items.slice(items.indexOf(blocker) + 1)) {
-    if (stuck.some((earlier) => waitsFor(item, earlier, kindOf))) stuck.push(item);
+/** The items that cannot go until these have, directly or through others. */
+export function heldUpBy(blockers: OutboxItem[], items: OutboxItem[], kindOf: KindOf) {
+  const stuck: OutboxItem[] = [];
+  for (const item of items) {
+    if (blockers.includes(item) || stuck.some((earlier) => waitsFor(item, earlier, kindOf))) stuck.push(item);
   }
-  return stuck.slice(1);
+  return stuck.filter((item) => !blockers.includes(item));
 }

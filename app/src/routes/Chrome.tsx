@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScreenChromeContext } from '../components/screen/chrome';
 import { Segments } from '../components/screen/Segments';
 import { Avatar } from '../components/Avatar';
+import { ConnectionBanner } from '../pages/sync/ConnectionBanner';
 import { useMember } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
 import { goBack, goTo } from './navigate';
@@ -13,6 +14,7 @@ type Props = { name: string; children: ReactNode };
 /** What stands around every screen of a member's: the way back, sibling screens, and the app-wide controls. */
 export function Chrome({ name, children }: Props) {
   const me = useMember();
+  const isFocused = useIsFocused();
   const isWide = useIsWide();
   const { tabs, profile } = useMenu();
   const isTop = useNavigation().getState()?.type === 'tab';
@@ -23,6 +25,7 @@ export function Chrome({ name, children }: Props) {
     hasTabBar,
     onBack: hasTabBar || (isWide && isTop) ? undefined : goBack,
     leading: !isWide && name === tabs[0]?.key && <Avatar name={me.name} />,
+    banner: isFocused && name !== 'Sync' && <ConnectionBanner />,
     subNavigation: !isWide && siblings.length > 1 && (
       <Segments items={siblings} selected={siblings.find(({ key }) => key === name)?.key} onSelect={goTo} />
     ),

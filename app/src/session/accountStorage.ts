@@ -31,6 +31,12 @@ export async function emptyStore(store: KeyValueStore) {
 export const outboxStore = (storage: KeyValueStore, account: string) =>
   storeUnder(storage, `outbox/${account}/`);
 
+/** The ids of this server's users who have anything unsent on the device. */
+export async function peopleWithOutboxes(storage: KeyValueStore, serverUrl: string) {
+  const keys = await outboxStore(storage, serverUrl).keys('');
+  return [...new Set(keys.map((key) => key.slice(0, key.indexOf('/'))))];
+}
+
 const allCaches = (storage: KeyValueStore) => storeUnder(storage, 'cache/');
 
 export const cacheStore = (storage: KeyValueStore, account: string) =>

@@ -1,3 +1,12 @@
 import type { Screens } from '../../routes/screen';
+import { SyncScreen } from './SyncScreen';
 
-export const syncScreens = {} satisfies Screens;
+declare module '../../routes/screen' {
+  interface ScreenParams {
+    Sync: undefined;
+  }
+}
+
+export const syncScreens = {
+  Sync: { path: 'sync', component: SyncScreen, for: 'member' },
+} satisfies Screens;
