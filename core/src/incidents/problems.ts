@@ -1,3 +1,9 @@
 import type { ProblemEntries } from '../problems/entry';
 
-export const incidentProblems = {} satisfies ProblemEntries;
+export const incidentProblems = {
+  not_repairable: {
+    status: 422,
+    en: 'Only a hazard or a fault can become a work order.',
+    es: 'Solo un peligro o una avería puede convertirse en una orden de trabajo.',
+  },
+} satisfies ProblemEntries;

@@ -1,3 +1,31 @@
 import type { ProblemEntries } from '../problems/entry';
 
-export const requestProblems = {} satisfies ProblemEntries;
+export const requestProblems = {
+  already_triaged: {
+    status: 409,
+    en: 'This request has already been accepted or rejected.',
+    es: 'Esta solicitud ya se aceptó o se rechazó.',
+  },
+  not_resolved: {
+    status: 409,
+    en: 'A request can be rated once it is resolved.',
+    es: 'Podrás valorar la solicitud cuando esté resuelta.',
+  },
+  already_rated: {
+    status: 409,
+    en: 'You have already rated this request.',
+    es: 'Ya has valorado esta solicitud.',
+  },
+  order_at_other_site: {
+    status: 422,
+    field: 'work_order_id',
+    en: 'Choose a work order at the request’s own site.',
+    es: 'Elige una orden de trabajo de la misma sede que la solicitud.',
+  },
+  site_takes_no_requests: {
+    status: 422,
+    field: 'site_id',
+    en: 'This site is archived and takes no requests.',
+    es: 'Esta sede está archivada y no admite solicitudes.',
+  },
+} satisfies ProblemEntries;

@@ -1,3 +1,22 @@
 import type { Feature } from '../platform/feature';
+import { writeRecord } from '../platform/http/handler';
+import { getWorkOrder } from '../workOrders/readOrders';
+import { incidentPhotos } from './incidentPhotos';
+import { orderRepair } from './orderRepair';
+import { countIncidents, getIncident, getMyIncidents, listIncidents } from './readIncidents';
+import { reportIncident } from './reportIncident';
+import { reviewIncident } from './reviewIncident';
 
-export const incidents: Feature = {};
+export const incidents: Feature = {
+  routes: {
+    listIncidents,
+    countIncidents,
+    getMyIncidents,
+    getIncident,
+    reportIncident: writeRecord(reportIncident, getIncident),
+    reviewIncident: writeRecord(reviewIncident, getIncident),
+    orderIncidentRepair: writeRecord(orderRepair, getWorkOrder),
+    addIncidentPhoto: incidentPhotos.add,
+    getIncidentPhoto: incidentPhotos.get,
+  },
+};

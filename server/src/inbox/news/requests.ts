@@ -1,3 +1,47 @@
+import { isPoorRating } from '@keyround/core/requests/records';
+import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
+import type { RequestRow } from '../../requests/visibleRequests';
+import { siteOf } from '../details';
+import { notify } from '../notify';
 
-export const requestNews: Feature['on'] = {};
+const about = <Details>(request: RequestRow, details: Details) => ({
+  orgId: request.org_id,
+  siteId: request.site_id,
+  recordId: request.id,
+  to: 'managers' as const,
+  details: { what: request.description, place: request.location, ...details },
+});
+
+async function tellOfUrgency(ctx: Context, request: RequestRow, except: string | null) {
+  const site = await siteOf(ctx, { orgId: request.org_id, siteId: request.site_id });
+  await notify(ctx, 'request_urgent', { ...about(request, { site: site.name }), except });
+}
+
+export const requestNews: Feature['on'] = {
+  async 'incident.serious'(ctx, incident) {
+    await notify(ctx, incident.severity === 'critical' ? 'incident_critical' : 'incident_high', {
+      ...incident,
+      recordId: incident.incidentId,
+      to: 'managers',
+      except: incident.reporterId,
+      details: {
+        who: incident.reporterName,
+        site: (await siteOf(ctx, incident)).name,
+        what: incident.description,
+      },
+    });
+  },
+  async 'request.stepped'(ctx, { request, kind, note, actorId }) {
+    const news = about(request, { note });
+    if (kind === 'requester_reply') return notify(ctx, 'request_requester_reply', news);
+    await notify(ctx, `request_${kind}`, { ...news, to: [request.requester_id] });
+    if (kind !== 'received') return;
+    if (request.urgent) await tellOfUrgency(ctx, request, actorId);
+    else await notify(ctx, 'request_new', { ...news, except: actorId });
+  },
+  'request.made_urgent': (ctx, { request, actorId }) => tellOfUrgency(ctx, request, actorId),
+  async 'request.rated'(ctx, { request, rating }) {
+    if (isPoorRating(rating)) await notify(ctx, 'request_rated_poorly', about(request, { rating }));
+  },
+};

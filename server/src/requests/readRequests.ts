@@ -1,0 +1,90 @@
+import { isManager } from '@keyround/core/access/roles';
+import type { Received } from '@keyround/core/api/contract';
+import type { ServingOrder, SimilarRequest } from '@keyround/core/requests/records';
+import { sql } from 'kysely';
+import { photosOf } from '../photos/readPhotos';
+import type { MemberContext } from '../platform/context';
+import { notFound } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
+import { readPage } from '../platform/database/paging';
+import { getSite } from '../sites/readSites';
+import { similarToRequest } from './similarRequests';
+import { progressOfRequest, stepsOfRequest } from './timeline';
+import { filteredRequests, visibleRequests } from './visibleRequests';
+
+const givenOrOwn = (column: 'name' | 'phone') =>
+  sql<string>`coalesce(nullif(${sql.ref(`contact_${column}`)}, ''), ${lookUp('users', column, 'request.requester_id')}, '')`;
+
+export const contactOfRequest = [
+  givenOrOwn('name').as('contact_name'),
+  givenOrOwn('phone').as('contact_phone'),
+] as const;
+
+export const sendersColumns = [
+  'category',
+  'location',
+  'description',
+  'urgent',
+  'status',
+  'reject_reason',
+  'rating',
+  'feedback',
+  'created_at',
+  'resolved_at',
+  progressOfRequest.as('progress'),
+] as const;
+
+const servingOrder = sql<ServingOrder | null>`(
+  select json_build_object(
+    'number', number, 'title', title, 'status', work_orders.status,
+    'assignee_name', ${lookUp('users', 'name', 'work_orders.assignee_id')}
+  ) from work_orders where org_id = request.org_id and id = request.work_order_id
+)`;
+
+const listedColumns = ({ caller }: MemberContext) =>
+  [
+    ...sendersColumns,
+    ...contactOfRequest,
+    'id',
+    'site_id',
+    'channel',
+    'requester_id',
+    'asset_id',
+    'work_order_id',
+    (isManager(caller.role) ? similarToRequest : sql<SimilarRequest[]>`'[]'::json`).as('similar'),
+  ] as const;
+
+export function getRequest(ctx: MemberContext, { id }: { id: string }) {
+  const manages = isManager(ctx.caller.role);
+  return visibleRequests(ctx)
+    .select(listedColumns(ctx))
+    .select([
+      photosOf('request', 'request').as('photos'),
+      stepsOfRequest({ named: manages }).as('steps'),
+      lookUp('assets', 'name', 'request.asset_id').as('asset_name'),
+      (manages ? servingOrder : sql<ServingOrder | null>`null`).as('work_order'),
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function listRequests(ctx: MemberContext, input: Received<'listRequests'>) {
+  const { sort = isManager(ctx.caller.role) ? 'triage' : 'newest', status } = input;
+  let requests = filteredRequests(ctx, input).select(listedColumns(ctx));
+  if (sort === 'newest') return readPage(requests, input, { by: ['created_at', 'id'], direction: 'desc' });
+  // The same filter in the index's terms, so that a short queue ends the scan before the history begins.
+  if (status?.join() === 'submitted') requests = requests.where('triage_rank', '<', sql.lit(2));
+  return readPage(requests, input, { by: ['triage_rank', 'created_at', 'id'] });
+}
+
+export async function countRequests(ctx: MemberContext, { site_id }: Received<'countRequests'>) {
+  if (site_id) await getSite(ctx, { id: site_id });
+  return filteredRequests(ctx, { site_id })
+    .where(sql<boolean>`status in ('submitted', 'accepted')`)
+    .select([
+      sql<number>`count(*) filter (where status = 'submitted')`.as('submitted'),
+      sql<number>`count(*) filter (where status = 'submitted' and urgent)`.as('urgent'),
+      sql<number>`count(*) filter (where status = 'accepted')`.as('accepted'),
+    ])
+    .executeTakeFirstOrThrow();
+}
