@@ -15,12 +15,12 @@ interface RoleMenu {
   more: ScreenName[];
 }
 
-const managerTabs: Tab[] = [];
+const managerTabs: Tab[] = [{ label: 'tab.work', screens: ['Assets'] }];
 
 export const menus: Record<Role, RoleMenu> = {
   admin: { tabs: managerTabs, more: ['Sites'] },
   supervisor: { tabs: managerTabs, more: [] },
-  technician: { tabs: [{ screens: ['Today'] }], more: [] },
+  technician: { tabs: [{ screens: ['Today'] }, { screens: ['Assets'] }], more: [] },
   guard: { tabs: [{ screens: ['Today'] }], more: [] },
   occupant: { tabs: [], more: [] },
 };

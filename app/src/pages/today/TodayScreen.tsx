@@ -3,6 +3,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
+import { ScanButton } from '../tags/ScanButton';
 
 /** A guard's or technician's first screen. Each card belongs to its feature. */
 export function TodayScreen() {
@@ -16,6 +17,7 @@ export function TodayScreen() {
       home
       title={format.greeting(zoneOf(current?.id))}
       subtitle={[t(`role.${role}`), current?.name]}
+      actions={<ScanButton />}
       onRefresh={() => cache.queries.invalidateQueries()}
     />
   );

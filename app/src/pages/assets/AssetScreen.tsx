@@ -1,0 +1,47 @@
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import { Columns } from '../../components/detail/Columns';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/screen/Screen';
+import { QueryState } from '../../components/states/QueryState';
+import { useTexts } from '../../i18n/useTexts';
+import { go, useParams } from '../../routes/navigate';
+import { useAsset } from '../../services/assets';
+import { useCan, useSession } from '../../session/useSession';
+import { AssetFacts } from './AssetFacts';
+import { AssetLabel } from './AssetLabel';
+import { AssetPhotos } from './AssetPhotos';
+
+export function AssetScreen() {
+  const t = useTexts('assets');
+  const { cache } = useSession();
+  const mayManage = useCan('assets.manage');
+  const [{ id }] = useParams<'Asset'>();
+  const query = useAsset(id);
+  return (
+    <Screen
+      title={t('asset')}
+      subtitle={query.data?.code}
+      width="wide"
+      onRefresh={() => cache.refresh(['asset', 'work_order'])}
+      actions={
+        mayManage &&
+        query.data && <RoundButton icon={Edit2} label={t('edit')} onPress={() => go('AssetEditor', { id })} />
+      }
+    >
+      <QueryState query={query}>
+        {(asset) => (
+          <Columns
+            aside={
+              <>
+                {asset.photos && <AssetPhotos id={id} photos={asset.photos} />}
+                {asset.label_url && <AssetLabel asset={{ ...asset, label_url: asset.label_url }} />}
+              </>
+            }
+          >
+            <AssetFacts asset={asset} />
+          </Columns>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

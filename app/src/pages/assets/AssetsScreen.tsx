@@ -1,0 +1,139 @@
+import { assetStatuses } from '@keyround/core/assets/contract';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
+import { useState } from 'react';
+import { Chip } from '../../components/Chip';
+import { InlineLink } from '../../components/InlineLink';
+import { ChoiceChip } from '../../components/list/ChoiceChip';
+import { FilterBar } from '../../components/list/FilterBar';
+import { PagedList } from '../../components/list/PagedList';
+import { itemsOf } from '../../components/list/paging';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/screen/Screen';
+import { optionsOf } from '../../components/sheet/options';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { go, useParams } from '../../routes/navigate';
+import { useAssetCounts, useAssets } from '../../services/assets';
+import { useSites } from '../../services/sites';
+import { useCan } from '../../session/useSession';
+import { useIsWide } from '../../theme/useIsWide';
+import { SiteChip } from '../sites/SiteChip';
+import { PrintLabelsSheet } from '../tags/PrintLabelsSheet';
+import { ScanButton } from '../tags/ScanButton';
+import { useListedLabels } from '../tags/useListedLabels';
+import { useAssetLooks } from './assetLooks';
+
+export function AssetsScreen() {
+  const t = useTexts('assets');
+  const tags = useTexts('tags');
+  const common = useTexts('common');
+  const format = useFormat();
+  const isWide = useIsWide();
+  const mayManage = useCan('assets.manage');
+  const { chosen, nameOf } = useSites();
+  const { rowOf, labelOf } = useAssetLooks();
+  const [{ q, category, status }, setFilters] = useParams<'Assets'>();
+  const [printing, setPrinting] = useState(false);
+
+  const filters = { q, category, status, site_id: chosen?.id };
+  const assets = useAssets(filters);
+  const loadLabels = useListedLabels('listAssets', filters, labelOf);
+  const { categories, countOf } = useAssetCounts(chosen?.id);
+  const counted = (key: 'count' | 'downCount', count = 0) =>
+    count > 0 && t(key, { count, number: format.number(count) });
+  const filtered = Boolean(q ?? category ?? status);
+  const print = mayManage &&
+    itemsOf(assets.data).length > 0 && { label: tags('printLabels'), onPress: () => setPrinting(true) };
+  const create = () => go('NewAsset');
+
+  const header = (
+    <>
+      <FilterBar
+        search={{
+          placeholder: t('search'),
+          value: q,
+          onChange: (text) => setFilters({ q: text || undefined }),
+        }}
+      >
+        <SiteChip />
+        {categories.length > 0 && (
+          <ChoiceChip
+            label={t('category')}
+            options={optionsOf(categories, String)}
+            value={category}
+            onChange={(choice) => setFilters({ category: choice })}
+          />
+        )}
+        {assetStatuses.map((each) => (
+          <Chip
+            key={each}
+            label={t(`status.${each}`)}
+            count={q ? undefined : countOf({ category, status: each })}
+            selected={each === status}
+            onPress={() => setFilters({ status: each === status ? undefined : each })}
+          />
+        ))}
+      </FilterBar>
+      {print && !isWide && (
+        <Row justify="space-between">
+          <Text variant="label">{t(filtered ? 'matching' : 'all')}</Text>
+          <InlineLink {...print} />
+        </Row>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={[
+        counted('count', countOf({})) || t('subtitle'),
+        counted('downCount', countOf({ status: 'down' })),
+      ]}
+      scroll={false}
+      actions={
+        <>
+          {print && isWide && <RoundButton icon={Printer} {...print} />}
+          <ScanButton />
+          {mayManage && <RoundButton icon={Add} label={t('new')} variant="accent" onPress={create} />}
+        </>
+      }
+    >
+      <PagedList
+        query={assets}
+        header={header}
+        row={(asset) => ({
+          ...rowOf(asset),
+          meta: [asset.code, asset.location, !chosen && nameOf(asset.site_id)],
+        })}
+        columns={[
+          { label: common('name'), cell: (asset) => asset.name },
+          { label: t('code'), cell: (asset) => asset.code },
+          { label: t('category'), cell: (asset) => asset.category },
+          { label: t('location'), cell: (asset) => asset.location, flex: 1.5 },
+          { label: common('site'), cell: (asset) => nameOf(asset.site_id) },
+        ]}
+        onOpen={({ id }) => go('Asset', { id })}
+        filtered={filtered}
+        onClearFilters={() => setFilters({ q: undefined, category: undefined, status: undefined })}
+        empty={{
+          icon: Box,
+          title: t('empty.title'),
+          message: t(mayManage ? 'empty.message' : 'empty.others'),
+          action: mayManage && { label: t('empty.action'), onPress: create },
+        }}
+      />
+      {printing && (
+        <PrintLabelsSheet
+          message={t('printListed')}
+          loadLabels={loadLabels}
+          onClose={() => setPrinting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import Scan from 'iconsax-react-nativejs/dist/esm/Scan';
+import { RoundButton } from '../../components/RoundButton';
+import { useTexts } from '../../i18n/useTexts';
+import { go } from '../../routes/navigate';
+
+export function ScanButton() {
+  return <RoundButton icon={Scan} label={useTexts('tags')('scan')} onPress={() => go('Scanner')} />;
+}
