@@ -89,9 +89,12 @@ create table stays (
   arrival_order bigint generated always as identity,
   in_at timestamptz not null,
   in_source time_source not null,
-  out_at timestamptz check (out_at >= in_at),
+  out_at timestamptz constraint stay_runs_forward check (out_at >= in_at),
   out_source time_source check ((out_source is null) = (out_at is null)),
   check_out_id uuid,
+  -- A claim about that time waits for a decision.
+  in_claimed boolean not null,
+  out_claimed boolean not null,
   -- The person is on site now. A stay whose check-out is missing has no end, yet is not open.
   open boolean not null check (not open or (out_at is null and not cancelled)),
   cancelled boolean not null,
@@ -114,7 +117,7 @@ create unique index one_open_stay on stays (user_id) where open;
 create index stays_by_person on stays (user_id, (case when open then 'infinity' else coalesce(out_at, in_at) end));
 create index stays_by_date on stays (org_id, date, in_at, id);
 create index stays_by_site on stays (org_id, site_id, date, in_at, id);
-create index stays_unfinished on stays (org_id, site_id) where open or problem is not null;
+create index stays_unfinished on stays (org_id, site_id) where open or problem is not null or in_claimed or out_claimed;
 create index stays_unended on stays (user_id, in_at) where out_at is null and not cancelled;
 
 -- A stay's time, split among the shifts that it covers, since hours belong to each shift's own date.
@@ -134,7 +137,8 @@ create table stay_parts (
   unsettled_ms bigint not null,
   primary key (org_id, stay_id, position),
   foreign key (org_id, stay_id) references stays,
-  constraint worked_shift_stays foreign key (org_id, roster_entry_id) references roster_entries
+  -- Deferred, because stays are judged again only after a shift has been removed.
+  foreign key (org_id, roster_entry_id) references roster_entries deferrable initially deferred
 );
 create index stay_parts_by_person on stay_parts (user_id, date);
 create index stay_parts_by_entry on stay_parts (roster_entry_id) where roster_entry_id is not null;
@@ -193,7 +197,7 @@ create table corrections (
   decided_at timestamptz,
   decision_note text not null default '',
   primary key (org_id, id),
-  foreign key (org_id, stay_id) references stays,
+  foreign key (org_id, stay_id) references stays deferrable initially deferred,
   foreign key (org_id, decided_by) references users (org_id, id)
 );
 create unique index one_claimed_check_in on corrections (org_id, stay_id) where status = 'pending' and in_at is not null;

@@ -55,9 +55,9 @@ export function usePages<Name extends ListName>(name: Name, input: Sent<Name> | 
   return useInfiniteQuery({
     queryKey: [name, input, 'pages'],
     queryFn: ({ pageParam, signal }) =>
-      api.call(name, { ...input, cursor: pageParam ?? undefined } as Sent<Name>, { signal }) as Promise<
-        Page<ItemOf<Name>>
-      >,
+      api.call(name, { ...input, cursor: pageParam ?? undefined } as unknown as Sent<Name>, {
+        signal,
+      }) as Promise<Page<ItemOf<Name>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
     select: allItems<ItemOf<Name>>,

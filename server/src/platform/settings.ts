@@ -37,6 +37,7 @@ const schema = z.object({
     .url({ protocol: /^https?$/, error: 'must look like http://gateway:8088/api/push' })
     .optional(),
   APP_ID: z.string().default('app.keyround'),
+  SELFIE_RETENTION_DAYS: z.coerce.number('must be a number of days').int().min(1).max(3650).default(90),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),

@@ -1,0 +1,31 @@
+import { Problem } from '../problems/problem';
+import { daysBetween, plusDays, type CalendarDate } from './time';
+
+export const MAX_RANGE_DAYS = 366;
+
+/** Site-local dates, both ends included. */
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+/** Throws for a range that ends before it starts, or is too long for a report. */
+export function checkRange({ from, to }: DateRange) {
+  if (to < from) throw new Problem('range_backwards');
+  if (daysBetween(from, to) >= MAX_RANGE_DAYS) throw new Problem('range_too_long', { limit: MAX_RANGE_DAYS });
+}
+
+export const datesIn = ({ from, to }: DateRange) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => plusDays(from, days));
+
+export const sevenDaysFrom = (from: CalendarDate): DateRange => ({ from, to: plusDays(from, 6) });
+
+/** Monday to Sunday. */
+export const weekOf = (date: CalendarDate) =>
+  sevenDaysFrom(plusDays(date, -((new Date(date).getUTCDay() + 6) % 7)));
+
+export function monthOf(date: CalendarDate): DateRange {
+  const firstOf = (day: CalendarDate) => `${day.slice(0, 8)}01`;
+  const from = firstOf(date);
+  return { from, to: plusDays(firstOf(plusDays(from, 31)), -1) };
+}

@@ -1,0 +1,74 @@
+import { isManager } from '@keyround/core/access/roles';
+import { checkRange, type DateRange } from '@keyround/core/values/dateRange';
+import { sql } from 'kysely';
+import { leftEarly, needsSettling, shiftState, stayProblem } from '../attendance/conditions';
+import type { MemberContext } from '../platform/context';
+import { isAnyOf } from '../platform/database/conditions';
+import { inOrganization, reachesSite } from '../platform/scope';
+import { datedWithin } from '../roster/scope';
+import { belongsAt } from '../users/visibleUsers';
+
+export type Period = DateRange & { site_id?: string };
+
+/** Null for every site: an admin's view, or someone's view of their own hours. */
+function sitesOf({ caller }: MemberContext, { site_id }: Period) {
+  if (site_id) return reachesSite(caller, site_id) ? [site_id] : [];
+  return caller.role === 'supervisor' ? caller.siteIds : null;
+}
+
+/** The people who may have lines in the period. Someone who has left a site keeps their place in its history. */
+export function peopleIn(ctx: MemberContext, period: Period) {
+  checkRange(period);
+  const { db, caller } = ctx;
+  const people = db.selectFrom('users').where(inOrganization(caller, 'users'));
+  if (!isManager(caller.role)) return people.where('users.id', '=', caller.id);
+  const siteIds = sitesOf(ctx, period);
+  if (!siteIds) return people;
+  const there = sql`org_id = ${caller.orgId} and ${isAnyOf('site_id', siteIds)}`;
+  return people.where(sql<boolean>`(users.role = 'admin' or users.id in (
+    select user_id from site_members where ${there}
+    union select user_id from stays where ${there} and ${datedWithin('date', period)}
+    union select user_id from roster_entries where ${there} and ${datedWithin('date', period)}
+  ))`);
+}
+
+/**
+ * All that counts towards the pay of the enclosing query's `users` row: a line for each part of a stay, each shift and
+ * each day of leave. Timesheets, the payroll file and reports are sums of these, so they cannot disagree.
+ */
+export function linesOfPerson(ctx: MemberContext, period: Period) {
+  const siteIds = sitesOf(ctx, period);
+  const counted = (table: string) => sql`${sql.ref(`${table}.user_id`)} = users.id
+    and ${datedWithin(`${table}.date`, period)} and ${siteIds ? isAnyOf(`${table}.site_id`, siteIds) : sql`true`}`;
+  return sql`(
+    select part.date, part.site_id, inside_ms, outside_ms, unsettled_ms, 0 as scheduled_ms, 0 as late_ms, 0 as leave_ms,
+      null::leave_kind as leave, ${needsSettling(ctx.now)} as to_settle,
+      stays.flags || array[
+        ${stayProblem(ctx.now)},
+        case when in_claimed or out_claimed then 'claimed' end,
+        case when part.roster_entry_id is null then 'unscheduled' end,
+        case when 'manager' in (in_source, out_source) then 'corrected' end
+      ] as flags
+    from stay_parts part join stays on stays.org_id = part.org_id and stays.id = part.stay_id
+    where ${counted('part')}
+    union all
+    select date, site_id, 0, 0, 0,
+      case when state = 'on_leave' then 0 else length_ms end,
+      case when state = 'late' then delay_ms else 0 end,
+      case when state = 'on_leave' then length_ms else 0 end,
+      null, false,
+      array[case when state in ('late', 'absent') then state end, case when left_early then 'early_leave' end]
+    from (
+      select date, site_id, ${shiftState(ctx.now)} as state, ${leftEarly} as left_early,
+        (date_part('epoch', ends_at - starts_at) * 1000)::bigint as length_ms,
+        (date_part('epoch', arrived_at - starts_at) * 1000)::bigint as delay_ms
+      from roster_entries where ${counted('roster_entries')}
+    ) as shift
+    union all
+    select day.date, (select site_id from roster_entries where ${counted('roster_entries')} and date = day.date limit 1),
+      0, 0, 0, 0, 0, 0, kind, false, '{}'
+    from leaves, lateral (select from_date + days as date from generate_series(0, to_date - from_date) as days) as day
+    where leaves.user_id = users.id and to_date >= ${period.from} and ${datedWithin('day.date', period)}
+      and ${siteIds ? belongsAt(siteIds) : sql`true`}
+  )`;
+}

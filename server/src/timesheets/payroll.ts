@@ -1,0 +1,57 @@
+import type { LeaveKind } from '@keyround/core/roster/records';
+import { sql } from 'kysely';
+import type { MemberContext } from '../platform/context';
+import { CSV_BATCH_ROWS, csvDownload } from '../platform/csv/csvDownload';
+import { linesOfPerson, peopleIn, type Period } from './lines';
+
+type PayrollDay = Record<`${'scheduled' | 'inside' | 'outside' | 'unsettled' | 'leave'}_hours`, string> & {
+  date: string;
+  site_id: string | null;
+  leave: LeaveKind | null;
+  /** Separated by spaces. One may stand twice. */
+  flags: string;
+};
+
+// Payroll adds these rows up. At two places, 22 days of 7 h 50 would come to 172.26 and not 172.33.
+const hours = (ms: string) => sql.raw(`round(sum(${ms}_ms) / 3600000, 4) as ${ms}_hours`);
+
+/** A row for each person, date and site. */
+function payrollDays(ctx: MemberContext, period: Period) {
+  const days = sql<PayrollDay>`(
+    select date, site_id, ${sql.join(['scheduled', 'inside', 'outside', 'unsettled', 'leave'].map(hours))},
+      max(leave) as leave, string_agg(array_to_string(flags, ' '), ' ') as flags
+    from ${linesOfPerson(ctx, period)} as line group by date, site_id
+  )`;
+  return peopleIn(ctx, period)
+    .crossJoinLateral(days.as('day'))
+    .leftJoin('sites', (join) =>
+      join.onRef('sites.org_id', '=', 'users.org_id').onRef('sites.id', '=', 'day.site_id'),
+    )
+    .select(['staff_number', 'users.name', 'sites.name as site_name'])
+    .selectAll('day')
+    .orderBy(sql`users.sort_name, users.id, day.date, sites.sort_name`);
+}
+
+const flagList = (flags: string) => [...new Set(flags.split(' ').filter(Boolean))].sort().join(' ');
+
+// Headings and codes are the same in every language, because payroll programs are set up to import by them.
+export const downloadPayroll = (ctx: MemberContext, period: Period) =>
+  Promise.resolve(
+    csvDownload(
+      `payroll-${period.from}-${period.to}.csv`,
+      [
+        { header: 'Staff number', text: (day) => day.staff_number },
+        { header: 'Name', text: (day) => day.name },
+        { header: 'Date', text: (day) => day.date },
+        { header: 'Site', text: (day) => day.site_name },
+        { header: 'Scheduled hours', number: (day) => day.scheduled_hours },
+        { header: 'Hours inside shift', number: (day) => day.inside_hours },
+        { header: 'Hours outside shift', number: (day) => day.outside_hours },
+        { header: 'Unsettled hours', number: (day) => day.unsettled_hours },
+        { header: 'Leave', text: (day) => day.leave },
+        { header: 'Leave hours', number: (day) => day.leave_hours },
+        { header: 'Flags', text: (day) => flagList(day.flags) },
+      ],
+      payrollDays(ctx, period).stream(CSV_BATCH_ROWS),
+    ),
+  );
