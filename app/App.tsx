@@ -9,6 +9,7 @@ import { DeviceContext, type Device } from './src/domain/device';
 import { FeedbackHost } from './src/feedback/FeedbackHost';
 import { currentLanguage, setLanguage } from './src/i18n/i18n';
 import { openStore, useDeviceState } from './src/redux/store';
+import { followLinks } from './src/routes/arrivals';
 import { Entrance } from './src/routes/Entrance';
 import { SessionGate } from './src/session/SessionGate';
 import { PublicApiContext } from './src/session/useSession';
@@ -19,7 +20,12 @@ type Props = { device: Device; connect: Connect };
 
 export function App({ device, connect }: Props) {
   const [store, setStore] = useState<Awaited<ReturnType<typeof openStore>>>();
-  useEffect(() => void openStore(device.storage).then(setStore), [device]);
+  useEffect(() => {
+    void openStore(device.storage).then(async (opened) => {
+      await followLinks(device, opened);
+      setStore(opened);
+    });
+  }, [device]);
   if (!store) return null;
   return (
     <GestureHandlerRootView>
@@ -50,7 +56,7 @@ function AsChosen({ device, connect }: Props) {
     <ThemeProvider preference={theme}>
       <PublicApiContext value={api}>
         <SessionGate>
-          <Entrance />
+          <Entrance connect={connect} />
         </SessionGate>
       </PublicApiContext>
       <FeedbackHost />

@@ -5,6 +5,7 @@ import { systemClock } from '@keyround/core/values/time';
 import { createCamera } from './camera/camera';
 import { DateInput } from './DateInput';
 import { files } from './files';
+import { links } from './links';
 import { createLocation } from './location';
 import { createMap } from './map/createMap';
 import { network } from './network';
@@ -33,6 +34,7 @@ export function createBrowserDevice(serverUrl: string): Device {
       ? (lock, work) => navigator.locks.request(lock, () => work())
       : createLocalLocks(),
     network,
+    links,
     location: createLocation(systemClock),
     camera: createCamera(),
     photoLibrary,

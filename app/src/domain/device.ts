@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { Camera } from './camera';
 import type { DateInput } from './dateInput';
 import type { Files } from './files';
+import type { Links } from './links';
 import type { Location } from './location';
 import type { MapView } from './map';
 import type { Network } from './network';
@@ -30,6 +31,7 @@ export interface Device {
   /** Runs `work` while nothing else, in any tab, holds the lock of that name. */
   exclusively<T>(lock: string, work: () => Promise<T>): Promise<T>;
   network: Network;
+  links: Links;
   location: Location;
   camera: Camera;
   photoLibrary: PhotoLibrary;

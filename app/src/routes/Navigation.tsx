@@ -13,18 +13,25 @@ import { RoleSideBar } from './RoleSideBar';
 import type { ScreenName } from './screen';
 import { screens } from './screens';
 
-type Props = { standing: Standing; first: ComponentType };
+type Props = {
+  standing: Standing;
+  first: ComponentType;
+  firstPath?: string;
+  /** A path to open, in place of the one that the app was started with. */
+  startAt?: string;
+};
 
 const Stack = createNativeStackNavigator();
 
 /** One stack for the whole app, so that a screen has one URL and any screen can open any other. */
-export function Navigation({ standing, first }: Props) {
+export function Navigation({ standing, first, firstPath, startAt }: Props) {
   const { serverUrl } = usePublicApi();
   const { scheme, colors } = useTheme();
   const isWide = useIsWide();
   const [current, setCurrent] = useState<ScreenName>();
   const isMember = roleOf(standing) !== null;
   const Shell = isMember ? MemberShell : Fragment;
+  const linking = linksFor(standing, serverUrl, firstPath);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   function noteCurrent() {
@@ -35,7 +42,8 @@ export function Navigation({ standing, first }: Props) {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={linksFor(standing, serverUrl)}
+      linking={linking}
+      initialState={startAt ? linking.getStateFromPath?.(startAt, linking.config) : undefined}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
       onReady={noteCurrent}

@@ -15,10 +15,13 @@ interface RoleMenu {
   more: ScreenName[];
 }
 
-const managerTabs: Tab[] = [{ label: 'tab.work', screens: ['Assets'] }];
+const managerTabs: Tab[] = [
+  { label: 'tab.work', screens: ['Assets'] },
+  { label: 'tab.team', screens: ['People'] },
+];
 
 export const menus: Record<Role, RoleMenu> = {
-  admin: { tabs: managerTabs, more: ['Sites'] },
+  admin: { tabs: managerTabs, more: ['Sites', 'Organization', 'Audit'] },
   supervisor: { tabs: managerTabs, more: [] },
   technician: { tabs: [{ screens: ['Today'] }, { screens: ['Assets'] }], more: [] },
   guard: { tabs: [{ screens: ['Today'] }], more: [] },

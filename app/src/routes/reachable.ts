@@ -36,14 +36,14 @@ export const listFor = (path: string, top: ScreenName[]) =>
   top.find((name) => sectionOf(screens[name].path) === sectionOf(path));
 
 /** Every screen has a URL. */
-export function linksFor(standing: Standing, serverUrl: string): LinkingOptions<StackParams> {
+export function linksFor(standing: Standing, serverUrl: string, firstPath = ''): LinkingOptions<StackParams> {
   const { top, pushed } = reachableScreens(standing);
   const paths = (names: ScreenName[]) => Object.fromEntries(names.map((name) => [name, screens[name].path]));
   return {
     prefixes: ['keyround://', serverUrl],
     config: {
       initialRouteName: TOP,
-      screens: { [TOP]: { path: '', screens: paths(top) }, ...paths(pushed) },
+      screens: { [TOP]: { path: firstPath, screens: paths(top) }, ...paths(pushed) },
     },
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);

@@ -2,7 +2,6 @@ import { alertScreens } from '../pages/alerts/screens';
 import { assetScreens } from '../pages/assets/screens';
 import { attendanceScreens } from '../pages/attendance/screens';
 import { auditScreens } from '../pages/audit/screens';
-import { authScreens } from '../pages/auth/screens';
 import { checkpointScreens } from '../pages/checkpoints/screens';
 import { inboxScreens } from '../pages/inbox/screens';
 import { incidentScreens } from '../pages/incidents/screens';
@@ -25,7 +24,6 @@ import { workOrderScreens } from '../pages/workOrders/screens';
 import type { ScreenEntry, ScreenName } from './screen';
 
 export const screens: Record<ScreenName, ScreenEntry> = {
-  ...authScreens,
   ...profileScreens,
   ...todayScreens,
   ...siteScreens,

@@ -27,7 +27,7 @@ export function SessionGate({ children }: { children: ReactNode }) {
         device,
         publicApi: api,
         features: { keptReads, kindOf },
-        onEnded: () => dispatch(signedOut(me.id)),
+        onEnded: ({ byForce }) => dispatch(signedOut({ id: me.id, byForce })),
       }),
   );
 

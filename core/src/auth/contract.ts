@@ -16,11 +16,15 @@ export type Tokens = z.output<typeof tokens>;
 
 export const authEndpoints = {
   describeServer: {
-    summary: 'Tell a phone that this is a Keyround server, and who may sign up',
+    summary: 'Tell a phone that this is a Keyround server, who may sign up, and how long selfies are kept',
     method: 'GET',
     path: '/server',
     permission: 'public',
-    reply: z.object({ product: z.literal('Keyround'), sign_up: z.enum(signUpModes) }),
+    reply: z.object({
+      product: z.literal('Keyround'),
+      sign_up: z.enum(signUpModes),
+      selfie_days: z.number().optional(),
+    }),
     records: [],
   },
   sendMagicLink: {

@@ -31,6 +31,12 @@ export const authProblems = {
     en: 'Your account is deactivated. Ask your administrator.',
     es: 'Tu cuenta está desactivada. Consulta a tu administrador.',
   },
+  not_a_server: {
+    status: 400,
+    field: 'serverUrl',
+    en: 'No Keyround server answered there. Check the address and your connection.',
+    es: 'Ahí no respondió ningún servidor de Keyround. Revisa la dirección y tu conexión.',
+  },
   code_not_valid: {
     status: 401,
     field: 'code',

@@ -33,6 +33,10 @@ export function createPhoneDevice(): Device {
     photos,
     exclusively: createLocalLocks(),
     network,
+    links: {
+      first: () => Linking.getInitialURL(),
+      watch: (listener) => void Linking.addEventListener('url', ({ url }) => listener(url)),
+    },
     location: createLocation(systemClock),
     camera,
     photoLibrary,

@@ -1,3 +1,26 @@
+import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
+import { OrganizationEditorScreen } from './OrganizationEditorScreen';
+import { OrganizationScreen } from './OrganizationScreen';
 
-export const organizationScreens = {} satisfies Screens;
+declare module '../../routes/screen' {
+  interface ScreenParams {
+    Organization: undefined;
+    OrganizationEditor: undefined;
+  }
+}
+
+export const organizationScreens = {
+  Organization: {
+    path: 'organization',
+    component: OrganizationScreen,
+    for: 'organization.manage',
+    menu: { icon: Buildings2, label: () => textsOf('organizations')('title') },
+  },
+  OrganizationEditor: {
+    path: 'organization/edit',
+    component: OrganizationEditorScreen,
+    for: 'organization.manage',
+  },
+} satisfies Screens;

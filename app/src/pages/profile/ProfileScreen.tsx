@@ -1,24 +1,67 @@
+import { isManager, isStaff } from '@keyround/core/access/roles';
+import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
+import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import { Menu, MenuItem } from '../../components/detail/Menu';
+import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
 import { useTexts } from '../../i18n/useTexts';
+import { useOutboxItems } from '../../outbox/useOutbox';
 import { go } from '../../routes/navigate';
-import { useCan, useSession } from '../../session/useSession';
-import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import { useCan, useMember } from '../../session/useSession';
+import { AppearanceItem, LanguageItem, NotificationsItem } from './DeviceSettings';
+import { ProfileHead } from './ProfileHead';
+import { useDepartures } from './useDepartures';
 
 export function ProfileScreen() {
   const t = useTexts('profile');
   const common = useTexts('common');
-  const { me, signOut } = useSession();
+  const users = useTexts('users');
+  const audit = useTexts('audit');
+  const sync = useTexts('sync');
+  const { role } = useMember();
+  const unsent = useOutboxItems().length;
+  const { signOut } = useDepartures();
+
   return (
-    <Screen title={t('title')} subtitle={me.email}>
-      {useCan('sites.manage') && (
-        <Menu>
+    <Screen
+      title={t('title')}
+      actions={<RoundButton icon={Edit2} label={t('edit')} onPress={() => go('ProfileEditor')} />}
+    >
+      <ProfileHead />
+      {useCan('organization.manage') && (
+        <Menu title={t('setUp')}>
           <MenuItem label={common('sites')} icon={Buildings} onPress={() => go('Sites')} />
+          <MenuItem label={users('title')} icon={Profile2User} onPress={() => go('People')} />
+          <MenuItem label={users('invite')} icon={UserAdd} onPress={() => go('Invites')} />
+          <MenuItem label={t('organization')} icon={Buildings2} onPress={() => go('Organization')} />
+          <MenuItem label={audit('title')} icon={ClipboardText} onPress={() => go('Audit')} />
         </Menu>
       )}
+      {isStaff(role) && (
+        <Menu title={t('atWork')}>
+          {!isManager(role) && (
+            <MenuItem label={users('colleagues')} icon={Profile2User} onPress={() => go('People')} />
+          )}
+          <MenuItem label={sync('title')} icon={Refresh2} badge={unsent} onPress={() => go('Sync')} />
+          <MenuItem label={t('recorded')} icon={Eye} onPress={() => go('Recorded')} />
+        </Menu>
+      )}
+      <Menu title={t('settings')}>
+        <LanguageItem />
+        <AppearanceItem />
+        <NotificationsItem />
+        <MenuItem label={t('account')} icon={ShieldTick} onPress={() => go('Account')} />
+      </Menu>
       <Menu>
-        <MenuItem label={t('signOut')} icon={Logout} tone="danger" onPress={() => void signOut()} />
+        <MenuItem label={signOut.label} icon={Logout} tone="danger" onPress={signOut.onPress} />
       </Menu>
     </Screen>
   );

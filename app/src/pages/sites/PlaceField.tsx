@@ -56,7 +56,7 @@ export function PlaceField<Values extends Draft<Point>>({ form, mapLabel, draw }
         form={form}
         field={{ ...lat, error: lat.error && typed ? t('coordinates.unreadable') : lat.error }}
         label={t('coordinates')}
-        hint={t('coordinates.hint')}
+        hint={t(point ? 'coordinates.hint' : 'coordinates.firstHint')}
         autoCorrect={false}
         value={typed ?? (point ? writeCoordinates(point) : '')}
         onChangeText={(text) => place(readCoordinates(text), text)}

@@ -1,4 +1,5 @@
 import { MAX_RADIUS_M, MIN_RADIUS_M, siteEndpoints, type Site } from '@keyround/core/sites/contract';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormCard } from '../../components/form/FormCard';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -13,11 +14,11 @@ import { useMember } from '../../session/useSession';
 import { PlaceField } from './PlaceField';
 import { TimeZoneField } from './TimeZoneField';
 
-type Props = { title: string; subtitle?: string; site?: Site; onSaved?: () => void };
+type Props = { title: string; subtitle?: string; site?: Site; onSaved?: () => void; children?: ReactNode };
 
 const USUAL_RADIUS_M = 100;
 
-export function SiteForm({ site, onSaved, ...header }: Props) {
+export function SiteForm({ site, onSaved, children, ...header }: Props) {
   const t = useTexts('sites');
   const common = useTexts('common');
   const { timezone } = useMember().organization;
@@ -67,6 +68,7 @@ export function SiteForm({ site, onSaved, ...header }: Props) {
           optional
         />
       </FormCard>
+      {children}
     </FormScreen>
   );
 }

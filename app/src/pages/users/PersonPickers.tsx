@@ -7,6 +7,7 @@ import { ChoiceChip } from '../../components/list/ChoiceChip';
 import { useTexts } from '../../i18n/useTexts';
 import { useListOptions } from '../../services/useListOptions';
 import { useRead } from '../../services/useRead';
+import { nameOf } from '../../services/users';
 
 type Among = { roles?: readonly Role[]; siteId?: string; except?: string };
 type FieldProps<Values extends FieldValues> = ChoiceFieldProps<Values> & Among & { placeholder?: string };
@@ -18,7 +19,7 @@ type ChipProps = Among & {
 
 function usePersonOptions({ roles, siteId, except }: Among, chosen: unknown, active?: true) {
   const t = useTexts('common');
-  const optionOf = ({ id, name, role }: User) => ({ value: id, label: name, meta: [t(`role.${role}`)] });
+  const optionOf = (user: User) => ({ value: user.id, label: nameOf(user), meta: t(`role.${user.role}`) });
   const known = useRead('getUser', typeof chosen === 'string' && chosen ? { id: chosen } : null).data;
   const filters = { role: roles, site_id: siteId || undefined, active };
   const options = useListOptions('listUsers', filters, optionOf, known && [optionOf(known)]);

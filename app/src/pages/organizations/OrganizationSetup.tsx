@@ -1,32 +1,41 @@
 import { organizationEndpoints } from '@keyround/core/organizations/contract';
+import ArrowRight from 'iconsax-react-nativejs/dist/esm/ArrowRight';
+import { Button } from '../../components/Button';
 import { FormCard } from '../../components/form/FormCard';
-import { FormScreen } from '../../components/form/FormScreen';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { useDevice } from '../../domain/device';
 import { useTexts } from '../../i18n/useTexts';
 import { useWrite } from '../../services/useWrite';
+import { Cover } from '../auth/Cover';
 import { TimeZoneField } from '../sites/TimeZoneField';
+import { WaysOut } from './WaysOut';
 
-export function OrganizationSetupScreen() {
+export function OrganizationSetup({ onBack }: { onBack?: () => void }) {
   const t = useTexts('organizations');
   const write = useWrite();
   const form = useSubmitForm({
     schema: organizationEndpoints.createOrganization.input,
-    defaults: { timezone: useDevice().region().timeZone },
+    defaults: { timezone: useDevice().region().timeZone, currency: 'USD' },
     onSubmit: (values) => write('createOrganization', values),
   });
   return (
-    <FormScreen
-      title={t('setup.title')}
-      subtitle={t('setup.prompt')}
-      form={form}
-      submitLabel={t('setup.create')}
-    >
+    <Cover title={t('setup.title')} prompt={t('setup.prompt')}>
       <FormCard>
         <TextField form={form} name="name" label={t('name')} />
         <TimeZoneField form={form} name="timezone" />
+        <TextField
+          form={form}
+          name="currency"
+          kind="code"
+          autoCapitalize="characters"
+          label={t('currency')}
+        />
+        <SubmitButton form={form} label={t('setup.create')} icon={ArrowRight} />
       </FormCard>
-    </FormScreen>
+      {onBack && <Button variant="link" label={t('setup.back')} onPress={onBack} />}
+      <WaysOut />
+    </Cover>
   );
 }

@@ -1,0 +1,134 @@
+import type { RecordType } from '@keyround/core/api/recordTypes';
+import type { AuditEntry } from '@keyround/core/audit/contract';
+import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Money from 'iconsax-react-nativejs/dist/esm/Money';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import User from 'iconsax-react-nativejs/dist/esm/User';
+import { useState } from 'react';
+import { Chip } from '../../components/Chip';
+import { Fact } from '../../components/detail/Fact';
+import { Divider } from '../../components/Divider';
+import type { Glyph } from '../../components/Icon';
+import { ChoiceChip } from '../../components/list/ChoiceChip';
+import { FilterBar } from '../../components/list/FilterBar';
+import { PagedList } from '../../components/list/PagedList';
+import { Screen } from '../../components/screen/Screen';
+import { optionsOf } from '../../components/sheet/options';
+import { Sheet } from '../../components/sheet/Sheet';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { useParams } from '../../routes/navigate';
+import { usePages } from '../../services/useRead';
+import { useMember } from '../../session/useSession';
+import { joinMeta } from '../../utils/joinMeta';
+import { PersonChip } from '../users/PersonPickers';
+import { wordChanges } from './wordChanges';
+
+const icons = {
+  user: User,
+  site: Buildings,
+  organization: Buildings2,
+  roster_entry: Calendar,
+  shift_template: Calendar,
+  leave: Calendar,
+  attendance: Clock,
+  route: Routing,
+  part: Money,
+  work_order: Money,
+} satisfies Partial<Record<RecordType, Glyph>>;
+
+export type AuditedType = keyof typeof icons;
+const auditedTypes = Object.keys(icons) as AuditedType[];
+const tones = { created: 'good', changed: 'neutral', removed: 'danger' } as const;
+
+export function AuditScreen() {
+  const t = useTexts('audit');
+  const common = useTexts('common');
+  const format = useFormat();
+  const { organization } = useMember();
+  const [{ record_type, record_id, actor_id }, setFilters] = useParams<'Audit'>();
+  const entries = usePages('listAuditEntries', { record_type, record_id, actor_id });
+  const [opened, setOpened] = useState<AuditEntry>();
+
+  const { timezone } = organization;
+  const typeOf = (entry: AuditEntry) => auditedTypes.find((type) => type === entry.record_type);
+  const kindOf = (entry: AuditEntry) => t(`type.${typeOf(entry) ?? 'other'}`);
+  const titleOf = (entry: AuditEntry) => entry.label || kindOf(entry);
+  const changesOf = (entry: AuditEntry) => wordChanges({ t, common, format, organization }, entry);
+  const summaryOf = (entry: AuditEntry) =>
+    joinMeta(changesOf(entry).map(({ label, text }) => `${label}: ${text}`));
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle', { zone: timezone.replaceAll('_', ' ') })}
+      scroll={false}
+    >
+      <PagedList
+        query={entries}
+        header={
+          <FilterBar>
+            {record_id ? (
+              <Chip
+                label={t('oneRecord')}
+                icon={CloseCircle}
+                selected
+                onPress={() => setFilters({ record_id: undefined })}
+              />
+            ) : null}
+            <ChoiceChip
+              label={t('kind')}
+              options={optionsOf(auditedTypes, (type) => t(`type.${type}`))}
+              value={record_type}
+              onChange={(type) => setFilters({ record_type: type })}
+            />
+            <PersonChip label={t('by')} value={actor_id} onChange={(id) => setFilters({ actor_id: id })} />
+          </FilterBar>
+        }
+        groupOf={(entry) => format.dayOf(entry.at, timezone)}
+        row={(entry) => ({
+          title: titleOf(entry),
+          icon: icons[typeOf(entry) ?? 'organization'],
+          meta: [
+            format.time(entry.at, timezone),
+            entry.actor_name,
+            entry.action === 'changed' ? summaryOf(entry) : kindOf(entry),
+          ],
+          pill: { label: t(`action.${entry.action}`), tone: tones[entry.action] },
+        })}
+        columns={[
+          { label: t('type.other'), cell: titleOf },
+          { label: t('kind'), cell: kindOf },
+          { label: t('changes'), cell: summaryOf, flex: 3.5 },
+          { label: t('by'), cell: (entry) => entry.actor_name, flex: 1.2 },
+          { label: common('time'), cell: (entry) => format.time(entry.at, timezone), flex: 0.6 },
+        ]}
+        onOpen={setOpened}
+        filtered={Boolean(record_type ?? record_id ?? actor_id)}
+        onClearFilters={() =>
+          setFilters({ record_type: undefined, record_id: undefined, actor_id: undefined })
+        }
+        empty={{ icon: ClipboardText, title: t('empty.title'), message: t('empty.message') }}
+      />
+      {opened && (
+        <Sheet
+          title={titleOf(opened)}
+          message={joinMeta([kindOf(opened), t(`action.${opened.action}`)])}
+          onClose={() => setOpened(undefined)}
+        >
+          <Fact label={t('by')} value={opened.actor_name} />
+          <Fact label={common('time')} value={format.dateTime(opened.at, timezone)} />
+          <Divider />
+          {changesOf(opened).map(({ label, text }) => (
+            <Fact key={label} label={label} value={text} />
+          ))}
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

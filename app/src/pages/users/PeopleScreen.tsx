@@ -1,0 +1,104 @@
+import { isManager, roles, staffRoles, type Role } from '@keyround/core/access/roles';
+import type { User } from '@keyround/core/users/contract';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
+import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
+import { ChoiceChip } from '../../components/list/ChoiceChip';
+import { FilterBar } from '../../components/list/FilterBar';
+import { PagedList } from '../../components/list/PagedList';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/screen/Screen';
+import { optionsOf } from '../../components/sheet/options';
+import { useTexts } from '../../i18n/useTexts';
+import { go, useParams } from '../../routes/navigate';
+import { useSites } from '../../services/sites';
+import { usePages } from '../../services/useRead';
+import { nameOf } from '../../services/users';
+import { useCan, useMember } from '../../session/useSession';
+import { SiteChip } from '../sites/SiteChip';
+import { useSiteNames } from './useSiteNames';
+
+export function PeopleScreen() {
+  const t = useTexts('users');
+  const common = useTexts('common');
+  const me = useMember();
+  const mayManage = useCan('users.manage');
+  const { chosen, active: sites } = useSites();
+  const sitesOf = useSiteNames();
+  const [{ q, role, deactivated }, setFilters] = useParams<'People'>();
+  // With one site there is no switcher, and someone who is at no site must still be found.
+  const site_id = sites.length > 1 ? chosen?.id : undefined;
+  const people = usePages('listUsers', { q, role, site_id, active: !deactivated });
+  const filtered = Boolean(q ?? role ?? deactivated);
+  const invite = { label: t('invite'), onPress: () => go('Invites') };
+
+  return (
+    <Screen
+      title={t(isManager(me.role) ? 'title' : 'colleagues')}
+      subtitle={chosen?.name ?? common('allSites')}
+      scroll={false}
+      actions={mayManage && <RoundButton {...invite} icon={Add} variant="accent" />}
+    >
+      <PagedList
+        query={people}
+        header={
+          <>
+            <FilterBar
+              search={{
+                placeholder: t(isManager(me.role) ? 'search.all' : 'search.names'),
+                value: q,
+                onChange: (text) => setFilters({ q: text || undefined }),
+              }}
+            >
+              <SiteChip />
+              <ChoiceChip
+                label={common('role')}
+                options={optionsOf<Role>(isManager(me.role) ? roles : staffRoles, (each) =>
+                  common(`role.${each}`),
+                )}
+                value={role}
+                onChange={(next) => setFilters({ role: next })}
+              />
+              {isManager(me.role) && (
+                <Chip
+                  label={t('deactivated.filter')}
+                  selected={Boolean(deactivated)}
+                  onPress={() => setFilters({ deactivated: deactivated ? undefined : 'true' })}
+                />
+              )}
+            </FilterBar>
+            {mayManage && !filtered && people.data?.length === 1 && (
+              <Banner
+                tone="accent"
+                icon={UserAdd}
+                message={t('alone')}
+                action={{ ...invite, label: t('alone.action') }}
+              />
+            )}
+          </>
+        }
+        row={(person) => ({
+          title: nameOf(person),
+          avatar: nameOf(person),
+          meta: [common(`role.${person.role}`), sitesOf(person)],
+          pill: !person.active && { label: t(person.deleted ? 'deleted' : 'deactivated') },
+        })}
+        columns={[
+          { label: common('name'), cell: nameOf },
+          { label: common('role'), cell: (person) => common(`role.${person.role}`) },
+          { label: common('sites'), cell: sitesOf, flex: 1.6 },
+          ...(isManager(me.role)
+            ? [{ label: common('email'), cell: (person: User) => person.email, flex: 2 }]
+            : []),
+          { label: common('phone'), cell: (person) => person.phone, flex: 1.2 },
+        ]}
+        onOpen={({ id }) => go('Person', { id })}
+        filtered={filtered}
+        onClearFilters={() => setFilters({ q: undefined, role: undefined, deactivated: undefined })}
+        empty={{ icon: Profile2User, title: t('empty'), action: mayManage && invite }}
+      />
+    </Screen>
+  );
+}
