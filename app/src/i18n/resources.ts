@@ -20,6 +20,7 @@ export { pmPlans } from './texts/pmPlans';
 export { checkpoints } from './texts/checkpoints';
 export { patrolRoutes } from './texts/patrolRoutes';
 export { patrols } from './texts/patrols';
+export { walking } from './texts/walking';
 export { incidents } from './texts/incidents';
 export { requests } from './texts/requests';
 export { inbox } from './texts/inbox';

@@ -18,13 +18,14 @@ interface RoleMenu {
 const managerTabs: Tab[] = [
   { label: 'tab.work', screens: ['Assets'] },
   { label: 'tab.team', screens: ['People'] },
+  { label: 'tab.security', screens: ['Patrols', 'Routes'] },
 ];
 
 export const menus: Record<Role, RoleMenu> = {
   admin: { tabs: managerTabs, more: ['Sites', 'Organization', 'Audit'] },
   supervisor: { tabs: managerTabs, more: [] },
   technician: { tabs: [{ screens: ['Today'] }, { screens: ['Assets'] }], more: [] },
-  guard: { tabs: [{ screens: ['Today'] }], more: [] },
+  guard: { tabs: [{ screens: ['Today'] }, { screens: ['MyPatrols'] }], more: [] },
   occupant: { tabs: [], more: [] },
 };
 

@@ -131,11 +131,12 @@ test('no reply to a guard holds a checkpoint’s code', async () => {
 });
 
 test('a round walked before an edit, a new label and a move off the site is judged as things stood', async () => {
-  const { walk, admin, route, A, B, C } = await setUp();
+  const { walk, guard, admin, addSite, route, A, B, C } = await setUp();
   server.clock.set(at('11:00'));
   await admin.call('editCheckpoint', { id: A.id, name: 'Moved', ...northOf(A, 900) });
   await admin.call('editRoute', { id: route.id, checkpoint_ids: [C.id], expected_min: 1, archived: true });
   await admin.call('replaceCheckpointLabel', { id: B.id });
+  await admin.call('editUser', { id: guard.id, site_ids: [(await addSite()).id] });
 
   server.clock.set(at('12:00'));
   const { scan, finish } = await walk('10:00');
@@ -145,7 +146,7 @@ test('a round walked before an edit, a new label and a move off the site is judg
   expect(await finish(at('10:25'))).toMatchObject({
     status: 'completed',
     suspect: false,
-    flags: ['received_late', 'label_replaced'],
+    flags: ['received_late', 'left_site', 'label_replaced'],
     route: { checkpoints: [{ name: 'A' }, { name: 'B' }, { name: 'C' }] },
   });
 });

@@ -3,6 +3,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
+import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
 import { ScanButton } from '../tags/ScanButton';
 
 /** A guard's or technician's first screen. Each card belongs to its feature. */
@@ -19,6 +20,8 @@ export function TodayScreen() {
       subtitle={[t(`role.${role}`), current?.name]}
       actions={<ScanButton />}
       onRefresh={() => cache.queries.invalidateQueries()}
-    />
+    >
+      {role === 'guard' && <NextPatrolCard />}
+    </Screen>
   );
 }

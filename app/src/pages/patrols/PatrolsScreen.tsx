@@ -1,0 +1,86 @@
+import { can } from '@keyround/core/access/permissions';
+import { runStatuses, type RunStatus } from '@keyround/core/patrols/contract';
+import { MINUTE_MS } from '@keyround/core/values/time';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import { PagedList } from '../../components/list/PagedList';
+import { Screen } from '../../components/screen/Screen';
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { go, useParams } from '../../routes/navigate';
+import { useSites } from '../../services/sites';
+import { usePages, useRead } from '../../services/useRead';
+import { useMember } from '../../session/useSession';
+import { joinMeta } from '../../utils/joinMeta';
+import { wallClock } from '../../utils/wallClock';
+import { RunFilters } from './RunFilters';
+import { useRunWords } from './useRunWords';
+
+const pastStatuses = runStatuses.filter((status) => status !== 'scheduled');
+
+export function PatrolsScreen() {
+  const t = useTexts('patrols');
+  const routeTexts = useTexts('patrolRoutes');
+  const common = useTexts('common');
+  const format = useFormat();
+  const words = useRunWords();
+  const sites = useSites();
+  const { role } = useMember();
+  const [{ view: chosenView, ...filters }, setFilters] = useParams<'Patrols'>();
+  const filtered = Object.values(filters).some(Boolean);
+  const view = chosenView ?? (filtered ? 'history' : 'today');
+  const today = wallClock(useNow(MINUTE_MS), sites.zoneOf(sites.chosen?.id)).date;
+
+  const { route_id, guard_id, suspect, extra } = filters;
+  const { from, to } = view === 'today' ? { from: today, to: today } : filters;
+  const scope = { site_id: route_id ? undefined : sites.chosen?.id, route_id, from, to };
+  const statusesInView = { today: undefined, history: pastStatuses, coming: ['scheduled'] as RunStatus[] }[
+    view
+  ];
+  const status = (filters.status?.split(',') as RunStatus[] | undefined) ?? statusesInView;
+  const order = view === 'history' ? 'desc' : 'asc';
+  const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, order });
+  const completion = useRead('getPatrolCompletion', scope).data;
+  const subtitle = completion?.due
+    ? t('completion', { ...completion, percent: format.percent(completion.completed / completion.due) })
+    : completion && t('nothingDue');
+
+  return (
+    <Screen title={t('title')} subtitle={subtitle} scroll={false}>
+      <PagedList
+        query={runs}
+        header={<RunFilters view={view} />}
+        groupOf={words.day}
+        row={(run) => ({
+          ...words.sign(run),
+          meta: [
+            words.time(run),
+            ...words.remarks(run),
+            run.guard_name,
+            words.progress(run),
+            !sites.chosen && sites.nameOf(run.site_id),
+          ],
+        })}
+        columns={[
+          { label: routeTexts('route'), cell: (run) => run.route_name },
+          { label: common('time'), cell: words.time, flex: 0.6 },
+          { label: common('site'), cell: (run) => sites.nameOf(run.site_id) },
+          { label: t('guard'), cell: (run) => run.guard_name },
+          { label: t('scanned'), cell: words.progress, flex: 0.7 },
+          { label: common('note'), cell: (run) => joinMeta(words.remarks(run)) },
+        ]}
+        onOpen={({ id }) => go('PatrolRun', { id })}
+        filtered={filtered}
+        onClearFilters={() =>
+          setFilters({ ...Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])), view })
+        }
+        empty={{
+          icon: Routing,
+          title: t('empty.title'),
+          message: t('empty.message'),
+          action: can(role, 'routes.manage') && { label: t('empty.action'), onPress: () => go('NewRoute') },
+        }}
+      />
+    </Screen>
+  );
+}
