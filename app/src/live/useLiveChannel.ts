@@ -1,7 +1,6 @@
-import { recordTypes, type RecordType } from '@keyround/core/api/recordTypes';
+import { recordTypes } from '@keyround/core/api/recordTypes';
 import type { PushPayload } from '@keyround/core/push/pushService';
 import { useEffect } from 'react';
-import type { ServerCache } from '../session/serverCache';
 import { useSession } from '../session/useSession';
 import { createSignal, useSignal } from '../utils/signal';
 import { openLiveChannel } from './liveChannel';
@@ -19,18 +18,11 @@ export const latestNotice = createSignal<PushPayload | null>(null);
 /** Whether the socket is down, so that screens are only as fresh as the last poll. */
 export const useIsLiveDown = () => useSignal(isDown);
 
-async function refresh(cache: ServerCache, types: RecordType[]) {
-  // React Query doesn't restart a first fetch, whose answer may be older than the change.
-  const firstFetches = cache.queries.isFetching({ predicate: ({ state }) => state.data === undefined });
-  await cache.refresh(types);
-  if (firstFetches > 0) await cache.refresh(types);
-}
-
 /** Keeps what is on screen current: by the socket's events, and by polling while it is down. */
 export function useLiveChannel() {
   const { api, cache } = useSession();
   useEffect(() => {
-    const changed = createRefresher((types) => refresh(cache, types));
+    const changed = createRefresher((types) => cache.refresh(types));
     let stopFallback: (() => void) | undefined;
 
     function startFallback() {

@@ -1,3 +1,55 @@
 import { defineTexts } from '../defineTexts';
 
-export const inbox = defineTexts({ en: {}, es: {} });
+export const inbox = defineTexts({
+  en: {
+    title: 'Inbox',
+    notice: 'Notice',
+    details: 'Details',
+    new: 'New',
+    unread: 'Unread',
+    unreadCount_one: '{{count}} unread',
+    unreadCount_other: '{{count}} unread',
+    allRead: 'You’re up to date',
+    markAll: 'Mark all read',
+    'empty.title': 'Nothing yet',
+    'empty.message': 'News that concerns you arrives here as it happens.',
+    settings: 'Notifications',
+    'settings.subtitle': 'Choose what interrupts you',
+    sos: 'SOS alerts',
+    alsoMailed: 'Also by e-mail',
+    mutedMeaning:
+      'What you switch off still appears in your inbox, already read, with no notification or e-mail.',
+    alwaysOn: 'Always on',
+    'alwaysOn.why': 'Someone’s safety may depend on these, so they can’t be muted. They are e-mailed too.',
+    off: 'Notifications are off on this device.',
+    'off.manager': 'Notifications are off here, so you could miss an SOS.',
+    allowInBrowser: 'Allow them in the browser’s site settings.',
+    turnOn: 'Turn on',
+  },
+  es: {
+    title: 'Avisos',
+    notice: 'Aviso',
+    details: 'Detalles',
+    new: 'Nuevo',
+    unread: 'Sin leer',
+    unreadCount_one: '{{count}} sin leer',
+    unreadCount_other: '{{count}} sin leer',
+    allRead: 'Estás al día',
+    markAll: 'Marcar como leídos',
+    'empty.title': 'Aún no hay avisos',
+    'empty.message': 'Las novedades que te afectan llegan aquí en el momento.',
+    settings: 'Notificaciones',
+    'settings.subtitle': 'Elige qué te interrumpe',
+    sos: 'Alertas SOS',
+    alsoMailed: 'También por correo',
+    mutedMeaning:
+      'Lo que desactives seguirá apareciendo en tus avisos, ya leído, sin notificación ni correo.',
+    alwaysOn: 'Siempre activas',
+    'alwaysOn.why':
+      'La seguridad de alguien puede depender de ellas, así que no se pueden silenciar. También llegan por correo.',
+    off: 'Las notificaciones están desactivadas en este dispositivo.',
+    'off.manager': 'Las notificaciones están desactivadas aquí, y podrías perderte un SOS.',
+    allowInBrowser: 'Permítelas en los ajustes del sitio de tu navegador.',
+    turnOn: 'Activar',
+  },
+});

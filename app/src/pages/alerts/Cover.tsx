@@ -1,0 +1,40 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+
+type Props = { label: string; onClose?: () => void; children: ReactNode };
+
+/** Fills the screen, and leaves whatever was being done in place underneath. */
+export const Cover = Platform.OS === 'web' ? BrowserCover : PhoneCover;
+
+function BrowserCover({ label, onClose, children }: Props) {
+  return (
+    <Modal aria-label={label} onRequestClose={onClose}>
+      {/* It takes the focus itself, or a key that is down as it opens would press its first button. */}
+      <View tabIndex={-1} style={styles.focusRest}>
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+/** Not a modal: iOS drops one that is presented while another is coming or going. */
+function PhoneCover({ label, onClose, children }: Props) {
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose?.();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ focusRest: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });

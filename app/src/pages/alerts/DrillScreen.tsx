@@ -1,0 +1,99 @@
+import { contract, type Reply } from '@keyround/core/api/contract';
+import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import Hospital from 'iconsax-react-nativejs/dist/esm/Hospital';
+import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import { Fact } from '../../components/detail/Fact';
+import { SummaryCard } from '../../components/detail/SummaryCard';
+import { FormCard } from '../../components/form/FormCard';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useSubmitForm } from '../../components/form/useSubmitForm';
+import { Section } from '../../components/Section';
+import { QueryState } from '../../components/states/QueryState';
+import { Text } from '../../components/Text';
+import { useTexts } from '../../i18n/useTexts';
+import { go, goInstead } from '../../routes/navigate';
+import { useSites } from '../../services/sites';
+import { useRead } from '../../services/useRead';
+import { useWrite } from '../../services/useWrite';
+import { joinMeta } from '../../utils/joinMeta';
+import { SiteField } from '../sites/SiteField';
+
+export function DrillScreen() {
+  const t = useTexts('alerts');
+  const write = useWrite();
+  const readiness = useRead('getSosReadiness', {});
+  const form = useSubmitForm({
+    schema: contract.startDrill.input,
+    defaults: { site_id: useSites().current?.id },
+    async onSubmit(values) {
+      const { id } = await write('startDrill', values);
+      goInstead('Alert', { id });
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('drill.title')}
+      subtitle={t('drill.subtitle')}
+      submitLabel={t('drill.send')}
+    >
+      <FormCard>
+        <Text>{t('drill.explained')}</Text>
+        <SiteField form={form} name="site_id" />
+      </FormCard>
+      <Section title={t('ready.title')}>
+        <QueryState query={readiness}>{(data) => <Readiness {...data} />}</QueryState>
+      </Section>
+    </FormScreen>
+  );
+}
+
+function Readiness({ push_gateway, has_emergency_phone, sites, managers }: Reply<'getSosReadiness'>) {
+  const t = useTexts('alerts');
+  const exposed = sites.filter((site) => !site.has_supervisor || !site.has_phone);
+  const unreachable = push_gateway ? managers.filter((manager) => !manager.has_push_token) : [];
+  const pushState = !push_gateway ? 'none' : unreachable.length > 0 ? 'some' : 'all';
+
+  function verdict(isReady: boolean) {
+    const tone = isReady ? 'good' : 'warning';
+    return { tone, pill: { tone, label: t(isReady ? 'ready.yes' : 'ready.no') } } as const;
+  }
+
+  return (
+    <>
+      <SummaryCard
+        {...verdict(exposed.length === 0)}
+        icon={Buildings}
+        title={t('ready.sites')}
+        meta={t(exposed.length === 0 ? 'ready.sites.all' : 'ready.sites.some')}
+      >
+        {exposed.map(({ id, name, has_supervisor, has_phone }) => (
+          <Fact
+            key={id}
+            label={name}
+            value={joinMeta([!has_supervisor && t('ready.noSupervisor'), !has_phone && t('ready.noPhone')])}
+            color="warning"
+            onPress={has_phone ? undefined : () => go('SiteEditor', { id })}
+          />
+        ))}
+      </SummaryCard>
+      <SummaryCard
+        {...verdict(pushState === 'all')}
+        icon={Mobile}
+        title={t('ready.push')}
+        meta={t(`ready.push.${pushState}`)}
+      >
+        {unreachable.map(({ id, name }) => (
+          <Fact key={id} label={name} value={t('ready.noToken')} color="warning" />
+        ))}
+      </SummaryCard>
+      <SummaryCard
+        {...verdict(has_emergency_phone)}
+        icon={Hospital}
+        title={t('emergencyNumber')}
+        meta={t(has_emergency_phone ? 'ready.emergency.set' : 'ready.emergency.unset')}
+      />
+    </>
+  );
+}

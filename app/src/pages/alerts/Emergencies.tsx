@@ -1,0 +1,82 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { ForemostProvider } from '../../components/sheet/foremost';
+import { ConfirmHost } from '../../feedback/confirm';
+import { useTexts } from '../../i18n/useTexts';
+import { go } from '../../routes/navigate';
+import { joinMeta } from '../../utils/joinMeta';
+import { SystemNotices } from '../inbox/SystemNotices';
+import { alertTitle, answerTo, stageLooks } from './looks';
+import { OwnSosCover } from './sos/OwnSosCover';
+import { SosButton } from './sos/SosButton';
+import { useOwnSos, type OwnSosControl } from './sos/useOwnSos';
+import { Alarm, Ringing } from './takeover/Ringing';
+import { Takeover } from './takeover/Takeover';
+import { useTakeover, type TakeoverControl } from './takeover/useTakeover';
+
+/** Apart from the rest, which changes with every queued write. */
+const HasButtonContext = createContext(false);
+const EmergenciesContext = createContext<{ own: OwnSosControl; takeover: TakeoverControl } | null>(null);
+
+/** Gives staff the SOS button, and puts their own SOS, or another's if they manage, in front of everything. */
+export function Emergencies({ children }: { children: ReactNode }) {
+  const own = useOwnSos();
+  const takeover = useTakeover();
+  const cover =
+    own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
+      <OwnSosCover sos={own.sos} control={own} />
+    ) : (
+      takeover.current && <Takeover alert={takeover.current} control={takeover} />
+    );
+
+  return (
+    <EmergenciesContext value={{ own, takeover }}>
+      <ForemostProvider control={own.hasButton && <SosButton onSend={own.send} />} cover={cover}>
+        <HasButtonContext value={own.hasButton}>{children}</HasButtonContext>
+        {/* The app's own host stands outside, where a question would hide the button. */}
+        <ConfirmHost />
+      </ForemostProvider>
+      <SystemNotices silent={own.mustStaySilent} />
+      {takeover.ringing.length > 0 && !own.mustStaySilent && <Alarm />}
+      {takeover.ringing.map(({ id }) => (
+        <Ringing key={id} id={id} />
+      ))}
+    </EmergenciesContext>
+  );
+}
+
+export const useHasSosButton = () => useContext(HasButtonContext);
+
+/** Open alerts stay pinned to every screen until they are resolved. */
+export function AlertPins({ screen }: { screen: string }) {
+  const t = useTexts('alerts');
+  const emergencies = useContext(EmergenciesContext);
+  if (!emergencies) return null;
+  const { sos, show } = emergencies.own;
+  const [first, ...more] = screen === 'Alert' || screen === 'Alerts' ? [] : emergencies.takeover.open;
+  return (
+    <>
+      {sos && (
+        <Banner
+          {...stageLooks[sos.stage]}
+          message={joinMeta([t('own.title'), t(`own.${sos.stage}`, { name: sos.by?.name ?? '' })])}
+          action={{ label: t(sos.by ? 'open' : 'callSupervisor'), onPress: show }}
+        />
+      )}
+      {first && (
+        <Banner
+          tone="danger"
+          message={
+            more.length > 0
+              ? t('several', { count: more.length + 1 })
+              : joinMeta([alertTitle(t, first), answerTo(t, first)])
+          }
+          action={{
+            label: t('open'),
+            onPress: () => (more.length > 0 ? go('Alerts') : go('Alert', { id: first.id })),
+          }}
+        />
+      )}
+    </>
+  );
+}

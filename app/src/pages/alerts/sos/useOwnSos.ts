@@ -1,0 +1,68 @@
+import { isManager } from '@keyround/core/access/roles';
+import { newestPresence } from '@keyround/core/alerts/rules';
+import { useState } from 'react';
+import { useDevice } from '../../../domain/device';
+import { useKept, useOutboxItems, useQueue } from '../../../outbox/useOutbox';
+import { useMember, useSession } from '../../../session/useSession';
+import { useKeepLifeline } from './lifeline';
+import { contactsFor, ownSosOf } from './ownSos';
+import { sendSos } from './sendSos';
+
+/** Where this device believes its person to be, counting what it has not been able to send. */
+function useWhereabouts() {
+  const { cache, overlays, outbox, me } = useSession();
+  const stays = useKept('getMyAttendance').data?.stays.filter(({ open }) => open) ?? [];
+  function siteId() {
+    const patrols = cache.kept('getMyPatrols');
+    const runs = patrols ? overlays.withWaiting('getMyPatrols', patrols, outbox.items.get(), me).runs : [];
+    return newestPresence([
+      ...stays.map(({ site_id, in_at }) => ({ site_id, since: in_at })),
+      ...runs.flatMap(({ site_id, started_at, status, guard_id }) =>
+        status === 'in_progress' && guard_id === me.id && started_at ? { site_id, since: started_at } : [],
+      ),
+    ])?.site_id;
+  }
+  return { isCheckedIn: stays.length > 0, siteId };
+}
+
+export function useOwnSos() {
+  const { role, organization } = useMember();
+  const { location } = useDevice();
+  const queue = useQueue();
+  const whereabouts = useWhereabouts();
+  const { data } = useKept('getMySos');
+  const latest = ownSosOf(data?.alert ?? null, useOutboxItems());
+  const [isShown, setIsShown] = useState(latest?.stage === 'not_sent' || latest?.stage === 'sent');
+  const [finishedId, setFinishedId] = useState(latest?.stage === 'resolved' ? latest.id : null);
+
+  const sos = latest?.id === finishedId ? null : latest;
+  const isOpen = sos !== null && sos.stage !== 'resolved';
+  const numbers = {
+    contacts: contactsFor(data?.contacts ?? [], sos?.siteId ?? null),
+    emergencyPhone: data?.emergency_phone ?? organization.emergency_phone,
+  };
+  useKeepLifeline(data && { ...numbers, hasUnsentSos: sos?.stage === 'not_sent' });
+
+  return {
+    sos,
+    numbers,
+    isShown,
+    hasButton: !isManager(role) || whereabouts.isCheckedIn || isOpen,
+    hasResponders: data?.has_responders ?? true,
+    /** They may be hiding. */
+    mustStaySilent: isOpen && sos.safe === 'unsaid',
+    send: () => {
+      setFinishedId(latest?.stage === 'resolved' ? latest.id : null);
+      setIsShown(true);
+      void sendSos(location, queue, whereabouts.siteId());
+    },
+    saySafe: () => void queue('reportSafe', {}),
+    show: () => setIsShown(true),
+    hide: () => {
+      setIsShown(false);
+      if (sos?.stage === 'resolved') setFinishedId(sos.id);
+    },
+  };
+}
+
+export type OwnSosControl = ReturnType<typeof useOwnSos>;
