@@ -1,8 +1,10 @@
+import { attendanceKinds } from './kinds/attendance';
 import type { KindOfNotice } from './kinds/kind';
+import { patrolKinds } from './kinds/patrols';
 import { requestKinds } from './kinds/requests';
-import { securityKinds } from './kinds/security';
+import { workKinds } from './kinds/work';
 
-export const noticeKinds = { ...securityKinds, ...requestKinds };
+export const noticeKinds = { ...workKinds, ...attendanceKinds, ...patrolKinds, ...requestKinds };
 
 export type NoticeKind = keyof typeof noticeKinds;
 

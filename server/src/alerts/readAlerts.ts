@@ -4,6 +4,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { sql } from 'kysely';
 import type { Context, Member, MemberContext } from '../platform/context';
 import { matching, notFound } from '../platform/database/conditions';
+import { instantAsText } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites, inOrganization } from '../platform/scope';
 
@@ -20,7 +21,10 @@ const personIn = <Person>(column: string) =>
 
 /** Read afresh, because an SOS overtakes the scans that were waiting on the same phone. */
 const lastCheckpoint = sql<Alert['last_checkpoint']>`(
-  select json_build_object('name', (select name from checkpoints where org_id = scan.org_id and id = scan.checkpoint_id), 'at', scan.at)
+  select json_build_object(
+    'name', (select name from checkpoints where org_id = scan.org_id and id = scan.checkpoint_id),
+    'at', ${instantAsText('scan.at')}
+  )
   from patrol_runs run
   join patrol_scans scan on scan.org_id = run.org_id and scan.run_id = run.id
   where run.org_id = alerts.org_id and run.guard_id = alerts.user_id and not alerts.drill
@@ -31,14 +35,14 @@ const lastCheckpoint = sql<Alert['last_checkpoint']>`(
 )`;
 
 const timeline = sql<AlertDetail['timeline']>`to_json(array(
-  select json_build_object('kind', kind, 'at', event.at, 'note', note, 'user_name', name)
+  select json_build_object('kind', kind, 'at', ${instantAsText('event.at')}, 'note', note, 'user_name', name)
   from alert_events event left join users on users.id = event.user_id
   where event.org_id = alerts.org_id and alert_id = alerts.id
   order by position
 ))`;
 
 const reaches = sql<AlertDetail['reaches']>`to_json(array(
-  select json_build_object('user_id', users.id, 'name', name, 'way', way, 'reached_at', reached_at)
+  select json_build_object('user_id', users.id, 'name', name, 'way', way, 'reached_at', ${instantAsText('reached_at')})
   from alert_reaches reach join users on users.id = reach.user_id
   where reach.org_id = alerts.org_id and alert_id = alerts.id
   order by sort_name, users.id, way

@@ -1,20 +1,28 @@
-import type { Translated } from '@keyround/core/values/language';
-import type { CalendarDate, Instant } from '@keyround/core/values/time';
+import type { Language, Translated } from '@keyround/core/values/language';
+import type { Instant } from '@keyround/core/values/time';
 import type { Context } from '../platform/context';
 
-const DAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+const locales: Translated = { en: 'en-GB', es: 'es' };
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
-const inEachLanguage = (value: string, options: Intl.DateTimeFormatOptions): Translated => ({
-  en: new Date(value).toLocaleString('en-GB', options),
-  es: new Date(value).toLocaleString('es', options),
+/** A notice is stored in every language, since its reader may change theirs. */
+export const inEachLanguage = (spell: (language: Language) => string): Translated => ({
+  en: spell('en'),
+  es: spell('es'),
 });
 
-/** Tue 12 Jan */
-export const spellDate = (date: CalendarDate) => inEachLanguage(date, { ...DAY, timeZone: 'UTC' });
+const spellMoment = (at: Instant, options: Intl.DateTimeFormatOptions) =>
+  inEachLanguage((language) => new Date(at).toLocaleString(locales[language], options));
+
+/** 02:00 */
+export const spellTime = (at: Instant, timeZone: string) => spellMoment(at, { ...TIME, timeZone });
 
 /** Tue 12 Jan, 02:00 */
 export const spellInstant = (at: Instant, timeZone: string) =>
-  inEachLanguage(at, { ...DAY, hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone });
+  spellMoment(at, { weekday: 'short', day: 'numeric', month: 'short', ...TIME, timeZone });
+
+export const spellAmount = (amount: string) =>
+  inEachLanguage((language) => Number(amount).toLocaleString(locales[language]));
 
 export const siteOf = ({ db }: Context, { orgId, siteId }: { orgId: string; siteId: string }) =>
   db
@@ -23,3 +31,8 @@ export const siteOf = ({ db }: Context, { orgId, siteId }: { orgId: string; site
     .where('org_id', '=', orgId)
     .where('id', '=', siteId)
     .executeTakeFirstOrThrow();
+
+export async function nameOf({ db }: Context, userId: string | null) {
+  const user = await db.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirst();
+  return user?.name ?? '';
+}

@@ -1,7 +1,9 @@
 import type { Feature } from '../platform/feature';
 import { writeRecord } from '../platform/http/handler';
+import { attendanceNews } from './news/attendance';
 import { patrolNews } from './news/patrols';
 import { requestNews } from './news/requests';
+import { workNews } from './news/work';
 import { getMyInbox, listNotices } from './readInbox';
 import { emptyInbox, forgetOldNotices, markNoticesRead, muteNotices } from './tendInbox';
 
@@ -12,6 +14,6 @@ export const inbox: Feature = {
     markNoticesRead: writeRecord(markNoticesRead, getMyInbox),
     muteNotices: writeRecord(muteNotices, getMyInbox),
   },
-  on: { ...patrolNews, ...requestNews, 'user.deleted': emptyInbox },
+  on: { ...workNews, ...attendanceNews, ...patrolNews, ...requestNews, 'user.deleted': emptyInbox },
   sweeps: { forgetOldNotices: { everyMinutes: 60, run: forgetOldNotices } },
 };

@@ -1,5 +1,4 @@
 import type { Alert } from '@keyround/core/alerts/contract';
-import { MAX_PAGE_ITEMS } from '@keyround/core/api/inputs';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import { useState } from 'react';
 import { ListRow } from '../../components/list/ListRow';
@@ -13,7 +12,7 @@ export function OthersOnSite({ alert: { site_id, user_id } }: { alert: Alert }) 
   const common = useTexts('common');
   const { call } = useTelephone();
   const [isListed, setIsListed] = useState(false);
-  const { data } = useRead('listOnSite', site_id ? { id: site_id, limit: MAX_PAGE_ITEMS } : null);
+  const { data } = useRead('listOnSite', site_id ? { id: site_id } : null);
   const others = data?.items.filter((person) => person.user_id !== user_id);
   if (!others) return null;
   if (others.length === 0) return <ListRow icon={People} tone="neutral" title={t('nobodyOnSite')} />;
