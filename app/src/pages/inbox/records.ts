@@ -1,0 +1,41 @@
+import type { RecordType } from '@keyround/core/api/recordTypes';
+import type { PushPayload } from '@keyround/core/push/pushService';
+import Alarm from 'iconsax-react-nativejs/dist/esm/Alarm';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
+import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import type { Glyph } from '../../components/Icon';
+import { go } from '../../routes/navigate';
+import { useWrite } from '../../services/useWrite';
+
+type Target = Parameters<typeof go>;
+
+/** The records that a notice can be about. */
+const records: Partial<Record<RecordType, { icon: Glyph; screen?: (id: string) => Target }>> = {
+  alert: { icon: Alarm, screen: (id) => ['Alert', { id }] },
+  work_order: { icon: ClipboardText },
+  part: { icon: Box },
+  roster_entry: { icon: Calendar },
+  attendance: { icon: Clock },
+  patrol_run: { icon: Routing },
+  incident: { icon: Danger },
+  request: { icon: MessageQuestion },
+};
+
+export const iconOfRecord = (type: RecordType) => records[type]?.icon ?? Notification;
+
+/** Opens a notice's record, or else the inbox, and marks the notices about that record as read. */
+export function useOpenRecord() {
+  const write = useWrite();
+  return (record: PushPayload['opens'] | undefined, open = go) => {
+    // With no signal it opens all the same, and stays unread.
+    if (record) void write('markNoticesRead', { record_id: record.id }).catch(() => {});
+    const target: Target = (record && records[record.type]?.screen?.(record.id)) ?? ['Inbox'];
+    open(...target);
+  };
+}
