@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { ScreenChromeContext } from '../components/screen/chrome';
 import { Segments } from '../components/screen/Segments';
 import { Avatar } from '../components/Avatar';
+import { ForemostControl } from '../components/sheet/foremost';
+import { AlertPins, useHasSosButton } from '../pages/alerts/Emergencies';
+import { InboxBell } from '../pages/inbox/InboxBell';
 import { ConnectionBanner } from '../pages/sync/ConnectionBanner';
 import { useMember } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
@@ -20,12 +23,25 @@ export function Chrome({ name, children }: Props) {
   const isTop = useNavigation().getState()?.type === 'tab';
   const siblings = tabs.find(({ members }) => members.some(({ key }) => key === name))?.members ?? [];
   const hasTabBar = !isWide && (siblings.length > 0 || name === profile.key);
+  const hasSos = useHasSosButton();
+  const hasBell = (isWide || hasTabBar) && name !== 'Inbox' && !tabs.some(({ key }) => key === 'Inbox');
 
   const chrome = {
     hasTabBar,
     onBack: hasTabBar || (isWide && isTop) ? undefined : goBack,
     leading: !isWide && name === tabs[0]?.key && <Avatar name={me.name} />,
-    banner: isFocused && name !== 'Sync' && <ConnectionBanner />,
+    trailing: (hasBell || hasSos) && (
+      <>
+        {hasBell && <InboxBell />}
+        {hasSos && <ForemostControl />}
+      </>
+    ),
+    banner: isFocused && (
+      <>
+        <AlertPins screen={name} />
+        {name !== 'Sync' && <ConnectionBanner />}
+      </>
+    ),
     subNavigation: !isWide && siblings.length > 1 && (
       <Segments items={siblings} selected={siblings.find(({ key }) => key === name)?.key} onSelect={goTo} />
     ),

@@ -18,15 +18,15 @@ interface RoleMenu {
 const managerTabs: Tab[] = [
   { label: 'tab.work', screens: ['Assets'] },
   { label: 'tab.team', screens: ['People'] },
-  { label: 'tab.security', screens: ['Patrols', 'Routes'] },
+  { label: 'tab.security', screens: ['Patrols', 'Alerts', 'Routes'] },
 ];
 
 export const menus: Record<Role, RoleMenu> = {
   admin: { tabs: managerTabs, more: ['Sites', 'Organization', 'Audit'] },
   supervisor: { tabs: managerTabs, more: [] },
-  technician: { tabs: [{ screens: ['Today'] }, { screens: ['Assets'] }], more: [] },
-  guard: { tabs: [{ screens: ['Today'] }, { screens: ['MyPatrols'] }], more: [] },
-  occupant: { tabs: [], more: [] },
+  technician: { tabs: [{ screens: ['Today'] }, { screens: ['Assets'] }, { screens: ['Inbox'] }], more: [] },
+  guard: { tabs: [{ screens: ['Today'] }, { screens: ['MyPatrols'] }, { screens: ['Inbox'] }], more: [] },
+  occupant: { tabs: [{ screens: ['Inbox'] }], more: [] },
 };
 
 /** The screens that stand side by side under the bar. Every other one is pushed over them. */

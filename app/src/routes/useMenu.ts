@@ -1,4 +1,5 @@
 import { useTexts } from '../i18n/useTexts';
+import { useUnreadCount } from '../services/inbox';
 import { useMember } from '../session/useSession';
 import { menus } from './menus';
 import type { ScreenName } from './screen';
@@ -9,11 +10,12 @@ import type { Destination } from './tabBar/destination';
 export function useMenu() {
   const t = useTexts('shell');
   const { tabs, more } = menus[useMember().role];
+  const unread = useUnreadCount();
 
   function destination(key: ScreenName): Destination<ScreenName> {
     const { menu } = screens[key];
     if (!menu) throw new Error(`${key} is in a menu, but has no label or icon.`);
-    return { key, icon: menu.icon, label: menu.label() };
+    return { key, icon: menu.icon, label: menu.label(), badge: key === 'Inbox' ? unread : undefined };
   }
 
   return {

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../../i18n/useTexts';
-import { radius, space } from '../../theme/measures';
+import { height, radius, space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
 import { makeStyles } from '../../theme/useTheme';
 import { Reveal } from '../Reveal';
 import { RoundButton } from '../RoundButton';
 import { Text } from '../Text';
+import { ForemostControl, ModalRoot } from './foremost';
 
 export type SheetFrameProps = {
   title: string;
@@ -25,6 +26,7 @@ export function SheetFrame({ title, message, onClose, scroll = true, footer, chi
   const t = useTexts('common');
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const headerTop = insets.top + space.inset;
   const content = (
     <>
       {message ? <Text color="secondary">{message}</Text> : null}
@@ -40,39 +42,48 @@ export function SheetFrame({ title, message, onClose, scroll = true, footer, chi
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, isWide && styles.centred, { paddingTop: insets.top + space.section }]}
-      >
-        <Reveal risePt={0} style={StyleSheet.absoluteFill}>
-          {/* Not a Pressable, which would be the first thing that the dialog focuses. */}
-          <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        </Reveal>
-        <Reveal
-          risePt={isWide ? 12 : 80}
+      <ModalRoot>
+        <KeyboardAvoidingView
+          behavior="padding"
           style={[
-            styles.sheet,
-            isWide && styles.dialog,
-            !scroll && styles.tall,
-            { paddingBottom: Math.max(insets.bottom, space.gutter) },
+            styles.stage,
+            isWide && styles.centred,
+            { paddingTop: headerTop + height.action + space.small },
           ]}
         >
-          <View style={styles.head}>
-            <Text variant="cardTitle" heading={2} fill>
-              {title}
-            </Text>
-            <RoundButton icon={CloseCircle} label={t('close')} variant="bare" onPress={onClose} />
-          </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {content}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.fill]}>{content}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Reveal>
-      </KeyboardAvoidingView>
+          <Reveal risePt={0} style={StyleSheet.absoluteFill}>
+            {/* Not a Pressable, which would be the first thing that the dialog focuses. */}
+            <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          </Reveal>
+          <Reveal
+            risePt={isWide ? 12 : 80}
+            style={[
+              styles.sheet,
+              isWide && styles.dialog,
+              !scroll && styles.tall,
+              { paddingBottom: Math.max(insets.bottom, space.gutter) },
+            ]}
+          >
+            <View style={styles.head}>
+              <Text variant="cardTitle" heading={2} fill>
+                {title}
+              </Text>
+              <RoundButton icon={CloseCircle} label={t('close')} variant="bare" onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {content}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fill]}>{content}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Reveal>
+        </KeyboardAvoidingView>
+        <View style={[styles.corner, { top: headerTop }]}>
+          <ForemostControl />
+        </View>
+      </ModalRoot>
     </Modal>
   );
 }
@@ -80,6 +91,7 @@ export function SheetFrame({ title, message, onClose, scroll = true, footer, chi
 const useStyles = makeStyles(({ colors }) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centred: { justifyContent: 'center' },
+  corner: { position: 'absolute', right: space.gutter },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     width: '100%',

@@ -22,7 +22,7 @@ const records: Partial<Record<RecordType, { icon: Glyph; screen?: (id: string) =
   part: { icon: Box },
   roster_entry: { icon: Calendar },
   attendance: { icon: Clock },
-  patrol_run: { icon: Routing },
+  patrol_run: { icon: Routing, screen: (id) => ['PatrolRun', { id }] },
   incident: { icon: Danger },
   request: { icon: MessageQuestion },
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../components/RoundButton';
+import { ForemostControl, ModalRoot } from '../../components/sheet/foremost';
 import { Text } from '../../components/Text';
 import { ConfirmHost } from '../../feedback/confirm';
 import { useTexts } from '../../i18n/useTexts';
@@ -24,20 +25,23 @@ export function Darkroom({ title, onClose, actions, controls, children }: Props)
   const insets = useSafeAreaInsets();
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <AlwaysDark>
-        <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-          <View style={styles.bar}>
-            <Text variant="cardTitle" heading={2} fill>
-              {title}
-            </Text>
-            {actions}
-            <RoundButton icon={CloseCircle} label={t('close')} onPress={onClose} />
+      <ModalRoot>
+        <AlwaysDark>
+          <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+            <View style={styles.bar}>
+              <Text variant="cardTitle" heading={2} fill>
+                {title}
+              </Text>
+              {actions}
+              <RoundButton icon={CloseCircle} label={t('close')} onPress={onClose} />
+              <ForemostControl />
+            </View>
+            <View style={styles.stage}>{children}</View>
+            <View style={[styles.bar, styles.controls]}>{controls}</View>
           </View>
-          <View style={styles.stage}>{children}</View>
-          <View style={[styles.bar, styles.controls]}>{controls}</View>
-        </View>
-        <ConfirmHost />
-      </AlwaysDark>
+          <ConfirmHost />
+        </AlwaysDark>
+      </ModalRoot>
     </Modal>
   );
 }
