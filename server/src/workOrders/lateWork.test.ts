@@ -1,0 +1,82 @@
+import { HOUR_MS } from '@keyround/core/values/time';
+import { addOrder, addPart, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
+import { serverForFile } from '@keyround/test/support/serverForFile';
+import { expect, test } from 'vitest';
+
+const server = await serverForFile();
+const org = await server.organization();
+const { admin } = org;
+const technician = await org.add('technician');
+
+test('work that syncs late keeps its own time, and is flagged', async () => {
+  const order = await addStartedOrder(org, technician);
+  const stamp = server.stamp();
+  server.clock.advance(HOUR_MS);
+  const done = await finishOrder(technician, order, stamp);
+  expect(done.completed_at).toBe(stamp.at);
+  expect(done.events.at(-1)).toMatchObject({
+    at: stamp.at,
+    received_at: server.clock.now(),
+    flags: ['received_late'],
+  });
+});
+
+test('work done offline on an order that was cancelled meanwhile stays on its timeline', async () => {
+  const { id } = await addOrder(org, { assignee_id: technician.id });
+  const part = await addPart(org);
+  await admin.call('setWorkOrderStatus', { id, status: 'cancelled' });
+  server.clock.advance(HOUR_MS);
+  await technician.call('setWorkOrderStatus', { id, status: 'in_progress', ...server.stamp() });
+  await technician.call('logHours', { id, hours: 1, ...server.stamp() });
+  await technician.call('takePart', { id, part_id: part.id, qty: 2, ...server.stamp() });
+  const order = await finishOrder(technician, { id }, server.stamp());
+  expect(order).toMatchObject({ status: 'cancelled', completed_at: null, labour_hours: '1', cost: '20.00' });
+  expect(order.events.filter((event) => event.after_close).map(({ kind }) => kind)).toEqual([
+    'in_progress',
+    'hours',
+    'part',
+    'done',
+  ]);
+  expect((await admin.call('getPart', { id: part.id })).qty).toBe('3');
+  expect(await technician.outcome('setWorkOrderStatus', { id, status: 'in_progress' })).toBe(
+    '409 invalid_transition',
+  );
+});
+
+test('a usage that was refused for lack of stock can be retried after the order is done', async () => {
+  const [order, part] = [await addStartedOrder(org, technician), await addPart(org, { qty: 1 })];
+  const usage = { id: order.id, part_id: part.id, qty: 2, ...server.stamp() };
+  expect(await technician.outcome('takePart', usage)).toBe('409 insufficient_stock');
+  server.clock.advance(HOUR_MS);
+  await finishOrder(technician, order);
+  await admin.call('adjustStock', { id: part.id, delta: 4, reason: 'Delivery was not booked' });
+  expect(await technician.call('takePart', usage)).toMatchObject({ status: 'done', cost: '20.00' });
+});
+
+test('work made before a reassignment counts, and its reply shows nothing that came after', async () => {
+  const { id } = await addStartedOrder(org, technician);
+  const before = server.stamp();
+  server.clock.advance(HOUR_MS);
+  await admin.call('editWorkOrder', { id, assignee_id: (await org.add('technician')).id, labour_rate: 40 });
+  await admin.call('commentOnWorkOrder', { id, note: 'Between us' });
+  expect(await technician.call('logHours', { id, hours: 1, ...before })).toMatchObject({
+    events: [],
+    cost: '0',
+    labour_rate: '0',
+  });
+  expect((await admin.call('getWorkOrder', { id })).cost).toBe('40.00');
+  expect(await technician.outcome('logHours', { id, hours: 1, ...server.stamp() })).toBe('404 not_found');
+});
+
+test('a phone keeps its owner’s open orders, urgent first, and closed ones for a day', async () => {
+  const owner = await org.add('technician');
+  const mine = (fields) => addOrder(org, { assignee_id: owner.id, ...fields });
+  await finishOrder(owner, await addStartedOrder(org, owner, { title: 'closed', priority: 'urgent' }));
+  await mine({ title: 'undated' });
+  await mine({ title: 'dated', due_date: '2027-02-01' });
+  await mine({ title: 'urgent', priority: 'urgent' });
+  const titles = async () => (await owner.call('getMyWorkOrders')).orders.map(({ title }) => title);
+  expect(await titles()).toEqual(['urgent', 'dated', 'undated', 'closed']);
+  server.clock.advance(25 * HOUR_MS);
+  expect(await titles()).toEqual(['urgent', 'dated', 'undated']);
+});
