@@ -15,6 +15,7 @@ export { attendance } from './texts/attendance';
 export { timesheets } from './texts/timesheets';
 export { assets } from './texts/assets';
 export { parts } from './texts/parts';
+export { checklists } from './texts/checklists';
 export { workOrders } from './texts/workOrders';
 export { pmPlans } from './texts/pmPlans';
 export { checkpoints } from './texts/checkpoints';

@@ -16,7 +16,7 @@ interface RoleMenu {
 }
 
 const managerTabs: Tab[] = [
-  { label: 'tab.work', screens: ['Assets'] },
+  { label: 'tab.work', screens: ['WorkOrders', 'PmPlans', 'Assets', 'Parts'] },
   { label: 'tab.team', screens: ['People'] },
   { label: 'tab.security', screens: ['Patrols', 'Alerts', 'Routes'] },
 ];
@@ -24,7 +24,15 @@ const managerTabs: Tab[] = [
 export const menus: Record<Role, RoleMenu> = {
   admin: { tabs: managerTabs, more: ['Sites', 'Organization', 'Audit'] },
   supervisor: { tabs: managerTabs, more: [] },
-  technician: { tabs: [{ screens: ['Today'] }, { screens: ['Assets'] }, { screens: ['Inbox'] }], more: [] },
+  technician: {
+    tabs: [
+      { screens: ['Today'] },
+      { label: 'tab.work', screens: ['WorkOrders'] },
+      { screens: ['Assets', 'Parts'] },
+      { screens: ['Inbox'] },
+    ],
+    more: [],
+  },
   guard: { tabs: [{ screens: ['Today'] }, { screens: ['MyPatrols'] }, { screens: ['Inbox'] }], more: [] },
   occupant: { tabs: [{ screens: ['Inbox'] }], more: [] },
 };

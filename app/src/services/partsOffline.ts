@@ -1,3 +1,3 @@
 import type { OfflineFeature } from '../outbox/queuedWrite';
 
-export const partsOffline = { kept: {}, writes: [] } satisfies OfflineFeature;
+export const partsOffline = { kept: { getMyParts: ['technician'] }, writes: [] } satisfies OfflineFeature;

@@ -4,7 +4,7 @@ import * as input from '../api/inputs';
 import * as reply from '../api/replies';
 import { refusedAs } from '../problems/validation';
 
-const quantity = input.decimal({ places: 4 });
+export const quantity = input.decimal({ places: 4 });
 export const someQuantity = input.decimal({ places: 4, min: 0.0001 });
 
 const partInput = z.object({
@@ -29,6 +29,9 @@ export const part = z.object({
   archived: z.boolean(),
 });
 export type Part = z.output<typeof part>;
+
+const keptPart = part.omit({ org_id: true });
+export type KeptPart = z.output<typeof keptPart>;
 
 const stockMove = z.object({
   id: reply.id,
@@ -79,7 +82,7 @@ export const partEndpoints = {
     method: 'GET',
     path: '/me/parts',
     permission: 'parts.read',
-    reply: z.object({ parts: z.array(part.omit({ org_id: true })) }),
+    reply: z.object({ parts: z.array(keptPart) }),
     records: ['part'],
   },
   getPart: {

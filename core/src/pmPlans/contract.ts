@@ -6,7 +6,7 @@ import { checklistInput, step } from '../workOrders/checklist';
 import { priorities } from '../workOrders/records';
 import { intervalUnits } from './schedule';
 
-const MAX_ASSETS_AT_ONCE = 1000;
+export const MAX_ASSETS_AT_ONCE = 1000;
 
 const planFields = z.object({
   /** Its first line is each order's title, and the rest the description. */

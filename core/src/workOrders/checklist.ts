@@ -70,13 +70,16 @@ export const withStep = (checklist: Step[], key: string | undefined, changes: Pa
 export const stepsStillRequired = (checklist: Step[]) =>
   checklist.filter(({ required, answer }) => required && !answer);
 
+export const withoutStrayLimits = (each: StepInput): StepInput =>
+  each.kind === 'reading' ? each : { ...each, unit: '', min: null, max: null };
+
 /** A checklist as edited. A step that has an answer stays as it is, since the answer was given to those words. */
 export function editedChecklist(stored: Step[], edited: StepInput[], newKey: () => string): Step[] {
   const answered = stored.filter(({ answer }) => answer);
   const steps = new Map<string, Step>();
   for (const each of edited) {
     const key = each.key && !steps.has(each.key) ? each.key : newKey();
-    steps.set(key, { ...each, key, ...(each.kind !== 'reading' && { unit: '', min: null, max: null }) });
+    steps.set(key, { ...withoutStrayLimits(each), key });
   }
   for (const each of answered) steps.set(each.key, each);
   return [...steps.values()];

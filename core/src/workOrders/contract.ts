@@ -110,7 +110,11 @@ export const workOrderEndpoints = {
     method: 'GET',
     path: '/me/work-orders',
     permission: 'work_orders.work',
-    reply: z.object({ orders: z.array(workOrder) }),
+    reply: z.object({
+      orders: z.array(workOrder),
+      /** The rate of an order that they log themselves. */
+      labour_rate: reply.decimal,
+    }),
     records: ['work_order'],
   },
   getWorkOrder: {

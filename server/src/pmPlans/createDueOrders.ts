@@ -51,7 +51,12 @@ async function createBatch(ctx: Context, { org_id, timezone, site_ids }: Zone) {
   for (const { due } of plans) if (!dayEnds.has(due)) dayEnds.set(due, endOfDay(due, timezone));
   const orders = plans.map(
     ({ id, site_id, asset_id, priority, checklist, created_by, assignee, due, ...plan }): NewOrder => ({
-      ...{ org_id, site_id, asset_id, priority, checklist, created_by },
+      org_id,
+      site_id,
+      asset_id,
+      priority,
+      checklist,
+      created_by,
       ...titleAndBody(plan.task),
       id: randomUUID(),
       source: 'pm',

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
+import { instantAsText } from '../platform/database/lookUp';
 import { inOrganization } from '../platform/scope';
 import { isOpenOrder, isOverdueOrder, visibleTo } from './conditions';
 import { partsOfOrder, rateOfOrder } from './costing';
@@ -47,13 +48,11 @@ export const orderSummaries = ({ db, now }: MemberContext) =>
       isOverdueOrder(now).as('overdue'),
     ]);
 
-const ISO_8601 = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
-
 const eventsOfOrder = sql<OrderEvent[]>`(
   select coalesce(json_agg(json_build_object(
     'id', event.id, 'kind', kind, 'note', note, 'detail', detail, 'after_close', after_close, 'flags', flags,
     'user_id', user_id, 'user_name', (select name from users where id = user_id),
-    'at', to_char(at, ${ISO_8601}), 'received_at', to_char(received_at, ${ISO_8601}),
+    'at', ${instantAsText('at')}, 'received_at', ${instantAsText('received_at')},
     'photos', ${photosOf('work_order_event', 'event')}
   ) order by kind <> 'created', at, position), '[]')
   from work_order_events event where event.org_id = work_orders.org_id and event.work_order_id = work_orders.id
@@ -102,7 +101,16 @@ export async function getOrderWrittenTo(ctx: MemberContext, { id }: { id: string
   return order.visible ? order : { ...order, ...withheld };
 }
 
+const ownRate = ({ db, caller }: MemberContext) =>
+  db
+    .selectFrom('users')
+    .innerJoin('organizations', 'organizations.id', 'users.org_id')
+    .select((eb) => eb.fn.coalesce('users.labour_rate', 'organizations.labour_rate').as('labour_rate'))
+    .where('users.id', '=', caller.id)
+    .executeTakeFirstOrThrow();
+
 export const getMyWorkOrders = async (ctx: MemberContext) => ({
+  ...(await ownRate(ctx)),
   orders: await wholeOrders(ctx)
     .where(visibleTo(ctx.caller))
     .where('assignee_id', '=', ctx.caller.id)

@@ -7,6 +7,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { useAsset } from '../../services/assets';
 import { useCan, useSession } from '../../session/useSession';
+import { AssetWork, LogWorkButton } from '../workOrders/asset/AssetWork';
 import { AssetFacts } from './AssetFacts';
 import { AssetLabel } from './AssetLabel';
 import { AssetPhotos } from './AssetPhotos';
@@ -23,6 +24,7 @@ export function AssetScreen() {
       subtitle={query.data?.code}
       width="wide"
       onRefresh={() => cache.refresh(['asset', 'work_order'])}
+      footer={query.data && <LogWorkButton asset={query.data} />}
       actions={
         mayManage &&
         query.data && <RoundButton icon={Edit2} label={t('edit')} onPress={() => go('AssetEditor', { id })} />
@@ -39,6 +41,7 @@ export function AssetScreen() {
             }
           >
             <AssetFacts asset={asset} />
+            <AssetWork asset={asset} />
           </Columns>
         )}
       </QueryState>

@@ -5,6 +5,7 @@ import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
 import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
 import { ScanButton } from '../tags/ScanButton';
+import { TodayOrders } from '../workOrders/TodayOrders';
 
 /** A guard's or technician's first screen. Each card belongs to its feature. */
 export function TodayScreen() {
@@ -22,6 +23,7 @@ export function TodayScreen() {
       onRefresh={() => cache.queries.invalidateQueries()}
     >
       {role === 'guard' && <NextPatrolCard />}
+      {role === 'technician' && <TodayOrders />}
     </Screen>
   );
 }

@@ -1,0 +1,74 @@
+import { workOrderEndpoints } from '@keyround/core/workOrders/contract';
+import type { WorkOrder } from '@keyround/core/workOrders/records';
+import { HOUR_MS } from '@keyround/core/values/time';
+import { useState } from 'react';
+import { z } from 'zod';
+import { Chip } from '../../../components/Chip';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { NumberField } from '../../../components/form/NumberField';
+import { useSubmitForm } from '../../../components/form/useSubmitForm';
+import { Row } from '../../../components/Stack';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { useWrite } from '../../../services/useWrite';
+import { useProgress } from '../../../services/workOrders';
+import { useMember } from '../../../session/useSession';
+import { CorrectionReason } from './CorrectionReason';
+
+type Props = { order: WorkOrder; onClose: () => void };
+
+const USUAL_HOURS = [0.25, 0.5, 1, 2];
+
+const { labour_hours, labour_rate, reason } = workOrderEndpoints.editWorkOrder.input.shape;
+const correction = z.object({ labour_hours, labour_rate, reason });
+
+export function AddHoursSheet({ order, onClose }: Props) {
+  const t = useTexts('workOrders');
+  const format = useFormat();
+  const progress = useProgress();
+  const form = useSubmitForm({
+    schema: workOrderEndpoints.logHours.input,
+    defaults: {},
+    onSubmit: (entry) => progress('logHours', { ...entry, id: order.id }).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={t('addHours')} onClose={onClose}>
+      <NumberField form={form} name="hours" kind="decimal" label={t('hoursSpent')} unit="h" />
+      <Row gap="small" wrap>
+        {USUAL_HOURS.map((hours) => (
+          <Chip
+            key={hours}
+            label={format.duration(hours * HOUR_MS)}
+            inCard
+            onPress={() => form.setValue('hours', String(hours), { shouldValidate: true })}
+          />
+        ))}
+      </Row>
+      <CorrectionReason form={form} name="reason" order={order} />
+    </FormSheet>
+  );
+}
+
+export function CorrectLabourSheet({ order, onClose }: Props) {
+  const t = useTexts('workOrders');
+  const { currency } = useMember().organization;
+  const write = useWrite();
+  const [opening] = useState({ labour_hours: order.labour_hours, labour_rate: order.labour_rate });
+  const form = useSubmitForm({
+    schema: correction,
+    defaults: opening,
+    async onSubmit(values) {
+      // An untouched total must not undo hours that were logged while the sheet was open.
+      const hours = values.labour_hours === opening.labour_hours ? undefined : values.labour_hours;
+      await write('editWorkOrder', { ...values, id: order.id, labour_hours: hours });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} title={t('correctLabour')} onClose={onClose}>
+      <NumberField form={form} name="labour_hours" kind="decimal" label={t('totalHours')} unit="h" />
+      <NumberField form={form} name="labour_rate" kind="decimal" label={t('rate')} unit={`${currency}/h`} />
+      <CorrectionReason form={form} name="reason" order={order} />
+    </FormSheet>
+  );
+}

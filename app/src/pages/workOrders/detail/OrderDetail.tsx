@@ -1,0 +1,74 @@
+import type { WorkOrder } from '@keyround/core/workOrders/records';
+import { isClosed } from '@keyround/core/workOrders/transitions';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/detail/Columns';
+import { Menu, MenuItem } from '../../../components/detail/Menu';
+import { RoundButton } from '../../../components/RoundButton';
+import { Screen } from '../../../components/screen/Screen';
+import { RefreshFailure, type Loadable } from '../../../components/states/QueryState';
+import { useTexts } from '../../../i18n/useTexts';
+import { go } from '../../../routes/navigate';
+import { useCan } from '../../../session/useSession';
+import { ChecklistCard } from '../checklist/ChecklistCard';
+import { CostCard } from './CostCard';
+import { OrderFacts } from './OrderFacts';
+import { OrderPhotos } from './OrderPhotos';
+import { OriginCard } from './OriginCard';
+import { RefusedWrites } from './RefusedWrites';
+import { TimelineCard } from './TimelineCard';
+import { useStatusActions } from './useStatusActions';
+
+type Props = { order: WorkOrder; query: Loadable<unknown> };
+
+export function OrderDetail({ order, query }: Props) {
+  const t = useTexts('workOrders');
+  const common = useTexts('common');
+  const editable = useCan('work_orders.manage') && !isClosed(order.status);
+  const { main, lesser, sheet } = useStatusActions(order);
+
+  return (
+    <Screen
+      title={order.number ? t('numbered', { number: order.number }) : t('one')}
+      subtitle={order.site_name}
+      width="wide"
+      onRefresh={query.refetch}
+      actions={
+        editable && (
+          <RoundButton
+            icon={Edit2}
+            label={common('edit')}
+            onPress={() => go('WorkOrderEditor', { id: order.id })}
+          />
+        )
+      }
+      footer={main && <Button {...main} />}
+    >
+      <RefreshFailure query={query} />
+      <Columns
+        aside={
+          <>
+            <TimelineCard order={order} />
+            <OrderPhotos order={order} />
+            {lesser.length > 0 && (
+              <Menu>
+                {lesser.map((action) => (
+                  <MenuItem key={action.label} {...action} />
+                ))}
+              </Menu>
+            )}
+            {sheet}
+          </>
+        }
+      >
+        <RefusedWrites orderId={order.id} />
+        <OrderFacts order={order} />
+        {order.origins.map((origin) => (
+          <OriginCard key={origin.id} origin={origin} siteId={order.site_id} />
+        ))}
+        {order.checklist.length > 0 && <ChecklistCard order={order} />}
+        <CostCard order={order} />
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { WorkOrder } from '@keyround/core/workOrders/records';
+import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
+import { isOverdue } from '@keyround/core/workOrders/transitions';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import User from 'iconsax-react-nativejs/dist/esm/User';
+import { Banner } from '../../../components/Banner';
+import { Fact } from '../../../components/detail/Fact';
+import { SummaryCard } from '../../../components/detail/SummaryCard';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { useUnsent } from '../../../outbox/useOutbox';
+import { go } from '../../../routes/navigate';
+import { useCan } from '../../../session/useSession';
+import { joinMeta } from '../../../utils/joinMeta';
+import { useOrderWords } from '../useOrderWords';
+
+export function OrderFacts({ order }: { order: WorkOrder }) {
+  const t = useTexts('workOrders');
+  const format = useFormat();
+  const words = useOrderWords();
+  const manages = useCan('work_orders.manage');
+  const { asset_id, skipped_dates, status } = order;
+  // An order made from a request or an incident keeps its whole text, title included.
+  const split = titleAndBody(order.description);
+  const { description } = split.title === order.title ? split : order;
+  const overdue = isOverdue(order, words.now);
+  const standing = order.events.filter(({ kind }) => kind === status).at(-1);
+  const unsent = useUnsent(standing?.id);
+
+  return (
+    <SummaryCard
+      {...words.heading(order)}
+      pill={words.statusPill(status)}
+      meta={[t(`priorityInFull.${order.priority}`), order.source !== 'manual' && t(`source.${order.source}`)]}
+    >
+      {standing?.note ? (
+        <Banner
+          tone={unsent ? 'warning' : words.statusPill(status).tone}
+          title={joinMeta([
+            t(`status.${status}`),
+            unsent ? t('unsent') : format.when(standing.at, order.timezone),
+          ])}
+          message={standing.note}
+        />
+      ) : null}
+      {description ? <Text selectable>{description}</Text> : null}
+      {asset_id && (
+        <Fact
+          icon={Box}
+          label={t('asset')}
+          value={joinMeta([order.asset_code, order.asset_name]) || t('openAsset')}
+          onPress={() => go('Asset', { id: asset_id })}
+        />
+      )}
+      <Fact icon={Location} label={t('where')} value={order.asset_location} />
+      <Fact
+        icon={Calendar}
+        label={t('due')}
+        value={joinMeta([words.due(order), overdue && t('overdue')])}
+        color={overdue ? 'danger' : undefined}
+      />
+      {manages && <Fact icon={User} label={t('assignee')} value={order.assignee_name ?? t('nobody')} />}
+      {skipped_dates > 0 && <Banner message={t('skippedDates', { count: skipped_dates })} />}
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Origin } from '@keyround/core/workOrders/records';
+import Call from 'iconsax-react-nativejs/dist/esm/Call';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import User from 'iconsax-react-nativejs/dist/esm/User';
+import { Card } from '../../../components/Card';
+import { Fact } from '../../../components/detail/Fact';
+import { useDevice } from '../../../domain/device';
+import { toast } from '../../../feedback/toast';
+import { useTexts } from '../../../i18n/useTexts';
+import { useSites } from '../../../services/sites';
+import { useCan } from '../../../session/useSession';
+
+const MAP_HEIGHT_PT = 180;
+
+/** Where to go and whom to ask. */
+export function OriginCard({ origin, siteId }: { origin: Origin; siteId: string }) {
+  const t = useTexts('workOrders');
+  const common = useTexts('common');
+  const { Map, telephone } = useDevice();
+  const site = useSites().byId(siteId);
+  const manages = useCan('work_orders.manage');
+  const { id, source, location, contact_name, contact_phone, lat, lng } = origin;
+  const place = lat != null && lng != null && { lat, lng };
+  if (!manages && !place && !location && !contact_name && !contact_phone) return null;
+  return (
+    <Card title={t(`source.${source}`)}>
+      <Fact icon={Location} label={t('where')} value={location} />
+      <Fact icon={User} label={t('askFor')} value={contact_name} />
+      <Fact
+        icon={Call}
+        label={common('phone')}
+        value={contact_phone}
+        onPress={() => void telephone.call(contact_phone).catch(toast.failure)}
+      />
+      {place && (
+        <Map accessibilityLabel={t('where')} height={MAP_HEIGHT_PT} fence={site} pins={[{ ...place, id }]} />
+      )}
+    </Card>
+  );
+}

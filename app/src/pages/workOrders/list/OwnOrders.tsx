@@ -1,0 +1,119 @@
+import { searchText } from '@keyround/core/values/searchText';
+import { daysBetween } from '@keyround/core/values/time';
+import type { OrderSummary, WorkOrder } from '@keyround/core/workOrders/records';
+import { isOverdue } from '@keyround/core/workOrders/transitions';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
+import { Chip } from '../../../components/Chip';
+import { FilterBar } from '../../../components/list/FilterBar';
+import { PagedList } from '../../../components/list/PagedList';
+import { RoundButton } from '../../../components/RoundButton';
+import { Screen } from '../../../components/screen/Screen';
+import { useTexts } from '../../../i18n/useTexts';
+import { go, useParams } from '../../../routes/navigate';
+import { usePages } from '../../../services/useRead';
+import { orderComparers, useMyOpenOrders } from '../../../services/workOrders';
+import { joinMeta } from '../../../utils/joinMeta';
+import { wallClock } from '../../../utils/wallClock';
+import { PriorityChip } from '../fields';
+import { useOrderColumns } from '../useOrderColumns';
+import { useOrderWords } from '../useOrderWords';
+
+const horizons = ['today', 'week', 'later', 'undated'] as const;
+const noView = { all: undefined, overdue: undefined };
+
+function horizonOf({ priority, status, due_at, timezone }: WorkOrder, now: string) {
+  if (priority === 'urgent' || status === 'in_progress') return 'today';
+  if (!due_at) return 'undated';
+  const daysLeft = daysBetween(wallClock(now, timezone).date, wallClock(due_at, timezone).date);
+  if (daysLeft <= 0) return 'today';
+  return daysLeft < 7 ? 'week' : 'later';
+}
+
+/** A technician's list. Open orders come from the phone; only the closed ones need a connection. */
+export function OwnOrders() {
+  const t = useTexts('workOrders');
+  const words = useOrderWords();
+  const columns = useOrderColumns({ withAssignee: false });
+  const [{ q, priority, overdue, all, sort, direction = 'desc' }, setFilters] = useParams<'WorkOrders'>();
+  const open = useMyOpenOrders();
+  const closed = usePages('listWorkOrders', all ? { q, priority, sort, direction, open: false } : null);
+
+  const late = open.data?.filter((order) => isOverdue(order, words.now));
+  const matches = (overdue ? late : open.data)?.filter(
+    (order) =>
+      (!priority || order.priority === priority) &&
+      searchText(joinMeta([`#${order.number}`, order.title, order.asset_code, order.asset_name])).includes(
+        searchText(q ?? ''),
+      ),
+  );
+  const horizonById = new Map(matches?.map((order) => [order.id, horizonOf(order, words.now)] as const));
+  const horizon = ({ id }: OrderSummary) => horizonById.get(id) ?? 'undated';
+  const listed: OrderSummary[] | undefined = matches?.sort((a, b) =>
+    sort
+      ? orderComparers[sort](a, b) * (direction === 'asc' ? 1 : -1)
+      : horizons.indexOf(horizon(a)) - horizons.indexOf(horizon(b)),
+  );
+  const create = { label: t('logWork'), onPress: () => go('NewWorkOrder') };
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={
+        open.data && [
+          t('openCount', { count: open.data.length }),
+          late?.length ? t('overdueCount', { count: late.length }) : null,
+        ]
+      }
+      scroll={false}
+      actions={<RoundButton {...create} icon={Add} variant="accent" />}
+    >
+      <PagedList
+        query={all ? closed : { ...open, data: listed }}
+        header={
+          <FilterBar
+            search={{
+              placeholder: t('search'),
+              value: q,
+              onChange: (text) => setFilters({ q: text || undefined }),
+            }}
+          >
+            <Chip
+              label={t('view.mine')}
+              count={open.data?.length}
+              selected={!all && !overdue}
+              onPress={() => setFilters(noView)}
+            />
+            <Chip
+              label={t('view.overdue')}
+              count={late?.length}
+              selected={Boolean(overdue)}
+              onPress={() => setFilters({ ...noView, overdue: 'true' })}
+            />
+            <PriorityChip value={priority} onChange={(chosen) => setFilters({ priority: chosen })} />
+            <Chip
+              label={t('view.closed')}
+              selected={Boolean(all)}
+              onPress={() => setFilters({ ...noView, all: 'true' })}
+            />
+          </FilterBar>
+        }
+        row={(order) => words.row(order)}
+        columns={columns}
+        groupOf={(all ?? sort) ? undefined : (order) => t(`horizon.${horizon(order)}`)}
+        sort={sort && { key: sort, direction }}
+        onSort={(chosen) => setFilters({ sort: chosen.key, direction: chosen.direction })}
+        onOpen={({ id }) => go('WorkOrder', { id })}
+        filtered={Boolean(q ?? priority ?? overdue ?? all)}
+        onClearFilters={() => setFilters({ ...noView, q: undefined, priority: undefined })}
+        empty={{
+          icon: ClipboardTick,
+          tone: 'good',
+          title: t('caughtUp.title'),
+          message: t('caughtUp.message'),
+          action: create,
+        }}
+      />
+    </Screen>
+  );
+}
