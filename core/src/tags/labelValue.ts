@@ -10,7 +10,7 @@ export interface Scan {
   value: string;
 }
 
-const ISSUED = /^(?:[a-z]+:\/[^?#\s]*\/t\/)?([0-9a-f]{32})(?:\/?(?:[?#].*)?)$/i;
+const LABEL_URL = /^[a-z]+:\/[^?#\s]*\/t\/([0-9a-f]{32})\/?(?:[?#].*)?$/i;
 const UPC_A_AS_EAN_13 = /^0\d{12}$/;
 const ISO_15693_BYTES = 8;
 const HASH_BYTES = 16;
@@ -23,7 +23,7 @@ function printedValue(scanned: string) {
   const text = scanned.trim();
   // Some readers give a UPC-A barcode a leading zero, and others don't.
   if (UPC_A_AS_EAN_13.test(text)) return text.slice(1);
-  return ISSUED.exec(text)?.[1]?.toLowerCase() ?? text;
+  return LABEL_URL.exec(text)?.[1]?.toLowerCase() ?? text;
 }
 
 function nfcValue(scanned: string) {
