@@ -14,7 +14,7 @@ test('Acceptance check 4: an admin creates the first asset, and scanning its QR 
   camera,
 }) => {
   const { admin } = await server.organization();
-  const page = await openApp(admin, { path: '/assets' });
+  const page = await openApp(admin, { path: '/equipment' });
   await button(page, 'Create first asset').click();
   await field(page, 'Name').fill('Booster pump');
   await button(page, 'Save asset').click();
@@ -73,7 +73,7 @@ test('a label cut from the printed sheet scans, until it is replaced', async ({
   for (let n = 10; n < 25; n++)
     await addAsset(ours, { code: `FCU-${n}`, name: `Fan coil ${n}`, category: 'HVAC' });
   await addAsset(ours, { code: 'L-1', name: 'Лифт <b>"north"</b>', status: 'down', location: 'North core' });
-  const page = await openApp(ours.admin, { path: '/assets', viewport: DESKTOP });
+  const page = await openApp(ours.admin, { path: '/equipment', viewport: DESKTOP });
 
   async function print(paper) {
     await button(page, 'Print labels').click();

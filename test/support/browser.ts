@@ -59,10 +59,12 @@ export const test = base.extend({
       });
       context.on('weberror', (failure) => faults.push(failure.error().stack));
       context.on('console', (message) => {
-        // The browser itself logs each refused or failed request.
+        // The browser itself logs each failed request, and Playwright's own script in a printout's sandbox.
         if (
           message.type() === 'error' &&
-          !/^(Failed to load resource|WebSocket connection)/.test(message.text())
+          !/^(Failed to load resource|WebSocket connection|Blocked script execution in 'about:srcdoc')/.test(
+            message.text(),
+          )
         )
           faults.push(message.text());
       });

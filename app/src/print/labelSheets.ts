@@ -33,7 +33,7 @@ export async function printLabels(setup: PageSetup, labels: readonly PrintedLabe
     .words { min-width: 0 }
     .words div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
       overflow-wrap: anywhere; margin: 1mm 0 }
-    .name { font-size: 12pt; font-weight: 700 }
+    .words .name { font-size: 13pt; font-weight: 700; -webkit-line-clamp: 3 }
     .code { font-size: 11pt; font-family: Menlo, Consolas, monospace }
     .place { font-size: 8pt; color: ${inks.secondary} }`;
   const drawn = await Promise.all(

@@ -1,19 +1,17 @@
-import { assetStatuses } from '@keyround/core/assets/contract';
+import { assetStatuses, type AssetSummary } from '@keyround/core/assets/contract';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
 import { useState } from 'react';
 import { Chip } from '../../components/Chip';
-import { InlineLink } from '../../components/InlineLink';
 import { ChoiceChip } from '../../components/list/ChoiceChip';
 import { FilterBar } from '../../components/list/FilterBar';
 import { PagedList } from '../../components/list/PagedList';
 import { itemsOf } from '../../components/list/paging';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
 import { optionsOf } from '../../components/sheet/options';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
@@ -78,12 +76,7 @@ export function AssetsScreen() {
           />
         ))}
       </FilterBar>
-      {print && !isWide && (
-        <Row justify="space-between">
-          <Text variant="label">{t(filtered ? 'matching' : 'all')}</Text>
-          <InlineLink {...print} />
-        </Row>
-      )}
+      {print && !isWide && <Section title={t(filtered ? 'matching' : 'all')} action={print} />}
     </>
   );
 
@@ -115,7 +108,9 @@ export function AssetsScreen() {
           { label: t('code'), cell: (asset) => asset.code },
           { label: t('category'), cell: (asset) => asset.category },
           { label: t('location'), cell: (asset) => asset.location, flex: 1.5 },
-          { label: common('site'), cell: (asset) => nameOf(asset.site_id) },
+          ...(chosen
+            ? []
+            : [{ label: common('site'), cell: (asset: AssetSummary) => nameOf(asset.site_id) }]),
         ]}
         onOpen={({ id }) => go('Asset', { id })}
         filtered={filtered}

@@ -15,14 +15,15 @@ declare module '../../routes/screen' {
   }
 }
 
+// Not under /assets, where the bundler keeps the app's own files.
 export const assetScreens = {
   Assets: {
-    path: 'assets',
+    path: 'equipment',
     component: AssetsScreen,
     for: 'assets.read',
     menu: { icon: Box, label: () => textsOf('assets')('title') },
   },
-  NewAsset: { path: 'assets/new', component: NewAssetScreen, for: 'assets.manage' },
-  Asset: { path: 'assets/:id', component: AssetScreen, for: 'assets.read' },
-  AssetEditor: { path: 'assets/:id/edit', component: AssetEditorScreen, for: 'assets.manage' },
+  NewAsset: { path: 'equipment/new', component: NewAssetScreen, for: 'assets.manage' },
+  Asset: { path: 'equipment/:id', component: AssetScreen, for: 'assets.read' },
+  AssetEditor: { path: 'equipment/:id/edit', component: AssetEditorScreen, for: 'assets.manage' },
 } satisfies Screens;

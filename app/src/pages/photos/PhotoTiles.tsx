@@ -27,6 +27,8 @@ type Props = {
 };
 
 const TILE_PT = 104;
+/** Narrow enough for three across in a card on most phones. */
+const GAP_PT = 5;
 
 /** Squares that open the viewer, then dashed ones that add from the camera and the library. */
 export function PhotoTiles({ photos, limit, onAdd, crosses }: Props) {
@@ -64,13 +66,22 @@ export function PhotoTiles({ photos, limit, onAdd, crosses }: Props) {
           )}
         </View>
       ))}
-      {onAdd && photos.length < limit && <AddTiles room={limit - photos.length} onAdd={onAdd} />}
+      {onAdd && photos.length < limit && (
+        <AddTiles room={limit - photos.length} onAdd={onAdd} stacked={photos.length > 0} />
+      )}
       <PhotoViewer photos={photos} openId={openId} onOpen={setOpenId} />
     </View>
   );
 }
 
-function AddTiles({ room, onAdd }: { room: number; onAdd: (photo: NewPhoto) => unknown }) {
+type AddProps = {
+  room: number;
+  onAdd: (photo: NewPhoto) => unknown;
+  /** Beside photos, the two share one square. */
+  stacked: boolean;
+};
+
+function AddTiles({ room, onAdd, stacked }: AddProps) {
   const t = useTexts('photos');
   const styles = useStyles();
   const { inks } = useTheme();
@@ -103,14 +114,20 @@ function AddTiles({ room, onAdd }: { room: number; onAdd: (photo: NewPhoto) => u
   ];
   return (
     <>
-      {sources.map(({ icon, label, onPress }) => (
-        <Tappable key={label} onPress={onPress} style={[styles.tile, styles.dashed]}>
-          <Icon icon={icon} color="accent" size={24} />
-          <Text variant="label" color="accent" align="center" maxFontSizeMultiplier={1.3}>
-            {label}
-          </Text>
-        </Tappable>
-      ))}
+      <View style={[styles.sources, !stacked && styles.tiles]}>
+        {sources.map(({ icon, label, onPress }) => (
+          <Tappable
+            key={label}
+            onPress={onPress}
+            style={[styles.tile, styles.dashed, stacked && styles.half]}
+          >
+            <Icon icon={icon} color="accent" size={stacked ? 18 : 24} />
+            <Text variant="label" color="accent" align="center" maxFontSizeMultiplier={stacked ? 1 : 1.3}>
+              {label}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
       {cameraOpen && (
         <PhotoCamera onPhoto={(photo) => void add([photo])} onClose={() => setCameraOpen(false)} />
       )}
@@ -119,8 +136,8 @@ function AddTiles({ room, onAdd }: { room: number; onAdd: (photo: NewPhoto) => u
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  // Narrow enough for three across in a card on most phones.
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP_PT },
+  sources: { gap: GAP_PT },
   tile: { width: TILE_PT, height: TILE_PT, borderRadius: radius.card, overflow: 'hidden' },
   filled: { backgroundColor: colors.field },
   dashed: {
@@ -132,6 +149,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.accent,
   },
+  half: { height: (TILE_PT - GAP_PT) / 2, gap: 0, padding: 0, borderRadius: radius.well },
   pill: { position: 'absolute', left: 6, right: 6, bottom: 6 },
   cross: {
     position: 'absolute',

@@ -1,7 +1,8 @@
 import ExportSquare from 'iconsax-react-nativejs/dist/esm/ExportSquare';
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,9 +15,6 @@ import { useAction } from '../../services/useWrite';
 import { radius, space } from '../../theme/measures';
 import { makeStyles, useTheme } from '../../theme/useTheme';
 import { PrintLabelsSheet } from './PrintLabelsSheet';
-
-// It brings a CSS parser with it, which the first load can do without.
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
 
 const QR_PT = 128;
 /** A phone's dense screen gives enough pixels, and iOS would not scale the drawing to another size. */
@@ -43,16 +41,14 @@ export function LabelCard({ label }: { label: PrintedLabel }) {
     <Card title={t('label')}>
       <View style={styles.paper}>
         <View role="img" aria-label={t('qrOf', { name: label.title })} style={styles.qr}>
-          <Suspense>
-            <QrCode
-              value={label.content}
-              size={QR_PT}
-              quietZone={space.inset}
-              color={colors.paperInk}
-              backgroundColor={colors.paper}
-              getRef={(svg: Svg | null) => void (drawing.current = svg)}
-            />
-          </Suspense>
+          <QrCode
+            value={label.content}
+            size={QR_PT}
+            quietZone={space.inset}
+            color={colors.paperInk}
+            backgroundColor={colors.paper}
+            getRef={(svg: Svg | null) => void (drawing.current = svg)}
+          />
         </View>
         <View style={styles.words}>
           <Text variant="strong" color="onAccent" numberOfLines={3}>
