@@ -1,13 +1,12 @@
-import type { Reply, Sent } from '@keyround/core/api/contract';
+import type { Reply } from '@keyround/core/api/contract';
 import type { Asset, AssetSummary, KeptAsset } from '@keyround/core/assets/contract';
-import type { LabelOwner } from '@keyround/core/tags/contract';
 import { useMemo, useState } from 'react';
 import { isRefusal } from '../api/failure';
 import type { ListQuery } from '../components/list/paging';
 import type { Loadable } from '../components/states/QueryState';
 import { useSession } from '../session/useSession';
 import { createSignal, useSignal } from '../utils/signal';
-import { findScanned, searchAssets, summaryOf, type AssetFilters } from './assetSearch';
+import { searchAssets, summaryOf, type AssetFilters } from './assetSearch';
 import { useAssetRegister } from './assetsOffline';
 import { usePages, useRead } from './useRead';
 
@@ -71,21 +70,5 @@ export function useAsset(id: string): Loadable<AssetSummary & Partial<Asset>> {
     isFetching,
     isPaused,
     refetch,
-  };
-}
-
-/** Finds what a scan or typed code stands for, or null if it is not registered. */
-export function useResolveTag() {
-  const { api } = useSession();
-  const register = useAssetRegister();
-  return async (scan: Sent<'resolveTag'>): Promise<LabelOwner | null> => {
-    await register?.restored;
-    const kept = findScanned(register?.assets.get() ?? [], scan);
-    if (kept) return { kind: 'asset', id: kept.id, site_id: kept.site_id, name: kept.name };
-    return api.call('resolveTag', scan).catch((error: unknown) => {
-      // A code that holds no storable text is refused as malformed, and is just as unregistered.
-      if (isRefusal(error) && error.status !== 403) return null;
-      throw error;
-    });
   };
 }

@@ -1,7 +1,6 @@
 import type { Asset, AssetSummary } from '@keyround/core/assets/contract';
 import { HOUR_MS } from '@keyround/core/values/time';
 import Barcode from 'iconsax-react-nativejs/dist/esm/Barcode';
-import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Cpu from 'iconsax-react-nativejs/dist/esm/Cpu';
 import Hashtag from 'iconsax-react-nativejs/dist/esm/Hashtag';
@@ -22,19 +21,17 @@ import { useAssetLooks } from './assetLooks';
 export function AssetFacts({ asset }: { asset: AssetSummary & Partial<Asset> }) {
   const t = useTexts('assets');
   const tags = useTexts('tags');
-  const common = useTexts('common');
   const format = useFormat();
-  const { nameOf, zoneOf } = useSites();
+  const { zoneOf } = useSites();
   const { rowOf } = useAssetLooks();
   const today = wallClock(useNow(HOUR_MS), zoneOf(asset.site_id)).date;
   const { status, edited_status = status, install_date, warranty_date } = asset;
 
   return (
-    <SummaryCard {...rowOf(asset)} meta={[asset.code, asset.category]}>
+    <SummaryCard {...rowOf(asset)} meta={asset.category || t('asset')}>
       {edited_status !== status && (
         <Banner message={t('heldDown', { status: t(`status.${edited_status}`) })} />
       )}
-      <Fact icon={Buildings} label={common('site')} value={nameOf(asset.site_id)} />
       <Fact icon={Location} label={t('location')} value={asset.location} />
       <Fact icon={Tag} label={t('maker')} value={asset.maker} />
       <Fact icon={Cpu} label={t('model')} value={asset.model} />

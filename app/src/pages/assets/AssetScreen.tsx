@@ -6,6 +6,7 @@ import { QueryState } from '../../components/states/QueryState';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { useAsset } from '../../services/assets';
+import { useSites } from '../../services/sites';
 import { useCan, useSession } from '../../session/useSession';
 import { AssetWork, LogWorkButton } from '../workOrders/asset/AssetWork';
 import { AssetFacts } from './AssetFacts';
@@ -15,13 +16,14 @@ import { AssetPhotos } from './AssetPhotos';
 export function AssetScreen() {
   const t = useTexts('assets');
   const { cache } = useSession();
+  const { nameOf } = useSites();
   const mayManage = useCan('assets.manage');
   const [{ id }] = useParams<'Asset'>();
   const query = useAsset(id);
   return (
     <Screen
-      title={t('asset')}
-      subtitle={query.data?.code}
+      title={query.data?.code ?? t('asset')}
+      subtitle={nameOf(query.data?.site_id)}
       width="wide"
       onRefresh={() => cache.refresh(['asset', 'work_order'])}
       footer={query.data && <LogWorkButton asset={query.data} />}

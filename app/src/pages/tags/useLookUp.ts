@@ -2,7 +2,7 @@ import type { Sent } from '@keyround/core/api/contract';
 import type { LabelOwner } from '@keyround/core/tags/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useDevice } from '../../domain/device';
-import { useResolveTag } from '../../services/assets';
+import { useResolveTag } from '../../services/tags';
 import type { Tone } from '../../theme/palette';
 
 export type Asked = Pick<Sent<'resolveTag'>, 'method' | 'value'>;

@@ -1,5 +1,6 @@
 import { Problem } from '@keyround/core/problems/problem';
 import { sql } from 'kysely';
+import { PLAN_EACH_TIME } from './connect';
 
 /** For `executeTakeFirstOrThrow`: a record that is missing and one that is out of scope look alike. */
 export const notFound = () => new Problem('not_found');
@@ -20,7 +21,8 @@ export function matching(filters: Record<string, unknown>) {
 
 /** Whether a column of `search_text` holds what was typed, with `%` and `_` as plain characters. */
 export const holdsText = (column: string, typed: string) =>
-  sql<boolean>`${sql.ref(column)} like search_text(${`%${typed.replace(/[\\%_]/g, '\\$&')}%`})`;
+  // A rare word wants the trigram index, and a common one the list's own order.
+  sql<boolean>`${sql.raw(PLAN_EACH_TIME)} ${sql.ref(column)} like search_text(${`%${typed.replace(/[\\%_]/g, '\\$&')}%`})`;
 
 /** The columns that a create or edit names: its input without the id and the stamp. */
 export function columnsOf<Input extends { id?: string; client_id?: string; at?: string }>(input: Input) {

@@ -11,6 +11,9 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const CONNECTION_LIFETIME_S = 3600;
 const MAX_PREPARED_PER_CONNECTION = 500;
 
+/** In a statement's text, keeps it from being prepared: for one whose best plan depends on its values. */
+export const PLAN_EACH_TIME = '/* plan each time */';
+
 export function createPool(url: string, size: number, onError: (error: Error) => void) {
   const pool = new pg.Pool({
     connectionString: url,
@@ -39,7 +42,8 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
   function query(text: string | Cursor, values: unknown[] = []) {
     if (typeof text !== 'string') return client.query(text);
-    if (values.length > 0 && names.size < MAX_PREPARED_PER_CONNECTION && !names.has(text)) {
+    const isNew = values.length > 0 && !names.has(text);
+    if (isNew && names.size < MAX_PREPARED_PER_CONNECTION && !text.includes(PLAN_EACH_TIME)) {
       names.set(text, `keyround_${names.size}`);
     }
     return client.query({ name: names.get(text), text, values }).catch(markIfAway);
