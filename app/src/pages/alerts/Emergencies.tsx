@@ -1,12 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
 import { ForemostProvider } from '../../components/sheet/foremost';
 import { ConfirmHost } from '../../feedback/confirm';
-import { useTexts } from '../../i18n/useTexts';
-import { go } from '../../routes/navigate';
-import { joinMeta } from '../../utils/joinMeta';
 import { SystemNotices } from '../inbox/SystemNotices';
-import { alertTitle, answerTo, stageLooks } from './looks';
 import { OwnSosCover } from './sos/OwnSosCover';
 import { SosButton } from './sos/SosButton';
 import { useOwnSos, type OwnSosControl } from './sos/useOwnSos';
@@ -47,36 +42,4 @@ export function Emergencies({ children }: { children: ReactNode }) {
 
 export const useHasSosButton = () => useContext(HasButtonContext);
 
-/** Open alerts stay pinned to every screen until they are resolved. */
-export function AlertPins({ screen }: { screen: string }) {
-  const t = useTexts('alerts');
-  const emergencies = useContext(EmergenciesContext);
-  if (!emergencies) return null;
-  const { sos, show } = emergencies.own;
-  const [first, ...more] = screen === 'Alert' || screen === 'Alerts' ? [] : emergencies.takeover.open;
-  return (
-    <>
-      {sos && (
-        <Banner
-          {...stageLooks[sos.stage]}
-          message={joinMeta([t('own.title'), t(`own.${sos.stage}`, { name: sos.by?.name ?? '' })])}
-          action={{ label: t(sos.by ? 'open' : 'callSupervisor'), onPress: show }}
-        />
-      )}
-      {first && (
-        <Banner
-          tone="danger"
-          message={
-            more.length > 0
-              ? t('several', { count: more.length + 1 })
-              : joinMeta([alertTitle(t, first), answerTo(t, first)])
-          }
-          action={{
-            label: t('open'),
-            onPress: () => (more.length > 0 ? go('Alerts') : go('Alert', { id: first.id })),
-          }}
-        />
-      )}
-    </>
-  );
-}
+export const useEmergencies = () => useContext(EmergenciesContext);
