@@ -28,7 +28,15 @@ export function createNotifications(): Notifications {
     },
     async show({ id, title, body, urgent, data }) {
       if (currentConsent() !== 'granted') return;
-      const options = { body, data, tag: id, icon: '/icons/tile-192.png', requireInteraction: urgent };
+      const options = {
+        body,
+        data,
+        tag: id,
+        icon: '/icons/tile-192.png',
+        requireInteraction: urgent,
+        // Or a notice that replaces an earlier one, as each re-sent SOS does, would arrive unannounced.
+        renotify: true,
+      };
       try {
         const notice = new Notification(title, options);
         notice.onclick = () => {

@@ -25,9 +25,16 @@ export function AlertMap({ alert, now, heightPt }: { alert: Alert; now: Instant;
   const t = useTexts('alerts');
   const format = useFormat();
   const { Map } = useDevice();
-  const { byId, zoneOf } = useSites();
+  const { byId, nameOf, zoneOf } = useSites();
   const { lat, lng, accuracy_m, located_at, site_id } = alert;
   const isOver = alert.status === 'resolved';
+  if (alert.drill) {
+    return (
+      <Card style={styles.bareFrame}>
+        <Map accessibilityLabel={nameOf(site_id)} height={heightPt} fence={byId(site_id)} />
+      </Card>
+    );
+  }
   if (lat === null || lng === null || !located_at) {
     return (
       <ListRow
@@ -78,6 +85,7 @@ export function CallSender({ sender: { name, phone } }: Pick<Alert, 'sender'>) {
 }
 
 const styles = StyleSheet.create({
+  bareFrame: { padding: space.small },
   frame: { gap: space.tight, padding: space.small, paddingBottom: space.tight },
   caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.small, paddingVertical: 2 },
 });

@@ -2,32 +2,37 @@ import { contract, type Reply } from '@keyround/core/api/contract';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Hospital from 'iconsax-react-nativejs/dist/esm/Hospital';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import Radar from 'iconsax-react-nativejs/dist/esm/Radar';
 import { Fact } from '../../components/detail/Fact';
 import { SummaryCard } from '../../components/detail/SummaryCard';
 import { FormCard } from '../../components/form/FormCard';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
+import { ListRow } from '../../components/list/ListRow';
 import { Section } from '../../components/Section';
 import { QueryState } from '../../components/states/QueryState';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/useTexts';
-import { go, goInstead } from '../../routes/navigate';
+import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useWrite } from '../../services/useWrite';
 import { joinMeta } from '../../utils/joinMeta';
 import { SiteField } from '../sites/SiteField';
+import { answerTo, statusPill } from './looks';
+import { ReachCard } from './ReachCard';
 
 export function DrillScreen() {
   const t = useTexts('alerts');
   const write = useWrite();
+  const [{ sent }, setParams] = useParams<'Drill'>();
   const readiness = useRead('getSosReadiness', {});
   const form = useSubmitForm({
     schema: contract.startDrill.input,
     defaults: { site_id: useSites().current?.id },
     async onSubmit(values) {
       const { id } = await write('startDrill', values);
-      goInstead('Alert', { id });
+      setParams({ sent: id });
     },
   });
 
@@ -38,6 +43,7 @@ export function DrillScreen() {
       subtitle={t('drill.subtitle')}
       submitLabel={t('drill.send')}
     >
+      {sent !== undefined && <Outcome id={sent} />}
       <FormCard>
         <Text>{t('drill.explained')}</Text>
         <SiteField form={form} name="site_id" />
@@ -46,6 +52,26 @@ export function DrillScreen() {
         <QueryState query={readiness}>{(data) => <Readiness {...data} />}</QueryState>
       </Section>
     </FormScreen>
+  );
+}
+
+function Outcome({ id }: { id: string }) {
+  const t = useTexts('alerts');
+  return (
+    <QueryState query={useRead('getAlert', { id })}>
+      {(drill) => (
+        <>
+          <ListRow
+            icon={Radar}
+            title={t('drill')}
+            meta={answerTo(t, drill) ?? t('drill.waiting')}
+            pill={statusPill(t, drill)}
+            onPress={() => go('Alert', { id })}
+          />
+          <ReachCard alert={drill} />
+        </>
+      )}
+    </QueryState>
   );
 }
 

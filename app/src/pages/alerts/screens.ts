@@ -9,7 +9,7 @@ import { DrillScreen } from './DrillScreen';
 declare module '../../routes/screen' {
   interface ScreenParams {
     Alerts: { status?: Alert['status'] };
-    Drill: undefined;
+    Drill: { sent?: string };
     Alert: { id: string };
   }
 }

@@ -18,8 +18,8 @@ type Target = Parameters<typeof go>;
 /** The records that a notice can be about. */
 const records: Partial<Record<RecordType, { icon: Glyph; screen?: (id: string) => Target }>> = {
   alert: { icon: Alarm, screen: (id) => ['Alert', { id }] },
-  work_order: { icon: ClipboardText },
-  part: { icon: Box },
+  work_order: { icon: ClipboardText, screen: (id) => ['WorkOrder', { id }] },
+  part: { icon: Box, screen: (id) => ['Part', { id }] },
   roster_entry: { icon: Calendar },
   attendance: { icon: Clock },
   patrol_run: { icon: Routing, screen: (id) => ['PatrolRun', { id }] },

@@ -39,7 +39,7 @@ export function TextSupervisor({ contact, sos: { siteId, position } }: { contact
   return (
     <HelpAction
       label={t('textSupervisor')}
-      detail={t(position ? 'text.withPosition' : 'text.ready')}
+      detail={[contact.name ?? t('dutyPhone'), t(position ? 'text.withPosition' : 'text.ready')]}
       icon={MessageText}
       onPress={() => text(contact.phone, sentences.filter(Boolean).join(' '))}
     />

@@ -16,6 +16,8 @@ import { useNow } from '../../../hooks/useNow';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useSites } from '../../../services/sites';
+import { useSession } from '../../../session/useSession';
+import { useSignal } from '../../../utils/signal';
 import { Cover } from '../Cover';
 import { stageLooks } from '../looks';
 import { useTelephone } from '../useTelephone';
@@ -32,6 +34,7 @@ export function OwnSosCover({ sos, control }: Props) {
   const common = useTexts('common');
   const format = useFormat();
   const { nameOf } = useSites();
+  const isReachable = useSignal(useSession().reachable);
   const elapsedMs = msBetween(sos.since, useNow(SECOND_MS));
 
   const { stage, by, safe } = sos;
@@ -72,6 +75,7 @@ export function OwnSosCover({ sos, control }: Props) {
               </Stack>
             </View>
           </Card>
+          {stage === 'sent' && !isReachable && <Banner message={t('own.cannotHear')} />}
           {stage !== 'resolved' && safe !== 'unsaid' && (
             <Banner tone={safe === 'sent' ? 'good' : 'warning'} message={t(`safe.${safe}`)} />
           )}

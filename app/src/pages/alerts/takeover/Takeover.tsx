@@ -51,6 +51,7 @@ export function Takeover({ alert, control }: Props) {
         >
           {control.shown.length > 1 && <AlertSwitch alert={alert} control={control} />}
           <Headline alert={alert} title={title} now={now} />
+          {alert.drill && <Banner tone="accent" title={t('drill.isTest')} message={t('drill.whatToDo')} />}
           {answer && <Banner tone="good" message={answer} />}
           {alert.safe_at && <Banner tone="good" message={t('saysSafe', { name })} />}
           <Columns
@@ -62,11 +63,7 @@ export function Takeover({ alert, control }: Props) {
               </>
             }
           >
-            {alert.drill ? (
-              <Banner tone="accent" title={t('drill.isTest')} message={t('drill.whatToDo')} />
-            ) : (
-              <AlertMap key={alert.id} alert={alert} now={now} heightPt={height * (isWide ? 0.55 : 0.32)} />
-            )}
+            <AlertMap key={alert.id} alert={alert} now={now} heightPt={height * (isWide ? 0.46 : 0.32)} />
           </Columns>
         </ScrollView>
         {!isWide && (

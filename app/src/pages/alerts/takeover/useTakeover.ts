@@ -34,7 +34,7 @@ export function useTakeover() {
   const arrivals = ringing.filter(({ id }) => !shownIds.includes(id));
   if (arrivals.length > 0) {
     setShownIds([...shownIds, ...arrivals.map(({ id }) => id)]);
-    if (!ringing.some(({ id }) => id === chosenId)) choose(ringing[0]?.id);
+    if (!ringing.some(({ id, drill }) => id === chosenId && !drill)) choose(ringing[0]?.id);
   }
   // One that is acknowledged stays until it is closed, so that its map doesn't vanish from under a responder.
   const shown = open.filter(({ id }) => shownIds.includes(id));
