@@ -6,7 +6,7 @@ module.exports = {
     clearMocks: true,
     // These packages are published as untranspiled source or as ES modules.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|iconsax-react-nativejs))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|iconsax-react-nativejs|immer|react-redux))',
       '/node_modules/@react-native/babel-preset/',
     ],
   })),

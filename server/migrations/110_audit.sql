@@ -9,6 +9,7 @@ create table audit_entries (
   action audit_action not null,
   record_type text not null,
   record_id uuid not null,
+  site_id uuid,
   label text not null,
   changes jsonb not null,
   primary key (org_id, id),

@@ -90,7 +90,7 @@ test('an admin edits a technician, hands their work over, and finds both in the 
   await page.goto('/people');
   await expect(button(page, /^Priya Nair/)).toBeVisible();
   await inspect(page, 'people');
-  await page.getByPlaceholder('Search name').fill('inigo');
+  await page.getByPlaceholder('Name, e-mail').fill('inigo');
   await expect(button(page, /^Priya Nair/)).toBeHidden();
   await button(page, /^Iñigo Ruiz/).click();
   await button(page, 'Edit person').click();

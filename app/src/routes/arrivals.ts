@@ -12,8 +12,9 @@ const ORIGIN = /^(https?:\/\/[^/]+|keyround:\/\/)\/?/;
 export async function followLinks({ links, clock }: Device, store: Store<DeviceState>) {
   function arrive(url: string | null) {
     const [path = '/', token] = (url ?? '/').replace(ORIGIN, '/').split('#token=');
+    const { me, wanted } = store.getState();
     if (path === '/link') mailedLink.set(token ? { token } : null);
-    else if (path !== '/' && !token && !store.getState().me?.role)
+    else if (path !== '/' && !token && (wanted || !me?.role))
       store.dispatch(chose({ wanted: { path, at: clock.now() } }));
   }
   links.watch(arrive);

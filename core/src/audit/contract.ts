@@ -21,6 +21,8 @@ const auditEntry = z.object({
   action: z.enum(['created', 'changed', 'removed']),
   record_type: z.enum(recordTypes),
   record_id: reply.id,
+  /** Where the record belongs, if anywhere. */
+  site_id: reply.id.nullable(),
   label: z.string(),
   changes: z.array(change),
   /** The present names of the ids in `changes`. */

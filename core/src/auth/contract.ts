@@ -23,7 +23,7 @@ export const authEndpoints = {
     reply: z.object({
       product: z.literal('Keyround'),
       sign_up: z.enum(signUpModes),
-      selfie_days: z.number().optional(),
+      selfie_days: z.number(),
     }),
     records: [],
   },

@@ -8,6 +8,7 @@ import { sampleIncidents } from './incidents';
 import { sampleOrganization } from './organization';
 import { sampleParts } from './parts';
 import { samplePatrols } from './patrols';
+import { samplePeople } from './people';
 import { samplePmPlans } from './pmPlans';
 import { sampleRequests } from './requests';
 import { sampleRoster } from './roster';
@@ -16,6 +17,7 @@ import { sampleWorkOrders } from './workOrders';
 
 /** Each makes its standing records at once, and books its history as scenes. */
 const chapters: ((sample: Sample) => Promise<void> | void)[] = [
+  samplePeople,
   sampleRoster,
   sampleAttendance,
   sampleAssets,

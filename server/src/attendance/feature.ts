@@ -1,3 +1,4 @@
+import { isStaff } from '@keyround/core/access/roles';
 import { preparePhoto } from '../photos/preparePhoto';
 import type { Feature } from '../platform/feature';
 import { writeRecord } from '../platform/http/handler';
@@ -38,6 +39,7 @@ export const attendance: Feature = {
     'site.edited': rememberFence,
     'roster.changed': followRoster,
     'user.deactivated': signOffSite,
+    'user.role_changed': (ctx, change) => isStaff(change.role) || signOffSite(ctx, change),
     'user.deleted': deleteSelfiesOf,
   },
   constraints: { one_open_stay: 'already_checked_in', stay_runs_forward: 'out_before_in' },

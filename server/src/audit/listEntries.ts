@@ -9,14 +9,7 @@ import type { DB } from '../platform/database/schema.generated';
 import { inOrganization } from '../platform/scope';
 
 /** The tables whose ids stand in the fields of audited records. */
-const NAMED_TABLES = [
-  'users',
-  'sites',
-  'shift_templates',
-  'checkpoints',
-  'assets',
-  'parts',
-] satisfies (keyof DB)[];
+const NAMED_TABLES = ['users', 'sites'] satisfies (keyof DB)[];
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 const idsIn = (changes: Change[]): string[] => JSON.stringify(changes).match(UUID) ?? [];
@@ -34,7 +27,7 @@ export async function listAuditEntries(ctx: MemberContext, input: Received<'list
   const { record_type, record_id, actor_id } = input;
   const entries = ctx.db
     .selectFrom('audit_entries as entry')
-    .select(['id', 'at', 'actor_id', 'action', 'record_id'])
+    .select(['id', 'at', 'actor_id', 'action', 'record_id', 'site_id'])
     .select([
       sql<RecordType>`record_type`.as('record_type'),
       sql<Change[]>`changes`.as('changes'),

@@ -24,6 +24,7 @@ export async function writeEntry({ db, now }: Context, event: Events['record.aud
       action: !before ? 'created' : after ? 'changed' : 'removed',
       record_type: type,
       record_id: event.id,
+      site_id: (after ?? before)?.site_id as string | undefined,
       label: event.label,
       changes: JSON.stringify(
         changes.map((each) => (contactDetails.includes(each) ? withoutValues(each) : each)),

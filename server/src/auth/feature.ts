@@ -13,7 +13,12 @@ import { verifySignIn } from './verifySignIn';
 
 export const auth: Feature = {
   routes: {
-    describeServer: ({ settings }) => Promise.resolve({ product: 'Keyround', sign_up: settings.SIGN_UP }),
+    describeServer: ({ settings }) =>
+      Promise.resolve({
+        product: 'Keyround',
+        sign_up: settings.SIGN_UP,
+        selfie_days: settings.SELFIE_RETENTION_DAYS,
+      }),
     sendMagicLink,
     describeLink,
     getSignInState,

@@ -1,3 +1,4 @@
+import { can } from '@keyround/core/access/permissions';
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { createDueOrders, runPmPlans } from './createDueOrders';
@@ -14,7 +15,10 @@ export const pmPlans: Feature = {
     editPmPlan: writeRecord(editPmPlan, getPmPlan),
     runPmPlans,
   },
-  on: { 'user.deactivated': handOverPlans },
+  on: {
+    'user.deactivated': handOverPlans,
+    'user.role_changed': (ctx, change) => can(change.role, 'work_orders.work') || handOverPlans(ctx, change),
+  },
   // Somewhere a day begins at each quarter of an hour.
   sweeps: { createDueOrders: { everyMinutes: 15, run: createDueOrders } },
 };

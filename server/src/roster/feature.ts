@@ -1,3 +1,4 @@
+import { isStaff } from '@keyround/core/access/roles';
 import type { Context } from '../platform/context';
 import { matching } from '../platform/database/conditions';
 import type { Events } from '../platform/events';
@@ -44,5 +45,9 @@ export const roster: Feature = {
     recordLeave: write(recordLeave),
     removeLeave: write(removeLeave),
   },
-  on: { 'site.edited': followTimeZone, 'user.deactivated': handOverShifts },
+  on: {
+    'site.edited': followTimeZone,
+    'user.deactivated': handOverShifts,
+    'user.role_changed': (ctx, change) => isStaff(change.role) || handOverShifts(ctx, change),
+  },
 };

@@ -37,7 +37,8 @@ export async function editUser(ctx: MemberContext, input: Received<'editUser'>) 
   const successor = successor_id
     ? await getPerson(ctx, successor_id, { roles: staffRoles, field: 'successor_id' })
     : null;
-  if (before.active && !active)
-    await emit(ctx, 'user.deactivated', { orgId, userId: id, actorId, successor });
+  const handover = { orgId, userId: id, actorId, successor };
+  if (before.active && !active) await emit(ctx, 'user.deactivated', handover);
+  if (before.role !== role) await emit(ctx, 'user.role_changed', { ...handover, role });
   return id;
 }

@@ -15,6 +15,8 @@ declare module '../platform/events' {
       actorId: string;
       successor: { id: string; name: string; role: Role; site_ids: string[] } | null;
     };
+    /** Whatever the new role cannot hold is handed over in the same way. */
+    'user.role_changed': Events['user.deactivated'] & { role: Role };
     /** Follows `user.deactivated`. The `users` row stays, for the work records; what is personal must go. */
     'user.deleted': { orgId: string; userId: string };
     /** Their role, sites or standing changed, or a session of theirs ended: whatever holds the old access must let go. */

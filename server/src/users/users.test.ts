@@ -78,6 +78,34 @@ test('a deactivated person is refused on their next request, by every way in, un
   expect(await visitor.outcome('signIn', { email, password })).toBe('200');
 });
 
+test.each([
+  [{ active: false }, { shifts: 0, work_orders: 0, pm_plans: 0 }],
+  [{ role: 'occupant' }, { shifts: 0, work_orders: 0, pm_plans: 0 }],
+  [{ role: 'guard' }, { shifts: 1, work_orders: 0, pm_plans: 0 }],
+  [{ role: 'supervisor' }, { shifts: 1, work_orders: 1, pm_plans: 1 }],
+])('after %j a technician keeps %j, and their successor has the rest', async (change, kept) => {
+  const { admin, add, site } = await server.organization();
+  const [{ id }, successor] = await Promise.all([add('technician'), add('technician')]);
+  const site_id = site.id;
+  const shift = await admin.call('createShiftTemplate', {
+    site_id,
+    name: 'Day',
+    start_time: '08:00',
+    end_time: '16:00',
+  });
+  for (const date of ['2027-01-11', '2027-01-13'])
+    await admin.call('createRosterEntry', { template_id: shift.id, user_id: id, date });
+  await admin.call('createWorkOrder', { site_id, title: 'Leak', priority: 'low', assignee_id: id });
+  const pump = await admin.call('createAsset', { site_id, code: 'P-1', name: 'Pump' });
+  const weekly = { interval_unit: 'week', interval_count: 1, next_due: '2027-02-01' };
+  await admin.call('createPmPlan', { ...weekly, asset_id: pump.id, task: 'Grease', assignee_id: id });
+
+  await admin.call('editUser', { id, ...change, successor_id: successor.id });
+  expect(await admin.call('getHandover', { id })).toMatchObject(kept);
+  const taken = await admin.call('getHandover', { id: successor.id });
+  for (const [kind, count] of Object.entries(kept)) expect(taken[kind], kind).toBe(1 - count);
+});
+
 test('a successor is another active member of staff', async () => {
   const { admin, add } = await server.organization();
   const [guard, occupant] = [await add('guard'), await add('occupant')];

@@ -1,3 +1,4 @@
+import { can } from '@keyround/core/access/permissions';
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { getAssetReadings, listAssetHistory } from './assetWork';
@@ -35,5 +36,8 @@ export const workOrders: Feature = {
     addOrderEventPhoto: eventPhotos.add,
     getOrderEventPhoto: eventPhotos.get,
   },
-  on: { 'user.deactivated': handOverOrders },
+  on: {
+    'user.deactivated': handOverOrders,
+    'user.role_changed': (ctx, change) => can(change.role, 'work_orders.work') || handOverOrders(ctx, change),
+  },
 };

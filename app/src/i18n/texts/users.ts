@@ -7,7 +7,7 @@ export const users = defineTexts({
     person: 'Person',
     unnamed: 'New colleague',
     invite: 'Invite people',
-    'search.all': 'Search name, e-mail or number',
+    'search.all': 'Name, e-mail or number',
     'search.names': 'Search names',
     empty: 'Nobody here yet',
     alone: 'It’s only you so far.',
@@ -62,7 +62,8 @@ export const users = defineTexts({
     'handover.plans': 'Preventive plans',
     successor: 'Hand over to',
     'successor.none': 'Nobody for now',
-    'successor.hint': 'Whatever nobody takes is left unassigned, and those shifts leave the roster.',
+    'successor.hint':
+      'They take what is at their own sites, and the shifts that they are free for. The rest is left unassigned.',
   },
   es: {
     title: 'Personas',
@@ -70,7 +71,7 @@ export const users = defineTexts({
     person: 'Persona',
     unnamed: 'Recién llegado',
     invite: 'Invitar a personas',
-    'search.all': 'Buscar nombre, correo o número',
+    'search.all': 'Nombre, correo o número',
     'search.names': 'Buscar por nombre',
     empty: 'Aún no hay nadie',
     alone: 'De momento solo estás tú.',
@@ -125,6 +126,7 @@ export const users = defineTexts({
     'handover.plans': 'Planes preventivos',
     successor: 'Traspasar a',
     'successor.none': 'Nadie por ahora',
-    'successor.hint': 'Lo que nadie asuma queda sin asignar, y esos turnos salen del cuadrante.',
+    'successor.hint':
+      'Asume lo de sus propias sedes y los turnos en que esté libre. El resto queda sin asignar.',
   },
 });

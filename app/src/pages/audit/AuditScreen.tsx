@@ -1,7 +1,7 @@
 import type { RecordType } from '@keyround/core/api/recordTypes';
 import type { AuditEntry } from '@keyround/core/audit/contract';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
-import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
@@ -23,6 +23,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useParams } from '../../routes/navigate';
+import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
 import { joinMeta } from '../../utils/joinMeta';
@@ -32,7 +33,7 @@ import { wordChanges } from './wordChanges';
 const icons = {
   user: User,
   site: Buildings,
-  organization: Buildings2,
+  organization: Briefcase,
   roster_entry: Calendar,
   shift_template: Calendar,
   leave: Calendar,
@@ -50,16 +51,17 @@ export function AuditScreen() {
   const t = useTexts('audit');
   const common = useTexts('common');
   const format = useFormat();
-  const { organization } = useMember();
+  const { timezone, currency } = useMember().organization;
+  const { zoneOf } = useSites();
   const [{ record_type, record_id, actor_id }, setFilters] = useParams<'Audit'>();
   const entries = usePages('listAuditEntries', { record_type, record_id, actor_id });
   const [opened, setOpened] = useState<AuditEntry>();
 
-  const { timezone } = organization;
   const typeOf = (entry: AuditEntry) => auditedTypes.find((type) => type === entry.record_type);
   const kindOf = (entry: AuditEntry) => t(`type.${typeOf(entry) ?? 'other'}`);
   const titleOf = (entry: AuditEntry) => entry.label || kindOf(entry);
-  const changesOf = (entry: AuditEntry) => wordChanges({ t, common, format, organization }, entry);
+  const changesOf = (entry: AuditEntry) =>
+    wordChanges({ t, common, format, currency, timeZone: zoneOf(entry.site_id) }, entry);
   const summaryOf = (entry: AuditEntry) =>
     joinMeta(changesOf(entry).map(({ label, text }) => `${label}: ${text}`));
 

@@ -9,29 +9,31 @@ interface Reader {
   t: Translate<'audit'>;
   common: Translate<'common'>;
   format: Format;
-  organization: { timezone: string; currency: string };
+  currency: string;
+  /** That of the record's own site. */
+  timeZone: string;
 }
 
 /** Weekdays are numbered from Monday, 1, as the days of this month are. */
 const MONTH_FROM_MONDAY = '2024-01';
 
-/** The text under this key, or else the key's own last word, for what a newer server knows and this app does not. */
+/** Falls back on the name itself, for what a newer server knows and this app does not. */
 function known({ t }: Reader, kind: 'field' | 'value', name: string) {
   const key = `${kind}.${name}`;
   return key in audit.en ? t(key as TextKey<'audit'>) : name.replaceAll('_', ' ');
 }
 
 function wordValue(reader: Reader, names: AuditEntry['names'], field: string, value: unknown): string {
-  const { t, common, format, organization } = reader;
+  const { t, common, format, currency, timeZone } = reader;
   if (Array.isArray(value)) return value.map((each) => wordValue(reader, names, field, each)).join(', ');
   if (typeof value === 'boolean') return common(value ? 'yes' : 'no');
   if (typeof value !== 'string' && typeof value !== 'number') return '';
   const text = String(value);
   if (/_ids?$/.test(field)) return names[text] ?? t('gone');
-  if (field.endsWith('_at')) return format.dateTime(text, organization.timezone);
+  if (field.endsWith('_at')) return format.dateTime(text, timeZone);
   if (field.endsWith('_min')) return format.duration(Number(value) * MINUTE_MS);
   if (field.endsWith('_m')) return `${format.number(value)} m`;
-  if (/_(rate|cost)$/.test(field)) return format.price(value, organization.currency);
+  if (/_(rate|cost)$/.test(field)) return format.price(value, currency);
   switch (field) {
     case 'role':
       return common(`role.${text as Role}`);

@@ -1,6 +1,6 @@
 import type { Reply } from '@keyround/core/api/contract';
 import { authEndpoints } from '@keyround/core/auth/contract';
-import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import Login from 'iconsax-react-nativejs/dist/esm/Login';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
@@ -60,9 +60,9 @@ export function LinkConfirmation({ token, link: { purpose, email, invite } }: Pr
         <Banner message={t('link.switch', { email: session.me.email })} />
       )}
       <SummaryCard
-        icon={invite ? Buildings2 : Sms}
-        title={invite?.organization_name ?? email}
-        meta={invite && [common(`role.${invite.role}`), t('link.from', { name: invite.sender_name })]}
+        icon={invite ? Briefcase : Sms}
+        title={invite?.organization_name ?? t('link.account')}
+        meta={invite ? [common(`role.${invite.role}`), t('link.from', { name: invite.sender_name })] : email}
       >
         <SubmitButton form={form} label={t('link.confirm')} icon={Login} />
         {isPhoneBrowser && (

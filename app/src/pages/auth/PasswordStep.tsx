@@ -65,7 +65,7 @@ export function PasswordStep({ email, onMailed }: Props) {
           <Button variant="link" label={t('mailLink')} busy={link.busy} onPress={link.run} />
         </Stack>
       </FormCard>
-      <Row justify="space-between" gap="none" wrap>
+      <Row justify="space-around" gap="none" wrap>
         <Button variant="link" color="secondary" label={t('forgot')} busy={reset.busy} onPress={reset.run} />
         {languageOptions
           .filter(({ value }) => value !== language)

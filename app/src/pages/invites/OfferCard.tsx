@@ -1,5 +1,5 @@
 import type { Offer } from '@keyround/core/invites/contract';
-import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import Login from 'iconsax-react-nativejs/dist/esm/Login';
 import { Button } from '../../components/Button';
 import { SummaryCard } from '../../components/detail/SummaryCard';
@@ -18,7 +18,7 @@ export function OfferCard({ offer }: { offer: Offer }) {
   const decline = useAction(async () => (await confirmDecline(offer)) && write('declineInvite', { id }));
   return (
     <SummaryCard
-      icon={Buildings2}
+      icon={Briefcase}
       title={offer.organization_name}
       meta={[common(`role.${offer.role}`), t('from', { name: offer.sender_name })]}
     >

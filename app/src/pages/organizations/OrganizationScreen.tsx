@@ -1,4 +1,4 @@
-import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
@@ -37,7 +37,7 @@ export function OrganizationScreen() {
       <QueryState query={query}>
         {({ name, timezone, currency, labour_rate = '0', emergency_phone, created_at }) => (
           <SummaryCard
-            icon={Buildings2}
+            icon={Briefcase}
             title={name}
             meta={t('since', { date: format.dateOf(created_at, timezone) })}
           >

@@ -1,4 +1,4 @@
-import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
 import { OrganizationEditorScreen } from './OrganizationEditorScreen';
@@ -16,7 +16,7 @@ export const organizationScreens = {
     path: 'organization',
     component: OrganizationScreen,
     for: 'organization.manage',
-    menu: { icon: Buildings2, label: () => textsOf('organizations')('title') },
+    menu: { icon: Briefcase, label: () => textsOf('organizations')('title') },
   },
   OrganizationEditor: {
     path: 'organization/edit',

@@ -11,7 +11,6 @@ import { makeStyles } from '../../theme/useTheme';
 const AVATAR_PT = 92;
 
 export function ProfileHead() {
-  const t = useTexts('profile');
   const common = useTexts('common');
   const styles = useStyles();
   const me = useMember();
@@ -21,7 +20,7 @@ export function ProfileHead() {
     sites.length === 1
       ? { label: common('site'), value: current?.name }
       : { label: common('sites'), value: sites.length },
-    { label: t('organization'), value: me.organization.name },
+    { label: common('phone'), value: me.phone || common('none') },
   ];
   return (
     <Stack gap="inset">
@@ -54,6 +53,6 @@ export function ProfileHead() {
 
 const useStyles = makeStyles(({ colors }) => ({
   identity: { alignSelf: 'stretch' },
-  fact: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.small },
+  fact: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.small },
   ruled: { flexShrink: 1, borderLeftWidth: 1, borderColor: colors.hairline },
 }));

@@ -1,6 +1,6 @@
 import { isManager, isStaff } from '@keyround/core/access/roles';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
-import Buildings2 from 'iconsax-react-nativejs/dist/esm/Buildings2';
+import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
@@ -26,13 +26,14 @@ export function ProfileScreen() {
   const users = useTexts('users');
   const audit = useTexts('audit');
   const sync = useTexts('sync');
-  const { role } = useMember();
+  const { role, organization } = useMember();
   const unsent = useOutboxItems().length;
   const { signOut } = useDepartures();
 
   return (
     <Screen
       title={t('title')}
+      subtitle={organization.name}
       actions={<RoundButton icon={Edit2} label={t('edit')} onPress={() => go('ProfileEditor')} />}
     >
       <ProfileHead />
@@ -41,7 +42,7 @@ export function ProfileScreen() {
           <MenuItem label={common('sites')} icon={Buildings} onPress={() => go('Sites')} />
           <MenuItem label={users('title')} icon={Profile2User} onPress={() => go('People')} />
           <MenuItem label={users('invite')} icon={UserAdd} onPress={() => go('Invites')} />
-          <MenuItem label={t('organization')} icon={Buildings2} onPress={() => go('Organization')} />
+          <MenuItem label={t('organization')} icon={Briefcase} onPress={() => go('Organization')} />
           <MenuItem label={audit('title')} icon={ClipboardText} onPress={() => go('Audit')} />
         </Menu>
       )}

@@ -1,3 +1,4 @@
+import { can } from '@keyround/core/access/permissions';
 import { isStaff, staffRoles } from '@keyround/core/access/roles';
 import type { Reply } from '@keyround/core/api/contract';
 import { userEndpoints } from '@keyround/core/users/contract';
@@ -11,6 +12,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/detail/Fact';
 import { SummaryCard } from '../../components/detail/SummaryCard';
+import { FormCard } from '../../components/form/FormCard';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { Screen } from '../../components/screen/Screen';
@@ -84,19 +86,21 @@ function HandoverForm({ user, shifts, work_orders, pm_plans }: Reply<'getHandove
             <Fact icon={Calendar} label={t('handover.shifts')} value={shifts} />
             <Fact icon={ClipboardText} label={t('handover.orders')} value={work_orders} />
             <Fact icon={Repeat} label={t('handover.plans')} value={pm_plans} />
-            {(shifts > 0 || hasRepairs) && (
+          </Card>
+          {(shifts > 0 || hasRepairs) && (
+            <FormCard>
               <PersonField
                 form={form}
                 name="successor_id"
                 label={t('successor')}
                 placeholder={t('successor.none')}
                 hint={t('successor.hint')}
-                roles={hasRepairs ? staffRoles.filter((role) => role !== 'guard') : staffRoles}
+                roles={hasRepairs ? staffRoles.filter((role) => can(role, 'work_orders.work')) : staffRoles}
                 except={user.id}
                 optional
               />
-            )}
-          </Card>
+            </FormCard>
+          )}
         </>
       )}
     </Screen>

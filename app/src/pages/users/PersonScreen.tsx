@@ -5,7 +5,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Money from 'iconsax-react-nativejs/dist/esm/Money';
 import Personalcard from 'iconsax-react-nativejs/dist/esm/Personalcard';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
-import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import SmsTracking from 'iconsax-react-nativejs/dist/esm/SmsTracking';
 import { Banner } from '../../components/Banner';
 import { Fact } from '../../components/detail/Fact';
@@ -74,7 +74,7 @@ function PersonCard({ person }: { person: User }) {
     <SummaryCard
       title={nameOf(person)}
       avatar={nameOf(person)}
-      meta={common(`role.${person.role}`)}
+      meta={person.email}
       pill={
         person.active
           ? { label: t('active'), tone: 'good' }
@@ -82,7 +82,7 @@ function PersonCard({ person }: { person: User }) {
       }
     >
       <Fact icon={Call} label={common('phone')} value={person.phone} onPress={call.run} />
-      <Fact icon={Sms} label={common('email')} value={person.email} />
+      <Fact icon={ShieldTick} label={common('role')} value={common(`role.${person.role}`)} />
       <Fact icon={Buildings} label={common('sites')} value={sitesOf(person) || common('none')} />
       <Fact icon={Personalcard} label={t('staffNumber')} value={person.staff_number} />
       <Fact
