@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { button } from './screen';
 
 export const connectionBanner = (page) => button(page, /Open sync$/);

@@ -79,9 +79,14 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
     const answered: OutboxItem[] = [];
     const batch: Confirmation[] = [];
     let writtenOff = Promise.resolve();
-    const writeOffBatch = () => (writtenOff = writtenOff.then(() => writeOff(batch.splice(0))));
-    // A failure stays in the chain, and is thrown below.
-    const timer = setInterval(() => void writeOffBatch().catch(() => {}), WRITE_OFF_EVERY_MS);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function writeOffBatch() {
+      clearTimeout(timer);
+      timer = undefined;
+      return (writtenOff = writtenOff.then(() => writeOff(batch.splice(0))));
+    }
+
     try {
       for (let item = nextIn(lane); item; item = nextIn(lane)) {
         const attempt = ask.bind(null, item);
@@ -91,10 +96,11 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
         else {
           confirmedIds.add(item.id);
           batch.push({ item, reply: answer.reply });
+          // A failure stays in the chain, and is thrown below.
+          timer ??= setTimeout(() => void writeOffBatch().catch(() => {}), WRITE_OFF_EVERY_MS);
         }
       }
     } finally {
-      clearInterval(timer);
       await writeOffBatch().finally(() => answered.forEach(({ id }) => confirmedIds.delete(id)));
       if (answered.length > 0) {
         onAnswered(answered);

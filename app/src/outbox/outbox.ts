@@ -49,7 +49,7 @@ export async function openOutbox(needs: Needs) {
       hasPhoto: photoUri !== undefined,
     };
     // An SOS goes even from a phone that can store nothing.
-    if (laneOf(item, kindOf) === 'urgent') await stored.put(item, photoUri).catch(() => stored.hold(item));
+    if (laneOf(item, kindOf) === 'urgent') await save(item, photoUri).catch(() => stored.hold(item));
     else await save(item, photoUri);
   }
 

@@ -44,7 +44,8 @@ export function signApi(api: Api, { store, exclusively, closed, onRefused }: Nee
     const stored = (await store.read()) ?? refuse();
     if (!tokens || stored.refresh_token !== onDisk) tokens = stored;
     onDisk = stored.refresh_token;
-    return tokens;
+    // Using an unstored successor would end the stored token, and a restart would then sign the person out.
+    return { access_token: tokens.access_token, refresh_token: stored.refresh_token };
   }
 
   async function accessToken() {
