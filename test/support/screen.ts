@@ -10,6 +10,16 @@ export const heading = (page, name) => page.getByRole('heading', { name });
 /** The screen in front. */
 export const screen = (page) => page.getByRole('main');
 export const sheet = (page) => page.getByRole('dialog').last();
+export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+/** A list's card or table row, by how its title starts. */
+export const record = (page, title) => screen(page).getByRole('button', { name: new RegExp(`^${title}`) });
+
+/** Adds a form's first photo, from the camera. */
+export async function takePhoto(page) {
+  await button(page, 'Take photo').click();
+  await button(sheet(page), 'Take photo').click();
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+}
 
 const SCREENSHOT_SIZES = [
   { width: 390, height: 844, colorScheme: 'light' },

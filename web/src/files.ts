@@ -17,6 +17,13 @@ export const files: Files = {
     if (!response.ok) throw new DownloadRefused(response.status);
     handOver(name, await response.blob());
   },
+  async shareLink(url) {
+    if (typeof navigator.share !== 'function') return navigator.clipboard.writeText(url).then(() => 'copied');
+    await navigator.share({ url }).catch((error: Error) => {
+      if (error.name !== 'AbortError') throw error;
+    });
+    return 'shared';
+  },
   async pickDocument({ mimeTypes, extensions }) {
     const [file] = await chooseFiles({ accept: [...mimeTypes, ...extensions].join(), multiple: false });
     return file ? { name: file.name, bytes: file.size, part: file } : null;

@@ -23,6 +23,8 @@ export class DownloadRefused extends Error {
 export interface Files {
   save(file: NamedFile & { content: string | Uint8Array<ArrayBuffer> }): Promise<void>;
   download(file: NamedFile & { url: string; accessToken: string }): Promise<void>;
+  /** Opens the share sheet or, in a browser that has none, copies the address. Cancelling is no failure. */
+  shareLink(url: string): Promise<'shared' | 'copied'>;
   /** Resolves with null if the person cancels. Extensions start with a dot. */
   pickDocument(accept: { mimeTypes: string[]; extensions: string[] }): Promise<PickedDocument | null>;
 }

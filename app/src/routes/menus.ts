@@ -16,9 +16,9 @@ interface RoleMenu {
 }
 
 const managerTabs: Tab[] = [
-  { label: 'tab.work', screens: ['WorkOrders', 'PmPlans', 'Assets', 'Parts'] },
+  { label: 'tab.work', screens: ['WorkOrders', 'Requests', 'PmPlans', 'Assets', 'Parts'] },
   { label: 'tab.team', screens: ['People'] },
-  { label: 'tab.security', screens: ['Patrols', 'Alerts', 'Routes'] },
+  { label: 'tab.security', screens: ['Patrols', 'Incidents', 'Alerts', 'Routes'] },
 ];
 
 export const menus: Record<Role, RoleMenu> = {
@@ -33,8 +33,16 @@ export const menus: Record<Role, RoleMenu> = {
     ],
     more: [],
   },
-  guard: { tabs: [{ screens: ['Today'] }, { screens: ['MyPatrols'] }, { screens: ['Inbox'] }], more: [] },
-  occupant: { tabs: [{ screens: ['Inbox'] }], more: [] },
+  guard: {
+    tabs: [
+      { screens: ['Today'] },
+      { screens: ['MyPatrols'] },
+      { screens: ['Incidents'] },
+      { screens: ['Inbox'] },
+    ],
+    more: [],
+  },
+  occupant: { tabs: [{ screens: ['Requests'] }, { screens: ['Inbox'] }], more: [] },
 };
 
 /** The screens that stand side by side under the bar. Every other one is pushed over them. */

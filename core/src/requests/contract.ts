@@ -56,7 +56,7 @@ export const requestEndpoints = {
     path: '/requests/{id}',
     permission: 'requests.submit',
     reply: serviceRequest,
-    records: ['request'],
+    records: ['request', 'work_order'],
   },
   submitRequest: {
     summary: 'Send a request or, as a manager, enter one for the occupant or contact who phoned',

@@ -20,7 +20,12 @@ const ofSite = {
   reply: poster,
   records: ['site'],
 } as const;
-const byLink = { method: 'POST', permission: 'public', reply: followedRequest, records: [] } as const;
+const byLink = {
+  method: 'POST',
+  permission: 'public',
+  reply: followedRequest.extend({ timezone: z.string() }),
+  records: [],
+} as const;
 const photos = photoEndpoints('request', { read: 'requests.submit', records: [] });
 
 /** Requests without an account. `code` is a poster's or an asset's `qr_value`; `token` is from the private link. */

@@ -69,6 +69,7 @@ export const listedRequest = sendersFields.extend({
   contact_name: z.string(),
   contact_phone: z.string(),
   asset_id: reply.id.nullable(),
+  asset_name: z.string().nullable(),
   work_order_id: reply.id.nullable(),
   similar: z.array(similarRequest).meta({ description: 'For managers, while it waits for triage' }),
 });
@@ -84,7 +85,6 @@ export type ServingOrder = z.output<typeof servingOrder>;
 
 export const serviceRequest = listedRequest.extend({
   ...followedRequest.shape,
-  asset_name: z.string().nullable(),
   work_order: servingOrder.nullable().meta({ description: 'Null for all but managers' }),
 });
 export type ServiceRequest = z.output<typeof serviceRequest>;

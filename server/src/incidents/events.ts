@@ -1,5 +1,6 @@
 import { isRepairable, type IncidentCategory, type Severity } from '@keyround/core/incidents/rules';
 import { emit, type Context } from '../platform/context';
+import type { Events } from '../platform/events';
 
 declare module '../platform/events' {
   interface Events {
@@ -35,3 +36,14 @@ export const announceIncident = (ctx: Context, incident: Announced) =>
     alsoUsers: [incident.reporter_id],
     alsoRoles: isRepairable(incident.category) && incident.status !== 'closed' ? ['guard'] : [],
   });
+
+/** An incident shows how its order stands, also to guards, who hear nothing of the order itself. */
+export async function announceRepair(ctx: Context, { order }: Events['work_order.status_changed']) {
+  if (order.source !== 'incident') return;
+  const served = await ctx.db
+    .selectFrom('incidents')
+    .select(['org_id', 'id', 'site_id', 'reporter_id', 'category', 'status'])
+    .where((eb) => eb.and({ org_id: order.org_id, work_order_id: order.id }))
+    .execute();
+  for (const incident of served) await announceIncident(ctx, incident);
+}

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { writeRecord } from '../platform/http/handler';
 import { getWorkOrder } from '../workOrders/readOrders';
+import { announceRepair } from './events';
 import { incidentPhotos } from './incidentPhotos';
 import { orderRepair } from './orderRepair';
 import { countIncidents, getIncident, getMyIncidents, listIncidents } from './readIncidents';
@@ -19,4 +20,5 @@ export const incidents: Feature = {
     addIncidentPhoto: incidentPhotos.add,
     getIncidentPhoto: incidentPhotos.get,
   },
+  on: { 'work_order.status_changed': announceRepair },
 };

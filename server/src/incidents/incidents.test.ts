@@ -1,4 +1,5 @@
 import { addAsset } from '@keyround/test/support/assets';
+import { addRoute } from '@keyround/test/support/patrols';
 import { addPhoto, photoFile } from '@keyround/test/support/photos';
 import { reportIncident, staffedWith } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
@@ -42,23 +43,24 @@ test('a report made before the guard left the site is accepted and flagged', asy
   await expect(report(guard, site)).rejects.toThrow('404');
 });
 
+test('a report outlives its asset’s move to another site', async () => {
+  const organization = await building();
+  const { admin, guard, site, addSite } = organization;
+  const { id: asset_id } = await addAsset(organization);
+  server.clock.set('2027-01-12T14:05:00.000Z');
+  await admin.call('editAsset', { id: asset_id, site_id: (await addSite()).id });
+  expect(await report(guard, site, { asset_id, at: '2027-01-12T14:01:00.000Z' })).toMatchObject({
+    asset_id: null,
+  });
+  await expect(report(guard, site, { asset_id })).rejects.toThrow('404');
+});
+
 test('a report names its run by the start’s client_id, and its checkpoint', async () => {
   const { admin, guard, site } = await building();
-  const checkpoint = await admin.call('createCheckpoint', {
-    site_id: site.id,
-    name: 'Dock',
-    lat: 40,
-    lng: -74,
-  });
-  const route = await admin.call('createRoute', {
-    site_id: site.id,
-    name: 'Round',
-    checkpoint_ids: [checkpoint.id],
-    strict_order: false,
-    expected_min: 30,
-    tolerance_min: 5,
-    times: ['09:05'],
-  });
+  const {
+    route,
+    checkpoints: [checkpoint],
+  } = await addRoute({ admin, site }, { names: ['Dock'], times: ['09:05'] });
   const start = server.stamp();
   const run = await guard.call('startRun', { ...start, route_id: route.id });
   expect(run.id).not.toBe(start.client_id);

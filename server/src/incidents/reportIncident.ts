@@ -1,5 +1,6 @@
 import type { Received } from '@keyround/core/api/contract';
 import { isSerious } from '@keyround/core/incidents/rules';
+import { isBefore } from '@keyround/core/values/time';
 import { emit, type MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
 import { inOrganization, reachesSite } from '../platform/scope';
@@ -7,6 +8,8 @@ import { timingFlags } from '../platform/timingFlags';
 import { dateAt } from '../platform/wallClock';
 import { getSiteAsOf } from '../sites/readSites';
 import { announceIncident } from './events';
+
+type Report = Received<'reportIncident'>;
 
 /** The run's own id, for a phone that may know only the `client_id` of its start. */
 async function runIdAt({ db, caller }: MemberContext, siteId: string, id: string) {
@@ -20,28 +23,32 @@ async function runIdAt({ db, caller }: MemberContext, siteId: string, id: string
   return run.id;
 }
 
-/** The incident's site counts even if the reporter has left it since. */
-async function checkInReach(
+/** An asset or checkpoint that may have been moved out of reach since the report was made is left out, not refused. */
+async function idInReach(
   { db, caller }: MemberContext,
   table: 'assets' | 'checkpoints',
-  siteId: string,
   id: string,
+  report: Report,
 ) {
-  const { site_id } = await db
+  const {
+    site_id,
+    created_at,
+    labelled_at: editedAt,
+  } = await db
     .selectFrom(table)
-    .select('site_id')
+    .select(['site_id', 'created_at', 'labelled_at'])
     .where(inOrganization(caller, table))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  if (site_id !== siteId && !reachesSite(caller, site_id)) throw notFound();
+  if (site_id === report.site_id || reachesSite(caller, site_id)) return id;
+  if (isBefore(created_at, editedAt) && isBefore(report.at, editedAt)) return null;
+  throw notFound();
 }
 
-export async function reportIncident(ctx: MemberContext, input: Received<'reportIncident'>) {
+export async function reportIncident(ctx: MemberContext, input: Report) {
   const { caller } = ctx;
-  const { client_id, mocked, run_id, ...report } = input;
+  const { client_id, mocked, run_id, asset_id, checkpoint_id, ...report } = input;
   const site = await getSiteAsOf(ctx, report.site_id, report.at);
-  if (report.asset_id) await checkInReach(ctx, 'assets', site.id, report.asset_id);
-  if (report.checkpoint_id) await checkInReach(ctx, 'checkpoints', site.id, report.checkpoint_id);
 
   const incident = {
     ...report,
@@ -49,6 +56,8 @@ export async function reportIncident(ctx: MemberContext, input: Received<'report
     id: client_id,
     reporter_id: caller.id,
     run_id: run_id && (await runIdAt(ctx, site.id, run_id)),
+    asset_id: asset_id && (await idInReach(ctx, 'assets', asset_id, input)),
+    checkpoint_id: checkpoint_id && (await idInReach(ctx, 'checkpoints', checkpoint_id, input)),
     date: dateAt(report.at, site.timezone),
     received_at: ctx.now,
     flags: [

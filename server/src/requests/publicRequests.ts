@@ -7,6 +7,7 @@ import { openPhoto, photosOf } from '../photos/readPhotos';
 import { storePhoto } from '../photos/storePhoto';
 import type { RequestContext } from '../platform/context';
 import { columnsOf, notFound } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import { transact } from '../platform/database/transact';
 import { spend } from '../platform/throttle';
 import { carryPhotos } from '../workOrders/carryPhotos';
@@ -58,6 +59,7 @@ export async function getPublicRequest(ctx: RequestContext, { token }: { token: 
   const request = await requestOfLink(ctx, token)
     .select([
       ...sendersColumns,
+      lookUp('sites', 'timezone', 'request.site_id').$notNull().as('timezone'),
       stepsOfRequest({ named: false }).as('steps'),
       photosOf('request', 'request').as('photos'),
     ])

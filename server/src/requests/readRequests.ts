@@ -45,6 +45,7 @@ const listedColumns = ({ caller }: MemberContext) =>
   [
     ...sendersColumns,
     ...contactOfRequest,
+    lookUp('assets', 'name', 'request.asset_id').as('asset_name'),
     'id',
     'site_id',
     'channel',
@@ -61,7 +62,6 @@ export function getRequest(ctx: MemberContext, { id }: { id: string }) {
     .select([
       photosOf('request', 'request').as('photos'),
       stepsOfRequest({ named: manages }).as('steps'),
-      lookUp('assets', 'name', 'request.asset_id').as('asset_name'),
       (manages ? servingOrder : sql<ServingOrder | null>`null`).as('work_order'),
     ])
     .where('id', '=', id)

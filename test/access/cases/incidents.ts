@@ -1,4 +1,5 @@
 import { addAsset } from '../../support/assets';
+import { addRoute } from '../../support/patrols';
 import { addPhoto, photoFile } from '../../support/photos';
 import { reportIncident } from '../../support/requests';
 import { MANAGERS, STAFF } from '../expectations';
@@ -9,22 +10,11 @@ const theft = ({ server, site }, reporter, fields = {}) =>
 
 /** All that a report can point at. */
 async function surroundings(place) {
-  const { server, admin, guard, site } = place;
-  const checkpoint = await admin.call('createCheckpoint', {
-    site_id: site.id,
-    name: 'Dock',
-    lat: 40,
-    lng: -74,
-  });
-  const route = await admin.call('createRoute', {
-    site_id: site.id,
-    name: 'Round',
-    checkpoint_ids: [checkpoint.id],
-    strict_order: false,
-    expected_min: 30,
-    tolerance_min: 5,
-    times: [],
-  });
+  const { server, guard, site } = place;
+  const {
+    route,
+    checkpoints: [checkpoint],
+  } = await addRoute(place, { names: ['Dock'] });
   const run = await guard.call('startRun', { ...server.stamp(), route_id: route.id });
   return {
     site_id: site.id,

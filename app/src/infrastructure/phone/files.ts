@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { DownloadRefused, type Files } from '../../domain/files';
 import { share } from './sharing';
 
@@ -22,6 +22,7 @@ export const files: Files = {
         withStatus,
       ),
     ),
+  shareLink: (url) => Share.share({ message: url }).then(() => 'shared'),
   async pickDocument({ mimeTypes }) {
     // Android's providers disagree on the type of a CSV file, and grey out any that is not listed.
     const { assets } = await getDocumentAsync({ type: Platform.OS === 'android' ? '*/*' : mimeTypes });

@@ -23,8 +23,8 @@ const records: Partial<Record<RecordType, { icon: Glyph; screen?: (id: string) =
   roster_entry: { icon: Calendar },
   attendance: { icon: Clock },
   patrol_run: { icon: Routing, screen: (id) => ['PatrolRun', { id }] },
-  incident: { icon: Danger },
-  request: { icon: MessageQuestion },
+  incident: { icon: Danger, screen: (id) => ['Incident', { id }] },
+  request: { icon: MessageQuestion, screen: (id) => ['Request', { id }] },
 };
 
 export const iconOfRecord = (type: RecordType) => records[type]?.icon ?? Notification;

@@ -1,3 +1,41 @@
+import type { IncidentCategory, IncidentStatus, Severity } from '@keyround/core/incidents/rules';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
+import { IncidentScreen } from './IncidentScreen';
+import { IncidentsScreen } from './IncidentsScreen';
+import { ReportIncidentScreen } from './ReportIncidentScreen';
 
-export const incidentScreens = {} satisfies Screens;
+declare module '../../routes/screen' {
+  interface ScreenParams {
+    Incidents: {
+      q?: string;
+      open?: 'true';
+      status?: IncidentStatus;
+      category?: IncidentCategory;
+      severity?: Severity;
+      reporter_id?: string;
+      from?: string;
+      to?: string;
+    };
+    Incident: { id: string };
+    ReportIncident: {
+      site_id?: string;
+      run_id?: string;
+      checkpoint_id?: string;
+      asset_id?: string;
+      asset_name?: string;
+    };
+  }
+}
+
+export const incidentScreens = {
+  Incidents: {
+    path: 'incidents',
+    component: IncidentsScreen,
+    for: 'incidents.report',
+    menu: { icon: Danger, label: () => textsOf('incidents')('title') },
+  },
+  ReportIncident: { path: 'incidents/new', component: ReportIncidentScreen, for: 'incidents.report' },
+  Incident: { path: 'incidents/:id', component: IncidentScreen, for: 'incidents.report' },
+} satisfies Screens;

@@ -10,6 +10,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
+import { RunIncidents } from '../incidents/RunIncidents';
 import { RunMap } from './RunMap';
 import { RunSummary } from './RunSummary';
 import { RunTimeline } from './RunTimeline';
@@ -58,6 +59,7 @@ function RunDetail({ run }: { run: Run }) {
       <Card>
         <RunMap run={run} />
       </Card>
+      <RunIncidents runId={run.id} />
     </Columns>
   );
 }

@@ -2,9 +2,11 @@ import { isManager, isStaff } from '@keyround/core/access/roles';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
+import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
@@ -24,6 +26,8 @@ export function ProfileScreen() {
   const t = useTexts('profile');
   const common = useTexts('common');
   const users = useTexts('users');
+  const requests = useTexts('requests');
+  const incidents = useTexts('incidents');
   const audit = useTexts('audit');
   const sync = useTexts('sync');
   const { role, organization } = useMember();
@@ -42,12 +46,20 @@ export function ProfileScreen() {
           <MenuItem label={common('sites')} icon={Buildings} onPress={() => go('Sites')} />
           <MenuItem label={users('title')} icon={Profile2User} onPress={() => go('People')} />
           <MenuItem label={users('invite')} icon={UserAdd} onPress={() => go('Invites')} />
+          <MenuItem
+            label={requests('settings')}
+            icon={MessageQuestion}
+            onPress={() => go('RequestSettings')}
+          />
           <MenuItem label={t('organization')} icon={Briefcase} onPress={() => go('Organization')} />
           <MenuItem label={audit('title')} icon={ClipboardText} onPress={() => go('Audit')} />
         </Menu>
       )}
       {isStaff(role) && (
         <Menu title={t('atWork')}>
+          {role === 'technician' && (
+            <MenuItem label={incidents('title')} icon={Danger} onPress={() => go('Incidents')} />
+          )}
           {!isManager(role) && (
             <MenuItem label={users('colleagues')} icon={Profile2User} onPress={() => go('People')} />
           )}

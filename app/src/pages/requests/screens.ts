@@ -1,3 +1,48 @@
+import type { RequestStatus } from '@keyround/core/requests/records';
+import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
+import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
+import { NewRequestScreen } from './NewRequestScreen';
+import { RequestScreen } from './RequestScreen';
+import { RequestsScreen } from './RequestsScreen';
+import { PosterScreen } from './settings/PosterScreen';
+import { RequestSettingsScreen } from './settings/RequestSettingsScreen';
+import { PrivateLinkScreen } from './visitors/PrivateLinkScreen';
+import { ScannedCodeScreen } from './visitors/ScannedCodeScreen';
 
-export const requestScreens = {} satisfies Screens;
+declare module '../../routes/screen' {
+  interface ScreenParams {
+    /** With no status, a manager gets those that wait for triage. */
+    Requests: { q?: string; status?: RequestStatus | 'all'; category?: string; from?: string; to?: string };
+    NewRequest: undefined;
+    Request: { id: string };
+    RequestSettings: undefined;
+    Poster: { id: string };
+    ScannedPoster: { code: string };
+    VisitorsLabel: { code: string };
+    OccupantsLabel: { code: string };
+    PrivateLink: { token: string };
+  }
+}
+
+export const requestScreens = {
+  Requests: {
+    path: 'requests',
+    component: RequestsScreen,
+    for: 'requests.submit',
+    menu: { icon: MessageQuestion, label: () => textsOf('requests')('title') },
+  },
+  NewRequest: { path: 'requests/new', component: NewRequestScreen, for: 'requests.submit' },
+  RequestSettings: {
+    path: 'requests/settings',
+    component: RequestSettingsScreen,
+    for: 'organization.manage',
+  },
+  Poster: { path: 'requests/posters/:id', component: PosterScreen, for: 'sites.manage' },
+  Request: { path: 'requests/:id', component: RequestScreen, for: 'requests.submit' },
+  ScannedPoster: { path: 'p/:code', component: ScannedCodeScreen, for: 'anyone' },
+  // Staff who open a label's address get the asset instead.
+  VisitorsLabel: { path: 't/:code', component: ScannedCodeScreen, for: 'visitor' },
+  OccupantsLabel: { path: 't/:code', component: ScannedCodeScreen, for: 'requests.rate' },
+  PrivateLink: { path: 'r/:token', component: PrivateLinkScreen, for: 'anyone' },
+} satisfies Screens;

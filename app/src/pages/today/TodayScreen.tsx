@@ -1,8 +1,10 @@
 import { Screen } from '../../components/screen/Screen';
+import { TileGrid } from '../../components/tiles/TileGrid';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
+import { ReportTile } from '../incidents/ReportTile';
 import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
 import { ScanButton } from '../tags/ScanButton';
 import { TodayOrders } from '../workOrders/TodayOrders';
@@ -24,6 +26,9 @@ export function TodayScreen() {
     >
       {role === 'guard' && <NextPatrolCard />}
       {role === 'technician' && <TodayOrders />}
+      <TileGrid columns={3}>
+        <ReportTile />
+      </TileGrid>
     </Screen>
   );
 }

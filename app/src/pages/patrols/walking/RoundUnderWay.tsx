@@ -15,6 +15,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useQueue } from '../../../outbox/useOutbox';
 import { useAction } from '../../../services/useWrite';
+import { ReportFromRound } from '../../incidents/ReportFromRound';
 import { progressOf } from '../progress';
 import { useRunWords } from '../useRunWords';
 import { ProgressRail } from './ProgressRail';
@@ -61,6 +62,7 @@ export function RoundUnderWay({ kept, run }: { kept: MyPatrols; run: StartedRun 
       <ProgressRail stops={stops} />
       <ScanCard kept={kept} run={run} paused={skipping !== undefined} onSkip={setSkipping} />
       {elapsedMs > allowedMs(run.route) && <Banner icon={Timer1} message={t('overTime')} />}
+      <ReportFromRound run={run} />
       <StopRows run={run} onSkip={setSkipping} />
       {skipping && <SkipSheet runId={run.client_id} stop={skipping} onClose={() => setSkipping(undefined)} />}
     </Screen>

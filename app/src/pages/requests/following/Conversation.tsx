@@ -1,0 +1,86 @@
+import { replyInput } from '@keyround/core/requests/inputs';
+import type { RequestStep } from '@keyround/core/requests/records';
+import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Timeline } from '../../../components/detail/Timeline';
+import { useLeaveGuard } from '../../../components/form/leaving';
+import { SubmitButton } from '../../../components/form/SubmitButton';
+import { TextField } from '../../../components/form/TextField';
+import { useSubmitForm } from '../../../components/form/useSubmitForm';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { radius, space } from '../../../theme/measures';
+import type { Tone } from '../../../theme/palette';
+import { makeStyles } from '../../../theme/useTheme';
+
+export type OnReply = (reply: { note: string }) => Promise<unknown>;
+
+type Reader = 'sender' | 'team';
+type Props = { steps: readonly RequestStep[]; timeZone: string; reader: Reader; onReply: OnReply | false };
+
+const tones: Partial<Record<RequestStep['kind'], Tone>> = {
+  on_hold: 'warning',
+  returned: 'warning',
+  rejected: 'danger',
+  team_reply: 'neutral',
+  requester_reply: 'neutral',
+};
+
+/** The timeline, with the messages in it and the box for the next one. Sender and team read the same. */
+export function Conversation({ steps, timeZone, reader, onReply }: Props) {
+  const t = useTexts('requests');
+  const format = useFormat();
+  const styles = useStyles();
+  const events = steps.map(({ kind, at, note, user_name }) => {
+    const isOwn = kind === (reader === 'team' ? 'team_reply' : 'requester_reply');
+    return {
+      title: t(isOwn && reader === 'sender' ? 'step.own_reply' : `step.${kind}`),
+      meta: [format.when(at, timeZone), user_name],
+      tone: tones[kind],
+      extra: note ? (
+        <View style={[styles.bubble, isOwn && styles.own]}>
+          <Text selectable>{note}</Text>
+        </View>
+      ) : null,
+    };
+  });
+  return (
+    <Card title={t('updates')}>
+      <Timeline events={events} />
+      {onReply && <ReplyBox reader={reader} onReply={onReply} />}
+    </Card>
+  );
+}
+
+function ReplyBox({ reader, onReply }: { reader: Reader; onReply: OnReply }) {
+  const t = useTexts('requests');
+  const form = useSubmitForm({
+    schema: replyInput,
+    defaults: { note: '' },
+    onSubmit: onReply,
+    clearOnSave: true,
+  });
+  useLeaveGuard(form);
+  return (
+    <>
+      <TextField form={form} name="note" kind="multiline" label={t(`reply.${reader}`)} />
+      {form.unsaved && <SubmitButton form={form} label={t('reply.send')} icon={Send2} compact />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, washes }) => ({
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: space.tight,
+    paddingVertical: space.small,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.card,
+    borderTopLeftRadius: space.tight,
+    backgroundColor: washes.accent,
+  },
+  own: { backgroundColor: colors.field },
+}));

@@ -1,0 +1,43 @@
+import type { FollowedRequest } from '@keyround/core/requests/records';
+import type { ReactNode } from 'react';
+import { SummaryCard } from '../../../components/detail/SummaryCard';
+import { Text } from '../../../components/Text';
+import { useTexts } from '../../../i18n/useTexts';
+import { useRequestWords } from '../useRequestWords';
+import { Conversation, type OnReply } from './Conversation';
+import { ProgressCard } from './ProgressCard';
+import { GivenRating, RatingForm, type OnRate } from './Rating';
+
+type Props = {
+  request: FollowedRequest;
+  timeZone: string;
+  /** Stands under the progress. */
+  notice: ReactNode;
+  photos: ReactNode;
+  onReply: OnReply;
+  onRate: OnRate;
+};
+
+/** A request as its sender follows it, with an account or by the private link. */
+export function Following({ request, timeZone, notice, photos, onReply, onRate }: Props) {
+  const t = useTexts('requests');
+  const { icon, label } = useRequestWords().category(request.category);
+  return (
+    <>
+      <ProgressCard request={request} />
+      {request.status === 'resolved' && request.rating === null && <RatingForm onRate={onRate} />}
+      <GivenRating title={t('rating.thanks')} request={request} />
+      {notice}
+      <SummaryCard
+        icon={icon}
+        title={label}
+        meta={request.location}
+        pill={request.urgent && { label: t('urgent'), tone: 'danger' }}
+      >
+        <Text selectable>{request.description}</Text>
+        {photos}
+      </SummaryCard>
+      <Conversation steps={request.steps} timeZone={timeZone} reader="sender" onReply={onReply} />
+    </>
+  );
+}

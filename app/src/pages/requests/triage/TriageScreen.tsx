@@ -1,0 +1,129 @@
+import type { ListedRequest } from '@keyround/core/requests/records';
+import { MINUTE_MS } from '@keyround/core/values/time';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
+import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
+import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import { useState } from 'react';
+import type { Column } from '../../../components/list/declaration';
+import { PagedList } from '../../../components/list/PagedList';
+import { RoundButton } from '../../../components/RoundButton';
+import { Screen } from '../../../components/screen/Screen';
+import { useNow } from '../../../hooks/useNow';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { go, useParams } from '../../../routes/navigate';
+import { useSites } from '../../../services/sites';
+import { usePages, useRead } from '../../../services/useRead';
+import { useCan } from '../../../session/useSession';
+import { joinMeta } from '../../../utils/joinMeta';
+import { Stars } from '../following/Rating';
+import { useRequestWords } from '../useRequestWords';
+import { ConvertSheet } from './ConvertSheet';
+import { TriageFilters } from './TriageFilters';
+
+export function TriageScreen() {
+  const t = useTexts('requests');
+  const format = useFormat();
+  const words = useRequestWords();
+  const now = useNow(MINUTE_MS);
+  const { chosen, nameOf } = useSites();
+  const setsUp = useCan('organization.manage');
+  const [{ status = 'submitted', ...filters }, setFilters] = useParams<'Requests'>();
+  const isQueue = status === 'submitted';
+  const counts = useRead('countRequests', { site_id: chosen?.id }).data;
+  const requests = usePages('listRequests', {
+    ...filters,
+    site_id: chosen?.id,
+    status: status === 'all' ? undefined : status,
+    sort: isQueue ? 'triage' : 'newest',
+  });
+  const [converting, setConverting] = useState<ListedRequest | null>(null);
+
+  const enter = { label: t('enter'), onPress: () => go('NewRequest') };
+  const place = (request: ListedRequest) => joinMeta([request.location, !chosen && nameOf(request.site_id)]);
+  const age = (request: ListedRequest) => format.ago(request.created_at, now);
+  const lastColumn: Column<ListedRequest> = isQueue
+    ? {
+        label: t('similar'),
+        cell: ({ similar }) => joinMeta(similar.map((other) => other.description)),
+        flex: 1.8,
+      }
+    : { label: t('rating'), cell: ({ rating }) => rating !== null && <Stars rating={rating} size={16} /> };
+
+  function row(request: ListedRequest) {
+    const { similar, rating, urgent } = request;
+    const content = {
+      ...words.row(request),
+      meta: [
+        age(request),
+        similar.length > 0 && t('similar.count', { count: similar.length }),
+        rating !== null && t('rated', { rating }),
+        place(request),
+      ],
+    };
+    if (request.status !== 'submitted') return content;
+    const tone = urgent ? ('danger' as const) : ('accent' as const);
+    return {
+      ...content,
+      tone,
+      pill: { label: t(urgent ? 'urgent' : 'waiting'), tone },
+      trailing: (
+        <RoundButton
+          icon={ClipboardTick}
+          label={`${t('convert')}: ${content.title}`}
+          variant="accent"
+          onPress={() => setConverting(request)}
+        />
+      ),
+    };
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={
+        counts && [
+          t('count.waiting', { count: counts.submitted }),
+          counts.urgent > 0 && t('count.urgent', { count: counts.urgent }),
+        ]
+      }
+      scroll={false}
+      actions={
+        <>
+          {setsUp && (
+            <RoundButton icon={Setting2} label={t('settings')} onPress={() => go('RequestSettings')} />
+          )}
+          <RoundButton {...enter} icon={Add} variant="accent" />
+        </>
+      }
+    >
+      <PagedList
+        query={requests}
+        header={<TriageFilters counts={counts} />}
+        row={row}
+        columns={[
+          { label: t('request'), cell: (request) => words.row(request).title, flex: 2.6 },
+          { label: t('place'), cell: place, flex: 1.4 },
+          { label: t('from'), cell: (request) => request.contact_name || t(`channel.${request.channel}`) },
+          { label: t('age'), cell: age, flex: 0.9 },
+          lastColumn,
+        ]}
+        onOpen={({ id }) => go('Request', { id })}
+        filtered={Object.values(filters).some(Boolean)}
+        onClearFilters={() =>
+          setFilters({ q: undefined, category: undefined, from: undefined, to: undefined })
+        }
+        empty={{
+          icon: isQueue ? TickCircle : MessageQuestion,
+          tone: isQueue ? 'good' : 'accent',
+          title: t(isQueue ? 'empty.queue' : 'empty.title'),
+          message: t('empty.message'),
+          action: enter,
+        }}
+      />
+      {converting && <ConvertSheet request={converting} onClose={() => setConverting(null)} />}
+    </Screen>
+  );
+}
