@@ -75,7 +75,8 @@ const pressOnSpace = (onPress?: () => void): object => ({
 const useStyles = makeStyles(({ colors }) => ({
   // The browser draws the ring, and only for the keyboard. With no width set, phones draw none.
   focusRing: { outlineColor: colors.accent },
-  hovered: { opacity: 0.88 },
+  // Any fainter, and accent text on its wash falls under a contrast of 4.5.
+  hovered: { opacity: 0.93 },
   pressed: { opacity: 0.76 },
   tinted: { backgroundColor: colors.highlight },
   disabled: { opacity: 0.45 },
