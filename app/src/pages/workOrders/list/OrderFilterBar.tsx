@@ -4,9 +4,9 @@ import { orderStatuses } from '@keyround/core/workOrders/transitions';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import { Chip } from '../../../components/Chip';
 import { ChoiceChip } from '../../../components/list/ChoiceChip';
+import { DatesChip } from '../../../components/list/DatesChip';
 import { FilterBar } from '../../../components/list/FilterBar';
 import { optionsOf } from '../../../components/sheet/options';
-import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useParams } from '../../../routes/navigate';
 import type { ScreenParams } from '../../../routes/screen';
@@ -38,15 +38,9 @@ export function viewOf(filters: ScreenParams['WorkOrders']) {
 export function OrderFilterBar({ counts }: Props) {
   const t = useTexts('workOrders');
   const common = useTexts('common');
-  const format = useFormat();
   const [filters, setFilters] = useParams<'WorkOrders'>();
   const { compliance, source_id, from, to } = filters;
-  const fromLink = joinMeta([
-    compliance && t(`compliance.${compliance}`),
-    source_id && t('ofOnePlan'),
-    (from ?? to) &&
-      [from, to].map((date) => (date && Date.parse(date) ? format.date(date) : '…')).join(' – '),
-  ]);
+  const fromLink = joinMeta([compliance && t(`compliance.${compliance}`), source_id && t('ofOnePlan')]);
 
   return (
     <FilterBar
@@ -100,6 +94,7 @@ export function OrderFilterBar({ counts }: Props) {
         value={filters.source}
         onChange={(source) => setFilters({ source })}
       />
+      <DatesChip from={from} to={to} onChange={setFilters} />
       <SiteChip />
     </FilterBar>
   );
