@@ -7,10 +7,13 @@ import { Fact } from '../../../components/detail/Fact';
 import { useDevice } from '../../../domain/device';
 import { toast } from '../../../feedback/toast';
 import { useTexts } from '../../../i18n/useTexts';
+import { go } from '../../../routes/navigate';
 import { useSites } from '../../../services/sites';
 import { useCan } from '../../../session/useSession';
 
 const MAP_HEIGHT_PT = 180;
+
+const sourceScreens = { request: 'Request', incident: 'Incident' } as const;
 
 /** Where to go and whom to ask. */
 export function OriginCard({ origin, siteId }: { origin: Origin; siteId: string }) {
@@ -23,7 +26,10 @@ export function OriginCard({ origin, siteId }: { origin: Origin; siteId: string 
   const place = lat != null && lng != null && { lat, lng };
   if (!manages && !place && !location && !contact_name && !contact_phone) return null;
   return (
-    <Card title={t(`source.${source}`)}>
+    <Card
+      title={t(`source.${source}`)}
+      action={manages && { label: t(`open.${source}`), onPress: () => go(sourceScreens[source], { id }) }}
+    >
       <Fact icon={Location} label={t('where')} value={location} />
       <Fact icon={User} label={t('askFor')} value={contact_name} />
       <Fact
