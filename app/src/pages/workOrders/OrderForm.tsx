@@ -4,7 +4,7 @@ import type { WorkOrder } from '@keyround/core/workOrders/records';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, TimeField } from '../../components/form/DateField';
-import { FieldRow, FormCard } from '../../components/form/FormCard';
+import { FormCard } from '../../components/form/FormCard';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
@@ -73,10 +73,8 @@ export function OrderForm({ title, order, defaults, assetName, photos, onSubmit 
       {manages && (
         <FormCard title={t('whoAndWhen')}>
           <AssigneeField form={form} name="assignee_id" siteId={siteId} optional={!order?.assignee_id} />
-          <FieldRow>
-            <DateField form={form} name="due_date" label={t('dueDate')} optional />
-            <TimeField form={form} name="due_time" label={t('dueTime')} optional />
-          </FieldRow>
+          <DateField form={form} name="due_date" label={t('dueDate')} optional />
+          <TimeField form={form} name="due_time" label={t('dueTime')} hint={t('dueTime.hint')} optional />
         </FormCard>
       )}
       {manages && <ChecklistField form={form} name="checklist" />}

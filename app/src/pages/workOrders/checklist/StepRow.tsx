@@ -1,4 +1,6 @@
 import { readingValue, type Step } from '@keyround/core/workOrders/checklist';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -20,6 +22,7 @@ import { useLimitsText } from './useLimitsText';
 type Answer = Partial<Pick<NonNullable<Step['answer']>, 'result' | 'value'>>;
 type Props = { step: Step; onAnswer: (answer: Answer) => Promise<unknown> };
 
+const verdictIcons = { pass: TickCircle, fail: CloseCircle };
 const reading = z.object({ value: readingValue });
 
 export function StepRow({ step, locked, onAnswer }: Props & { locked: boolean }) {
@@ -79,6 +82,7 @@ export function StepRow({ step, locked, onAnswer }: Props & { locked: boolean })
             key={result}
             role="radio"
             label={t(`result.${result}`)}
+            icon={verdictIcons[result]}
             selected={answer?.result === result}
             inCard
             onPress={() => run(answer?.result === result ? {} : { result })}

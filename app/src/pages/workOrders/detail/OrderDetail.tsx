@@ -25,7 +25,7 @@ export function OrderDetail({ order, query }: Props) {
   const t = useTexts('workOrders');
   const common = useTexts('common');
   const editable = useCan('work_orders.manage') && !isClosed(order.status);
-  const { main, lesser, sheet } = useStatusActions(order);
+  const { main, lesser, cancel, sheet } = useStatusActions(order);
 
   return (
     <Screen
@@ -50,11 +50,9 @@ export function OrderDetail({ order, query }: Props) {
           <>
             <TimelineCard order={order} />
             <OrderPhotos order={order} />
-            {lesser.length > 0 && (
+            {cancel && (
               <Menu>
-                {lesser.map((action) => (
-                  <MenuItem key={action.label} {...action} />
-                ))}
+                <MenuItem {...cancel} />
               </Menu>
             )}
             {sheet}
@@ -62,7 +60,7 @@ export function OrderDetail({ order, query }: Props) {
         }
       >
         <RefusedWrites orderId={order.id} />
-        <OrderFacts order={order} />
+        <OrderFacts order={order} actions={lesser} />
         {order.origins.map((origin) => (
           <OriginCard key={origin.id} origin={origin} siteId={order.site_id} />
         ))}

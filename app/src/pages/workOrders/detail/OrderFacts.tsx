@@ -6,8 +6,11 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import User from 'iconsax-react-nativejs/dist/esm/User';
 import { Banner } from '../../../components/Banner';
+import type { Action } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
 import { Fact } from '../../../components/detail/Fact';
 import { SummaryCard } from '../../../components/detail/SummaryCard';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
@@ -17,7 +20,7 @@ import { useCan } from '../../../session/useSession';
 import { joinMeta } from '../../../utils/joinMeta';
 import { useOrderWords } from '../useOrderWords';
 
-export function OrderFacts({ order }: { order: WorkOrder }) {
+export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Action[] }) {
   const t = useTexts('workOrders');
   const format = useFormat();
   const words = useOrderWords();
@@ -64,6 +67,13 @@ export function OrderFacts({ order }: { order: WorkOrder }) {
       />
       {manages && <Fact icon={User} label={t('assignee')} value={order.assignee_name ?? t('nobody')} />}
       {skipped_dates > 0 && <Banner message={t('skippedDates', { count: skipped_dates })} />}
+      {actions.length > 0 && (
+        <Row gap="small" wrap>
+          {actions.map(({ label, icon, onPress }) => (
+            <Chip key={label} label={label} icon={icon} inCard onPress={onPress} />
+          ))}
+        </Row>
+      )}
     </SummaryCard>
   );
 }

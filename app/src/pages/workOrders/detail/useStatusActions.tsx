@@ -46,16 +46,17 @@ export function useStatusActions(order: WorkOrder) {
   };
   const finish = { label: t('markDone'), icon: TickCircle, onPress: askIfDone };
   const hold = { label: t('to.on_hold'), icon: Pause, onPress: () => setAsking('on_hold') };
-  const cancel = mayCancel(me, order) && {
-    label: t('to.cancelled'),
-    icon: CloseCircle,
-    tone: 'danger' as const,
-    onPress: () => setAsking('cancelled'),
-  };
+  const cancel = !isClosed(status) &&
+    mayCancel(me, order) && {
+      label: t('to.cancelled'),
+      icon: CloseCircle,
+      tone: 'danger' as const,
+      onPress: () => setAsking('cancelled'),
+    };
   const work = status === 'in_progress' ? [finish, hold] : [start, finish];
   const [main, ...lesser] = isClosed(status)
     ? []
-    : [...(order.assignee_id ? work : []), assign, cancel].filter((action) => action !== false);
+    : [...(order.assignee_id ? work : []), assign].filter((action) => action !== false);
 
   function sheetFor(question: NonNullable<typeof asking>) {
     const onClose = () => setAsking(undefined);
@@ -75,5 +76,5 @@ export function useStatusActions(order: WorkOrder) {
     );
   }
 
-  return { main, lesser, sheet: asking && sheetFor(asking) };
+  return { main, lesser, cancel, sheet: asking && sheetFor(asking) };
 }

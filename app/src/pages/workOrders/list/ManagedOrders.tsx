@@ -62,18 +62,7 @@ export function ManagedOrders() {
         ]
       }
       scroll={false}
-      actions={
-        <>
-          {counts && counts.open > 1 && (
-            <RoundButton
-              icon={TaskSquare}
-              label={t('assignSeveral')}
-              onPress={() => setChosen(chosen ? null : [])}
-            />
-          )}
-          <RoundButton icon={Add} label={t('new')} variant="accent" onPress={create} />
-        </>
-      }
+      actions={<RoundButton icon={Add} label={t('new')} variant="accent" onPress={create} />}
       footer={
         chosen && (
           <Row gap="small" justify="flex-end" wrap>
@@ -91,7 +80,18 @@ export function ManagedOrders() {
     >
       <PagedList
         query={orders}
-        header={<OrderFilterBar counts={counts} />}
+        header={
+          <OrderFilterBar
+            counts={counts}
+            action={
+              (counts?.open ?? 0) > 1 && {
+                label: t('assignSeveral'),
+                icon: TaskSquare,
+                onPress: () => setChosen(chosen ? null : []),
+              }
+            }
+          />
+        }
         row={(order) => ({
           ...words.row(order, order.assignee_name),
           trailing: chosen && !isClosed(order.status) && (
