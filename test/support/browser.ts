@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { findChromium } from './chromium';
 import { createFakeCamera } from './fakeCamera';
 import { button } from './screen';
+import { watchTraffic } from './signal';
 import { SITE_CENTRE, startTestServer } from './testServer';
 
 export const PHONE = { width: 390, height: 844 };
@@ -57,6 +58,7 @@ export const test = base.extend({
         geolocation: { latitude: SITE_CENTRE.lat, longitude: SITE_CENTRE.lng, accuracy: 10 },
         ...device,
       });
+      watchTraffic(context);
       context.on('weberror', (failure) => faults.push(failure.error().stack));
       context.on('console', (message) => {
         // The browser itself logs each failed request, and Playwright's own script in a printout's sandbox.
