@@ -38,6 +38,7 @@ test('a technician’s device resolves and searches as the server does, after a 
   const pump = await addAsset(ours, { code: 'P-1', nfc_uid: 'E004010011223344', barcode: '036000291452' });
   await addAsset(ours, { name: 'Ático fan', category: 'HVAC', serial: 'SN-9', status: 'retired' });
   await addAsset(ours, { name: 'boiler', category: 'HVAC', location: 'Pump room' });
+  for (const n of ['10', '2', '007', '1234567']) await addAsset(ours, { name: `Lift ${n}` });
   const elsewhere = await addAsset(ours, { site_id: (await ours.addSite()).id });
   const online = deviceOf(technician, 'technician');
   await online.update();

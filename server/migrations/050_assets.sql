@@ -2,6 +2,11 @@ create type asset_status as enum ('operational', 'needs_attention', 'down', 'ret
 
 create function random_revision() returns integer language sql return floor(random() * 2147483647);
 
+-- Pads each number to six digits, so that "Lift 2" comes before "Lift 10".
+create function natural_order(value text) returns text
+  language sql immutable parallel safe
+  return regexp_replace(regexp_replace(value, '[0-9]+', '00000\&', 'g'), '0{0,5}([0-9]{6,})', '\1', 'g');
+
 create table assets (
   org_id uuid not null,
   id uuid not null,
@@ -24,7 +29,7 @@ create table assets (
   barcode text,
   nfc_uid text,
   labelled_at timestamptz not null,
-  sort_name text not null generated always as (search_text(name)) stored,
+  sort_name text not null generated always as (natural_order(search_text(name))) stored,
   search text not null
     generated always as (search_text(code || E'\n' || name || E'\n' || serial || E'\n' || location)) stored,
   -- Devices keep assets in 256 chunks, and fetch a chunk again when the sum of its revisions differs.

@@ -16,6 +16,7 @@ async function readSheet(sheet) {
   const inPixels = (box) =>
     Object.fromEntries(Object.entries(box).map(([side, mm]) => [side, Math.round(mm * PIXELS_PER_MM)]));
   return {
+    /** PDFium guesses the spaces and line breaks, and on a nearly empty page may guess wrong. */
     text,
     sizePt: [Math.round(originalWidth), Math.round(originalHeight)],
     /** A picture of the part at `left`, `top`, `width` and `height`, in millimetres. */

@@ -1,6 +1,7 @@
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import type { Ref } from 'react';
 import { Platform, type View } from 'react-native';
+import { useFormat } from '../i18n/useFormat';
 import { height, radius } from '../theme/measures';
 import { makeStyles } from '../theme/useTheme';
 import { Icon, type Glyph } from './Icon';
@@ -26,6 +27,7 @@ const TOGGLE_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 export function Chip({ label, selected, count, icon, role = 'button', opensSheet, inCard, ...rest }: Props) {
   const styles = useStyles();
+  const format = useFormat();
   const ink = selected ? 'accent' : 'text';
   const state = opensSheet
     ? { 'aria-haspopup': 'dialog' }
@@ -39,7 +41,7 @@ export function Chip({ label, selected, count, icon, role = 'button', opensSheet
     >
       {icon && <Icon icon={icon} color={ink} size={16} filled={selected} />}
       <Text variant="label" color={ink} numberOfLines={1}>
-        {count === undefined ? label : `${label} ${count}`}
+        {count === undefined ? label : `${label} ${format.number(count)}`}
       </Text>
       {opensSheet && <Icon icon={ArrowDown2} color={ink} size={14} filled />}
     </Tappable>

@@ -28,6 +28,8 @@ const styles = `${blockStyles}
 
 const heightOf = (strips: readonly Strip[]) => strips.reduce((sum, { heightPt }) => sum + heightPt, 0);
 
+const boxed = ({ content, heightPt }: Strip) => markup`<div style="height: ${heightPt}pt">${content}</div>`;
+
 /** Runs of strips that must share a page. */
 function unbrokenRuns(strips: readonly Strip[]) {
   const runs: Strip[][] = [];
@@ -55,7 +57,7 @@ function withSpaceAfter(strips: Strip[]) {
   const last = strips.at(-1);
   if (!last) return [];
   const spacePt = last.keepWithNext ? UNDER_HEADING_PT : BETWEEN_BLOCKS_PT;
-  return [...strips.slice(0, -1), { ...last, heightPt: last.heightPt + spacePt }];
+  return [...strips.slice(0, -1), { ...last, content: boxed(last), heightPt: last.heightPt + spacePt }];
 }
 
 /** Flows blocks onto numbered pages under a running heading. We do it ourselves, since not every printer's CSS can. */
@@ -68,7 +70,7 @@ export function printDocument({ organization, title, subtitle, blocks, ...setup 
   const pages = paginate(strips, height - TOP_PT - BOTTOM_PT).map(
     (page, index, all) => markup`
       <header><b>${organization}</b><span>${title}</span></header>
-      <main>${page.map(({ content, heightPt }) => markup`<div style="height: ${heightPt}pt">${content}</div>`)}</main>
+      <main>${page.map(boxed)}</main>
       <footer><span>${t('appName')}</span><span>${t('partOfWhole', { part: index + 1, whole: all.length })}</span></footer>`,
   );
   return printPages(setup, styles, pages);

@@ -13,22 +13,25 @@ export interface AssetFilters {
 
 interface Entry {
   asset: AssetSummary;
-  /** It starts with the name, so it sorts too. */
+  sortName: string;
   text: string;
 }
 
 export const summaryOf = ({ id, site_id, name, facts }: KeptAsset) =>
   facts && { id, site_id, name, ...facts };
 
+/** The twin of the database's `natural_order`. */
+const naturalOrder = (text: string) => text.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+
 const entryOf = cachedWeakly((kept: KeptAsset): Entry[] => {
   const asset = summaryOf(kept);
   if (!asset) return [];
   const text = searchText([asset.name, asset.code, asset.serial, asset.location].join('\n'));
-  return [{ asset, text }];
+  return [{ asset, text, sortName: naturalOrder(searchText(asset.name)) }];
 });
 
 const byName = cachedWeakly((kept: readonly KeptAsset[]) =>
-  kept.flatMap(entryOf).sort((a, b) => (a.text < b.text ? -1 : 1)),
+  kept.flatMap(entryOf).sort((a, b) => (a.sortName < b.sortName ? -1 : 1)),
 );
 
 /** The server's list, from the assets on the device. */

@@ -55,8 +55,8 @@ test('filters combine, pages leave no gap, and each count equals its list', asyn
   const yard = await ours.addSite();
   await addAsset(ours, { code: 'a', name: 'A', category: 'HVAC' });
   await addAsset(ours, { code: 'b', name: 'b', category: 'HVAC', status: 'retired' });
-  await addAsset(ours, { code: 'c', name: 'Ç', category: 'Lifts', site_id: yard.id });
-  await addAsset(ours, { code: 'd', name: 'D', category: 'HVAC', site_id: yard.id });
+  await addAsset(ours, { code: 'c', name: 'Ç 2', category: 'Lifts', site_id: yard.id });
+  await addAsset(ours, { code: 'd', name: 'C 10', category: 'HVAC', site_id: yard.id });
   expect(await codesListed(ours, { site_id: yard.id, category: 'HVAC' })).toEqual(['d']);
   expect(await codesListed(ours, { status: 'retired,down' })).toEqual(['b']);
   const { next_cursor } = await ours.admin.call('listAssets', { limit: 2 });

@@ -63,10 +63,10 @@ export const tags = defineTexts({
   },
   es: {
     scan: 'Escanear',
-    'scan.prompt': 'Apunta la cámara a una etiqueta',
+    'scan.prompt': 'Apunta a una etiqueta',
     'scan.again': 'Escanear otra',
     torch: 'Linterna',
-    typeCode: 'O escribe el código del activo',
+    typeCode: 'O escribe un código',
     find: 'Buscar',
     'kind.asset': 'Activo',
     'kind.checkpoint': 'Punto de control',

@@ -6,10 +6,10 @@ import { useDevice } from '../../domain/device';
 import type { useNfcTags } from '../../hooks/useNfcTags';
 import { useTexts } from '../../i18n/useTexts';
 
-type Props = { reader: ReturnType<typeof useNfcTags>; otherwise: string };
+type Props = { reader: ReturnType<typeof useNfcTags>; otherwise: string; align?: 'center' };
 
 /** How to read a tag on this device, or why it can't and what works `otherwise`. */
-export function NfcNotice({ reader: { state, openSheet }, otherwise }: Props) {
+export function NfcNotice({ reader: { state, openSheet }, otherwise, align }: Props) {
   const t = useTexts('tags');
   const { nfc } = useDevice();
   if (state === null) return null;
@@ -19,7 +19,7 @@ export function NfcNotice({ reader: { state, openSheet }, otherwise }: Props) {
     return <Banner icon={Wifi} message={`${t('nfc.off')} ${otherwise}`} action={action} />;
   }
   return (
-    <Text variant="meta" align="center">
+    <Text variant="meta" align={align}>
       {state === 'ready' ? t('nfc.prompt') : `${t('nfc.absent')} ${otherwise}`}
     </Text>
   );

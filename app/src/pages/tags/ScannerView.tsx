@@ -67,7 +67,7 @@ export function ScannerView({ onScan, tone = 'accent', heightPt = 300, children 
         <AlwaysDark>{inFront && <CameraGate>{preview}</CameraGate>}</AlwaysDark>
       </View>
       {children}
-      <NfcNotice reader={reader} otherwise={t('nfc.qrWorks')} />
+      <NfcNotice reader={reader} otherwise={t('nfc.qrWorks')} align="center" />
     </Stack>
   );
 }

@@ -1,10 +1,13 @@
 import type { LabelOwner } from '@keyround/core/tags/contract';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import { Button } from '../../components/Button';
 import { SummaryCard } from '../../components/detail/SummaryCard';
 import { Loading } from '../../components/states/Loading';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/useTexts';
+import { goInstead } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useCan } from '../../session/useSession';
 import { BindMenu } from './BindMenu';
@@ -29,7 +32,7 @@ export function Verdict({ lookUp }: { lookUp: LookUp }) {
   );
 }
 
-function OwnerCard({ owner: { kind, name, site_id } }: { owner: LabelOwner }) {
+function OwnerCard({ owner: { kind, id, name, site_id } }: { owner: LabelOwner }) {
   const t = useTexts('tags');
   const walksPatrols = useCan('patrols.walk');
   const site = useSites().nameOf(site_id);
@@ -41,6 +44,14 @@ function OwnerCard({ owner: { kind, name, site_id } }: { owner: LabelOwner }) {
       meta={[t(`kind.${kind}`), site]}
     >
       {kind === 'checkpoint' && walksPatrols && <Text color="secondary">{t('checkpoint.notCounted')}</Text>}
+      {kind === 'asset' && (
+        <Button
+          label={t('reportFault')}
+          icon={Danger}
+          variant="accent"
+          onPress={() => goInstead('ReportIncident', { site_id, asset_id: id, asset_name: name })}
+        />
+      )}
     </SummaryCard>
   );
 }
