@@ -63,7 +63,6 @@ const listedRun = z.object({
   unverified: z.boolean().describe('It has scans, and none has a position or was made by NFC.'),
   scanned_count: z.number(),
   checkpoint_count: z.number(),
-  last_checkpoint_id: reply.id.nullable(),
   flags: z.array(z.enum(runFlags)),
 });
 export type ListedRun = z.output<typeof listedRun>;

@@ -24,11 +24,14 @@ declare module '../platform/events' {
   }
 }
 
-export const announceRun = (ctx: Context, run: { org_id: string; id: string; site_id: string }) =>
-  emit(ctx, 'record.changed', {
-    type: 'patrol_run',
-    id: run.id,
-    orgId: run.org_id,
-    siteId: run.site_id,
-    alsoRoles: ['guard'],
-  });
+type Announced = { org_id: string; id: string; site_id: string };
+
+const recordOf = ({ id, org_id, site_id }: Announced) =>
+  ({ type: 'patrol_run', id, orgId: org_id, siteId: site_id }) as const;
+
+export const announceRun = (ctx: Context, run: Announced) =>
+  emit(ctx, 'record.changed', { ...recordOf(run), alsoRoles: ['guard'] });
+
+/** Leaves out the site's other guards, whose phones would each fetch their routes again at every scan. */
+export const announceProgress = (ctx: Context, run: Announced & { guard_id: string }) =>
+  emit(ctx, 'record.changed', { ...recordOf(run), alsoUsers: [run.guard_id] });

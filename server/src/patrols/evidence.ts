@@ -6,8 +6,9 @@ import { isBefore, MINUTE_MS, msBetween, type Instant } from '@keyround/core/val
 import { sql, type Selectable } from 'kysely';
 import { emit, type Context, type MemberContext } from '../platform/context';
 import { isAnyOf, notFound } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import type { PatrolRuns } from '../platform/database/schema.generated';
-import { announceRun, type RunNews } from './events';
+import { announceProgress, announceRun, type RunNews } from './events';
 
 /** A phone may set its clock back a little when it finds a network. */
 const CLOCK_SLACK_MS = 2 * MINUTE_MS;
@@ -20,9 +21,7 @@ export const routeOfRun = sql<RouteVersion>`(
   where (org_id, route_id, version) = (patrol_runs.org_id, patrol_runs.route_id, patrol_runs.route_version)
 )`.as('route');
 
-export const guardOfRun = sql<string | null>`(select name from users where id = patrol_runs.guard_id)`.as(
-  'guard_name',
-);
+export const guardOfRun = lookUp('users', 'name', 'patrol_runs.guard_id').as('guard_name');
 
 /** A phone with no signal knows a run only by the `client_id` of its start. */
 export const isNamed = (id: string) =>
@@ -88,7 +87,7 @@ export async function rejudge(ctx: Context, run: WalkedRun, { flags = [], ...end
     })
     .where((eb) => eb.and({ org_id: run.org_id, id: run.id }))
     .execute();
-  await announceRun(ctx, run);
+  await (verdict.ended_at ? announceRun(ctx, run) : announceProgress(ctx, run));
   if (verdict.suspect && !run.suspect) {
     await emit(ctx, 'patrol.suspect', { ...newsOf(run), guardId: run.guard_id, guardName: run.guard_name });
   }

@@ -4,18 +4,19 @@ import { plusMs, type Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import { stopsOfRoute, visibleRoutes } from '../patrolRoutes/readRoutes';
 import type { MemberContext } from '../platform/context';
+import { instantAsText } from '../platform/database/lookUp';
 import { atOwnSites } from '../platform/scope';
 import { latestOwnRuns } from './readRuns';
 
 const KEPT_RUNS = 5;
 
 /** The scheduled times of the enclosing query's route that nobody has started. */
-const freeSlots = (now: Instant) => sql<Instant[]>`to_json(array(
-  select scheduled_at from patrol_runs
+const freeSlots = (now: Instant) => sql<Instant[]>`array(
+  select ${instantAsText('scheduled_at')} from patrol_runs
   where (org_id, route_id) = (routes.org_id, routes.id)
     and scheduled_at > ${plusMs(now, -MISSED_AFTER_MS)} and started_at is null
   order by scheduled_at
-))`;
+)`;
 
 export async function getMyPatrols(ctx: MemberContext) {
   const [routes, checkpoints, runs] = await Promise.all([

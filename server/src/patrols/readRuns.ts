@@ -21,15 +21,7 @@ const runs = ({ db }: Context) =>
     )
     .select(['id', 'client_id', 'site_id', 'patrol_runs.route_id', 'copy.name as route_name'])
     .select(['guard_id', guardOfRun, 'scheduled_at', 'started_at', 'ended_at', 'finished_at', 'closed_at'])
-    .select([
-      'status',
-      'suspect',
-      'unverified',
-      'scanned_count',
-      'checkpoint_count',
-      'last_checkpoint_id',
-      'flags',
-    ])
+    .select(['status', 'suspect', 'unverified', 'scanned_count', 'checkpoint_count', 'flags'])
     .$narrowType<{ flags: RunFlag[] }>();
 
 const visibleRuns = (ctx: MemberContext) => runs(ctx).where(atOwnSites(ctx.caller, 'patrol_runs'));

@@ -3,7 +3,7 @@ import { photoHandlers } from '../photos/photoHandlers';
 import type { MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
 import { inOrganization } from '../platform/scope';
-import { announceRun } from './events';
+import { announceProgress } from './events';
 import { lockOwnRun, refuseIfFinishedBefore } from './evidence';
 import { findRun, skips } from './readRuns';
 
@@ -16,7 +16,7 @@ export async function skipCheckpoint(ctx: MemberContext, input: Received<'skipCh
     .insertInto('patrol_skips')
     .values({ org_id: run.org_id, id, run_id: run.id, checkpoint_id, reason, at, received_at: ctx.now })
     .execute();
-  await announceRun(ctx, run);
+  await announceProgress(ctx, run);
   return id;
 }
 
@@ -33,5 +33,5 @@ export const skipPhotos = photoHandlers('patrol_skip', {
     const { run_id, at } = await readSkip(ctx, skip);
     return lockOwnRun(ctx, { id: run_id, at });
   },
-  changed: announceRun,
+  changed: announceProgress,
 });

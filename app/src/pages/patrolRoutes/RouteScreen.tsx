@@ -71,8 +71,33 @@ function RouteDetail({ route, mayEdit }: { route: PatrolRoute; mayEdit: boolean 
     />
   ));
 
+  const menu = (
+    <Menu>
+      <MenuItem icon={Clock} label={t('history')} onPress={() => go('Patrols', { route_id: route.id })} />
+      {!route.archived && (
+        <MenuItem icon={Routing} label={t('walk')} onPress={() => go('MyPatrols', { route_id: route.id })} />
+      )}
+      {mayEdit && (
+        <MenuItem
+          icon={Archive}
+          label={t(route.archived ? 'restore' : 'archive')}
+          tone={route.archived ? 'accent' : 'danger'}
+          disabled={toggleArchived.busy}
+          onPress={toggleArchived.run}
+        />
+      )}
+    </Menu>
+  );
+
   return (
-    <Columns aside={stops}>
+    <Columns
+      aside={
+        <>
+          {stops}
+          {menu}
+        </>
+      }
+    >
       <SummaryCard
         icon={Map1}
         title={route.name}
@@ -88,25 +113,6 @@ function RouteDetail({ route, mayEdit }: { route: PatrolRoute; mayEdit: boolean 
           value={route.times.length > 0 && schedule.days(route.weekdays)}
         />
       </SummaryCard>
-      <Menu>
-        <MenuItem icon={Clock} label={t('history')} onPress={() => go('Patrols', { route_id: route.id })} />
-        {!route.archived && (
-          <MenuItem
-            icon={Routing}
-            label={t('walk')}
-            onPress={() => go('MyPatrols', { route_id: route.id })}
-          />
-        )}
-        {mayEdit && (
-          <MenuItem
-            icon={Archive}
-            label={t(route.archived ? 'restore' : 'archive')}
-            tone={route.archived ? 'accent' : 'danger'}
-            disabled={toggleArchived.busy}
-            onPress={toggleArchived.run}
-          />
-        )}
-      </Menu>
     </Columns>
   );
 }

@@ -3,7 +3,9 @@ import { runStatuses, type RunStatus } from '@keyround/core/patrols/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import { PagedList } from '../../components/list/PagedList';
+import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/screen/Screen';
+import { Row } from '../../components/Stack';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
@@ -11,7 +13,6 @@ import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
-import { joinMeta } from '../../utils/joinMeta';
 import { wallClock } from '../../utils/wallClock';
 import { RunFilters } from './RunFilters';
 import { useRunWords } from './useRunWords';
@@ -40,7 +41,8 @@ export function PatrolsScreen() {
   const status = (filters.status?.split(',') as RunStatus[] | undefined) ?? statusesInView;
   const order = view === 'history' ? 'desc' : 'asc';
   const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, order });
-  const completion = useRead('getPatrolCompletion', scope).data;
+  // A missed run has no guard, so no guard has a figure of their own.
+  const completion = useRead('getPatrolCompletion', guard_id ? null : scope).data;
   const subtitle = completion?.due
     ? t('completion', { ...completion, percent: format.percent(completion.completed / completion.due) })
     : completion && t('nothingDue');
@@ -67,7 +69,15 @@ export function PatrolsScreen() {
           { label: common('site'), cell: (run) => sites.nameOf(run.site_id) },
           { label: t('guard'), cell: (run) => run.guard_name },
           { label: t('scanned'), cell: words.progress, flex: 0.7 },
-          { label: common('note'), cell: (run) => joinMeta(words.remarks(run)) },
+          {
+            label: common('note'),
+            cell: (run) => (
+              <Row gap="tight" wrap>
+                {run.suspect && <Pill label={t('suspect')} tone="danger" />}
+                {!run.scheduled_at && <Pill label={t('extra')} />}
+              </Row>
+            ),
+          },
         ]}
         onOpen={({ id }) => go('PatrolRun', { id })}
         filtered={filtered}

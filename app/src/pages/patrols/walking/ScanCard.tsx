@@ -13,13 +13,13 @@ import { Button } from '../../../components/Button';
 import { SummaryCard } from '../../../components/detail/SummaryCard';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useLivePosition } from '../../../hooks/useLivePosition';
 import { useNfcTags } from '../../../hooks/useNfcTags';
 import { useTexts } from '../../../i18n/useTexts';
 import { useParams } from '../../../routes/navigate';
 import { ScannerView } from '../../tags/ScannerView';
 import { isOpen, progressOf } from '../progress';
 import { LocationRefused } from './LocationRefused';
+import { useRecentFix } from './useRecentFix';
 import { useScanning } from './useScanning';
 
 type Props = {
@@ -47,15 +47,14 @@ export function ScanCard({ kept, run, paused, onSkip }: Props) {
   const next = progressOf(run).find(isOpen);
   const allScanned = run.scanned_count === run.checkpoint_count;
   const isReading = useIsFocused() && !allScanned;
-  const position = useLivePosition({ enabled: isReading });
-  const { heard, onScan } = useScanning(kept, run, position.fix);
+  const { fix, isDenied } = useRecentFix(isReading);
+  const { heard, onScan } = useScanning(kept, run, fix);
 
-  const isBlocked = position.state === 'denied';
-  const mayScan = !allScanned && !isBlocked;
+  const mayScan = !allScanned && !isDenied;
   const cameraOn = mayScan && camera === 'open' && !paused;
   useNfcTags({
     prompt: nfcPrompt,
-    enabled: isReading && !isBlocked && !cameraOn,
+    enabled: isReading && !isDenied && !cameraOn,
     onTag: (value) => onScan({ method: 'nfc', value }),
   });
 
@@ -73,7 +72,7 @@ export function ScanCard({ kept, run, paused, onSkip }: Props) {
   return (
     <SummaryCard {...heading}>
       {next?.instruction ? <Text color="secondary">{next.instruction}</Text> : null}
-      {isBlocked && <LocationRefused />}
+      {isDenied && <LocationRefused />}
       {cameraOn ? (
         <ScannerView onScan={onScan} tone={heard && looks[heard.signal].tone} heightPt={SCANNER_HEIGHT_PT}>
           {verdict}

@@ -29,7 +29,7 @@ export function SkipSheet({ runId, stop, onClose }: Props) {
   });
   return (
     <FormSheet
-      form={form}
+      form={{ ...form, unsaved: form.unsaved || photos.unsaved }}
       title={t('skip.title', { name: stop.name })}
       message={t('skip.message')}
       onClose={onClose}

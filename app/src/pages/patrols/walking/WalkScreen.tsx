@@ -1,4 +1,5 @@
 import type { StartedRun } from '@keyround/core/patrols/contract';
+import { isBefore } from '@keyround/core/values/time';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { Banner } from '../../../components/Banner';
@@ -29,7 +30,10 @@ export function WalkScreen() {
   }
   const run = ownRun(kept.data, id);
   if (!run) return <RunScreen />;
-  return run.finished_at ? <RoundResult run={run} /> : <RoundUnderWay kept={kept.data} run={run} />;
+  // One that the server closed can still be walked to its end, until the guard starts another.
+  const goesOn =
+    !run.finished_at && !kept.data.runs.some((other) => isBefore(run.started_at, other.started_at));
+  return goesOn ? <RoundUnderWay kept={kept.data} run={run} /> : <RoundResult run={run} />;
 }
 
 function RoundResult({ run }: { run: StartedRun }) {
@@ -37,10 +41,7 @@ function RoundResult({ run }: { run: StartedRun }) {
   const common = useTexts('common');
   const isOnPhone = useOutboxItems().some(({ input, refusal }) => input.id === run.client_id && !refusal);
   return (
-    <Screen
-      title={t('finished')}
-      footer={<Button icon={TickCircle} label={common('done')} onPress={goBack} />}
-    >
+    <Screen title={t('result')} footer={<Button icon={TickCircle} label={common('done')} onPress={goBack} />}>
       <RunSummary run={run} />
       {isOnPhone && <Banner tone="neutral" icon={CloudCross} message={t('resultOnPhone')} />}
       <Suspicion run={run} />

@@ -1,7 +1,7 @@
 import type { MyPatrols, StartedRun } from '@keyround/core/patrols/contract';
 import type { Scan } from '@keyround/core/tags/labelValue';
 import { msBetween, SECOND_MS } from '@keyround/core/values/time';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDevice } from '../../../domain/device';
 import type { Fix } from '../../../domain/location';
@@ -15,6 +15,9 @@ import { signalFor } from './signalFor';
 /** An older fix is from somewhere else, and would make an honest scan in a basement look suspect. */
 const FRESH_FIX_MS = 30 * SECOND_MS;
 
+/** Long enough to read, and gone before the next checkpoint. */
+const HEARD_FOR_MS = 10 * SECOND_MS;
+
 const haptics: Record<ScanSignal, Haptic> = {
   good: 'success',
   repeated: 'tick',
@@ -22,7 +25,7 @@ const haptics: Record<ScanSignal, Haptic> = {
   offRoute: 'error',
 };
 
-export interface Heard {
+interface Heard {
   signal: ScanSignal;
   message: string;
   /** For a code that the phone doesn't know, which may be a label put up since it last had signal. */
@@ -35,6 +38,10 @@ export function useScanning(kept: MyPatrols, run: StartedRun, fix: Fix | null) {
   const { clock, sounds, vibrate } = useDevice();
   const queue = useQueue();
   const [heard, setHeard] = useState<Heard>();
+  useEffect(() => {
+    const timer = setTimeout(() => setHeard(undefined), HEARD_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [heard]);
 
   async function take(scan: Scan) {
     const at = clock.now();
