@@ -17,7 +17,7 @@ interface RoleMenu {
 
 const managerTabs: Tab[] = [
   { label: 'tab.work', screens: ['WorkOrders', 'Requests', 'PmPlans', 'Assets', 'Parts'] },
-  { label: 'tab.team', screens: ['People'] },
+  { label: 'tab.team', screens: ['Attendance', 'Roster', 'Timesheets', 'MyShifts', 'People'] },
   { label: 'tab.security', screens: ['Patrols', 'Incidents', 'Alerts', 'Routes'] },
 ];
 

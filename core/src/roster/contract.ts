@@ -6,7 +6,7 @@ import { leave, leaveKinds, rosterEntry, rosterOutcome, rosterWeek, shiftTemplat
 
 const MAX_GRACE_MIN = 240;
 const MAX_PEOPLE_AT_ONCE = 200;
-const MAX_DATES_AT_ONCE = 62;
+export const MAX_DATES_AT_ONCE = 92;
 
 const templateFields = z.object({
   name: input.line,
@@ -146,7 +146,7 @@ export const rosterEndpoints = {
     path: '/leaves',
     permission: 'roster.read',
     input: z.object({ user_id: input.id, from: input.date, to: input.date }).partial().extend(input.paging),
-    reply: reply.pageOf(leave),
+    reply: reply.pageOf(leave.extend({ user_name: z.string() })),
     records: ['leave'],
   },
   recordLeave: {

@@ -33,6 +33,11 @@ export const rosterProblems = {
     en: 'Choose a time within the shift.',
     es: 'Elige una hora dentro del turno.',
   },
+  no_such_days: {
+    status: 400,
+    en: 'None of these days falls between the two dates.',
+    es: 'Ninguno de estos días cae entre las dos fechas.',
+  },
   leave_overlaps: {
     status: 409,
     en: 'This person already has leave on some of those days.',

@@ -23,6 +23,7 @@ const timesheet = z.object({
   late_min: z.number(),
   early_leave_count: z.number(),
   absences: z.number(),
+  absent_on: z.array(reply.date),
   leave_days: z.number(),
   /** Stays that wait for a manager. */
   to_settle: z.number(),

@@ -1,7 +1,7 @@
 import { Problem } from '../problems/problem';
 import { daysBetween, plusDays, type CalendarDate } from './time';
 
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 /** Site-local dates, both ends included. */
 export interface DateRange {
@@ -10,9 +10,9 @@ export interface DateRange {
 }
 
 /** Throws for a range that ends before it starts, or is too long for a report. */
-export function checkRange({ from, to }: DateRange) {
+export function checkRange({ from, to }: DateRange, maxDays = MAX_RANGE_DAYS) {
   if (to < from) throw new Problem('range_backwards');
-  if (daysBetween(from, to) >= MAX_RANGE_DAYS) throw new Problem('range_too_long', { limit: MAX_RANGE_DAYS });
+  if (daysBetween(from, to) >= maxDays) throw new Problem('range_too_long', { limit: maxDays });
 }
 
 export const datesIn = ({ from, to }: DateRange) =>

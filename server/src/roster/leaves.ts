@@ -49,11 +49,12 @@ function visibleLeaves(ctx: MemberContext, range: Partial<DateRange> = {}) {
     : leaves.where('user_id', '=', ctx.caller.id);
 }
 
-export const listLeaves = (ctx: MemberContext, input: Received<'listLeaves'>) =>
-  readPage(visibleLeaves(ctx, input).where(matching({ user_id: input.user_id })), input, {
-    by: ['to_date', 'id'],
-    direction: 'desc',
-  });
+export function listLeaves(ctx: MemberContext, input: Received<'listLeaves'>) {
+  const leaves = visibleLeaves(ctx, input)
+    .select(sql<string>`(select name from users where users.id = leaves.user_id)`.as('user_name'))
+    .where(matching({ user_id: input.user_id }));
+  return readPage(leaves, input, { by: ['to_date', 'id'], direction: 'desc' });
+}
 
 async function applyToRoster(ctx: MemberContext, change: 'recorded' | 'removed', leave: Leave) {
   const { orgId, id: actorId } = ctx.caller;

@@ -23,6 +23,7 @@ function timesheets(ctx: MemberContext, period: Period) {
       count(*) filter (where late_ms > 0) as late_count,
       count(*) filter (where 'early_leave' = any(flags)) as early_leave_count,
       count(*) filter (where 'absent' = any(flags)) as absences,
+      coalesce(array_agg(date order by date) filter (where 'absent' = any(flags)), '{}') as absent_on,
       count(leave) as leave_days,
       count(*) filter (where to_settle) as to_settle
     from ${linesOfPerson(ctx, period)} as line

@@ -11,9 +11,14 @@ import { makeStyles } from '../../theme/useTheme';
 import { CameraGate } from './CameraGate';
 import { Darkroom } from './Darkroom';
 
-type Props = { onPhoto: (photo: Photo) => void; onClose: () => void };
+type Props = {
+  facing?: 'front' | 'back';
+  title?: string;
+  onPhoto: (photo: Photo) => void;
+  onClose: () => void;
+};
 
-export function PhotoCamera({ onPhoto, onClose }: Props) {
+export function PhotoCamera({ facing = 'back', title, onPhoto, onClose }: Props) {
   const t = useTexts('photos');
   const styles = useStyles();
   const { camera, vibrate } = useDevice();
@@ -29,7 +34,7 @@ export function PhotoCamera({ onPhoto, onClose }: Props) {
 
   return (
     <Darkroom
-      title={t('camera')}
+      title={title ?? t('camera')}
       onClose={onClose}
       controls={
         <View style={styles.controls}>
@@ -48,7 +53,7 @@ export function PhotoCamera({ onPhoto, onClose }: Props) {
         {(onFailure) => (
           <camera.StillPreview
             ref={shutter}
-            facing="back"
+            facing={facing}
             onReady={() => setState('ready')}
             onFailure={onFailure}
           />

@@ -4,6 +4,8 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
+import { MyShiftsTile } from '../attendance/MyShiftsScreen';
+import { ShiftCard } from '../attendance/ShiftCard';
 import { ReportTile } from '../incidents/ReportTile';
 import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
 import { ScanButton } from '../tags/ScanButton';
@@ -24,10 +26,12 @@ export function TodayScreen() {
       actions={<ScanButton />}
       onRefresh={() => cache.queries.invalidateQueries()}
     >
+      <ShiftCard />
       {role === 'guard' && <NextPatrolCard />}
       {role === 'technician' && <TodayOrders />}
       <TileGrid columns={3}>
         <ReportTile />
+        <MyShiftsTile />
       </TileGrid>
     </Screen>
   );

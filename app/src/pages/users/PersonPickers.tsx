@@ -10,7 +10,8 @@ import { useRead } from '../../services/useRead';
 import { nameOf } from '../../services/users';
 
 type Among = { roles?: readonly Role[]; siteId?: string; except?: string };
-type FieldProps<Values extends FieldValues> = ChoiceFieldProps<Values> & Among & { placeholder?: string };
+type FieldProps<Values extends FieldValues> = ChoiceFieldProps<Values> &
+  Among & { placeholder?: string; withDeactivated?: boolean };
 type ChipProps = Among & {
   label: string;
   value: string | undefined;
@@ -33,10 +34,12 @@ export function PersonField<Values extends FieldValues>({
   roles,
   siteId,
   except,
+  withDeactivated,
   ...field
 }: FieldProps<Values>) {
   const chosen = useWatch({ control: field.form.control, name: field.name });
-  return <SelectField {...field} options={usePersonOptions({ roles, siteId, except }, chosen, true)} />;
+  const options = usePersonOptions({ roles, siteId, except }, chosen, withDeactivated ? undefined : true);
+  return <SelectField {...field} options={options} />;
 }
 
 /** Filters a list by person. It offers deactivated people too, since their history stays. */

@@ -1,0 +1,117 @@
+import { MINUTE_MS } from '@keyround/core/values/time';
+import { useIsFocused } from '@react-navigation/native';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import LoginCurve from 'iconsax-react-nativejs/dist/esm/LoginCurve';
+import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
+import { useEffect } from 'react';
+import { Chip } from '../../../components/Chip';
+import { FilterBar } from '../../../components/list/FilterBar';
+import { rangeInWords } from '../../../components/period/periods';
+import { RoundButton } from '../../../components/RoundButton';
+import { Screen } from '../../../components/screen/Screen';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { go, goTo, useParams } from '../../../routes/navigate';
+import { useOpenStay } from '../../../services/attendance';
+import { useSites } from '../../../services/sites';
+import { useRead } from '../../../services/useRead';
+import { useSession } from '../../../session/useSession';
+import { SiteChip } from '../../sites/SiteChip';
+import { BoardList } from './BoardList';
+import { StateCounts } from './StateCounts';
+import { StayList } from './StayList';
+
+const views = ['on_site', 'to_settle', 'history'] as const;
+export type BoardView = (typeof views)[number];
+
+export function BoardScreen() {
+  const t = useTexts('attendance');
+  const common = useTexts('common');
+  const format = useFormat();
+  const { cache } = useSession();
+  const [{ view, state, q, from, to }, setParams] = useParams<'Attendance'>();
+  const site_id = useSites().chosen?.id;
+  const isCheckedIn = useOpenStay() !== undefined;
+  const period = from && to ? { from, to } : undefined;
+  const counts = useRead('getBoardCounts', { site_id, ...period }).data;
+
+  // Someone becomes absent by the clock alone, of which no live event tells.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    const timer = setInterval(() => void cache.refresh(['roster_entry']), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [cache, isFocused]);
+
+  const clearFilters = () => setParams({ state: undefined, q: undefined });
+  const show = (next?: BoardView) =>
+    setParams({ view: next, state: undefined, from: undefined, to: undefined });
+  const filters = (
+    <FilterBar
+      search={{
+        placeholder: t('board.search'),
+        value: q,
+        onChange: (text) => setParams({ q: text || undefined }),
+      }}
+    >
+      <SiteChip />
+      {period && <Chip label={rangeInWords(format, period)} selected onPress={() => show(view)} />}
+      <Chip label={common('today')} selected={!view && !period} onPress={() => show()} />
+      {views.map((each) => (
+        <Chip
+          key={each}
+          label={t(`view.${each}`)}
+          count={each === 'history' ? undefined : counts?.[each]}
+          selected={view === each}
+          onPress={() => show(each)}
+        />
+      ))}
+    </FilterBar>
+  );
+
+  return (
+    <Screen
+      title={t('board.title')}
+      subtitle={counts && t('board.onSiteNow', { count: counts.on_site })}
+      scroll={false}
+      actions={
+        <>
+          <RoundButton
+            icon={isCheckedIn ? LogoutCurve : LoginCurve}
+            label={t(isCheckedIn ? 'action.out' : 'action.in')}
+            onPress={() => goTo(isCheckedIn ? 'CheckOut' : 'CheckIn')}
+          />
+          <RoundButton
+            icon={Add}
+            label={t('entry.title')}
+            variant="accent"
+            onPress={() => go('RecordStay')}
+          />
+        </>
+      }
+    >
+      {view && views.includes(view) ? (
+        <StayList
+          key={view}
+          view={view}
+          filters={{ site_id, q, ...period }}
+          header={filters}
+          onClearFilters={clearFilters}
+        />
+      ) : (
+        <BoardList
+          filters={{ site_id, q, state, ...period }}
+          onClearFilters={clearFilters}
+          header={
+            <>
+              {filters}
+              {counts && (
+                <StateCounts counts={counts} chosen={state} onChoose={(next) => setParams({ state: next })} />
+              )}
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

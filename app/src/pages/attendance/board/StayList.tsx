@@ -1,0 +1,57 @@
+import type { Sent } from '@keyround/core/api/contract';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import People from 'iconsax-react-nativejs/dist/esm/People';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type { ReactNode } from 'react';
+import { PagedList } from '../../../components/list/PagedList';
+import { useFormat } from '../../../i18n/useFormat';
+import { useTexts } from '../../../i18n/useTexts';
+import { go } from '../../../routes/navigate';
+import { useSites } from '../../../services/sites';
+import { usePages } from '../../../services/useRead';
+import { useStayWords } from '../useStayWords';
+
+const views = {
+  on_site: { icon: People, only: { open: true } },
+  to_settle: { icon: TickCircle, only: { to_settle: true } },
+  history: { icon: Clock, only: {} },
+};
+
+type Props = {
+  view: keyof typeof views;
+  filters: Sent<'listStays'>;
+  header: ReactNode;
+  onClearFilters: () => void;
+};
+
+export function StayList({ view, filters, ...list }: Props) {
+  const t = useTexts('attendance');
+  const common = useTexts('common');
+  const format = useFormat();
+  const words = useStayWords();
+  const { zoneOf, nameOf } = useSites();
+  const stays = usePages('listStays', { ...filters, ...views[view].only });
+  return (
+    <PagedList
+      {...list}
+      query={stays}
+      groupOf={(stay) => format.day(stay.date, zoneOf(stay.site_id))}
+      row={(stay) => ({
+        title: stay.user_name,
+        avatar: stay.user_name,
+        meta: [words.times(stay), words.length(stay), !filters.site_id && nameOf(stay.site_id)],
+        pill: words.pill(stay),
+      })}
+      columns={[
+        { label: common('name'), cell: (stay) => stay.user_name },
+        { label: t('board.shift'), cell: (stay) => stay.shift_name },
+        { label: common('site'), cell: (stay) => nameOf(stay.site_id) },
+        { label: common('time'), cell: words.times },
+        { label: t('stay.length'), cell: words.length, align: 'right' },
+      ]}
+      onOpen={({ id }) => go('Stay', { id })}
+      filtered={Boolean(filters.q)}
+      empty={{ icon: views[view].icon, title: t(`view.${view}.empty`), message: t(`view.${view}.about`) }}
+    />
+  );
+}

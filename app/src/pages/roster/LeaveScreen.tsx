@@ -1,0 +1,54 @@
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
+import { useState } from 'react';
+import { PagedList } from '../../components/list/PagedList';
+import { rangeInWords } from '../../components/period/periods';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/screen/Screen';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { usePages } from '../../services/useRead';
+import { useSiteToday } from '../../services/useSiteToday';
+import { joinMeta } from '../../utils/joinMeta';
+import { LeaveSheet, useRemoveLeave } from './LeaveSheet';
+
+export function LeaveScreen() {
+  const t = useTexts('roster');
+  const format = useFormat();
+  const today = useSiteToday();
+  const leaves = usePages('listLeaves', {});
+  const remove = useRemoveLeave();
+  const [isRecording, setRecording] = useState(false);
+  const record = { label: t('leave.record'), onPress: () => setRecording(true) };
+
+  return (
+    <Screen
+      title={t('leave')}
+      subtitle={t('leave.subtitle')}
+      scroll={false}
+      width="readable"
+      actions={<RoundButton {...record} icon={Add} variant="accent" />}
+    >
+      <PagedList
+        query={leaves}
+        groupOf={(leave) => t(leave.to < today ? 'leave.past' : 'leave.coming')}
+        row={(leave) => ({
+          title: leave.user_name,
+          avatar: leave.user_name,
+          meta: [t(`leave.${leave.kind}`), rangeInWords(format, leave), leave.note],
+          trailing: (
+            <RoundButton
+              icon={Trash}
+              variant="bare"
+              label={joinMeta([t('leave.remove'), leave.user_name])}
+              onPress={() => remove.run(leave)}
+            />
+          ),
+        })}
+        empty={{ icon: Sun1, title: t('leave.empty'), message: t('leave.about'), action: record }}
+      />
+      {isRecording && <LeaveSheet date={today} onClose={() => setRecording(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+import { text } from 'node:stream/consumers';
+import { checkIn, siteTime } from '../support/attendance';
+import { DESKTOP, test } from '../support/browser';
+import { button, field, inspect, screen, sheet, tab } from '../support/screen';
+
+test('a week: roster, copy, late arrival, forgotten check-out, correction, payroll file', async ({
+  server,
+  openApp,
+}) => {
+  const { site, add } = await server.organization();
+  const [supervisor, guard] = [await add('supervisor'), await add('guard')];
+  const desk = await openApp(supervisor, { viewport: DESKTOP, path: '/roster' });
+
+  await button(desk, 'Create first shift').click();
+  await field(desk, 'Name').fill('Day shift');
+  await sheet(desk).getByLabel('Starts').fill('08:00');
+  await sheet(desk).getByLabel('Ends').fill('16:00');
+  await button(desk, 'Save').click();
+  await button(desk, 'Assign shifts').click();
+  await button(desk, 'People: Choose').click();
+  await sheet(desk)
+    .getByRole('checkbox', { name: /Test guard/ })
+    .click();
+  await button(desk, 'Done').click();
+  await inspect(desk, 'assign-shifts');
+  await button(desk, 'Assign').click();
+  await expect(button(desk, /^Test guard, .*: Day shift$/)).toHaveCount(5);
+  await button(desk, 'Copy').click();
+  await button(desk, 'Copy to next week').click();
+  await button(desk, 'Test guard, Friday 22 January: Day shift').click();
+  await button(desk, 'Record leave').click();
+  await button(desk, 'Save').click();
+  await expect(button(desk, 'Test guard, Friday 22 January: Holiday · Day shift')).toBeVisible();
+  await expect(screen(desk)).toContainText('32 h');
+  await inspect(desk, 'roster');
+
+  await server.moveClocks(siteTime('01-18 08:30'));
+  await checkIn(guard, site, '01-18 08:30');
+  await server.moveClocks(siteTime('01-19 07:55'));
+  const phone = await openApp(guard);
+  await button(phone, 'Say when you left').click();
+  await expect(screen(phone).getByLabel('Out at')).toHaveValue('16:00');
+  await screen(phone).getByLabel('Out at').fill('17:00');
+  await field(phone, 'Reason').fill('Stayed for a delivery and forgot');
+  await inspect(phone, 'claim');
+  await button(phone, 'Send claim').click();
+  await button(phone, 'Check in').click();
+  await expect(screen(phone)).toContainText('Inside site area');
+  await button(phone, 'Check in').click();
+  await expect(screen(phone)).toContainText(/Confirmed.*On time/);
+  await button(phone, 'Done').click();
+  await button(phone, 'My shifts').click();
+  await expect(button(phone, /^Yesterday.*Claim waiting/)).toBeVisible();
+  await inspect(phone, 'my-shifts');
+
+  await tab(desk, 'Attendance').click();
+  await expect(desk.getByRole('checkbox', { name: 'Present: 1' })).toBeVisible();
+  await inspect(desk, 'board');
+  await button(desk, 'To settle 1').click();
+  await button(desk, /^Test guard/).click();
+  await expect(screen(desk)).toContainText('Stayed for a delivery and forgot');
+  await inspect(desk, 'stay');
+  await button(desk, 'Change time').click();
+  await sheet(desk).getByLabel('Out at').fill('16:45');
+  await field(desk, 'Reason').fill('The gate log says 16:45');
+  await button(desk, 'Approve these times').click();
+  await expect(screen(desk)).toContainText('Approved by Test supervisor');
+
+  await tab(desk, 'Timesheets').click();
+  await button(desk, 'Week').click();
+  await expect(screen(desk).getByRole('row', { name: /Test guard.*32 h.*8 h 15 min/ })).toBeVisible();
+  await inspect(desk, 'timesheets');
+  const [file] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Payroll file').click()]);
+  expect(file.suggestedFilename()).toBe('payroll-2027-01-18-2027-01-24.csv');
+  const rows = (await text(await file.createReadStream())).split('\r\n');
+  expect(rows[1]).toBe(
+    ',Test guard,2027-01-18,Harbour Tower,8.0000,7.5000,0.7500,0.0000,,0.0000,corrected late',
+  );
+  expect(rows[5]).toBe(',Test guard,2027-01-22,Harbour Tower,0.0000,0.0000,0.0000,0.0000,holiday,8.0000,');
+  await button(desk, /^Test guard/).click();
+  await expect(screen(desk)).toContainText('Once · 30 min');
+  await inspect(desk, 'timesheet');
+});
