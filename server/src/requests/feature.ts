@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
+import { eraseContactPhone } from '../workOrders/eraseContactPhone';
 import { getRequestCategories, setRequestCategories } from './categories';
 import { rateRequest, replyToRequest } from './conversation';
 import { followOrder } from './followOrder';
@@ -33,5 +34,5 @@ export const requests: Feature = {
     getOwnPlace,
     ...publicRequests,
   },
-  on: { 'work_order.status_changed': followOrder },
+  on: { 'work_order.status_changed': followOrder, 'user.deleted': eraseContactPhone },
 };

@@ -9,6 +9,7 @@ import type { RequestContext } from '../platform/context';
 import { columnsOf, notFound } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
 import { transact } from '../platform/database/transact';
+import { AlreadyStored, writeRecord } from '../platform/http/handler';
 import { spend } from '../platform/throttle';
 import { carryPhotos } from '../workOrders/carryPhotos';
 import { recordRating } from './conversation';
@@ -35,19 +36,27 @@ export async function getPublicPlace(ctx: RequestContext, { code }: Received<'ge
 }
 
 /** A form sent again after a time-out gets the same link, and carries on as an edit if it was changed meanwhile. */
-export async function submitPublicRequest(ctx: RequestContext, input: Received<'submitPublicRequest'>) {
+async function submit(ctx: RequestContext, input: Received<'submitPublicRequest'>) {
   const { code, ...words } = columnsOf(input);
   const { org_id, site_id, asset_id, timezone } = await findPublicPlace(ctx, code);
   await spend(ctx, SENT_FROM_ADDRESS, `${org_id} ${site_id} ${ctx.ip}`);
   await spend(ctx, SENT_TO_SITE, `${org_id} ${site_id}`);
-  return transact(ctx, async (tx) => {
-    const { token, requestId: id, isNew } = await linkForForm(tx, org_id, input.client_id);
-    const request = { ...words, org_id, id, site_id, asset_id, category: OTHER_CATEGORY };
-    if (isNew) await receiveRequest(tx, { ...request, channel: 'poster' }, timezone, null);
-    else await correctRequest(tx, await lockLinked(tx, token), words, null);
-    return { token };
-  });
+  const { token, requestId: id, isNew } = await linkForForm(ctx, org_id, input.client_id);
+  if (!isNew) {
+    await correctRequest(ctx, await lockLinked(ctx, token), words, null);
+    return new AlreadyStored(token);
+  }
+  const place = { org_id, site_id, asset_id };
+  await receiveRequest(
+    ctx,
+    { ...words, ...place, id, category: OTHER_CATEGORY, channel: 'poster' },
+    timezone,
+    null,
+  );
+  return token;
 }
+
+export const submitPublicRequest = writeRecord(submit, (_ctx, { id: token }) => Promise.resolve({ token }));
 
 const findLinked = (ctx: RequestContext, token: string) =>
   requestOfLink(ctx, token).select(['org_id', 'id']).executeTakeFirstOrThrow(notFound);

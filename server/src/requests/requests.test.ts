@@ -256,6 +256,22 @@ test('a manager enters a request that came by phone, for an occupant or for a ca
   ]);
 });
 
+test('a deleted occupant’s number leaves the order, and a neighbour’s stays', async () => {
+  const { supervisor, occupant, site, add } = await building();
+  const { work_order_id } = await supervisor.call('convertRequest', {
+    id: (await sendRequest(occupant, site)).id,
+  });
+  await supervisor.call('attachRequest', {
+    id: (await sendRequest(await add('occupant'), site)).id,
+    work_order_id,
+  });
+  await occupant.call('deleteMe');
+  expect((await supervisor.call('getWorkOrder', { id: work_order_id })).origins).toMatchObject([
+    { contact_phone: '' },
+    { contact_phone: '+1 212 555 0100' },
+  ]);
+});
+
 test('an admin replaces the categories, which are kept once each and in one language', async () => {
   const { admin, occupant } = await building();
   expect((await occupant.call('getRequestCategories')).names).toContain('Cleaning');

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../../theme/measures';
 import { makeStyles } from '../../theme/useTheme';
 import { Icon, type Glyph } from '../Icon';
@@ -13,10 +13,13 @@ type Props<Values extends FieldValues> = Pick<FieldProps<Values>, 'form' | 'name
   options: readonly { value: string; label: string; icon: Glyph }[];
 };
 
+const FULL_LABELS_FROM_PT = 375;
+
 /** The choice that opens a form, as large pictures three across. */
 export function TilesField<Values extends FieldValues>(props: Props<Values>) {
   const { label, hint, options } = props;
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < FULL_LABELS_FROM_PT;
   const { chosen, pick, focusRef, error } = useChoiceField(props);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -34,7 +37,7 @@ export function TilesField<Values extends FieldValues>(props: Props<Values>) {
               >
                 <Icon icon={option.icon} color="accent" size={26} filled={selected} />
                 <Text
-                  variant="label"
+                  variant={isNarrow ? 'pill' : 'label'}
                   color={selected ? 'accent' : 'text'}
                   align="center"
                   style={styles.label}
@@ -60,7 +63,6 @@ const useStyles = makeStyles(({ colors, washes }) => ({
     gap: 6,
     paddingTop: 14,
     paddingBottom: 10,
-    paddingHorizontal: 2,
     borderWidth: 1.5,
     borderRadius: radius.card,
     borderColor: colors.field,

@@ -11,6 +11,7 @@ import { useCan } from '../../session/useSession';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { DutyPhone } from './DutyPhone';
 import { Following } from './following/Following';
+import { useNewsSeen } from './following/useNewsSeen';
 import { ConvertButton } from './triage/ConvertSheet';
 import { TriageDetail } from './triage/TriageDetail';
 
@@ -37,6 +38,7 @@ function OwnRequest({ request }: { request: ServiceRequest }) {
   const { id, site_id, status } = request;
   const write = useWrite();
   const sendPhoto = useSendPhoto();
+  useNewsSeen(request);
   const isOpen = status === 'submitted' || status === 'accepted';
   return (
     <Following

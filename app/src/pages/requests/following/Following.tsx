@@ -1,3 +1,4 @@
+import { OTHER_CATEGORY } from '@keyround/core/requests/categories';
 import type { FollowedRequest } from '@keyround/core/requests/records';
 import type { ReactNode } from 'react';
 import { SummaryCard } from '../../../components/detail/SummaryCard';
@@ -30,8 +31,8 @@ export function Following({ request, timeZone, notice, photos, onReply, onRate }
       {notice}
       <SummaryCard
         icon={icon}
-        title={label}
-        meta={request.location}
+        title={request.location}
+        meta={request.category !== OTHER_CATEGORY && label}
         pill={request.urgent && { label: t('urgent'), tone: 'danger' }}
       >
         <Text selectable>{request.description}</Text>

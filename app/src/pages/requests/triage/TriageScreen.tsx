@@ -1,11 +1,11 @@
 import type { ListedRequest } from '@keyround/core/requests/records';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
-import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useState } from 'react';
+import { Button } from '../../../components/Button';
 import type { Column } from '../../../components/list/declaration';
 import { PagedList } from '../../../components/list/PagedList';
 import { RoundButton } from '../../../components/RoundButton';
@@ -17,6 +17,7 @@ import { go, useParams } from '../../../routes/navigate';
 import { useSites } from '../../../services/sites';
 import { usePages, useRead } from '../../../services/useRead';
 import { useCan } from '../../../session/useSession';
+import { useIsWide } from '../../../theme/useIsWide';
 import { joinMeta } from '../../../utils/joinMeta';
 import { Stars } from '../following/Rating';
 import { useRequestWords } from '../useRequestWords';
@@ -29,6 +30,7 @@ export function TriageScreen() {
   const words = useRequestWords();
   const now = useNow(MINUTE_MS);
   const { chosen, nameOf } = useSites();
+  const isWide = useIsWide();
   const setsUp = useCan('organization.manage');
   const [{ status = 'submitted', ...filters }, setFilters] = useParams<'Requests'>();
   const isQueue = status === 'submitted';
@@ -68,12 +70,12 @@ export function TriageScreen() {
     return {
       ...content,
       tone,
-      pill: { label: t(urgent ? 'urgent' : 'waiting'), tone },
+      pill: (urgent || isWide || !isQueue) && { label: t(urgent ? 'urgent' : 'waiting'), tone },
       trailing: (
-        <RoundButton
-          icon={ClipboardTick}
-          label={`${t('convert')}: ${content.title}`}
-          variant="accent"
+        <Button
+          label={t('accept')}
+          aria-label={`${t('accept')}: ${content.title}`}
+          variant="link"
           onPress={() => setConverting(request)}
         />
       ),
@@ -92,7 +94,7 @@ export function TriageScreen() {
       scroll={false}
       actions={
         <>
-          {setsUp && (
+          {setsUp && isWide && (
             <RoundButton icon={Setting2} label={t('settings')} onPress={() => go('RequestSettings')} />
           )}
           <RoundButton {...enter} icon={Add} variant="accent" />
@@ -106,7 +108,11 @@ export function TriageScreen() {
         columns={[
           { label: t('request'), cell: (request) => words.row(request).title, flex: 2.6 },
           { label: t('place'), cell: place, flex: 1.4 },
-          { label: t('from'), cell: (request) => request.contact_name || t(`channel.${request.channel}`) },
+          {
+            label: t('from'),
+            cell: (request) => request.contact_name || t(`channel.${request.channel}`),
+            flex: 1.2,
+          },
           { label: t('age'), cell: age, flex: 0.9 },
           lastColumn,
         ]}

@@ -1,0 +1,116 @@
+import { expect } from '@playwright/test';
+import { addAsset } from '../support/assets';
+import { DESKTOP, test } from '../support/browser';
+import { addRoute, startWalk } from '../support/patrols';
+import { printedPages } from '../support/printout';
+import { reportIncident, staffedWith } from '../support/requests';
+import {
+  button,
+  field,
+  heading,
+  inspect,
+  radio,
+  record,
+  screen,
+  sheet,
+  tab,
+  takePhoto,
+} from '../support/screen';
+import { loseSignal, regainSignal } from '../support/signal';
+
+test('a fault goes from a patrol to a work order, with its text and photo', async ({
+  server,
+  openApp,
+  camera,
+}) => {
+  const people = await staffedWith(server, 'guard', 'supervisor', 'technician');
+  const asset = await addAsset(people, { name: 'Dock shutter' });
+  const { route, checkpoints } = await addRoute(people, { names: ['Loading dock', 'Roof'] });
+  const walk = await startWalk(people.guard, route, server.clock.now());
+  await walk.scan(checkpoints[0], server.clock.now());
+  const [guard, supervisor] = await Promise.all([
+    openApp(people.guard),
+    openApp(people.supervisor, { path: '/incidents', viewport: DESKTOP }),
+  ]);
+
+  await button(guard, /^Continue/).click();
+  await button(guard, 'Report incident').click();
+  await radio(guard, 'Maintenance').click();
+  await radio(guard, 'Critical').click();
+  await field(guard, 'What did you find?').fill('The shutter <b> will not close');
+  await inspect(guard, 'report-incident');
+  await takePhoto(guard);
+  await button(guard, /^Asset: /).click();
+  await camera.show(asset.qr_value);
+  await expect(button(guard, 'Asset: Dock shutter')).toBeVisible();
+  camera.clear();
+  await expect(screen(guard)).toContainText('Your position is attached');
+  await button(guard, 'Send report').click();
+  await expect(button(guard, 'Finish patrol')).toBeVisible();
+
+  await expect(screen(supervisor).getByRole('row', { name: /The shutter/ })).toContainText('Loading dock');
+  await inspect(supervisor, 'incidents');
+  await record(supervisor, 'The shutter').click();
+  await expect(button(supervisor, 'Photo 1 of 1')).toBeVisible();
+  await button(supervisor, 'Add review note').click();
+  await field(supervisor, 'Note').fill('Guard posted there until it shuts');
+  await button(sheet(supervisor), 'Save').click();
+  await expect(screen(supervisor)).toContainText('Guard posted there');
+  await inspect(supervisor, 'incident');
+  await button(supervisor, 'Create work order').click();
+  await button(sheet(supervisor), 'Test technician').click();
+  await button(sheet(supervisor), 'Create work order').click();
+  await expect(screen(supervisor)).toContainText('In review');
+  await expect(button(supervisor, 'Create work order')).toBeHidden();
+
+  await button(supervisor, 'Print or save as PDF').click();
+  const [paper] = await printedPages(supervisor, 'incident');
+  expect(paper.text).toMatch(
+    /Loading dock[^]*The shutter <b> will not close[^]*Photos[^]*Guard posted there/,
+  );
+
+  const [incident] = (await people.supervisor.call('listIncidents')).items;
+  expect(incident).toMatchObject({
+    run_id: walk.run.id,
+    checkpoint_id: checkpoints[0].id,
+    lat: 40,
+    lng: -74,
+  });
+  expect(await people.technician.call('getWorkOrder', { id: incident.work_order_id })).toMatchObject({
+    title: 'The shutter <b> will not close',
+    priority: 'urgent',
+    asset_id: asset.id,
+    photos: [{}],
+    origins: [{ location: 'Loading dock' }],
+  });
+});
+
+test('an incident and its photo are reported from a cold start, with no signal and no position', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, guard, site } = await staffedWith(server, 'guard');
+  await reportIncident(server, admin, site, { category: 'hazard', description: 'Ice on the ramp' });
+  const page = await openApp(guard, { permissions: ['camera'] });
+  await loseSignal(page);
+  await page.reload();
+  await tab(page, 'Incidents').click();
+  await expect(record(page, 'Ice on the ramp')).toBeVisible();
+  await button(page, 'Report incident').click();
+  await radio(page, 'Incident').click();
+  await field(page, 'What did you find?').fill('Forced door on B2');
+  await takePhoto(page);
+  await button(page, 'Send report').click();
+  await expect(record(page, 'Forced door on B2')).toContainText('Saved on this phone');
+
+  await page.reload();
+  await expect(record(page, 'Forced door on B2')).toBeVisible();
+  await inspect(page, 'guard-incidents');
+  await record(page, 'Forced door on B2').click();
+  await expect(button(page, /^Photo 1 of 1, /)).toBeVisible();
+  await regainSignal(page);
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  expect((await admin.call('listIncidents', { reporter_id: guard.id })).items).toMatchObject([
+    { description: 'Forced door on B2', lat: null, photo_paths: [expect.any(String)] },
+  ]);
+});
