@@ -1,9 +1,7 @@
 import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
-import { button, field, heading, inspect, screen, sheet } from '../support/screen';
-
-const choice = (page, name) => page.getByRole('radio', { name });
+import { button, field, inspect, radio, screen, sheet } from '../support/screen';
 
 test('an invite, from a pasted list to the guard’s first screen and settings', async ({
   server,
@@ -15,7 +13,7 @@ test('an invite, from a pasted list to the guard’s first screen and settings',
   await inspect(page, 'profile');
   await button(page, 'Invite people').click();
   await field(page, 'E-mail addresses').fill('Nadia <Nadia@example.com>; marcus@example');
-  await choice(page, 'Guard').click();
+  await radio(page, 'Guard').click();
   await button(page, 'Send invites').click();
   await expect(field(page, 'E-mail addresses')).toHaveAccessibleDescription(
     '“marcus@example” is not an e-mail address.',
@@ -43,10 +41,10 @@ test('an invite, from a pasted list to the guard’s first screen and settings',
 
   await button(phone, 'Profile').click();
   await button(phone, /^Appearance/).click();
-  await choice(phone, 'Dark').click();
+  await radio(phone, /^Dark/).click();
   await button(phone, /^Language/).click();
   const told = phone.waitForResponse((response) => response.request().method() === 'PATCH');
-  await choice(phone, 'Español').click();
+  await radio(phone, 'Español').click();
   await told;
   await phone.reload();
   await expect(button(phone, /^Aspecto/)).toContainText('Oscuro');
@@ -107,7 +105,7 @@ test('an admin edits a technician, hands their work over, and finds both in the 
   await button(page, 'Deactivate').click();
   await expect(screen(page)).toContainText(/Last syncToday 09:0\d.*Open work orders1/);
   await button(page, /^Hand over to/).click();
-  await choice(page, 'Priya Nair').click();
+  await radio(page, /^Priya Nair/).click();
   await inspect(page, 'deactivation');
   await button(page, 'Deactivate Iñigo Ruiz').click();
   await expect(button(page, 'Reactivate')).toBeVisible();

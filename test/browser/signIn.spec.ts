@@ -1,7 +1,8 @@
 import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
-import { button, field, heading, inspect, screen, sheet } from '../support/screen';
+import { button, field, heading, inspect, record, screen, sheet } from '../support/screen';
+import { loseSignal, regainSignal } from '../support/signal';
 import { newEmail } from '../support/testServer';
 
 async function signInWith(page, email, password) {
@@ -105,4 +106,52 @@ test('links opened while someone else is signed in leave the address bar, and wa
   await button(page, 'Continue').click();
   await button(page, 'Profile').click();
   await expect(screen(page)).toContainText(guard.email);
+});
+
+test('each role gets its own tabs on a shared phone, and signing out warns of unsent work', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, add, site } = await server.organization();
+  const page = await openApp();
+  const tabsOf = {
+    admin: ['Work', 'Team', 'Security'],
+    supervisor: ['Work', 'Team', 'Security'],
+    occupant: ['Requests', 'Inbox'],
+    guard: ['Today', 'Patrols', 'Incidents', 'Inbox'],
+    technician: ['Today', 'Work', 'Assets', 'Inbox'],
+  };
+  const signOut = async () => {
+    await button(page, 'Profile').click();
+    await button(page, 'Sign out').click();
+  };
+  let person;
+  for (const [role, tabs] of Object.entries(tabsOf)) {
+    if (person) await signOut();
+    person = role === 'admin' ? admin : await add(role);
+    await person.call('setPassword', { password: 'correct horse' });
+    await signInWith(page, person.email, 'correct horse');
+    await expect(page.getByRole('tablist').last().getByRole('tab'), role).toHaveText(tabs);
+  }
+
+  const { id } = await admin.call('createWorkOrder', {
+    site_id: site.id,
+    title: 'Leak',
+    priority: 'low',
+    assignee_id: person.id,
+  });
+  await record(page, 'Leak').click();
+  await loseSignal(page);
+  await button(page, /^Start/).click();
+  await button(page, 'Back').click();
+  await signOut();
+  await expect(sheet(page)).toContainText('1 record has not been sent');
+  await button(page, 'Cancel').click();
+
+  await admin.call('signOutUser', { id: person.id });
+  await regainSignal(page);
+  await expect(screen(page)).toContainText('1 unsent record');
+  await inspect(page, 'signed-out-by-force');
+  await signInWith(page, person.email, 'correct horse');
+  await expect.poll(async () => (await admin.call('getWorkOrder', { id })).status).toBe('in_progress');
 });

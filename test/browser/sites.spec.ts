@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
-import { button, field, heading, inspect, screen, tab } from '../support/screen';
+import { button, field, heading, inspect, record, screen, sheet, tab } from '../support/screen';
 
 test('a newcomer creates an organization and places its first site', async ({ server, openApp }) => {
   const newcomer = await server.newcomer();
@@ -43,6 +43,16 @@ test('a save whose reply is lost keeps the form, and carries on as an edit', asy
   await expect(screen(page).getByRole('row', { name: /Annex/ })).toBeVisible();
   await inspect(page, 'sites');
   expect((await admin.call('listSites')).items.map((site) => site.name)).toEqual(['Annex', 'Harbour Tower']);
+
+  await record(page, 'Annex').click();
+  await button(page, 'Archive site').click();
+  await button(sheet(page), 'Archive site').click();
+  await expect(record(page, 'Harbour Tower')).toBeVisible();
+  await expect(record(page, 'Annex')).toBeHidden();
+  await button(page, 'Archived').click();
+  await record(page, 'Annex').click();
+  await button(page, 'Restore site').click();
+  await expect(heading(page, 'Nothing matches')).toBeVisible();
 });
 
 test('screens and filters have URLs, and back and reload keep the place', async ({ server, openApp }) => {

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import * as input from '../api/inputs';
 import { refusedAs } from '../problems/validation';
 

@@ -8,6 +8,11 @@ const CONTACT_FIELDS = ['email', 'phone'];
 
 const withoutValues = ({ field }: Change): Change => ({ field, before: null, after: null, erased: true });
 
+function actionOf({ before, after }: Events['record.audited']) {
+  if (!before) return 'created';
+  return after ? 'changed' : 'removed';
+}
+
 export async function writeEntry({ db, now }: Context, event: Events['record.audited']) {
   const { type, before, after } = event;
   const changes = changesBetween(before, after);
@@ -21,7 +26,7 @@ export async function writeEntry({ db, now }: Context, event: Events['record.aud
       id,
       at: now,
       actor_id: event.actorId,
-      action: !before ? 'created' : after ? 'changed' : 'removed',
+      action: actionOf(event),
       record_type: type,
       record_id: event.id,
       site_id: (after ?? before)?.site_id as string | undefined,

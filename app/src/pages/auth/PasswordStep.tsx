@@ -18,7 +18,6 @@ import { chose, choseLanguage } from '../../redux/deviceState';
 import { useAction } from '../../services/useWrite';
 import { useEnter } from '../../session/useEnter';
 import { usePublicApi } from '../../session/useSession';
-import { space } from '../../theme/measures';
 import { Cover } from './Cover';
 import { EndedNotice } from './EndedNotice';
 
