@@ -1,3 +1,4 @@
+import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { addAsset } from '../support/assets';
 import { DESKTOP, test } from '../support/browser';
@@ -48,6 +49,7 @@ test('Acceptance check 12: a request becomes a work order, is resolved with it, 
 
   await expect(heading(occupant, 'All sorted')).toBeVisible();
   await expect(screen(occupant)).not.toContainText('washer');
+  await occupant.goto(linkIn(await server.mailbox.take(people.occupant.email, /resolved/)));
   await radio(occupant, '4 stars').click();
   await field(occupant, 'Anything to add?').fill('Quick work');
   await inspect(occupant, 'rate-request');

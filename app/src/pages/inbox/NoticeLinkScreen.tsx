@@ -12,7 +12,11 @@ export function NoticeLinkScreen() {
   const [params] = useParams<'NoticeLink'>();
   const openRecord = useOpenRecord();
   const follow = useEffectEvent(() => openRecord(openable.safeParse(params).data, goInstead));
-  useEffect(() => follow(), []);
+  useEffect(() => {
+    // When the link starts the app, the navigator is ready only after its screens' effects have run.
+    const timer = setTimeout(() => follow());
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Screen title={t('title')}>
       <Loading />

@@ -27,7 +27,7 @@ export function useIncidentPdf() {
     const reviews = incident.reviews.map((review) => [
       format.dateTime(review.at, zone),
       review.user_name,
-      [words.review(review), review.note].filter(Boolean).join('\n'),
+      [words.review(review), review.note].filter(Boolean).join(': '),
     ]);
     await printer.sharePdf(
       printDocument({
@@ -56,7 +56,7 @@ export function useIncidentPdf() {
           reviews.length > 0 && heading(t('history')),
           reviews.length > 0 &&
             table({
-              columns: [{ label: t('when') }, { label: common('name') }, { label: common('note'), flex: 3 }],
+              columns: [{ label: t('when') }, { label: common('name') }, { label: t('review'), flex: 3 }],
               rows: reviews,
             }),
         ],
