@@ -40,6 +40,11 @@ test('Acceptance check 11: a held SOS reaches the supervisor, and acknowledging 
     return server.push.sends.filter(({ userIds }) => userIds.includes(supervisor.id));
   }
 
+  // A screen reader's click has no pointer behind it.
+  await sosButton(phone).dispatchEvent('click');
+  await expect(button(sheet(phone), 'Send SOS')).toBeVisible();
+  await button(phone, 'Cancel').click();
+
   await sosButton(phone).hover();
   await phone.clock.pauseAt(plusMs(server.clock.now(), 3 * SECOND_MS));
   await phone.mouse.down();
@@ -57,7 +62,7 @@ test('Acceptance check 11: a held SOS reaches the supervisor, and acknowledging 
   await expect(heading(phone, /^Sent$/)).toBeVisible();
   await expect(button(phone, /^Call supervisor/)).toContainText('+1 212 555 0110');
   await expect(heading(desk, 'Nadia Greene needs help')).toBeVisible();
-  for (const fact of ['last scan Car park, B1', 'Located just now · ±15 m', '1 other on site now'])
+  for (const fact of ['last scan Car park, B1', 'Position: just now · ±15 m', '1 other on site now'])
     await expect(sheet(desk)).toContainText(fact);
   await expect.poll(onDesk).toEqual({ ringing: true, notices: ['SOS: Nadia Greene needs help'] });
   await inspect(desk, 'sos-takeover');
@@ -111,6 +116,10 @@ test('with no signal an SOS says so, offers calls, and keeps them through a forc
   await regainSignal(page);
   await expect(heading(page, /^Sent$/)).toBeVisible();
   expect((await admin.call('listAlerts')).items).toMatchObject([{ user_id: guard.id, lat: null }]);
+
+  await button(sheet(page), 'Back').click();
+  await expect(button(page, 'Your SOS · Sent')).toBeVisible();
+  await expect(button(page, 'Call supervisor')).toBeVisible();
 
   await admin.call('editUser', { id: guard.id, active: false });
   await expect(field(page, 'E-mail')).toBeVisible();

@@ -78,6 +78,21 @@ test('a copied week is one notice, and rostering the past is none', async () => 
   ]);
 });
 
+test('a claim goes to the managers, and their decision to the person', async () => {
+  const { supervisor, guard, site } = await staffedWith(server, 'guard', 'supervisor');
+  const { id, stay_id } = await guard.call('claimTime', {
+    site_id: site.id,
+    in_at: server.clock.now(),
+    reason: 'No GPS',
+  });
+  await supervisor.call('rejectClaim', { id, reason: 'Not seen' });
+  const opens = { type: 'attendance', id: stay_id };
+  expect(await inboxOf(supervisor)).toMatchObject([{ body: 'Test guard: “No GPS”', opens }]);
+  expect(await inboxOf(guard)).toMatchObject([
+    { kind: 'correction_rejected', body: 'Decided by Test supervisor. “Not seen”', opens },
+  ]);
+});
+
 test('suspect, overrun and missed patrols reach the site’s managers, and only the overrun is mailed', async () => {
   const place = await staffedWith(server, 'guard', 'supervisor');
   const elsewhere = await place.add('supervisor', { sites: [await place.addSite()] });

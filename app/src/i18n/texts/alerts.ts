@@ -51,7 +51,7 @@ export const alerts = defineTexts({
     lastScan: 'last scan {{name}}, {{when}}',
     saysSafe: '{{name}} says “I’m safe”. Check before you resolve it.',
     map: 'Map of where {{name}} was',
-    positionOf: 'Located {{when}}',
+    positionOf: 'Position: {{when}}',
     openInMaps: 'Open map',
     noPosition: 'No position',
     'noPosition.message': 'It appears here as soon as their phone finds one.',

@@ -10,7 +10,7 @@ import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import type { Glyph } from '../../components/Icon';
-import { go } from '../../routes/navigate';
+import { go, navigationRef } from '../../routes/navigate';
 import { useWrite } from '../../services/useWrite';
 
 type Target = Parameters<typeof go>;
@@ -29,6 +29,15 @@ const records: Partial<Record<RecordType, { icon: Glyph; screen?: (id: string) =
 
 export const iconOfRecord = (type: RecordType) => records[type]?.icon ?? Notification;
 
+/** A link or a tap that starts the app comes before its navigator. */
+function whenNavigable(navigate: () => void) {
+  if (navigationRef.isReady()) return navigate();
+  const stop = navigationRef.addListener('ready', () => {
+    stop();
+    navigate();
+  });
+}
+
 /** Opens a notice's record, or else the inbox, and marks the notices about that record as read. */
 export function useOpenRecord() {
   const write = useWrite();
@@ -36,6 +45,6 @@ export function useOpenRecord() {
     // With no signal it opens all the same, and stays unread.
     if (record) void write('markNoticesRead', { record_id: record.id }).catch(() => {});
     const target: Target = (record && records[record.type]?.screen?.(record.id)) ?? ['Inbox'];
-    open(...target);
+    whenNavigable(() => open(...target));
   };
 }

@@ -23,7 +23,7 @@ type ActionProps = { label: string; detail: Meta; icon: Glyph; alarming?: boolea
 export function CallSupervisor({ contact: { name, phone } }: { contact: Contact }) {
   const t = useTexts('alerts');
   const { call } = useTelephone();
-  const detail = [name ?? t('dutyPhone'), phone];
+  const detail = [name ?? t('dutyPhone'), phone.replaceAll(' ', '\u00A0')];
   return <HelpAction label={t('callSupervisor')} detail={detail} icon={Call} onPress={() => call(phone)} />;
 }
 

@@ -1,7 +1,7 @@
 import { UNANSWERED_MS } from '@keyround/core/alerts/rules';
 import { msBetween, SECOND_MS } from '@keyround/core/values/time';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -28,12 +28,16 @@ import type { OwnSosControl } from './useOwnSos';
 
 type Props = { sos: OwnSos; control: OwnSosControl };
 
+/** Up to this, the three ways to get help need the picture's room. */
+const SHORT_SCREEN_PT = 700;
+
 /** What the sender sees: whether anyone knows, and the ways to get help that need no data. */
 export function OwnSosCover({ sos, control }: Props) {
   const t = useTexts('alerts');
   const common = useTexts('common');
   const format = useFormat();
   const { nameOf } = useSites();
+  const { height } = useWindowDimensions();
   const isReachable = useSignal(useSession().reachable);
   const elapsedMs = msBetween(sos.since, useNow(SECOND_MS));
 
@@ -65,7 +69,7 @@ export function OwnSosCover({ sos, control }: Props) {
           <Card>
             <View role="alert" aria-live="assertive">
               <Stack align="center" gap="small">
-                <Well icon={icon} tone={tone} size={64} />
+                {height > SHORT_SCREEN_PT && <Well icon={icon} tone={tone} size={64} />}
                 <Text variant="title" color={tone} heading={2} align="center" maxFontSizeMultiplier={1.3}>
                   {title}
                 </Text>
