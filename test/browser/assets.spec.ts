@@ -161,4 +161,6 @@ test('with no signal a technician scans and searches assets, and a guard gets on
   await expect(heading(guard, 'Booster pump')).toBeVisible();
   await expect(screen(guard)).not.toContainText('PUMP-01');
   await inspect(guard, 'label-for-a-guard');
+  await button(guard, 'Report a fault').click();
+  await expect(button(guard, /: Booster pump$/)).toBeVisible();
 });

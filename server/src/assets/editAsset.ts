@@ -1,6 +1,6 @@
 import type { Received } from '@keyround/core/api/contract';
 import type { Updateable } from 'kysely';
-import { emit, type MemberContext } from '../platform/context';
+import type { MemberContext } from '../platform/context';
 import { columnsOf } from '../platform/database/conditions';
 import type { Assets } from '../platform/database/schema.generated';
 import { inOrganization } from '../platform/scope';
@@ -18,10 +18,7 @@ async function change(ctx: MemberContext, id: string, changes: Updateable<Assets
     .where('id', '=', id)
     .returning(['org_id', 'id', 'site_id'])
     .executeTakeFirstOrThrow();
-  if (after.site_id !== before.site_id) {
-    await emit(ctx, 'asset.moved', { orgId: after.org_id, id, siteId: after.site_id });
-    await announceAsset(ctx, before);
-  }
+  if (after.site_id !== before.site_id) await announceAsset(ctx, before);
   await announceAsset(ctx, after);
   return id;
 }
