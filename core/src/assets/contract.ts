@@ -48,7 +48,6 @@ const listedAsset = z.object({
   ...labelFields,
   label_url: z.string().meta({ description: 'What its QR label encodes' }),
 });
-export type ListedAsset = z.output<typeof listedAsset>;
 
 const asset = listedAsset.extend({ edited_status: status, photos: z.array(photo) });
 export type Asset = z.output<typeof asset>;
