@@ -16,12 +16,12 @@ import { useWrite } from '../../services/useWrite';
 type Target = Parameters<typeof go>;
 
 /** The records that a notice can be about. */
-const records: Partial<Record<RecordType, { icon: Glyph; screen?: (id: string) => Target }>> = {
+const records: Partial<Record<RecordType, { icon: Glyph; screen: (id: string) => Target }>> = {
   alert: { icon: Alarm, screen: (id) => ['Alert', { id }] },
   work_order: { icon: ClipboardText, screen: (id) => ['WorkOrder', { id }] },
   part: { icon: Box, screen: (id) => ['Part', { id }] },
-  roster_entry: { icon: Calendar },
-  attendance: { icon: Clock },
+  roster_entry: { icon: Calendar, screen: () => ['MyShifts'] },
+  attendance: { icon: Clock, screen: (id) => ['Stay', { id }] },
   patrol_run: { icon: Routing, screen: (id) => ['PatrolRun', { id }] },
   incident: { icon: Danger, screen: (id) => ['Incident', { id }] },
   request: { icon: MessageQuestion, screen: (id) => ['Request', { id }] },
@@ -44,7 +44,7 @@ export function useOpenRecord() {
   return (record: PushPayload['opens'] | undefined, open = go) => {
     // With no signal it opens all the same, and stays unread.
     if (record) void write('markNoticesRead', { record_id: record.id }).catch(() => {});
-    const target: Target = (record && records[record.type]?.screen?.(record.id)) ?? ['Inbox'];
+    const target: Target = (record && records[record.type]?.screen(record.id)) ?? ['Inbox'];
     whenNavigable(() => open(...target));
   };
 }

@@ -3,7 +3,6 @@ import { newestPresence } from '@keyround/core/alerts/rules';
 import { useState } from 'react';
 import { useDevice } from '../../../domain/device';
 import { useKept, useOutboxItems, useQueue } from '../../../outbox/useOutbox';
-import { useRead } from '../../../services/useRead';
 import { useMember, useSession } from '../../../session/useSession';
 import { useKeepLifeline } from './lifeline';
 import { contactsFor, ownSosOf } from './ownSos';
@@ -12,7 +11,7 @@ import { sendSos } from './sendSos';
 /** Where this device believes its person to be, counting what it has not been able to send. */
 function useWhereabouts() {
   const { cache, overlays, outbox, me } = useSession();
-  const stays = useRead('getMyAttendance', {}).data?.stays.filter(({ open }) => open) ?? [];
+  const stays = useKept('getMyAttendance').data?.stays.filter(({ open }) => open) ?? [];
   function siteId() {
     const patrols = cache.kept('getMyPatrols');
     const runs = patrols ? overlays.withWaiting('getMyPatrols', patrols, outbox.items.get(), me).runs : [];
