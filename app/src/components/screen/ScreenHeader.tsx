@@ -20,8 +20,9 @@ export type HeaderProps = {
   home?: boolean;
 };
 
-const TITLE_LETTER_PT = 14;
+const TITLE_LETTER_PT = 15;
 const BUTTON_ROOM_PT = height.touch + space.gap;
+const SOS_ROOM_PT = height.action + space.gap;
 
 export function ScreenHeader({ title, subtitle, actions, onBack, home }: HeaderProps) {
   const t = useTexts('common');
@@ -36,8 +37,8 @@ export function ScreenHeader({ title, subtitle, actions, onBack, home }: HeaderP
     chrome.leading
   );
   // Estimated rather than measured, so that the title doesn't change size after it is drawn.
-  const roomPt =
-    width - 2 * space.gutter - [leading, actions, chrome.trailing].filter(Boolean).length * BUTTON_ROOM_PT;
+  const buttonsPt = [leading, actions].filter(Boolean).length * BUTTON_ROOM_PT;
+  const roomPt = width - 2 * space.gutter - buttonsPt - (chrome.trailing ? SOS_ROOM_PT : 0);
   const sentence = joinMeta(subtitle);
 
   return (

@@ -12,11 +12,7 @@ export function NoticeLinkScreen() {
   const [params] = useParams<'NoticeLink'>();
   const openRecord = useOpenRecord();
   const follow = useEffectEvent(() => openRecord(openable.safeParse(params).data, goInstead));
-  useEffect(() => {
-    // When the link starts the app, the navigator is ready only after its screens' effects have run.
-    const timer = setTimeout(() => follow());
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => follow(), []);
   return (
     <Screen title={t('title')}>
       <Loading />

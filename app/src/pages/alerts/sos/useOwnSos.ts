@@ -3,6 +3,7 @@ import { newestPresence } from '@keyround/core/alerts/rules';
 import { useState } from 'react';
 import { useDevice } from '../../../domain/device';
 import { useKept, useOutboxItems, useQueue } from '../../../outbox/useOutbox';
+import { useOpenStay } from '../../../services/attendance';
 import { useMember, useSession } from '../../../session/useSession';
 import { useKeepLifeline } from './lifeline';
 import { contactsFor, ownSosOf } from './ownSos';
@@ -11,18 +12,18 @@ import { sendSos } from './sendSos';
 /** Where this device believes its person to be, counting what it has not been able to send. */
 function useWhereabouts() {
   const { cache, overlays, outbox, me } = useSession();
-  const stays = useKept('getMyAttendance').data?.stays.filter(({ open }) => open) ?? [];
+  const stay = useOpenStay();
   function siteId() {
     const patrols = cache.kept('getMyPatrols');
     const runs = patrols ? overlays.withWaiting('getMyPatrols', patrols, outbox.items.get(), me).runs : [];
     return newestPresence([
-      ...stays.map(({ site_id, in_at }) => ({ site_id, since: in_at })),
+      ...(stay ? [{ site_id: stay.site_id, since: stay.in_at }] : []),
       ...runs.flatMap(({ site_id, started_at, status, guard_id }) =>
         status === 'in_progress' && guard_id === me.id && started_at ? { site_id, since: started_at } : [],
       ),
     ])?.site_id;
   }
-  return { isCheckedIn: stays.length > 0, siteId };
+  return { isCheckedIn: stay !== undefined, siteId };
 }
 
 export function useOwnSos() {
