@@ -79,7 +79,8 @@ function Readiness({ push_gateway, has_emergency_phone, sites, managers }: Reply
   const t = useTexts('alerts');
   const exposed = sites.filter((site) => !site.has_supervisor || !site.has_phone);
   const unreachable = push_gateway ? managers.filter((manager) => !manager.has_push_token) : [];
-  const pushState = !push_gateway ? 'none' : unreachable.length > 0 ? 'some' : 'all';
+  const coverage = unreachable.length > 0 ? 'some' : 'all';
+  const pushState = push_gateway ? coverage : 'none';
 
   function verdict(isReady: boolean) {
     const tone = isReady ? 'good' : 'warning';
