@@ -4,6 +4,7 @@ import { DAY_MS, plusDays, plusMs } from '@keyround/core/values/time';
 import { sql, type NotNull } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 import { leavesTouching } from '../roster/leaves';
@@ -26,11 +27,7 @@ const namedStays = ({ db, caller, now }: MemberContext, scope = readableBy) =>
     .select([
       'users.name as user_name',
       stayProblem(now).as('problem'),
-      sql<
-        string | null
-      >`(select name from roster_entries where org_id = stays.org_id and id = stays.roster_entry_id)`.as(
-        'shift_name',
-      ),
+      lookUp('roster_entries', 'name', 'stays.roster_entry_id').as('shift_name'),
     ])
     .$narrowType<{ flags: AttendanceFlag[] }>()
     .where(scope(caller, 'stays'));

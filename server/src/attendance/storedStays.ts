@@ -4,6 +4,7 @@ import type { Site } from '@keyround/core/sites/contract';
 import { isBefore, plusMs, type Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
+import { lookUp } from '../platform/database/lookUp';
 import { lockPeople } from '../roster/lockPeople';
 
 export type StoredStay = StayFacts & {
@@ -20,11 +21,7 @@ export const storedStays = ({ db }: Context) =>
   db
     .selectFrom('stays')
     .selectAll('stays')
-    .select(
-      sql<string>`(select timezone from sites where sites.org_id = stays.org_id and sites.id = stays.site_id)`.as(
-        'timezone',
-      ),
-    )
+    .select(lookUp('sites', 'timezone', 'stays.site_id').$notNull().as('timezone'))
     .$narrowType<{ flags: AttendanceFlag[] }>()
     .orderBy('in_at')
     .orderBy('arrival_order');

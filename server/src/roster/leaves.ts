@@ -8,6 +8,7 @@ import type { CalendarDate } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import { emit, type Context, type MemberContext } from '../platform/context';
 import { isAnyOf, matching, notFound } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { newRecordId } from '../platform/http/handler';
 import { inOrganization } from '../platform/scope';
@@ -51,7 +52,7 @@ function visibleLeaves(ctx: MemberContext, range: Partial<DateRange> = {}) {
 
 export function listLeaves(ctx: MemberContext, input: Received<'listLeaves'>) {
   const leaves = visibleLeaves(ctx, input)
-    .select(sql<string>`(select name from users where users.id = leaves.user_id)`.as('user_name'))
+    .select(lookUp('users', 'name', 'leaves.user_id').$notNull().as('user_name'))
     .where(matching({ user_id: input.user_id }));
   return readPage(leaves, input, { by: ['to_date', 'id'], direction: 'desc' });
 }

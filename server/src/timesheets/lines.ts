@@ -42,7 +42,7 @@ export function linesOfPerson(ctx: MemberContext, period: Period) {
     and ${datedWithin(`${table}.date`, period)} and ${siteIds ? isAnyOf(`${table}.site_id`, siteIds) : sql`true`}`;
   return sql`(
     select part.date, part.site_id, inside_ms, outside_ms, unsettled_ms, 0 as scheduled_ms, 0 as late_ms, 0 as leave_ms,
-      null::leave_kind as leave, ${needsSettling(ctx.now)} as to_settle,
+      null::leave_kind as leave, part.position = 0 and ${needsSettling(ctx.now)} as to_settle,
       stays.flags || array[
         ${stayProblem(ctx.now)},
         case when in_claimed or out_claimed then 'claimed' end,

@@ -5,16 +5,16 @@ import LoginCurve from 'iconsax-react-nativejs/dist/esm/LoginCurve';
 import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import { useEffect } from 'react';
 import { Chip } from '../../../components/Chip';
+import { DatesChip } from '../../../components/list/DatesChip';
 import { FilterBar } from '../../../components/list/FilterBar';
-import { rangeInWords } from '../../../components/period/periods';
 import { RoundButton } from '../../../components/RoundButton';
 import { Screen } from '../../../components/screen/Screen';
-import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { go, goTo, useParams } from '../../../routes/navigate';
 import { useOpenStay } from '../../../services/attendance';
 import { useSites } from '../../../services/sites';
 import { useRead } from '../../../services/useRead';
+import { useSiteToday } from '../../../services/useSiteToday';
 import { useSession } from '../../../session/useSession';
 import { SiteChip } from '../../sites/SiteChip';
 import { BoardList } from './BoardList';
@@ -27,12 +27,13 @@ export type BoardView = (typeof views)[number];
 export function BoardScreen() {
   const t = useTexts('attendance');
   const common = useTexts('common');
-  const format = useFormat();
   const { cache } = useSession();
   const [{ view, state, q, from, to }, setParams] = useParams<'Attendance'>();
   const site_id = useSites().chosen?.id;
   const isCheckedIn = useOpenStay() !== undefined;
-  const period = from && to ? { from, to } : undefined;
+  const today = useSiteToday();
+  const firstDay = from ?? to;
+  const period = firstDay ? { from: firstDay, to: to ?? today } : undefined;
   const counts = useRead('getBoardCounts', { site_id, ...period }).data;
 
   // Someone becomes absent by the clock alone, of which no live event tells.
@@ -55,7 +56,6 @@ export function BoardScreen() {
       }}
     >
       <SiteChip />
-      {period && <Chip label={rangeInWords(format, period)} selected onPress={() => show(view)} />}
       <Chip label={common('today')} selected={!view && !period} onPress={() => show()} />
       {views.map((each) => (
         <Chip
@@ -66,6 +66,7 @@ export function BoardScreen() {
           onPress={() => show(each)}
         />
       ))}
+      <DatesChip from={from} to={to} onChange={setParams} />
     </FilterBar>
   );
 
