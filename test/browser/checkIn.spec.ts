@@ -68,6 +68,11 @@ test('Acceptance check 3: with the camera denied, a site that needs a selfie blo
   expect((await admin.call('listAttendance')).items).toMatchObject([
     { selfie_path: expect.stringMatching(/1\.jpg$/), flags: ['browser'] },
   ]);
+  await page.goto('/my-shifts');
+  await button(page, /^Today.*Late/).click();
+  await expect(screen(page)).toContainText('From a browser');
+  await expect(screen(page).locator('img')).toHaveCount(1);
+  await inspect(page, 'stay-with-selfie');
 });
 
 test('with no signal the verdict comes at once, and a refused check-in goes on as a claim', async ({
@@ -98,7 +103,7 @@ test('with no signal the verdict comes at once, and a refused check-in goes on a
 
   await regainSignal(page);
   await button(page, 'Send as a claim').click();
-  await expect(screen(page).getByLabel('In at')).toHaveValue('08:20');
+  await expect(screen(page).getByLabel('Time in')).toHaveValue('08:20');
   await field(page, 'Reason').fill('No signal, so I did not know about the selfie');
   await button(page, 'Send claim').click();
   await expect

@@ -40,8 +40,8 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await server.moveClocks(siteTime('01-19 07:55'));
   const phone = await openApp(guard);
   await button(phone, 'Say when you left').click();
-  await expect(screen(phone).getByLabel('Out at')).toHaveValue('16:00');
-  await screen(phone).getByLabel('Out at').fill('17:00');
+  await expect(screen(phone).getByLabel('Time out')).toHaveValue('16:00');
+  await screen(phone).getByLabel('Time out').fill('17:00');
   await field(phone, 'Reason').fill('Stayed for a delivery and forgot');
   await inspect(phone, 'claim');
   await button(phone, 'Send claim').click();
@@ -62,7 +62,7 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await expect(screen(desk)).toContainText('Stayed for a delivery and forgot');
   await inspect(desk, 'stay');
   await button(desk, 'Change time').click();
-  await sheet(desk).getByLabel('Out at').fill('16:45');
+  await sheet(desk).getByLabel('Time out').fill('16:45');
   await field(desk, 'Reason').fill('The gate log says 16:45');
   await button(desk, 'Approve these times').click();
   await expect(screen(desk)).toContainText('Approved by Test supervisor');

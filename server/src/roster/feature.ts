@@ -1,31 +1,14 @@
 import { isStaff } from '@keyround/core/access/roles';
-import type { Context } from '../platform/context';
-import { matching } from '../platform/database/conditions';
-import type { Events } from '../platform/events';
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { assignShifts, createRosterEntry, editRosterEntry, removeRosterEntry } from './changeEntries';
 import { copyRosterWeek } from './copyWeek';
+import { followSite } from './followSite';
 import { handOverShifts } from './handOverShifts';
 import { listLeaves, recordLeave, removeLeave } from './leaves';
 import { getRosterEntry, listRosterEntries } from './readEntries';
 import { getRosterWeek } from './readWeek';
-import { retimeComingShifts } from './retimeComingShifts';
-import {
-  createShiftTemplate,
-  editShiftTemplate,
-  getShiftTemplate,
-  listShiftTemplates,
-  zonedTemplates,
-} from './templates';
-
-async function followTimeZone(ctx: Context, { before, after }: Events['site.edited']) {
-  if (before.timezone === after.timezone) return;
-  const templates = await zonedTemplates(ctx)
-    .where(matching({ 'sites.org_id': after.org_id, 'sites.id': after.id }))
-    .execute();
-  for (const template of templates) await retimeComingShifts(ctx, template);
-}
+import { createShiftTemplate, editShiftTemplate, getShiftTemplate, listShiftTemplates } from './templates';
 
 export const roster: Feature = {
   routes: {
@@ -46,7 +29,7 @@ export const roster: Feature = {
     removeLeave: write(removeLeave),
   },
   on: {
-    'site.edited': followTimeZone,
+    'site.edited': followSite,
     'user.deactivated': handOverShifts,
     'user.role_changed': (ctx, change) => isStaff(change.role) || handOverShifts(ctx, change),
   },

@@ -109,6 +109,13 @@ test('editing a template or the site’s zone moves coming shifts and never the 
   expect(await starts()).toEqual([...past, ['2027-01-13T10:00:00.000Z', 0]]);
 });
 
+test('archiving a site frees its coming shifts, so that nobody is absent from a closed site', async () => {
+  const { admin, guard, site, template } = await setUp();
+  for (const day of ['01-11', '01-13']) await putOnShift(admin, template, guard, day);
+  await admin.call('editSite', { id: site.id, archived: true });
+  expect(await entriesOf(guard)).toMatchObject([{ date: '2027-01-11' }]);
+});
+
 test('a shift can be moved or removed until it is worked', async () => {
   const { admin, guard, site, template } = await setUp();
   const worked = await putOnShift(admin, template, guard);

@@ -2,12 +2,12 @@ import type { RosterEntry } from '@keyround/core/roster/records';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
-import { announceRoster } from './events';
+import { announceRoster, type RosterChange } from './events';
 import { isOnLeave } from './leaves';
 import { isCheckedInto } from './readEntries';
 import type { PlannedEntry } from './shiftTimes';
 
-type By = { orgId: string; actorId: string };
+type By = Pick<RosterChange, 'orgId' | 'actorId'>;
 
 /** Stores the entries that are not there yet, and returns them. Their people must be locked. */
 export async function insertEntries(ctx: Context, by: By, planned: PlannedEntry[]) {

@@ -11,10 +11,12 @@ type Props<Item> = Pick<ScrollViewProps, 'onScroll' | 'refreshControl' | 'conten
   ListEmptyComponent?: ReactElement;
   ListFooterComponent?: ReactElement;
   onEndReached?: () => void;
+  /** How many rows a browser adds at a time. Fewer suit rows that are slow to draw. */
+  batchRows?: number;
 };
 
-const BATCH_ROWS = 50;
-const FRESH_BATCHES_EACH_WAY = 1;
+/** Drawn at first, and kept fresh on each side of the view. */
+const NEAR_ROWS = 50;
 
 const scrolling = { keyboardShouldPersistTaps: 'handled', scrollEventThrottle: 16 } as const;
 // New records arrive at the top, and should push the rest down rather than hide above them.
@@ -38,10 +40,11 @@ export function LongList<Item>(props: Props<Item>) {
  * Tab key and of screen readers, and FlatList loses its measurements while its screen is hidden.
  */
 function GrowingList<Item>(props: Props<Item>) {
-  const { data, keyExtractor, renderItem } = props;
-  const [reached, setReached] = useState(1);
+  const { data, keyExtractor, renderItem, batchRows = NEAR_ROWS } = props;
+  const nearBatches = Math.ceil(NEAR_ROWS / batchRows);
+  const [reached, setReached] = useState(nearBatches);
   const [inView, setInView] = useState(0);
-  const available = Math.ceil(data.length / BATCH_ROWS);
+  const available = Math.ceil(data.length / batchRows);
   const drawn = Math.min(reached, available);
 
   function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
@@ -65,8 +68,8 @@ function GrowingList<Item>(props: Props<Item>) {
       {props.ListHeaderComponent}
       {data.length === 0 && props.ListEmptyComponent}
       {Array.from({ length: drawn }, (_, batch) => (
-        <Batch key={batch} far={Math.abs(batch - Math.min(inView, drawn - 1)) > FRESH_BATCHES_EACH_WAY}>
-          {data.slice(batch * BATCH_ROWS, (batch + 1) * BATCH_ROWS).map((item) => (
+        <Batch key={batch} far={Math.abs(batch - Math.min(inView, drawn - 1)) > nearBatches}>
+          {data.slice(batch * batchRows, (batch + 1) * batchRows).map((item) => (
             <Fragment key={keyExtractor(item)}>{renderItem({ item })}</Fragment>
           ))}
         </Batch>

@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useFormat } from '../../i18n/useFormat';
+import { useFormat, type Format } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { height, radius, space } from '../../theme/measures';
 import { makeStyles, useTheme } from '../../theme/useTheme';
@@ -32,8 +32,9 @@ const TINT = '2E';
 /** Places in the chart series whose tints are easy to tell apart, and from a warning. */
 const SHIFT_COLOURS = [0, 2, 4, 1];
 
-// A week has few distinct instants, and formatting one is slow enough to show while scrolling.
+// A week has few distinct dates and instants, and formatting one is slow enough to show while scrolling.
 const timesIn = cached((timeZone: string) => cached((at: Instant) => wallClock(at, timeZone).time));
+const dayNamesIn = cached((format: Format) => cached((date: CalendarDate) => format.date(date, 'long')));
 
 export const PersonWeek = memo(function PersonWeek({
   person,
@@ -71,7 +72,7 @@ export const PersonWeek = memo(function PersonWeek({
       <Pressable
         key={date}
         role="button"
-        aria-label={`${person.name}, ${format.date(date, 'long')}: ${contents || t('free')}`}
+        aria-label={`${person.name}, ${dayNamesIn(format)(date)}: ${contents || t('free')}`}
         onPress={() => onOpenDay(person.id, date)}
         style={({ pressed }) => [styles.day, pressed && styles.pressed]}
       >

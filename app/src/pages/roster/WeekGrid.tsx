@@ -20,7 +20,7 @@ type Props = Omit<PersonWeekProps, 'person' | 'isWide'> & {
   onRefresh: () => unknown;
 };
 
-/** Seven days across, under a heading that stays in view. Only the rows near the view are drawn. */
+/** Seven days across, under a heading that stays in view. */
 export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
   const styles = useStyles();
   const format = useFormat();
@@ -49,6 +49,7 @@ export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
       <LongList
         {...scrollDirection}
         data={people}
+        batchRows={6}
         keyExtractor={(person) => person.id}
         renderItem={({ item }) => <PersonWeek {...shared} person={item} isWide={isWide} />}
         refreshControl={refreshControl}

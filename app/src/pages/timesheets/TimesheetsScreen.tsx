@@ -117,9 +117,11 @@ export function TimesheetsScreen() {
           {
             label: t('late'),
             cell: (sheet) =>
-              sheet.late_count ? joinMeta([`${sheet.late_count}`, time(sheet.late_min)]) : null,
+              sheet.late_count
+                ? joinMeta([t('times', { count: sheet.late_count }), time(sheet.late_min)])
+                : null,
             align: 'right',
-            flex: 1.2,
+            flex: 1.6,
           },
           { label: t('absences'), cell: (sheet) => sheet.absences || null, align: 'right' },
           {

@@ -8,7 +8,7 @@ import { MyShiftsTile } from '../attendance/MyShiftsScreen';
 import { ShiftCard } from '../attendance/ShiftCard';
 import { ReportTile } from '../incidents/ReportTile';
 import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
-import { ScanButton } from '../tags/ScanButton';
+import { ScanTile } from '../tags/ScanButton';
 import { TodayOrders } from '../workOrders/TodayOrders';
 
 /** A guard's or technician's first screen. Each card belongs to its feature. */
@@ -23,7 +23,6 @@ export function TodayScreen() {
       home
       title={format.greeting(zoneOf(current?.id))}
       subtitle={[t(`role.${role}`), current?.name]}
-      actions={<ScanButton />}
       onRefresh={() => cache.queries.invalidateQueries()}
     >
       <ShiftCard />
@@ -31,6 +30,7 @@ export function TodayScreen() {
       {role === 'technician' && <TodayOrders />}
       <TileGrid columns={3}>
         <ReportTile />
+        <ScanTile />
         <MyShiftsTile />
       </TileGrid>
     </Screen>
