@@ -4,18 +4,7 @@ import { DESKTOP, test } from '../support/browser';
 import { addRoute, startWalk } from '../support/patrols';
 import { printedPages } from '../support/printout';
 import { reportIncident, staffedWith } from '../support/requests';
-import {
-  button,
-  field,
-  heading,
-  inspect,
-  radio,
-  record,
-  screen,
-  sheet,
-  tab,
-  takePhoto,
-} from '../support/screen';
+import { button, field, inspect, radio, record, screen, sheet, tab, takePhoto } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
 test('a fault goes from a patrol to a work order, with its text and photo', async ({

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint';
-import * as input from '../api/inputs';
 import * as reply from '../api/replies';
 import { photoEndpoints } from '../photos/contract';
 import { contactInput, ratingInput, replyInput, requestWords } from './inputs';
