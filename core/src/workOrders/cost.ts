@@ -35,7 +35,8 @@ export function afterReturn<Each extends Usage>(
   let owed = Big(qty);
   const kept: Each[] = [];
   for (const usage of [...usages].reverse()) {
-    const returned = usage.part_id !== partId ? 0 : owed.lt(usage.qty) ? owed : usage.qty;
+    const returnable = usage.part_id === partId ? usage.qty : 0;
+    const returned = owed.lt(returnable) ? owed : returnable;
     owed = owed.minus(returned);
     kept.unshift({ ...usage, qty: Big(usage.qty).minus(returned).toFixed() });
   }

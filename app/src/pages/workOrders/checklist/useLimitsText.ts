@@ -8,7 +8,8 @@ export function useLimitsText() {
   const format = useFormat();
   return ({ min, max, unit }: Pick<Step, 'min' | 'max' | 'unit'>) => {
     if (min === null && max === null) return '';
-    const which = min === null ? 'max' : max === null ? 'min' : 'both';
+    const onlyOne = min === null ? 'max' : 'min';
+    const which = min !== null && max !== null ? 'both' : onlyOne;
     return t(`limits.${which}`, { min: format.number(min ?? 0), max: format.number(max ?? 0), unit }).trim();
   };
 }
