@@ -33,6 +33,16 @@ export const readCosting = ({ db }: Context, order: OrderRow) =>
     .where('work_orders.id', '=', order.id)
     .executeTakeFirstOrThrow();
 
+/** Not `closed_at`, which is corrected where the clock that also stamped the waiting work runs ahead. */
+async function closedByDeviceClock({ db }: Context, order: OrderRow) {
+  const { at } = await db
+    .selectFrom('work_order_events')
+    .select('at')
+    .where((eb) => eb.and({ org_id: order.org_id, work_order_id: order.id, kind: 'done' }))
+    .executeTakeFirstOrThrow();
+  return at;
+}
+
 /** A closed order takes a manager's corrections with a reason, and what a phone recorded while it was open. */
 export async function admitCostChange(
   ctx: MemberContext,
@@ -42,7 +52,7 @@ export async function admitCostChange(
   if (!order.closed_at || (await admitWorkAfterCancel(ctx, order, input))) return;
   if (isManager(ctx.caller.role)) {
     if (!input.reason) throw new Problem('correction_reason_required');
-  } else if (!input.at || isBefore(order.closed_at, input.at)) {
+  } else if (!input.at || isBefore(await closedByDeviceClock(ctx, order), input.at)) {
     throw new Problem('order_closed');
   }
 }

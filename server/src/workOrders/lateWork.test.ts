@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@keyround/core/values/time';
+import { HOUR_MS, MINUTE_MS, plusMs } from '@keyround/core/values/time';
 import { addOrder, addPart, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
@@ -43,15 +43,19 @@ test('work done offline on an order that was cancelled meanwhile stays on its ti
   );
 });
 
-test('a usage that was refused for lack of stock can be retried after the order is done', async () => {
-  const [order, part] = [await addStartedOrder(org, technician), await addPart(org, { qty: 1 })];
-  const usage = { id: order.id, part_id: part.id, qty: 2, ...server.stamp() };
-  expect(await technician.outcome('takePart', usage)).toBe('409 insufficient_stock');
-  server.clock.advance(HOUR_MS);
-  await finishOrder(technician, order);
-  await admin.call('adjustStock', { id: part.id, delta: 4, reason: 'Delivery was not booked' });
-  expect(await technician.call('takePart', usage)).toMatchObject({ status: 'done', cost: '20.00' });
-});
+test.each([0, HOUR_MS])(
+  'a usage refused for lack of stock can be retried once the order is done, by a clock %i ms ahead',
+  async (aheadMs) => {
+    const stamp = () => ({ ...server.stamp(), at: plusMs(server.clock.now(), aheadMs) });
+    const [order, part] = [await addStartedOrder(org, technician), await addPart(org, { qty: 1 })];
+    const usage = { id: order.id, part_id: part.id, qty: 2, ...stamp() };
+    expect(await technician.outcome('takePart', usage)).toBe('409 insufficient_stock');
+    server.clock.advance(MINUTE_MS);
+    await finishOrder(technician, order, stamp());
+    await admin.call('adjustStock', { id: part.id, delta: 4, reason: 'Delivery was not booked' });
+    expect(await technician.call('takePart', usage)).toMatchObject({ status: 'done', cost: '20.00' });
+  },
+);
 
 test('work made before a reassignment counts, and its reply shows nothing that came after', async () => {
   const { id } = await addStartedOrder(org, technician);

@@ -16,6 +16,8 @@ import {
 } from './conditions';
 import { orderSummaries } from './readOrders';
 
+const MANY_ASSETS = 200;
+
 const sortKeys = {
   number: [],
   title: [sql.ref('sort_title')],
@@ -24,10 +26,28 @@ const sortKeys = {
   cost: [sql.ref('cost')],
 };
 
-function answersSearch({ caller }: MemberContext, q: string) {
+/** The orders of a few matching assets are found by index. With many, walking the list fills a page sooner. */
+async function answersSearch({ db, caller }: MemberContext, q: string) {
+  const assetMatches = holdsText('assets.search', q);
+  const assets = await db
+    .selectFrom('assets')
+    .select('id')
+    .where(inOrganization(caller, 'assets'))
+    .where(assetMatches)
+    .limit(sql.lit(MANY_ASSETS))
+    .execute();
   const number = /^#?(\d{1,9})$/.exec(q)?.[1];
-  const assets = sql`select id from assets where ${inOrganization(caller, 'assets')} and ${holdsText('assets.search', q)}`;
-  return sql<boolean>`(${holdsText('sort_title', q)} or asset_id = any(array(${assets})) ${number ? sql`or number = ${number}` : sql``})`;
+  const ways = [holdsText('sort_title', q)];
+  if (assets.length === MANY_ASSETS) ways.push(assetMatches);
+  else if (assets.length > 0)
+    ways.push(
+      isAnyOf(
+        'asset_id',
+        assets.map(({ id }) => id),
+      ),
+    );
+  if (number) ways.push(sql`number = ${number}`);
+  return sql<boolean>`(${sql.join(ways, sql` or `)})`;
 }
 
 /** Each site counts its days by its own clock. */
@@ -71,7 +91,7 @@ async function conditionsOf(ctx: MemberContext, filters: OrderFilters) {
     whether(filters.unassigned, isUnassignedOrder),
     compliance && countsForCompliance(ctx.now),
     compliance && compliance !== 'counted' && whether(compliance === 'on_time', wasDoneAsPlanned),
-    q && answersSearch(ctx, q),
+    q && (await answersSearch(ctx, q)),
     (filters.from ?? filters.to) && (await fallsInRange(ctx, { dated: compliance && 'planned', ...filters })),
   ].filter((condition) => typeof condition === 'object');
 }

@@ -16,16 +16,19 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useUnsent } from '../../../outbox/useOutbox';
 import { go } from '../../../routes/navigate';
+import { useAsset } from '../../../services/assets';
 import { useCan } from '../../../session/useSession';
 import { joinMeta } from '../../../utils/joinMeta';
 import { useOrderWords } from '../useOrderWords';
+
+type AssetProps = { id: string } & Partial<Record<'code' | 'name' | 'location', string | null>>;
 
 export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Action[] }) {
   const t = useTexts('workOrders');
   const format = useFormat();
   const words = useOrderWords();
   const manages = useCan('work_orders.manage');
-  const { asset_id, skipped_dates, status } = order;
+  const { asset_id, asset_code, asset_name, asset_location, skipped_dates, status } = order;
   // An order made from a request or an incident keeps its whole text, title included.
   const split = titleAndBody(order.description);
   const { description } = split.title === order.title ? split : order;
@@ -50,15 +53,12 @@ export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Acti
         />
       ) : null}
       {description ? <Text selectable>{description}</Text> : null}
-      {asset_id && (
-        <Fact
-          icon={Box}
-          label={t('asset')}
-          value={joinMeta([order.asset_code, order.asset_name]) || t('openAsset')}
-          onPress={() => go('Asset', { id: asset_id })}
-        />
-      )}
-      <Fact icon={Location} label={t('where')} value={order.asset_location} />
+      {asset_id &&
+        (asset_name ? (
+          <AssetFacts id={asset_id} code={asset_code} name={asset_name} location={asset_location} />
+        ) : (
+          <KeptAssetFacts id={asset_id} />
+        ))}
       <Fact
         icon={Calendar}
         label={t('due')}
@@ -76,4 +76,24 @@ export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Acti
       )}
     </SummaryCard>
   );
+}
+
+function AssetFacts({ id, code, name, location }: AssetProps) {
+  const t = useTexts('workOrders');
+  return (
+    <>
+      <Fact
+        icon={Box}
+        label={t('asset')}
+        value={joinMeta([code, name])}
+        onPress={() => go('Asset', { id })}
+      />
+      <Fact icon={Location} label={t('where')} value={location} />
+    </>
+  );
+}
+
+/** An order that is still only on the phone knows its asset by id alone. */
+function KeptAssetFacts({ id }: AssetProps) {
+  return <AssetFacts {...useAsset(id).data} id={id} />;
 }

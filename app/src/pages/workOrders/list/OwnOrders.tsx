@@ -35,7 +35,10 @@ export function OwnOrders() {
   const t = useTexts('workOrders');
   const words = useOrderWords();
   const columns = useOrderColumns({ withAssignee: false });
-  const [{ q, priority, overdue, all, sort, direction = 'desc' }, setFilters] = useParams<'WorkOrders'>();
+  const [{ q, priority, overdue, all, sort: askedSort, direction = 'desc' }, setFilters] =
+    useParams<'WorkOrders'>();
+  // It comes from a URL, where anything may have been typed.
+  const sort = askedSort && askedSort in orderComparers ? askedSort : undefined;
   const open = useMyOpenOrders();
   const closed = usePages('listWorkOrders', all ? { q, priority, sort, direction, open: false } : null);
 
