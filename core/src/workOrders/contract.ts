@@ -89,7 +89,8 @@ export const workOrderEndpoints = {
     path: '/work-orders',
     permission: 'work_orders.work',
     input: orderFilters.extend({
-      sort: z.enum(orderSorts).default('number'),
+      /** Unless given, by number, or by the date that `from` and `to` limit. */
+      sort: z.enum(orderSorts).optional(),
       direction: z.enum(['asc', 'desc']).default('desc'),
       ...input.paging,
     }),

@@ -18,6 +18,9 @@ import { orderSummaries } from './readOrders';
 
 const MANY_ASSETS = 200;
 
+const dateColumns = { created: 'work_orders.created_at', completed: 'completed_at', planned: 'plan_date' };
+const datedBy = ({ dated, compliance }: OrderFilters) => dated ?? (compliance ? 'planned' : 'created');
+
 const sortKeys = {
   number: [],
   title: [sql.ref('sort_title')],
@@ -51,10 +54,9 @@ async function answersSearch({ db, caller }: MemberContext, q: string) {
 }
 
 /** Each site counts its days by its own clock. */
-async function fallsInRange(
-  { db, caller }: MemberContext,
-  { from = '1800-01-01', to = '2199-12-31', dated }: OrderFilters,
-) {
+async function fallsInRange({ db, caller }: MemberContext, filters: OrderFilters) {
+  const { from = '1800-01-01', to = '2199-12-31' } = filters;
+  const dated = datedBy(filters);
   if (dated === 'planned') return sql<boolean>`plan_date between ${from} and ${to}`;
   const zones = await db
     .selectFrom('sites')
@@ -62,7 +64,7 @@ async function fallsInRange(
     .where(inOrganization(caller, 'sites'))
     .groupBy('timezone')
     .execute();
-  const column = sql.ref(dated === 'completed' ? 'completed_at' : 'work_orders.created_at');
+  const column = sql.ref(dateColumns[dated]);
   const inZones = zones.map(
     ({ timezone, ids }) =>
       sql`(${isAnyOf('work_orders.site_id', ids)} and ${column} between ${startOfDay(from, timezone)} and ${endOfDay(to, timezone)})`,
@@ -92,14 +94,16 @@ async function conditionsOf(ctx: MemberContext, filters: OrderFilters) {
     compliance && countsForCompliance(ctx.now),
     compliance && compliance !== 'counted' && whether(compliance === 'on_time', wasDoneAsPlanned),
     q && (await answersSearch(ctx, q)),
-    (filters.from ?? filters.to) && (await fallsInRange(ctx, { dated: compliance && 'planned', ...filters })),
+    (filters.from ?? filters.to) && (await fallsInRange(ctx, filters)),
   ].filter((condition) => typeof condition === 'object');
 }
 
 export async function listWorkOrders(ctx: MemberContext, input: Received<'listWorkOrders'>) {
   const conditions = await conditionsOf(ctx, input);
   const orders = orderSummaries(ctx).where((eb) => eb.and(conditions));
-  return readPage(orders, input, { by: [...sortKeys[input.sort], 'number'], direction: input.direction });
+  const usualKeys = (input.from ?? input.to) ? [sql.ref(dateColumns[datedBy(input)])] : [];
+  const keys = input.sort ? sortKeys[input.sort] : usualKeys;
+  return readPage(orders, input, { by: [...keys, 'number'], direction: input.direction });
 }
 
 export const countWorkOrders = (

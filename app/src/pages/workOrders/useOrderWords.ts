@@ -16,7 +16,8 @@ import type { Tone } from '../../theme/palette';
 
 type Marked = Pick<OrderSummary, 'title' | 'status' | 'priority' | 'source' | 'due_at'>;
 
-export const sourceIcons = { manual: Setting2, pm: Repeat, request: MessageQuestion, incident: Danger };
+const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
+const sourceIcons = { manual: Setting2, pm: Repeat, request: MessageQuestion, incident: Danger };
 
 const statusTones: Record<OrderStatus, Tone> = {
   open: 'warning',
@@ -30,6 +31,7 @@ const statusTones: Record<OrderStatus, Tone> = {
 /** How an order reads and looks, the same in every list and on its own screen. */
 export function useOrderWords() {
   const t = useTexts('workOrders');
+  const common = useTexts('common');
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const { zoneOf } = useSites();
@@ -57,9 +59,12 @@ export function useOrderWords() {
     return due_at ? format.when(due_at, timezone) : '';
   }
 
+  const midSentence = (when: string) =>
+    nearDays.some((day) => when.startsWith(common(day))) ? when.toLowerCase() : when;
+
   function timing(order: OrderSummary) {
     if (order.completed_at) return format.dayOf(order.completed_at, zoneOf(order.site_id));
-    if (order.due_at) return t('dueOn', { when: due(order) });
+    if (order.due_at) return t('dueOn', { when: midSentence(due(order)) });
     return order.source !== 'manual' && t(`source.${order.source}`);
   }
 

@@ -26,7 +26,7 @@ export function ManagedOrders() {
   const words = useOrderWords();
   const columns = useOrderColumns({ withAssignee: true });
   const site_id = useSites().chosen?.id;
-  const [{ sort = 'number', direction = 'desc', ...filters }, setFilters] = useParams<'WorkOrders'>();
+  const [{ sort, direction = 'desc', ...filters }, setFilters] = useParams<'WorkOrders'>();
   const { all, open, ...narrowing } = filters;
   const filtered = Object.values(narrowing).some(Boolean);
   const orders = usePages('listWorkOrders', {
@@ -103,7 +103,7 @@ export function ManagedOrders() {
           ),
         })}
         columns={columns}
-        sort={{ key: sort, direction }}
+        sort={sort && { key: sort, direction }}
         onSort={(next) => setFilters({ sort: next.key, direction: next.direction })}
         onOpen={chosen ? toggle : ({ id }) => go('WorkOrder', { id })}
         filtered={filtered}
