@@ -116,14 +116,14 @@ create index work_orders_by_assignee on work_orders (org_id, assignee_id, number
 create index work_orders_by_asset on work_orders (org_id, asset_id, number) where asset_id is not null;
 create index work_orders_by_status on work_orders (org_id, status, number);
 create index work_orders_by_source on work_orders (org_id, source, number);
-create index work_orders_by_creation on work_orders (org_id, created_at, number);
+create index work_orders_by_creation on work_orders (org_id, created_at, number) include (site_id);
 create index work_orders_by_priority on work_orders (org_id, priority, number);
 create index work_orders_by_due on work_orders (org_id, coalesce(due_at, 'infinity'), number);
 create index work_orders_by_title on work_orders (org_id, sort_title, number);
 create index work_orders_by_cost on work_orders (org_id, cost, number);
 create index work_orders_by_words on work_orders using gin (sort_title gin_trgm_ops);
-create index open_work_orders on work_orders (org_id, number) include (site_id, assignee_id, due_at, priority)
-  where closed_at is null;
+create index open_work_orders on work_orders (org_id, number)
+  include (site_id, assignee_id, due_at, priority, closed_at) where closed_at is null;
 create index open_work_orders_by_due on work_orders (org_id, coalesce(due_at, 'infinity'), number) where closed_at is null;
 create index open_work_orders_by_priority on work_orders (org_id, priority, number) where closed_at is null;
 create index own_work_orders on work_orders (org_id, assignee_id, closed_at);

@@ -4,6 +4,7 @@ import { attendance } from './attendance/feature';
 import { audit } from './audit/feature';
 import { auth } from './auth/feature';
 import { checkpoints } from './checkpoints/feature';
+import { dashboard } from './dashboard/feature';
 import { inbox } from './inbox/feature';
 import { incidents } from './incidents/feature';
 import { invites } from './invites/feature';
@@ -53,6 +54,7 @@ export const createFeatures = (): Feature[] => [
   push,
   inbox,
   alerts(),
+  dashboard,
   audit,
   live(),
 ];

@@ -5,6 +5,7 @@ import { attendanceEndpoints } from '../attendance/contract';
 import { auditEndpoints } from '../audit/contract';
 import { authEndpoints } from '../auth/contract';
 import { checkpointEndpoints } from '../checkpoints/contract';
+import { dashboardEndpoints } from '../dashboard/contract';
 import { inboxEndpoints } from '../inbox/contract';
 import { incidentEndpoints } from '../incidents/contract';
 import { inviteEndpoints } from '../invites/contract';
@@ -46,6 +47,7 @@ export const contract = {
   ...pushEndpoints,
   ...inboxEndpoints,
   ...alertEndpoints,
+  ...dashboardEndpoints,
   ...auditEndpoints,
 };
 

@@ -1,0 +1,32 @@
+import type { DashboardFilters } from '@keyround/core/dashboard/contract';
+import { checkRange, type DateRange } from '@keyround/core/values/dateRange';
+import { plusDays } from '@keyround/core/values/time';
+import type { MemberContext } from '../platform/context';
+import { matching, notFound } from '../platform/database/conditions';
+import { dateAt } from '../platform/wallClock';
+import { visibleSites } from '../sites/readSites';
+
+const USUAL_PERIOD_DAYS = 30;
+
+/** What figures are counted over. With no site, all of the caller's. */
+export interface Scope extends DateRange {
+  site_id?: string;
+  /** The query is going to be grouped by `site_id`. */
+  bySite?: boolean;
+}
+
+export const sitesIn = (ctx: MemberContext, { site_id }: DashboardFilters) =>
+  visibleSites(ctx)
+    .clearSelect()
+    .where(matching({ id: site_id }));
+
+/** Checks the site and the period. Across time zones "today" is the latest one, so that no site's day is cut off. */
+export async function scopeOf(ctx: MemberContext, filters: DashboardFilters): Promise<Scope> {
+  const zones = await sitesIn(ctx, filters).select('timezone').distinct().execute();
+  if (filters.site_id && zones.length === 0) throw notFound();
+  const todays = zones.map(({ timezone }) => dateAt(ctx.now, timezone));
+  const to = filters.to ?? todays.sort().at(-1) ?? dateAt(ctx.now, 'UTC');
+  const scope = { site_id: filters.site_id, from: filters.from ?? plusDays(to, 1 - USUAL_PERIOD_DAYS), to };
+  checkRange(scope);
+  return scope;
+}
