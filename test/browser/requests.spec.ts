@@ -5,7 +5,18 @@ import { DESKTOP, test } from '../support/browser';
 import { printedPages } from '../support/printout';
 import { readQrCode } from '../support/readQrCode';
 import { resolveRequest, sendRequest, staffedWith } from '../support/requests';
-import { button, field, heading, inspect, radio, record, screen, sheet, takePhoto } from '../support/screen';
+import {
+  button,
+  field,
+  heading,
+  inspect,
+  radio,
+  record,
+  screen,
+  sheet,
+  tab,
+  takePhoto,
+} from '../support/screen';
 
 test('Acceptance check 12: a request becomes a work order, is resolved with it, and is rated', async ({
   server,
@@ -56,6 +67,7 @@ test('Acceptance check 12: a request becomes a work order, is resolved with it, 
   await button(occupant, 'Send rating').click();
   await expect(heading(occupant, 'Thanks for your rating')).toBeVisible();
   await button(occupant, 'Back').click();
+  await tab(occupant, 'Requests').click();
   await expect(record(occupant, 'The tap keeps dripping')).toContainText('Rated 4 of 5');
   await inspect(occupant, 'occupant-home');
   expect((await people.supervisor.call('listRequests')).items).toMatchObject([
