@@ -85,7 +85,6 @@ export const namedStay = stay.extend({
   user_name: z.string(),
   shift_name: z.string().nullable(),
 });
-export type NamedStay = z.output<typeof namedStay>;
 
 export const correction = z.object({
   id: reply.id,

@@ -49,18 +49,17 @@ async function isTodaysStay({ db, caller, now }: MemberContext) {
 }
 
 /** One row for each person, site and date, however often they came and went. */
-const unscheduledStays = async (ctx: MemberContext, filters: Filters) => {
+async function unscheduledStays(ctx: MemberContext, filters: Filters) {
   const period = periodOf(filters);
-  const stays = staysAt(ctx, filters)
+  return staysAt(ctx, filters)
     .where(period ? datedWithin('date', period) : await isTodaysStay(ctx))
     .where(sql<boolean>`roster_entry_id is null and not cancelled`)
     .distinctOn(['user_id', 'site_id', 'date'])
     .orderBy(sql`user_id, site_id, date, in_at desc`);
-  return { stays };
-};
+}
 
 export async function listBoard(ctx: MemberContext, input: Received<'listBoard'>) {
-  const { stays } = await unscheduledStays(ctx, input);
+  const stays = await unscheduledStays(ctx, input);
   const unscheduled = stays.select([
     'id',
     'user_id',
@@ -103,7 +102,7 @@ export async function listBoard(ctx: MemberContext, input: Received<'listBoard'>
 }
 
 export async function getBoardCounts(ctx: MemberContext, filters: Filters) {
-  const { stays } = await unscheduledStays(ctx, filters);
+  const stays = await unscheduledStays(ctx, filters);
   const count = sql<number>`count(*)`.as('count');
   const inState = <State extends BoardState>(state: State) =>
     sql<number>`count(*) filter (where state = ${sql.lit(state)})`.as(state);
