@@ -18,6 +18,7 @@ import type { Feature } from './platform/feature';
 import { mailDelivery } from './platform/mail/queue';
 import { pmPlans } from './pmPlans/feature';
 import { push } from './push/feature';
+import { reports } from './reports/feature';
 import { requests } from './requests/feature';
 import { roster } from './roster/feature';
 import { sites } from './sites/feature';
@@ -55,6 +56,7 @@ export const createFeatures = (): Feature[] => [
   inbox,
   alerts(),
   dashboard,
+  reports,
   audit,
   live(),
 ];

@@ -15,6 +15,7 @@ import { patrolRouteEndpoints } from '../patrolRoutes/contract';
 import { patrolEndpoints } from '../patrols/contract';
 import { pmPlanEndpoints } from '../pmPlans/contract';
 import { pushEndpoints } from '../push/contract';
+import { reportEndpoints } from '../reports/contract';
 import { requestEndpoints } from '../requests/contract';
 import { rosterEndpoints } from '../roster/contract';
 import { siteEndpoints } from '../sites/contract';
@@ -48,6 +49,7 @@ export const contract = {
   ...inboxEndpoints,
   ...alertEndpoints,
   ...dashboardEndpoints,
+  ...reportEndpoints,
   ...auditEndpoints,
 };
 

@@ -1,6 +1,7 @@
 import { isManager } from '@keyround/core/access/roles';
 import { checkRange, type DateRange } from '@keyround/core/values/dateRange';
-import { sql } from 'kysely';
+import type { Instant } from '@keyround/core/values/time';
+import { sql, type Expression } from 'kysely';
 import { leftEarly, needsSettling, shiftState, stayProblem } from '../attendance/conditions';
 import type { MemberContext } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
@@ -32,9 +33,20 @@ export function peopleIn(ctx: MemberContext, period: Period) {
   ))`);
 }
 
+/** For files, whose rows get added up. At two places, 22 days of 7 h 50 would come to 172.26 and not 172.33. */
+export const asHours = (ms: Expression<unknown>) => sql<string>`round((${ms}) / 3600000, 4)`;
+
+/** Of a `stay_parts` row named `part`, joined to its stay. The array has nulls. */
+export const flagsOfPart = (now: Instant) => sql`(stays.flags || array[
+  ${stayProblem(now)},
+  case when in_claimed or out_claimed then 'claimed' end,
+  case when part.roster_entry_id is null then 'unscheduled' end,
+  case when 'manager' in (in_source, out_source) then 'corrected' end
+])`;
+
 /**
  * All that counts towards the pay of the enclosing query's `users` row: a line for each part of a stay, each shift and
- * each day of leave. Timesheets, the payroll file and reports are sums of these, so they cannot disagree.
+ * each day of leave. Timesheets and the payroll file are sums of these, so they cannot disagree.
  */
 export function linesOfPerson(ctx: MemberContext, period: Period) {
   const siteIds = sitesOf(ctx, period);
@@ -43,12 +55,7 @@ export function linesOfPerson(ctx: MemberContext, period: Period) {
   return sql`(
     select part.date, part.site_id, inside_ms, outside_ms, unsettled_ms, 0 as scheduled_ms, 0 as late_ms, 0 as leave_ms,
       null::leave_kind as leave, part.position = 0 and ${needsSettling(ctx.now)} as to_settle,
-      stays.flags || array[
-        ${stayProblem(ctx.now)},
-        case when in_claimed or out_claimed then 'claimed' end,
-        case when part.roster_entry_id is null then 'unscheduled' end,
-        case when 'manager' in (in_source, out_source) then 'corrected' end
-      ] as flags
+      ${flagsOfPart(ctx.now)} as flags
     from stay_parts part join stays on stays.org_id = part.org_id and stays.id = part.stay_id
     where ${counted('part')}
     union all

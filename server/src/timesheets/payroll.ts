@@ -1,8 +1,10 @@
 import type { LeaveKind } from '@keyround/core/roster/records';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
-import { CSV_BATCH_ROWS, csvDownload } from '../platform/csv/csvDownload';
-import { linesOfPerson, peopleIn, type Period } from './lines';
+import { csvDownload } from '../platform/csv/csvDownload';
+import { inTurn } from '../platform/database/batches';
+import { isAnyOf } from '../platform/database/conditions';
+import { asHours, linesOfPerson, peopleIn, type Period } from './lines';
 
 type PayrollDay = Record<`${'scheduled' | 'inside' | 'outside' | 'unsettled' | 'leave'}_hours`, string> & {
   date: string;
@@ -12,17 +14,18 @@ type PayrollDay = Record<`${'scheduled' | 'inside' | 'outside' | 'unsettled' | '
   flags: string;
 };
 
-// Payroll adds these rows up. At two places, 22 days of 7 h 50 would come to 172.26 and not 172.33.
-const hours = (ms: string) => sql.raw(`round(sum(${ms}_ms) / 3600000, 4) as ${ms}_hours`);
+const hours = (kind: string) => sql`${asHours(sql.raw(`sum(${kind}_ms)`))} as ${sql.raw(kind)}_hours`;
 
 /** A row for each person, date and site. */
-function payrollDays(ctx: MemberContext, period: Period) {
+function payrollDays(ctx: MemberContext, period: Period, userIds: string[]) {
   const days = sql<PayrollDay>`(
     select date, site_id, ${sql.join(['scheduled', 'inside', 'outside', 'unsettled', 'leave'].map(hours))},
       max(leave) as leave, string_agg(array_to_string(flags, ' '), ' ') as flags
     from ${linesOfPerson(ctx, period)} as line group by date, site_id
   )`;
-  return peopleIn(ctx, period)
+  return ctx.db
+    .selectFrom('users')
+    .where(isAnyOf('users.id', userIds))
     .crossJoinLateral(days.as('day'))
     .leftJoin('sites', (join) =>
       join.onRef('sites.org_id', '=', 'users.org_id').onRef('sites.id', '=', 'day.site_id'),
@@ -32,26 +35,39 @@ function payrollDays(ctx: MemberContext, period: Period) {
     .orderBy(sql`users.sort_name, users.id, day.date, sites.sort_name`);
 }
 
+const PEOPLE_PER_BATCH = 10;
+
+async function* everyDay(ctx: MemberContext, period: Period, userIds: string[]) {
+  for (let start = 0; start < userIds.length; start += PEOPLE_PER_BATCH)
+    yield* await inTurn(() =>
+      payrollDays(ctx, period, userIds.slice(start, start + PEOPLE_PER_BATCH)).execute(),
+    );
+}
+
 const flagList = (flags: string) => [...new Set(flags.split(' ').filter(Boolean))].sort().join(' ');
 
 // Headings and codes are the same in every language, because payroll programs are set up to import by them.
-export const downloadPayroll = (ctx: MemberContext, period: Period) =>
-  Promise.resolve(
-    csvDownload(
-      `payroll-${period.from}-${period.to}.csv`,
-      [
-        { header: 'Staff number', text: (day) => day.staff_number },
-        { header: 'Name', text: (day) => day.name },
-        { header: 'Date', text: (day) => day.date },
-        { header: 'Site', text: (day) => day.site_name },
-        { header: 'Scheduled hours', number: (day) => day.scheduled_hours },
-        { header: 'Hours inside shift', number: (day) => day.inside_hours },
-        { header: 'Hours outside shift', number: (day) => day.outside_hours },
-        { header: 'Unsettled hours', number: (day) => day.unsettled_hours },
-        { header: 'Leave', text: (day) => day.leave },
-        { header: 'Leave hours', number: (day) => day.leave_hours },
-        { header: 'Flags', text: (day) => flagList(day.flags) },
-      ],
-      payrollDays(ctx, period).stream(CSV_BATCH_ROWS),
-    ),
+export async function downloadPayroll(ctx: MemberContext, period: Period) {
+  const people = await peopleIn(ctx, period)
+    .select('id')
+    .orderBy(sql`sort_name, id`)
+    .execute();
+  const userIds = people.map(({ id }) => id);
+  return csvDownload(
+    `payroll-${period.from}-${period.to}.csv`,
+    [
+      { header: 'Staff number', text: (day) => day.staff_number },
+      { header: 'Name', text: (day) => day.name },
+      { header: 'Date', text: (day) => day.date },
+      { header: 'Site', text: (day) => day.site_name },
+      { header: 'Scheduled hours', number: (day) => day.scheduled_hours },
+      { header: 'Hours inside shift', number: (day) => day.inside_hours },
+      { header: 'Hours outside shift', number: (day) => day.outside_hours },
+      { header: 'Unsettled hours', number: (day) => day.unsettled_hours },
+      { header: 'Leave', text: (day) => day.leave },
+      { header: 'Leave hours', number: (day) => day.leave_hours },
+      { header: 'Flags', text: (day) => flagList(day.flags) },
+    ],
+    everyDay(ctx, period, userIds),
   );
+}

@@ -5,7 +5,7 @@ import type { MemberContext } from '../platform/context';
 import { holdsText, isAnyOf, matching } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
 import { inOrganization } from '../platform/scope';
-import { endOfDay, startOfDay } from '../platform/wallClock';
+import { onSiteDates } from '../sites/onSiteDates';
 import {
   countsForCompliance,
   isOpenOrder,
@@ -18,7 +18,11 @@ import { orderSummaries } from './readOrders';
 
 const MANY_ASSETS = 200;
 
-const dateColumns = { created: 'work_orders.created_at', completed: 'completed_at', planned: 'plan_date' };
+const dateColumns = {
+  created: 'work_orders.created_at',
+  completed: 'work_orders.completed_at',
+  planned: 'plan_date',
+} as const;
 const datedBy = ({ dated, compliance }: OrderFilters) => dated ?? (compliance ? 'planned' : 'created');
 
 const sortKeys = {
@@ -58,18 +62,12 @@ async function fallsInRange({ db, caller }: MemberContext, filters: OrderFilters
   const { from = '1800-01-01', to = '2199-12-31' } = filters;
   const dated = datedBy(filters);
   if (dated === 'planned') return sql<boolean>`plan_date between ${from} and ${to}`;
-  const zones = await db
+  const sites = await db
     .selectFrom('sites')
-    .select(['timezone', sql<string[]>`array_agg(id)`.as('ids')])
+    .select(['id', 'timezone'])
     .where(inOrganization(caller, 'sites'))
-    .groupBy('timezone')
     .execute();
-  const column = sql.ref(dateColumns[dated]);
-  const inZones = zones.map(
-    ({ timezone, ids }) =>
-      sql`(${isAnyOf('work_orders.site_id', ids)} and ${column} between ${startOfDay(from, timezone)} and ${endOfDay(to, timezone)})`,
-  );
-  return sql<boolean>`(${sql.join([sql`false`, ...inZones], sql` or `)})`;
+  return onSiteDates(dateColumns[dated], { from, to }, sites);
 }
 
 const whether = (wanted: boolean | undefined, condition: Expression<boolean>) =>

@@ -2,8 +2,8 @@ import { stringify } from 'csv-stringify/sync';
 import { Readable } from 'node:stream';
 import { Download } from '../http/download';
 
-/** Rows read from the database, and written out, at a time. Pass it to the query's `stream`. */
-export const CSV_BATCH_ROWS = 1000;
+/** Rows written out at a time. */
+const CSV_BATCH_ROWS = 1000;
 
 /** A `number` column may hold decimal text, which is written as it is. */
 export type CsvColumn<Row> = { header: string } & (

@@ -1,0 +1,32 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { readPage } from './paging';
+
+const BATCH_ROWS = 1000;
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Bulk reads run one at a time, so that any number of downloads takes one connection from other requests. */
+export function inTurn<Result>(read: () => Promise<Result>) {
+  const result = lastTurn.then(read);
+  lastTurn = Promise.allSettled([result]).then(() => undefined);
+  return result;
+}
+
+/**
+ * All of a query's rows, for a download. Each batch is a statement of its own, so no connection waits for a slow
+ * reader, as it would with a cursor. An index should give the order.
+ */
+export async function* everyRow<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  order: Parameters<typeof readPage<DB, Table, Row>>[2],
+) {
+  const batchAfter = (cursor?: string) => inTurn(() => readPage(query, { limit: BATCH_ROWS, cursor }, order));
+  let batch = await batchAfter();
+  while (batch.next_cursor) {
+    // PostgreSQL works on the next batch while this one is written out.
+    const next = batchAfter(batch.next_cursor);
+    yield* batch.items;
+    batch = await next;
+  }
+  yield* batch.items;
+}

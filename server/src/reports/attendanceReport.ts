@@ -1,0 +1,136 @@
+import { boardStates, type BoardState } from '@keyround/core/attendance/records';
+import { MINUTE_MS } from '@keyround/core/values/time';
+import { sql } from 'kysely';
+import { boardShifts } from '../attendance/board';
+import { leftEarly, shiftState } from '../attendance/conditions';
+import { countAll } from '../dashboard/figures';
+import type { MemberContext } from '../platform/context';
+import { isAnyOf, matching } from '../platform/database/conditions';
+import { PLAN_EACH_TIME } from '../platform/database/connect';
+import { lookUp } from '../platform/database/lookUp';
+import { atOwnSites, inOrganization } from '../platform/scope';
+import { datedWithin } from '../roster/scope';
+import { asHours, flagsOfPart } from '../timesheets/lines';
+import { countIn, countsBy } from './counting';
+import { inOrder, serveReport, type ReportScope } from './report';
+
+type Line = Record<'id' | 'site_id' | 'user_id' | 'date' | 'starts_at', string> &
+  Record<'name' | 'ends_at', string | null> & { listed: boolean };
+
+// With no WHERE of their own, the two halves are merged straight from their indexes.
+const shiftsAndUnscheduledStays = sql<Line>`(
+  select org_id, id, site_id, user_id, date, true as rostered, true as listed,
+    name, starts_at, ends_at, grace_min, on_leave, arrived_at, left_at
+  from roster_entries
+  union all
+  select org_id, id, site_id, user_id, date, false, roster_entry_id is null and not cancelled,
+    null::text, in_at, null::timestamptz, null::integer, false, null::timestamptz, null::timestamptz
+  from stays
+)`;
+
+type Worked = Record<'in_at' | 'out_at', string | null> &
+  Record<'worked_hours' | 'unsettled_hours', string> & { stays: number };
+
+function rows({ db, caller, now }: MemberContext, scope: ReportScope) {
+  const worked = sql<Worked>`(
+    select count(*) as stays, min(in_at) as in_at, case when count(out_at) = count(*) then max(out_at) end as out_at,
+      ${asHours(sql`coalesce(sum(inside_ms + outside_ms), 0)`)} as worked_hours,
+      ${asHours(sql`coalesce(sum(unsettled_ms), 0)`)} as unsettled_hours,
+      string_agg(array_to_string(${flagsOfPart(now)}, ' '), ' ') as flags
+    from (
+      select * from stay_parts where rostered and roster_entry_id = roster_entries.id
+      union all
+      select * from stay_parts where not rostered and org_id = roster_entries.org_id and stay_id = roster_entries.id
+    ) as part join stays on stays.org_id = part.org_id and stays.id = part.stay_id
+  )`;
+  const status = sql<BoardState>`(case when rostered then ${shiftState(now)} else 'unscheduled' end)`;
+  const scheduledMs = sql`case when ${status} in ('unscheduled', 'on_leave') then 0
+    else extract(epoch from ends_at - starts_at) * 1000 end`;
+  const flags = sql<string[]>`array(
+    select distinct flag
+    from unnest(string_to_array(worked.flags, ' ') || case when ${leftEarly} then 'early_leave' end) as flag
+    where flag not in ('', 'unscheduled') order by flag
+  )`;
+  const lines = db
+    // Under this name, the conditions on shifts apply to it.
+    .selectFrom(shiftsAndUnscheduledStays.as('roster_entries'))
+    .crossJoinLateral(worked.as('worked'))
+    .select(['id', 'site_id', 'user_id', 'date', 'name as shift_name', 'ends_at'])
+    .select(['in_at', 'out_at', 'stays', 'worked_hours', 'unsettled_hours'])
+    .select([
+      lookUp('users', 'name', 'roster_entries.user_id').$notNull().as('user_name'),
+      lookUp('users', 'staff_number', 'roster_entries.user_id').$notNull().as('staff_number'),
+      status.as('status'),
+      sql<string | null>`case when rostered then starts_at end`.as('starts_at'),
+      sql<number | null>`trunc(date_part('epoch', arrived_at - starts_at) / 60)::integer`.as('arrival_min'),
+      asHours(scheduledMs).as('scheduled_hours'),
+      flags.as('flags'),
+    ])
+    .where(sql<boolean>`listed`)
+    .where(atOwnSites(caller, 'roster_entries'))
+    .where(matching({ site_id: scope.site_id }))
+    .where(datedWithin('date', scope));
+  return inOrder(lines, { by: ['date', 'roster_entries.starts_at', 'id'] });
+}
+
+export const inMinutes = (ms: number) => Math.round(ms / MINUTE_MS);
+
+async function totals(ctx: MemberContext, scope: ReportScope) {
+  const { db, caller, now } = ctx;
+  const siteIds = scope.sites.map(({ id }) => id);
+  const inScope = (table: string) =>
+    sql<boolean>`${inOrganization(caller, table)} and ${isAnyOf('site_id', siteIds)} and ${datedWithin('date', scope)}`;
+  const [shifts, time] = await Promise.all([
+    boardShifts(ctx, scope)
+      .modifyFront(sql.raw(PLAN_EACH_TIME))
+      .select([shiftState(now).as('state'), leftEarly.as('left_early'), countAll.as('count')])
+      .select(sql<number>`date_part('epoch', sum(ends_at - starts_at)) * 1000`.as('length_ms'))
+      .groupBy(['state', 'left_early'])
+      .execute(),
+    db
+      .selectFrom('stay_parts')
+      .select([
+        sql<number>`coalesce(sum(inside_ms + outside_ms), 0)::bigint`.as('worked_ms'),
+        sql<number>`coalesce(sum(unsettled_ms), 0)::bigint`.as('unsettled_ms'),
+        sql<number>`(select count(*) from stays where ${inScope('stays')} and roster_entry_id is null and not cancelled)`.as(
+          'unscheduled',
+        ),
+      ])
+      .where(inScope('stay_parts'))
+      .executeTakeFirstOrThrow(),
+  ]);
+  const scheduledMs = shifts.reduce((sum, each) => sum + (each.state === 'on_leave' ? 0 : each.length_ms), 0);
+  return {
+    rows: countIn(shifts) + time.unscheduled,
+    by_status: { ...countsBy(shifts, 'state', boardStates), unscheduled: time.unscheduled },
+    early_leaves: countIn(shifts, (each) => each.left_early),
+    scheduled_min: inMinutes(scheduledMs),
+    worked_min: inMinutes(time.worked_ms),
+    unsettled_min: inMinutes(time.unsettled_ms),
+  };
+}
+
+export const getAttendanceReport = serveReport({
+  type: 'attendance',
+  rows,
+  totals,
+  columns: (site) => [
+    { header: 'Date', text: (row) => row.date },
+    { header: 'Site', text: site.name },
+    { header: 'Name', text: (row) => row.user_name },
+    { header: 'Staff number', text: (row) => row.staff_number },
+    { header: 'Status', text: (row) => row.status },
+    { header: 'Shift', text: (row) => row.shift_name },
+    { header: 'Shift start', text: (row) => site.time(row, row.starts_at) },
+    { header: 'Shift end', text: (row) => site.time(row, row.ends_at) },
+    { header: 'Check-in', text: (row) => site.time(row, row.in_at) },
+    { header: 'Check-out', text: (row) => site.time(row, row.out_at) },
+    { header: 'Stays', number: (row) => row.stays },
+    { header: 'Minutes after start', number: (row) => row.arrival_min },
+    { header: 'Scheduled hours', number: (row) => row.scheduled_hours },
+    { header: 'Worked hours', number: (row) => row.worked_hours },
+    { header: 'Unsettled hours', number: (row) => row.unsettled_hours },
+    { header: 'Flags', text: (row) => row.flags.join(' ') },
+    { header: 'Time zone', text: site.zone },
+  ],
+});

@@ -1,0 +1,73 @@
+import { sql, type Expression, type NotNull } from 'kysely';
+import { countAll, ordersIn } from '../dashboard/figures';
+import type { MemberContext } from '../platform/context';
+import { lookUp } from '../platform/database/lookUp';
+import { onSiteDates } from '../sites/onSiteDates';
+import { isOpenOrder } from '../workOrders/conditions';
+import { inOrder, serveReport, type ReportScope } from './report';
+
+export const ordersDoneIn = (ctx: MemberContext, scope: ReportScope) =>
+  ordersIn(ctx, scope).where(onSiteDates('work_orders.completed_at', scope, scope.sites));
+
+export const listedOrders = (ctx: MemberContext, scope: ReportScope) =>
+  ordersDoneIn(ctx, scope)
+    .select(['id', 'site_id', 'number', 'source', 'completed_at'])
+    .select(lookUp('assets', 'name', 'work_orders.asset_id').as('asset_name'))
+    .$narrowType<{ completed_at: NotNull }>();
+
+// An order's cost is rounded once, as a whole. Labour takes the odd fraction of a coin, so that the two always add up.
+const partsCost = sql<string>`round(parts_cost, scale(cost))`;
+const labourCost = sql<string>`cost - ${partsCost}`;
+const sumOf = (amount: Expression<unknown>) => sql<string>`coalesce(sum(${amount}), 0)`;
+
+function rows(ctx: MemberContext, scope: ReportScope) {
+  const orders = listedOrders(ctx, scope)
+    .select(['title', 'labour_hours', 'labour_rate', 'cost'])
+    .select([
+      labourCost.as('labour_cost'),
+      partsCost.as('parts_cost'),
+      lookUp('assets', 'code', 'work_orders.asset_id').as('asset_code'),
+      lookUp('users', 'name', 'work_orders.assignee_id').as('assignee_name'),
+    ]);
+  return inOrder(orders, { by: ['completed_at', 'number'] });
+}
+
+function totals(ctx: MemberContext, scope: ReportScope) {
+  const spent = ordersIn(ctx, scope).select(sumOf(sql`cost`).as('cost'));
+  const cancelled = spent
+    .where(onSiteDates('work_orders.closed_at', scope, scope.sites))
+    .where('completed_at', 'is', null);
+  return ordersDoneIn(ctx, scope)
+    .select([
+      countAll.as('rows'),
+      sumOf(sql`labour_hours`).as('labour_hours'),
+      sumOf(labourCost).as('labour_cost'),
+      sumOf(partsCost).as('parts_cost'),
+      sumOf(sql`cost`).as('cost'),
+      sql<string>`${cancelled}`.as('cancelled_cost'),
+      sql<string>`${spent.where(isOpenOrder)}`.as('open_cost'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export const getCostReport = serveReport({
+  type: 'maintenance-cost',
+  rows,
+  totals,
+  columns: (site) => [
+    { header: 'Completed', text: (order) => site.time(order, order.completed_at) },
+    { header: 'Site', text: site.name },
+    { header: 'Work order', number: (order) => order.number },
+    { header: 'Title', text: (order) => order.title },
+    { header: 'Source', text: (order) => order.source },
+    { header: 'Asset code', text: (order) => order.asset_code },
+    { header: 'Asset', text: (order) => order.asset_name },
+    { header: 'Assignee', text: (order) => order.assignee_name },
+    { header: 'Labour hours', number: (order) => order.labour_hours },
+    { header: 'Labour rate', number: (order) => order.labour_rate },
+    { header: 'Labour cost', number: (order) => order.labour_cost },
+    { header: 'Parts cost', number: (order) => order.parts_cost },
+    { header: 'Cost', number: (order) => order.cost },
+    { header: 'Time zone', text: site.zone },
+  ],
+});

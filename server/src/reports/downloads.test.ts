@@ -1,0 +1,41 @@
+import { describeRequest } from '@keyround/core/api/request';
+import { addManyIncidents } from '@keyround/test/support/manyIncidents';
+import { serverForFile } from '@keyround/test/support/serverForFile';
+import { sql } from 'kysely';
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { expect, test } from 'vitest';
+
+const ROWS = 4500;
+const MORE_THAN_THE_POOL = 12;
+
+const server = await serverForFile();
+
+test('stalled downloads hold no connection, and one that resumes still gets each row once', async () => {
+  const organization = await server.organization();
+  const { admin } = organization;
+  // Far more than the sockets' buffers take.
+  await addManyIncidents(server, organization, ROWS, { date: '2027-01-12', filler: '.'.repeat(3000) });
+  const { path } = describeRequest('getIncidentReport', {
+    from: '2027-01-12',
+    to: '2027-01-12',
+    format: 'csv',
+  });
+  const headers = { authorization: `Bearer ${admin.tokens.access_token}` };
+  const [resumed, ...abandoned] = await Promise.all(
+    Array.from(
+      { length: MORE_THAN_THE_POOL },
+      async () => (await once(get(server.url + path, { headers, agent: false }), 'response'))[0],
+    ),
+  );
+
+  const busy = sql`select from pg_stat_activity
+    where datname = current_database() and state <> 'idle' and pid <> pg_backend_pid() and query like '%reporter_name%'`;
+  await expect.poll(async () => (await busy.execute(server.db)).rows, { timeout: 20_000 }).toEqual([]);
+  expect((await admin.call('getDashboard')).open_incidents).toBe(ROWS);
+
+  for (const response of abandoned) response.destroy();
+  const cases = (await text(resumed)).match(/Case \d+/g);
+  expect([cases.length, new Set(cases).size]).toEqual([ROWS, ROWS]);
+});
