@@ -56,6 +56,7 @@ export function openLiveChannel(api: SignedApi, listeners: Listeners) {
   });
   socket.on('change', listeners.change);
   socket.on('notice', listeners.notice);
+  socket.on('progress', listeners.progress);
   socket.on('disconnect', () => onLost(false));
   socket.on('connect_error', ({ message }) => onLost(message === 'unauthenticated'));
   void connect();

@@ -1,4 +1,5 @@
 import { recordTypes } from '@keyround/core/api/recordTypes';
+import type { Progress } from '@keyround/core/live/protocol';
 import type { PushPayload } from '@keyround/core/push/pushService';
 import { useEffect } from 'react';
 import { useSession } from '../session/useSession';
@@ -14,6 +15,8 @@ const isDown = createSignal(false);
 
 /** The notice that last came down the socket. */
 export const latestNotice = createSignal<PushPayload | null>(null);
+
+export const latestProgress = createSignal<Progress | null>(null);
 
 /** Whether the socket is down, so that screens are only as fresh as the last poll. */
 export const useIsLiveDown = () => useSignal(isDown);
@@ -44,6 +47,7 @@ export function useLiveChannel() {
       },
       change: ({ type }) => changed([type]),
       notice: (payload) => latestNotice.set(payload),
+      progress: (progress) => latestProgress.set(progress),
       lost: () => void (stopFallback ??= startFallback()),
     });
     return () => {

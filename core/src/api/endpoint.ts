@@ -15,6 +15,8 @@ export interface Endpoint {
   permission: Permission | 'public' | 'account';
   /** The query of a GET or DELETE, else the body. */
   input?: z.ZodObject;
+  /** Those fields of a body that travel in the query instead. */
+  inQuery?: readonly string[];
   reply: z.ZodType;
   /** Of a first success; 200 unless given. */
   status?: 201 | 202;
@@ -29,6 +31,9 @@ export interface Endpoint {
 export type Endpoints = Record<string, Endpoint>;
 
 export const takesBody = ({ method }: Endpoint) => method !== 'GET' && method !== 'DELETE';
+
+export const isInQuery = (endpoint: Endpoint, field: string) =>
+  !takesBody(endpoint) || (endpoint.inQuery?.includes(field) ?? false);
 
 export const pathParameters = ({ path }: Endpoint) =>
   [...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => name as string);

@@ -5,6 +5,7 @@ import { catalogue } from '../problems/catalogue';
 import {
   API_PREFIX,
   inputSchema,
+  isInQuery,
   pathParameters,
   takesBody,
   type Endpoint,
@@ -32,20 +33,24 @@ function parameters(endpoint: Endpoint) {
     required: true,
     schema: { type: 'string' },
   }));
-  if (takesBody(endpoint)) return inPath;
   const { properties = {}, required = [] } = jsonSchema(inputSchema(endpoint), 'input');
-  const inQuery = Object.entries(properties).map(([name, schema]) => ({
-    name,
-    in: 'query',
-    required: required.includes(name),
-    schema,
-  }));
+  const inQuery = Object.entries(properties)
+    .filter(([name]) => isInQuery(endpoint, name))
+    .map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+    }));
   return [...inPath, ...inQuery];
 }
 
 function requestBody(endpoint: Endpoint) {
   const { upload } = endpoint;
-  const schema = jsonSchema(inputSchema(endpoint), 'input');
+  const inBody = Object.entries<z.ZodType>(inputSchema(endpoint).shape).filter(
+    ([name]) => !isInQuery(endpoint, name),
+  );
+  const schema = jsonSchema(z.object(Object.fromEntries(inBody)), 'input');
   const asJson = { 'application/json': { schema } };
   if (!upload) return { content: asJson };
   const fields = upload.optional ? { record: schema } : schema.properties;

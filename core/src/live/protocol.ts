@@ -13,10 +13,18 @@ export const liveAuth = z.object({
   site_ids: input.ids(MAX_SITES_NAMED).optional(),
 });
 
+/** How far a long write has got, told only to the person who sent it. */
+export interface Progress {
+  client_id?: string;
+  done: number;
+  total: number;
+}
+
 /** What the server tells a socket. A socket tells the server nothing. */
 export interface LiveEvents {
   /** Once joined, and again whenever events may have been missed. */
   ready: () => void;
   change: (record: { type: RecordType; id: string }) => void;
   notice: (payload: PushPayload) => void;
+  progress: (progress: Progress) => void;
 }

@@ -15,7 +15,7 @@ export interface ErrorBody {
 export class Problem extends Error {
   readonly code: ProblemCode;
   readonly details: Details;
-  private readonly fields?: Record<string, Problem>;
+  readonly fields?: Record<string, Problem>;
 
   constructor(code: ProblemCode, details: Details = {}, fields?: Record<string, Problem>) {
     super(code);

@@ -1,6 +1,8 @@
 import type { Change } from '@keyround/core/audit/contract';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../platform/context';
+import { insertRows } from '../platform/database/manyRows';
+import type { Json } from '../platform/database/schema.generated';
 import type { Events } from '../platform/events';
 import { changesBetween } from './changes';
 
@@ -13,35 +15,42 @@ function actionOf({ before, after }: Events['record.audited']) {
   return after ? 'changed' : 'removed';
 }
 
-export async function writeEntry({ db, now }: Context, event: Events['record.audited']) {
-  const { type, before, after } = event;
+function rowsOf({ now }: Context, event: Events['record.audited']) {
+  const { type, before, after, orgId: org_id } = event;
   const changes = changesBetween(before, after);
-  if (before && after && changes.length === 0) return;
-  const contactDetails = changes.filter(({ field }) => type === 'user' && CONTACT_FIELDS.includes(field));
-  const id = randomUUID();
-  await db
-    .insertInto('audit_entries')
-    .values({
-      org_id: event.orgId,
-      id,
-      at: now,
-      actor_id: event.actorId,
-      action: actionOf(event),
-      record_type: type,
-      record_id: event.id,
-      site_id: (after ?? before)?.site_id as string | undefined,
-      label: event.label,
-      changes: JSON.stringify(
-        changes.map((each) => (contactDetails.includes(each) ? withoutValues(each) : each)),
-      ),
-    })
-    .execute();
-  if (contactDetails.length === 0) return;
-  await db
-    .insertInto('audit_contact_details')
-    .values({ org_id: event.orgId, entry_id: id, user_id: event.id, changes: JSON.stringify(contactDetails) })
-    .execute();
+  if (before && after && changes.length === 0) return [];
+  const personal = changes.filter(({ field }) => type === 'user' && CONTACT_FIELDS.includes(field));
+  const entry = {
+    org_id,
+    id: randomUUID(),
+    at: now,
+    actor_id: event.actorId,
+    action: actionOf(event),
+    record_type: type,
+    record_id: event.id,
+    site_id: (after ?? before)?.site_id as string | undefined,
+    label: event.label,
+    changes: changes.map((each) => (personal.includes(each) ? withoutValues(each) : each)) as Json,
+  } as const;
+  const contactDetails = { org_id, entry_id: entry.id, user_id: event.id, changes: personal as Json };
+  return { entry, contactDetails: personal.length > 0 ? [contactDetails] : [] };
 }
+
+export async function writeEntries(ctx: Context, events: Events['records.audited']) {
+  const rows = events.flatMap((event) => rowsOf(ctx, event));
+  await insertRows(
+    ctx,
+    'audit_entries',
+    rows.map(({ entry }) => entry),
+  );
+  await insertRows(
+    ctx,
+    'audit_contact_details',
+    rows.flatMap(({ contactDetails }) => contactDetails),
+  );
+}
+
+export const writeEntry = (ctx: Context, event: Events['record.audited']) => writeEntries(ctx, [event]);
 
 export const eraseContactDetails = ({ db }: Context, { userId }: Events['user.deleted']) =>
   db.deleteFrom('audit_contact_details').where('user_id', '=', userId).execute();

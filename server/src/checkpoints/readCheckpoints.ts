@@ -6,7 +6,7 @@ import { readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 
 /** Only managers get the codes: with them, a round could be scanned from a chair. */
-const visibleCheckpoints = ({ db, caller }: MemberContext) =>
+export const visibleCheckpoints = ({ db, caller }: MemberContext) =>
   db
     .selectFrom('checkpoints')
     .select(['id', 'site_id', 'name', 'lat', 'lng', 'instruction', 'archived'])

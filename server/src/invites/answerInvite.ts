@@ -31,11 +31,21 @@ async function takeOwnInvite(ctx: AccountContext, id: string) {
   return invite;
 }
 
-async function join(ctx: Context, id: string, { org_id, role, site_ids, invited_by }: Selectable<Invites>) {
+async function join(ctx: Context, id: string, invite: Selectable<Invites>) {
+  const { org_id, role, site_ids, invited_by, staff_number, labour_rate } = invite;
+  const ownOrInvited = (column: 'name' | 'phone') =>
+    sql<string>`coalesce(nullif(${sql.ref(column)}, ''), ${invite[column]})`;
   await lockOrganization(ctx, org_id);
   await ctx.db
     .updateTable('users')
-    .set({ org_id, role })
+    .set({
+      org_id,
+      role,
+      staff_number,
+      labour_rate,
+      name: ownOrInvited('name'),
+      phone: ownOrInvited('phone'),
+    })
     .where('id', '=', id)
     .where('org_id', 'is', null)
     .returning('id')

@@ -18,15 +18,17 @@ import { announceInvite } from './events';
 import { inviteLetter } from './inviteLetter';
 import { getInvite } from './readInvites';
 
-type Draft = Pick<Received<'createInvite'>, 'email' | 'role' | 'site_ids' | 'language'> & { id: string };
+type Draft = Pick<Received<'createInvite'>, 'email' | 'role' | 'site_ids' | 'language'> &
+  Pick<Received<'editUser'>, 'id' | 'name' | 'phone' | 'staff_number' | 'labour_rate'>;
 
 /** Each takes the place of the organization's earlier invite to that address, whose link stops working. */
-async function send(ctx: MemberContext, drafts: Draft[]) {
+export async function sendInvites(ctx: MemberContext, drafts: Draft[]) {
   const { db, caller, settings, now } = ctx;
   await spendInvites(ctx, drafts.length);
   const organization = await readOrganization(ctx, { id: caller.orgId });
   const sender = caller.name ? `${caller.name} (${caller.email})` : caller.email;
-  for (const { id, email, role, site_ids, language = ctx.language } of drafts) {
+  for (const { id, email, role, site_ids, language = ctx.language, ...details } of drafts) {
+    const { name, phone, staff_number, labour_rate } = details;
     const token = randomToken();
     const invite = {
       org_id: caller.orgId,
@@ -35,6 +37,10 @@ async function send(ctx: MemberContext, drafts: Draft[]) {
       role,
       site_ids,
       language,
+      name,
+      phone,
+      staff_number,
+      labour_rate,
       token_hash: secretHash(settings, token),
       invited_by: caller.id,
       created_at: now,
@@ -68,7 +74,7 @@ export async function createInvite(ctx: MemberContext, input: Received<'createIn
   await checkSites(ctx, input.site_ids);
   if ((await withoutMembers(ctx, [input.email])).length === 0) throw new Problem('already_member');
   const id = newRecordId(input);
-  await send(ctx, [{ ...input, id }]);
+  await sendInvites(ctx, [{ ...input, id }]);
   return id;
 }
 
@@ -76,7 +82,7 @@ export async function createInvites(ctx: MemberContext, input: Received<'createI
   await checkSites(ctx, input.site_ids);
   const named = [...new Set(input.emails)];
   const emails = await withoutMembers(ctx, named);
-  await send(
+  await sendInvites(
     ctx,
     emails.map((email) => ({ ...input, email, id: randomUUID() })),
   );
@@ -84,7 +90,7 @@ export async function createInvites(ctx: MemberContext, input: Received<'createI
 }
 
 export async function resendInvite(ctx: MemberContext, { id }: Received<'resendInvite'>) {
-  await send(ctx, [await getInvite(ctx, { id })]);
+  await sendInvites(ctx, [await getInvite(ctx, { id })]);
   return id;
 }
 

@@ -1,9 +1,11 @@
 import type { RecordType } from '@keyround/core/api/recordTypes';
+import type { Progress } from '@keyround/core/live/protocol';
 import type { PushPayload } from '@keyround/core/push/pushService';
 
 export interface Telling {
   change?: { type: RecordType; id: string };
   notice?: PushPayload;
+  progress?: Progress;
 }
 
 declare module '../platform/events' {

@@ -47,11 +47,12 @@ export function serveSockets(server: HttpServer, newContext: () => Context) {
   });
 
   return {
-    tell(rooms: string[], { change, notice }: Telling) {
+    tell(rooms: string[], { change, notice, progress }: Telling) {
       // Socket.IO takes no rooms to mean everyone.
       if (rooms.length === 0) return;
       if (change) io.to(rooms).emit('change', { type: change.type, id: change.id });
       if (notice) io.to(rooms).emit('notice', notice);
+      if (progress) io.to(rooms).emit('progress', progress);
     },
     askToRefetch: () => io.emit('ready'),
     /** Closes the sockets, of one person or of all, whose session, role or sites are not what they joined with. */

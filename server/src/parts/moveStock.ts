@@ -14,7 +14,7 @@ interface Move extends Pick<StockMove, 'kind' | 'delta'> {
   at?: string;
 }
 
-/** The only way that a quantity changes, so it always equals the sum of its moves. The part must be locked. */
+/** A quantity changes only together with a move, so it always equals their sum. The part must be locked. */
 export async function recordMove({ db, caller, now }: MemberContext, part: Part, move: Move) {
   const qty = stockAfter(part, move.delta);
   if (qty instanceof Problem) throw qty;

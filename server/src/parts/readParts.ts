@@ -5,7 +5,7 @@ import { holdsText, matching, notFound } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
 import { inOrganization } from '../platform/scope';
 
-const visibleParts = ({ db, caller }: MemberContext) =>
+export const visibleParts = ({ db, caller }: MemberContext) =>
   db.selectFrom('parts').where(inOrganization(caller, 'parts'));
 const onePart = (ctx: MemberContext, id: string) => visibleParts(ctx).selectAll().where('id', '=', id);
 

@@ -14,6 +14,8 @@ export interface Adapters {
   clock: Clock;
   mailer: Mailer;
   files: Files;
+  /** Node's arguments for the process that reads spreadsheets. */
+  sheetReader: string[];
   /** Takes the pushes where the settings name no gateway. */
   push?: PushSender;
 }

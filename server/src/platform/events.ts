@@ -25,4 +25,6 @@ export interface Events {
     before: Record<string, unknown> | null;
     after: Record<string, unknown> | null;
   };
+  /** The same for many at once. */
+  'records.audited': Events['record.audited'][];
 }

@@ -5,4 +5,5 @@ import { dirname, join } from 'node:path';
 const serverDir = dirname(createRequire(import.meta.url).resolve('@keyround/server/package.json'));
 
 export const MIGRATIONS_DIR = join(serverDir, 'migrations');
+export const SHEET_READER = join(serverDir, 'dist/sheetReader.js');
 export const BROWSER_APP_DIR = join(serverDir, '../web/dist');

@@ -2,10 +2,12 @@ import { systemClock } from '@keyround/core/values/time';
 import type { Adapters } from './context';
 import { diskFiles } from './files/diskFiles';
 import { smtpMailer } from './mail/mailer';
+import { SHEET_READER } from './paths';
 import type { Settings } from './settings';
 
 export const realAdapters = (settings: Settings): Adapters => ({
   clock: systemClock,
   mailer: smtpMailer(settings),
+  sheetReader: [SHEET_READER],
   files: diskFiles(settings.FILES_DIR),
 });

@@ -1,11 +1,25 @@
 import { Problem } from '@keyround/core/problems/problem';
-import type { Context } from '../context';
+import { createHash } from 'node:crypto';
+import type { Account, Context } from '../context';
 import { AlreadyStored } from './handler';
 
 export interface Receipt {
   user_id: string;
   client_id: string;
   content_hash: Buffer;
+}
+
+export function receiptFor(
+  { caller, upload }: { caller: Account | null; upload: Buffer | null },
+  name: string,
+  input: { client_id?: string },
+): Receipt | null {
+  if (!caller || !input.client_id) return null;
+  const content = createHash('sha256')
+    .update(name)
+    .update(JSON.stringify(input))
+    .update(upload ?? '');
+  return { user_id: caller.id, client_id: input.client_id, content_hash: content.digest() };
 }
 
 /** Runs a write unless its receipt is there already. A twin that arrives meanwhile waits on the receipt's key. */

@@ -21,6 +21,13 @@ async function readForm(request: FastifyRequest, { field, maxBytes }: NonNullabl
   }
 }
 
+/** A field that belongs in the query counts in the body too, so that a misplaced `dry_run` is never a real one. */
+function withQuery({ inQuery }: Endpoint, { query }: FastifyRequest, body: unknown) {
+  if (!inQuery) return body;
+  const asked = Object.entries(query as object).filter(([field]) => inQuery.includes(field));
+  return { ...(body as object), ...Object.fromEntries(asked) };
+}
+
 /** Gives the function that reads and checks a request to this endpoint. */
 export function inputReader(endpoint: Endpoint) {
   const schema = inputSchema(endpoint);
@@ -35,7 +42,7 @@ export function inputReader(endpoint: Endpoint) {
       endpoint.upload && request.isMultipart()
         ? await readForm(request, endpoint.upload)
         : { given: takesBody(endpoint) ? (request.body ?? {}) : request.query, upload: null };
-    const checked = validate(schema, given);
+    const checked = validate(schema, withQuery(endpoint, request, given));
     if (checked instanceof Problem) throw checked;
     if (endpoint.upload && !endpoint.upload.optional && !upload) {
       throw new Problem('invalid_input', {}, { [endpoint.upload.field]: new Problem('required') });

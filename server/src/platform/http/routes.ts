@@ -5,14 +5,13 @@ import { instant } from '@keyround/core/api/inputs';
 import { Problem } from '@keyround/core/problems/problem';
 import { languageOf } from '@keyround/core/values/language';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { createHash } from 'node:crypto';
 import type { Account, Context, RequestContext } from '../context';
 import { transact } from '../database/transact';
 import type { Feature } from '../feature';
 import { isKeptOnDevices, sendIfChanged } from './conditionalReads';
 import { Download } from './download';
 import type { Handler, Write } from './handler';
-import { runOnce, type Receipt } from './receipts';
+import { receiptFor, runOnce } from './receipts';
 import { inputReader } from './requestInput';
 
 export interface RouteOptions {
@@ -48,15 +47,6 @@ function describeSender({ headers, ip }: FastifyRequest) {
     // Browsers add this header themselves, and a page cannot take it off.
     fromBrowser: 'sec-fetch-site' in headers,
   };
-}
-
-function receiptFor({ caller, upload }: CallContext, name: string, input: Input): Receipt | null {
-  if (!caller || !input.client_id) return null;
-  const content = createHash('sha256')
-    .update(name)
-    .update(JSON.stringify(input))
-    .update(upload ?? '');
-  return { user_id: caller.id, client_id: input.client_id, content_hash: content.digest() };
 }
 
 async function runWrite(
