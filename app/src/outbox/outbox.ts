@@ -14,6 +14,7 @@ interface Needs extends DeliveryNeeds {
   device: Pick<Device, 'clock' | 'newId' | 'photos' | 'exclusively'>;
   store: KeyValueStore;
   titleOf: (write: Write, earlier: OutboxItem[]) => string;
+  timeZoneOf: (write: Write) => string;
   /** Runs `save`, and once more after freeing space if it fails. */
   withRoom: (save: () => Promise<void>) => Promise<void>;
 }
@@ -25,7 +26,7 @@ const notStored = () => Promise.reject(new Problem('not_stored'));
 
 /** Field writes take one path, online or not: store, then send. */
 export async function openOutbox(needs: Needs) {
-  const { device, store, kindOf, titleOf, withRoom, onAnswered, closed } = needs;
+  const { device, store, kindOf, titleOf, timeZoneOf, withRoom, onAnswered, closed } = needs;
   const stored = await openItemStore(store, device.photos);
   const { items, find } = stored;
   const send = createDelivery(stored, needs);
@@ -46,6 +47,7 @@ export async function openOutbox(needs: Needs) {
       id,
       position: twin?.position ?? (items.get().at(-1)?.position ?? 0) + 1,
       title: titleOf(write, items.get()),
+      timeZone: timeZoneOf(write),
       hasPhoto: photoUri !== undefined,
     };
     // An SOS goes even from a phone that can store nothing.

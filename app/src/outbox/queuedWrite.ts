@@ -15,8 +15,9 @@ export interface OutboxItem {
   position: number;
   endpoint: EndpointName;
   input: { client_id: string; at: Instant } & Record<string, unknown>;
-  /** Worded when it is stored, because the names behind its ids are gone after a sign-out. */
+  /** These two are settled when it is stored, because what its ids stand for is gone after a sign-out. */
   title: string;
+  timeZone: string;
   /** The photo is in the device's photo store, under the item's id. */
   hasPhoto: boolean;
   /** Set while it is parked. */

@@ -1,8 +1,9 @@
 import { contract, type EndpointName, type Reply, type Sent } from '@keyround/core/api/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { Api } from '../api/api';
 import { ApiError } from '../api/apiError';
+import { createWriteIds } from '../api/writeIds';
 import { useDevice } from '../domain/device';
 import { toast } from '../feedback/toast';
 import { useSession } from '../session/useSession';
@@ -11,14 +12,9 @@ import { useSession } from '../session/useSession';
 export function useWrite(): Api['call'] {
   const { api, cache } = useSession();
   const { newId } = useDevice();
-  // The same write tried again keeps its id, so a reply that was lost cannot make it count twice.
-  const unanswered = useRef(new Map<string, string>());
+  const [withId] = useState(() => createWriteIds(newId));
   return async (name, input, options) => {
-    const content = JSON.stringify([name, input]);
-    const clientId = unanswered.current.get(content) ?? newId();
-    unanswered.current.set(content, clientId);
-    const reply = await api.call(name, { client_id: clientId, ...input }, options);
-    unanswered.current.delete(content);
+    const reply = await withId(name, input, (client_id) => api.call(name, { client_id, ...input }, options));
     void cache.refresh(contract[name].records);
     return reply;
   };

@@ -53,6 +53,11 @@ export async function openSession(me: Me, { device, publicApi, features, onEnded
     language: currentLanguage,
     withRoom: cache.withRoom,
     titleOf: (write, earlier) => overlays.titleOf(write, earlier, me),
+    timeZoneOf({ input }) {
+      const sites = cache.kept('getMySites')?.sites ?? [];
+      const site = sites.find(({ id }) => id === input.site_id) ?? sites[0];
+      return (site ?? me.organization)?.timezone ?? device.region().timeZone;
+    },
     async onConfirmed(confirmations) {
       for (const name of overlays.readsShowing(confirmations.map(({ item }) => item))) {
         await cache.rewrite(name, (data) => overlays.withConfirmed(name, data, confirmations, me));

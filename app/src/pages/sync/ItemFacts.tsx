@@ -10,13 +10,13 @@ import { useTexts } from '../../i18n/useTexts';
 import type { OutboxItem } from '../../outbox/queuedWrite';
 import { radius } from '../../theme/measures';
 
-type Props = { item: OutboxItem; timeZone: string };
+type Props = { item: OutboxItem };
 
 /** The fields in which people write their own words. An item's title says the rest. */
 const TYPED_FIELDS = ['title', 'description', 'note', 'reason'];
 
 /** What it takes to record an unsent item by hand. Needs no session. */
-export function ItemFacts({ item, timeZone }: Props) {
+export function ItemFacts({ item }: Props) {
   const t = useTexts('sync');
   const format = useFormat();
   const { at, lat, lng } = item.input;
@@ -27,7 +27,7 @@ export function ItemFacts({ item, timeZone }: Props) {
   return (
     <>
       {words.length > 0 && <Text selectable>{words.join('\n')}</Text>}
-      <Fact icon={Clock} label={t('recordedAt')} value={format.dateTime(at, timeZone)} />
+      <Fact icon={Clock} label={t('recordedAt')} value={format.dateTime(at, item.timeZone)} />
       <Fact
         icon={Location}
         label={t('position')}

@@ -12,13 +12,12 @@ import { useRead } from '../../services/useRead';
 import { accountKey, outboxStore, peopleWithOutboxes } from '../../session/accountStorage';
 import { useMe, usePublicApi } from '../../session/useSession';
 import { ItemFacts } from './ItemFacts';
-import { useItemZone } from './useItemZone';
 
 type Person = { id: string; name: string };
-type Props = { person: Person; advice: string; zoneOf: (item: OutboxItem) => string };
+type Props = { person: Person; advice: string };
 
 /** Someone's unsent items, to read only. */
-function LeftBehind({ person, advice, zoneOf }: Props) {
+function LeftBehind({ person, advice }: Props) {
   const t = useTexts('sync');
   const { storage } = useDevice();
   const account = accountKey(usePublicApi().serverUrl, person.id);
@@ -44,7 +43,7 @@ function LeftBehind({ person, advice, zoneOf }: Props) {
             <Text variant="row" heading={3}>
               {item.title}
             </Text>
-            <ItemFacts item={item} timeZone={zoneOf(item)} />
+            <ItemFacts item={item} />
           </Fragment>
         ))}
       </Sheet>
@@ -55,8 +54,7 @@ function LeftBehind({ person, advice, zoneOf }: Props) {
 /** For the sign-in screen, after the server has ended the session of whoever holds the phone. */
 export function LeftAtSignOut({ person }: { person: Person }) {
   const t = useTexts('sync');
-  const { region } = useDevice();
-  return <LeftBehind person={person} advice={t('left.own')} zoneOf={() => region().timeZone} />;
+  return <LeftBehind person={person} advice={t('left.own')} />;
 }
 
 /** For a manager on someone else's phone. The server decides whose records they may see. */
@@ -72,8 +70,7 @@ export function LeftByOthers() {
 /** Anyone who can still sign in sends their own, so nobody else needs to see them. */
 function LeftByDeactivated({ id }: { id: string }) {
   const t = useTexts('sync');
-  const zoneOf = useItemZone();
   const { data: person } = useRead('getUser', { id });
   if (!person || person.active) return null;
-  return <LeftBehind person={person} advice={t('left.others', { name: person.name })} zoneOf={zoneOf} />;
+  return <LeftBehind person={person} advice={t('left.others', { name: person.name })} />;
 }

@@ -13,7 +13,6 @@ import { useOutboxItems } from '../../outbox/useOutbox';
 import { useAction } from '../../services/useWrite';
 import { useSession } from '../../session/useSession';
 import { useDiscard } from './useDiscard';
-import { useItemZone } from './useItemZone';
 
 type Props = { item: OutboxItem; onOpen: () => void };
 
@@ -22,7 +21,6 @@ export function ParkedCard({ item, onOpen }: Props) {
   const t = useTexts('sync');
   const common = useTexts('common');
   const format = useFormat();
-  const zoneOf = useItemZone();
   const { outbox } = useSession();
   const heldUp = heldUpBy([item], useOutboxItems(), kindOf).length;
   const remedy = kindOf(item.endpoint)?.remedy?.(item);
@@ -41,7 +39,7 @@ export function ParkedCard({ item, onOpen }: Props) {
           <Text variant="row" heading={3}>
             {item.title}
           </Text>
-          <Text variant="meta">{format.when(item.input.at, zoneOf(item))}</Text>
+          <Text variant="meta">{format.when(item.input.at, item.timeZone)}</Text>
         </Stack>
         <Button label={t('details')} variant="link" onPress={onOpen} />
       </Row>

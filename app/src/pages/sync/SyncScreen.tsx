@@ -21,7 +21,6 @@ import { LeftByOthers } from './LeftBehind';
 import { ParkedCard } from './ParkedCard';
 import { isKeptCurrent, useDataAge } from './useDataAge';
 import { useDiscard } from './useDiscard';
-import { useItemZone } from './useItemZone';
 import { WaitingList } from './WaitingList';
 
 const signs = {
@@ -78,14 +77,13 @@ export function SyncScreen() {
 
 function ItemSheet({ item, onClose }: { item: OutboxItem; onClose: () => void }) {
   const discard = useDiscard(item);
-  const zoneOf = useItemZone();
   return (
     <Sheet
       title={item.title}
       onClose={onClose}
       footer={<Button {...discard} variant="quiet" color="danger" />}
     >
-      <ItemFacts item={item} timeZone={zoneOf(item)} />
+      <ItemFacts item={item} />
     </Sheet>
   );
 }

@@ -10,7 +10,6 @@ import { useTexts } from '../../i18n/useTexts';
 import { kindOf } from '../../outbox/offlineFeatures';
 import type { OutboxItem } from '../../outbox/queuedWrite';
 import { heldUpBy, laneOf } from '../../outbox/sendingOrder';
-import { useItemZone } from './useItemZone';
 
 type Props = { items: OutboxItem[]; onOpen: (item: OutboxItem) => void };
 
@@ -26,7 +25,6 @@ export function WaitingList({ items, onOpen }: Props) {
   const t = useTexts('sync');
   const common = useTexts('common');
   const format = useFormat();
-  const zoneOf = useItemZone();
   const [rows, setRows] = useState(ROWS_AT_A_TIME);
   const waiting = items.filter((item) => !item.refusal);
   if (waiting.length === 0) return null;
@@ -43,7 +41,7 @@ export function WaitingList({ items, onOpen }: Props) {
           key={item.id}
           {...signs[laneOf(item, kindOf)]}
           title={item.title}
-          meta={format.when(item.input.at, zoneOf(item))}
+          meta={format.when(item.input.at, item.timeZone)}
           pill={held.includes(item) && { label: t('held'), tone: 'warning' }}
           onPress={() => onOpen(item)}
         />
