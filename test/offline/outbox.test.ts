@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { answering, fates, pass, replyAfter, scanOf, startShift, useFakeTime } from './shift';
 
 useFakeTime();
@@ -71,7 +71,11 @@ describe('sending', () => {
   test('two tabs show one outbox, and send each item once and in order', async () => {
     const otherTab = await shift.open();
     link.fateOf = () => fates.lost;
-    for (const [index, tab] of [app, otherTab, otherTab, app].entries()) await report(`No. ${index}`, tab);
+    for (const [index, tab] of [app, otherTab, otherTab, app].entries()) {
+      await report(`No. ${index}`, tab);
+      // Time passes, but no word of the item reaches the other tab.
+      vi.setSystemTime(Date.now() + 1);
+    }
     await pass(10);
     expect(otherTab.unsent()).toEqual(app.unsent());
     link.fateOf = () => fates.slow;

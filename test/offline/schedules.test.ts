@@ -103,6 +103,8 @@ async function play({ tabCount, requestFates, events }) {
   await pass(LONGER_THAN_ANY_RETRY_MS);
   const app = await shift.open();
   await app.outbox.send();
+  // Photos follow their records.
+  await pass();
   const parked = app.unsent().filter((item) => item.refusal);
   expect(parked.filter(({ id }) => !toRefuse.has(id))).toEqual([]);
   toRefuse.clear();

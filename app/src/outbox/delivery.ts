@@ -27,9 +27,9 @@ export interface DeliveryNeeds {
 }
 
 /** A backlog is written off in batches: the disk and the screen would otherwise set its pace. */
-const WRITE_OFF_EVERY_MS = 250;
+const WRITE_OFF_EVERY_MS = 3000;
 
-/** Gives the function that sends what is stored. That resolves when each lane is empty or has failed. */
+/** Gives the function that sends what is stored. That resolves when each lane has had its turn. */
 export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
   const { device, api, kindOf, language, onConfirmed, onAnswered, closed } = needs;
   const confirmedIds = new Set<string>();
@@ -97,7 +97,10 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
           confirmedIds.add(item.id);
           batch.push({ item, reply: answer.reply });
           // A failure stays in the chain, and is thrown below.
-          timer ??= setTimeout(() => void writeOffBatch().catch(() => {}), WRITE_OFF_EVERY_MS);
+          timer ??= setTimeout(
+            () => void writeOffBatch().catch(() => {}),
+            lane === 'urgent' ? 0 : WRITE_OFF_EVERY_MS,
+          );
         }
       }
     } finally {

@@ -34,6 +34,10 @@ export async function openOutbox(needs: Needs) {
   const save = (item: OutboxItem, photoUri?: string) =>
     withRoom(() => stored.put(item, photoUri)).catch(notStored);
 
+  // The clock orders tabs that have not heard from each other yet, and setting it back reorders nothing.
+  const nextPosition = () =>
+    Math.max(Date.parse(device.clock.now()), (items.get().at(-1)?.position ?? 0) + 1);
+
   async function append(write: Write, photoUri?: string) {
     const id = write.input.client_id;
     const twin = find(id);
@@ -45,7 +49,7 @@ export async function openOutbox(needs: Needs) {
     const item = {
       ...write,
       id,
-      position: twin?.position ?? (items.get().at(-1)?.position ?? 0) + 1,
+      position: twin?.position ?? nextPosition(),
       title: titleOf(write, items.get()),
       timeZone: timeZoneOf(write),
       hasPhoto: photoUri !== undefined,
@@ -71,7 +75,7 @@ export async function openOutbox(needs: Needs) {
 
   return {
     items,
-    /** Tries now. Resolves when each lane is empty or has failed. */
+    /** Tries now. Resolves when each lane has had its turn. */
     send,
     /** Resolves with the write's id once it is on disk, and rejects with `not_stored` if it isn't. */
     async add(endpoint: EndpointName, given: Unstamped, photoUri?: string) {
@@ -83,7 +87,7 @@ export async function openOutbox(needs: Needs) {
       const work = () => append({ endpoint, input }, photoUri);
       // One at a time, or a write would overtake the one before it while that one's photo is copied.
       if (laneOf({ endpoint }, kindOf) === 'urgent') await device.exclusively('outbox urgent intake', work);
-      else await inTurn(() => stored.catchUp().then(work, notStored));
+      else await inTurn(work);
       void send();
       return input.client_id;
     },
