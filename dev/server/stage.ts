@@ -30,6 +30,8 @@ export async function startStage(
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Keyround <keyround@example.com>',
     LOG_LEVEL: 'error',
+    // Months of work pass in one real minute here.
+    RATE_LIMIT_PER_MINUTE: '0',
     ...environment,
   });
   const server = await createServer(settings, { ...realAdapters(settings), clock, push });

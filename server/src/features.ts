@@ -15,6 +15,7 @@ import { patrolRoutes } from './patrolRoutes/feature';
 import { patrols } from './patrols/feature';
 import { photos } from './photos/feature';
 import type { Feature } from './platform/feature';
+import { receiptKeeping } from './platform/http/receipts';
 import { mailDelivery } from './platform/mail/queue';
 import { pmPlans } from './pmPlans/feature';
 import { push } from './push/feature';
@@ -33,6 +34,7 @@ import { workOrders } from './workOrders/feature';
  */
 export const createFeatures = (): Feature[] => [
   mailDelivery,
+  receiptKeeping,
   organizations,
   sites,
   users,

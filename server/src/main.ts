@@ -7,8 +7,19 @@ try {
   const settings = readSettings(process.env);
   await migrate(settings.DATABASE_URL);
   const server = await createServer(settings, realAdapters(settings));
+  const { log } = server.http;
+  // Node would print the whole error, with whatever values it carries.
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
   await server.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+
+  // `on` and not `once`: npm passes on a signal that this process may have had already, and a second would kill it.
+  const signal = await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  log.info({ signal }, 'finishing the work under way');
+  await server.stop();
+  process.exit(0);
 } catch (error) {
   console.error(error instanceof SetupError ? error.message : error);
   process.exit(1);

@@ -2,17 +2,17 @@ import { identify } from './auth/identify';
 import { createFeatures } from './features';
 import type { Adapters, Context } from './platform/context';
 import { createDatabase, createPool } from './platform/database/connect';
+import { prepareToDrain } from './platform/http/drain';
 import { createHttpServer, serveApi } from './platform/http/httpServer';
 import { startWorker, sweepsOf } from './platform/jobs/worker';
 import type { Settings } from './platform/settings';
-
-const POOL_SIZE = 10;
 
 /** One instance of Keyround on a migrated database. It serves nothing until `start`. */
 export async function createServer(settings: Settings, adapters: Adapters) {
   const features = createFeatures();
   const http = createHttpServer(settings);
-  const pool = createPool(settings.DATABASE_URL, POOL_SIZE, (err) =>
+  const drain = prepareToDrain(http);
+  const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, (err) =>
     http.log.warn({ err }, 'database connection lost'),
   );
   const shared = { ...adapters, settings, log: http.log, db: createDatabase(pool) };
@@ -42,7 +42,7 @@ export async function createServer(settings: Settings, adapters: Adapters) {
     },
     /** Finishes the requests and jobs under way. */
     async stop() {
-      await http.close();
+      await drain();
       await stopWorker?.();
       await pool.end();
     },

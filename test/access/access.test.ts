@@ -5,18 +5,9 @@ import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { serverForFile } from '../support/serverForFile';
 import { EVERYONE, type Expectation } from './expectations';
-
-const files = import.meta.glob('./cases/*.ts', { eager: true, import: 'default' });
-const expectations: Record<string, Expectation | Expectation[]> = Object.assign({}, ...Object.values(files));
+import { expectations, staffed } from './places';
 
 const server = await serverForFile();
-
-async function staffed(organization, site) {
-  const people = await Promise.all(
-    EVERYONE.slice(1).map(async (role) => [role, await organization.add(role, { sites: [site] })]),
-  );
-  return { server, organization, site, admin: organization.admin, ...Object.fromEntries(people) };
-}
 
 const [ours, theirs, newcomer] = await Promise.all([
   server.organization(),
@@ -24,10 +15,10 @@ const [ours, theirs, newcomer] = await Promise.all([
   server.newcomer(),
 ]);
 const [home, colleagues, otherSite, otherOrganization] = await Promise.all([
-  staffed(ours, ours.site),
-  staffed(ours, ours.site),
-  staffed(ours, await ours.addSite()),
-  staffed(theirs, theirs.site),
+  staffed(server, ours, ours.site),
+  staffed(server, ours, ours.site),
+  staffed(server, ours, await ours.addSite()),
+  staffed(server, theirs, theirs.site),
 ]);
 
 function idFields(endpoint) {

@@ -6,8 +6,8 @@ import { createServer as createTcpServer } from 'node:net';
 import { onTestFinished } from 'vitest';
 
 /** Another instance beside a test server, until the test ends: the same database, clock, mailbox and pushes. */
-export async function secondInstance({ settings, clock, push }) {
-  const own = { ...settings, PORT: await freePort() };
+export async function secondInstance({ settings, clock, push }, changes = {}) {
+  const own = { ...settings, ...changes, PORT: await freePort() };
   const instance = await createServer(own, { ...realAdapters(own), clock, push });
   await instance.start({ scheduleSweeps: false });
   onTestFinished(() => instance.stop());
@@ -18,10 +18,10 @@ export async function secondInstance({ settings, clock, push }) {
 }
 
 /** A port that accepts connections and never says a word, like a mail server or gateway that has hung. */
-export async function hungServer() {
+export async function hungServer(port = 0) {
   const links = [];
   const server = createTcpServer((link) => links.push(link.on('error', () => {})));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
     host: `127.0.0.1:${server.address().port}`,
     links,

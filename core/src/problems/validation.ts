@@ -4,6 +4,9 @@ import { Problem } from './problem';
 
 type Issue = z.core.$ZodIssue;
 
+/** Keeps the refusal of a long list of wrong values short. */
+const MAX_FAULTS_TOLD = 200;
+
 /** Names the catalogue entry that a failed `refine` reports, and the field if the check spans several. */
 export const refusedAs = (code: ProblemCode, details?: Problem['details'], field?: string) => ({
   params: { code, details },
@@ -54,7 +57,7 @@ export function validate<Schema extends z.ZodType>(
   const parsed = schema.safeParse(value, { reportInput: true });
   if (parsed.success) return parsed.data;
   const faults = new Map<string, Problem>();
-  for (const issue of parsed.error.issues) {
+  for (const issue of parsed.error.issues.slice(0, MAX_FAULTS_TOLD)) {
     const field = issue.path.join('.');
     if (field === '') return issue.code === 'custom' ? problemOfIssue(issue) : new Problem('malformed');
     if (!faults.has(field)) faults.set(field, problemOfIssue(issue));

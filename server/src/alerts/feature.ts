@@ -23,6 +23,17 @@ export function alerts(): Feature {
       resolveAlert: writeRecord(resolveAlert, getAlert),
       startDrill: writeRecord(startDrill, getAlert),
     },
+    neverLimited: [
+      'raiseAlert',
+      'locateSos',
+      'reportSafe',
+      'getMySos',
+      'listAlerts',
+      'getAlert',
+      'markAlertShown',
+      'acknowledgeAlert',
+      'resolveAlert',
+    ],
     on: { 'alert.due': (ctx) => ctx.afterCommit(timer.tick) },
     sweeps: {
       closeOldDrills: { everyMinutes: 1, run: closeOldDrills },

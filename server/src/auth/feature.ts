@@ -32,6 +32,8 @@ export const auth: Feature = {
     setPassword,
     leaveOrganization: (ctx) => transact(ctx, leaveOrganization),
   },
+  // An SOS may need a new access token first.
+  neverLimited: ['refreshTokens'],
   // Otherwise reactivating someone would bring a lost phone back to life.
   on: { 'user.deactivated': (ctx, { userId }) => endSessions(ctx, userId) },
   sweeps: {

@@ -35,13 +35,14 @@ async function mailLink(ctx: RequestContext, email: string) {
   const language = await languageAt(ctx, email, ctx.language);
   const token = randomToken();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const expires_at = plusMs(now, LINK_MINUTES * MINUTE_MS);
   await db
     .insertInto('sign_in_links')
     .values({
       email,
       token_hash: secretHash(settings, token),
       code_hash: secretHash(settings, email + code),
-      expires_at: plusMs(now, LINK_MINUTES * MINUTE_MS),
+      expires_at,
     })
     .execute();
   const words = wording[language];
@@ -54,7 +55,7 @@ async function mailLink(ctx: RequestContext, email: string) {
     code: { label: words.code, value: code },
     footnote: words.footnote,
   };
-  await queueMail(ctx, letter, { awaited: true });
+  await queueMail(ctx, letter, { awaitedUntil: expires_at });
 }
 
 export async function sendMagicLink(ctx: RequestContext, { email }: Received<'sendMagicLink'>) {

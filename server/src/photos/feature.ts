@@ -1,4 +1,8 @@
-import type { Feature } from '../platform/feature';
+import { DAILY, type Feature } from '../platform/feature';
+import { deleteOrphanedFiles } from './orphanedFiles';
 import { deletePhotoFiles } from './removePhotos';
 
-export const photos: Feature = { jobs: { deletePhotoFiles } };
+export const photos: Feature = {
+  jobs: { deletePhotoFiles },
+  sweeps: { deleteOrphanedFiles: { everyMinutes: DAILY, run: deleteOrphanedFiles } },
+};

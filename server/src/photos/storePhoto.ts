@@ -7,12 +7,14 @@ import sharp from 'sharp';
 import type { Context } from '../platform/context';
 import { ownedBy, type PhotoOwner } from './readPhotos';
 
-/** Waits for any other transaction that is adding to this record, and says what room is left. */
-async function takeTurn({ db }: Context, owner: PhotoOwner) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`photos:${owner.orgId}:${owner.id}`}, 0))`.execute(
-    db,
-  );
-  const all = await db.selectFrom('photos').select('removed_at').where(ownedBy(owner)).execute();
+/** Waits for any other transaction that is storing or deleting a file of this record. */
+export const lockPhotosOf = ({ db }: Context, { orgId, id }: Omit<PhotoOwner, 'kind'>) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${`photos:${orgId}:${id}`}, 0))`.execute(db);
+
+/** Says what room is left, which stays so until the transaction ends. */
+async function takeTurn(ctx: Context, owner: PhotoOwner) {
+  await lockPhotosOf(ctx, owner);
+  const all = await ctx.db.selectFrom('photos').select('removed_at').where(ownedBy(owner)).execute();
   return { next: all.length + 1, room: MAX_PHOTOS - all.filter((photo) => !photo.removed_at).length };
 }
 

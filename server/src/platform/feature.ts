@@ -15,8 +15,10 @@ type ContextFor<Permission> = Permission extends 'public'
 type Answer<Name extends EndpointName> =
   Reply<Name> | (Contract[Name] extends { download: string } ? Download : never);
 
+export const DAILY = 24 * 60;
+
 export interface Sweep {
-  /** A divisor of 60. */
+  /** A divisor of 60, or `DAILY`. */
   everyMinutes: number;
   /** Safe to repeat, and to run on several instances at once. It opens its own transactions. */
   run: (ctx: Context) => Promise<unknown>;
@@ -27,6 +29,8 @@ export interface Feature {
   routes?: {
     [Name in EndpointName]?: Handler<ContextFor<Contract[Name]['permission']>, Received<Name>, Answer<Name>>;
   };
+  /** Endpoints that no rate limit counts or refuses. */
+  neverLimited?: EndpointName[];
   on?: { [Name in keyof Events]?: (ctx: Context, event: Events[Name]) => unknown };
   /** The refusal that each of its database constraints stands for. */
   constraints?: Record<string, ProblemCode>;

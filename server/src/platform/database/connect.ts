@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { columnParsers } from './columnParsers';
-import { DatabaseAway, isConnectionFailure } from './failures';
+import { DatabaseAway, isConnectionFailure, isOutdatedStatement } from './failures';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
@@ -14,17 +14,34 @@ const MAX_PREPARED_PER_CONNECTION = 500;
 /** In a statement's text, keeps it from being prepared: for one whose best plan depends on its values. */
 export const PLAN_EACH_TIME = '/* plan each time */';
 
+const SESSION_OPTIONS = [
+  // `columnParsers` reads instants in this form.
+  '-c TimeZone=UTC -c DateStyle=ISO',
+  // Compiling a short query takes far longer than running it.
+  '-c jit=off',
+  // Frees the rows that an instance had locked when its machine vanished.
+  '-c idle_in_transaction_session_timeout=2min',
+].join(' ');
+
+/** pg lets an `options` parameter in the address replace ours. Both apply instead, and ours have the last word. */
+function connectionOf(url: string) {
+  const [address = '', ...query] = url.split('?');
+  const parameters = new URLSearchParams(query.join('?'));
+  const options = `${parameters.get('options') ?? ''} ${SESSION_OPTIONS}`.trim();
+  parameters.delete('options');
+  return { connectionString: parameters.size > 0 ? `${address}?${parameters.toString()}` : address, options };
+}
+
 export function createPool(url: string, size: number, onError: (error: Error) => void) {
   const pool = new pg.Pool({
-    connectionString: url,
+    ...connectionOf(url),
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     maxLifetimeSeconds: CONNECTION_LIFETIME_S,
     min: 1,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     types: columnParsers,
-    // Compiling a short query takes far longer than running it.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
   });
   // The pool listens only to idle connections, and an unheard error on a busy one ends the process.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
@@ -40,13 +57,21 @@ function markIfAway(error: unknown): never {
 /** Names each statement, so that PostgreSQL parses and plans it once per connection. */
 function preparing(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
+  let namesGiven = 0;
+
+  function onFailure(error: unknown) {
+    if (!isOutdatedStatement(error)) return markIfAway(error);
+    names.clear();
+    throw new DatabaseAway('A newer instance has changed a table.', { cause: error });
+  }
+
   function query(text: string | Cursor, values: unknown[] = []) {
     if (typeof text !== 'string') return client.query(text);
     const isNew = values.length > 0 && !names.has(text);
     if (isNew && names.size < MAX_PREPARED_PER_CONNECTION && !text.includes(PLAN_EACH_TIME)) {
-      names.set(text, `keyround_${names.size}`);
+      names.set(text, `keyround_${namesGiven++}`);
     }
-    return client.query({ name: names.get(text), text, values }).catch(markIfAway);
+    return client.query({ name: names.get(text), text, values }).catch(onFailure);
   }
   return { query: query as PostgresPoolClient['query'], release: (discard) => client.release(discard) };
 }

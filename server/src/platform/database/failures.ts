@@ -5,9 +5,9 @@ import pg from 'pg';
 export class DatabaseAway extends Error {}
 
 // SQLSTATE codes and classes, from appendix A of the PostgreSQL manual.
-const AWAY = /^(08|53|57|3D|25006|55000)/;
+const AWAY = /^(08|28|53|57|3D|25006|25P03|55000)/;
 const LOST_A_RACE = /^40(001|P01)/;
-const BAD_DATA = /^22/;
+const BAD_DATA = /^(22|54000)/;
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -16,6 +16,10 @@ const sqlState = (error: unknown) => (error instanceof pg.DatabaseError ? (error
 /** Of an error from the driver: anything but the server's verdict on the statement. */
 export const isConnectionFailure = (error: unknown) =>
   !(error instanceof pg.DatabaseError) || AWAY.test(sqlState(error));
+
+/** A prepared statement fails for good once the columns that it returns have changed. */
+export const isOutdatedStatement = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
 
 export const lostARace = (error: unknown) => LOST_A_RACE.test(sqlState(error));
 export const isBadData = (error: unknown) => BAD_DATA.test(sqlState(error));

@@ -4,7 +4,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { MIGRATIONS_DIR } from '../paths';
 import { SetupError } from '../settings';
-import { createDatabase, createPool } from './connect';
+import { createDatabase, createPool, type Database } from './connect';
 
 async function getMigrations() {
   const migrations: Record<string, Migration> = {};
@@ -16,6 +16,19 @@ async function getMigrations() {
   return migrations;
 }
 
+async function refuseIfNewer(db: Database) {
+  const ledger = await sql`select where to_regclass('kysely_migration') is not null`.execute(db);
+  if (ledger.rows.length === 0) return;
+  const known = await getMigrations();
+  const applied = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
+  const unknown = applied.rows.map(({ name }) => name).filter((name) => !(name in known));
+  if (unknown.length === 0) return;
+  throw new SetupError(
+    `This database was upgraded by a newer Keyround (${unknown.join(', ')}). ` +
+      'Run that version, or restore a backup from before the upgrade.',
+  );
+}
+
 /** Brings our tables and the job queue's up to date. Instances that start together take turns. */
 export async function migrate(databaseUrl: string) {
   // A lost connection also fails the query that is using it, and that is what gets reported.
@@ -25,10 +38,10 @@ export async function migrate(databaseUrl: string) {
   });
   try {
     await turn.query("select pg_advisory_lock(hashtext('keyround migrations'))");
-    const { error } = await new Migrator({
-      db: createDatabase(pool),
-      provider: { getMigrations },
-    }).migrateToLatest();
+    const db = createDatabase(pool);
+    await refuseIfNewer(db);
+    const migrator = new Migrator({ db, provider: { getMigrations }, allowUnorderedMigrations: true });
+    const { error } = await migrator.migrateToLatest();
     if (error) throw new Error('The database could not be migrated.', { cause: error });
     await runMigrations({ pgPool: pool });
   } finally {

@@ -16,10 +16,10 @@ export async function serveBrowserApp(http: FastifyInstance, settings: Settings)
     suppressWarning: true,
     cacheControl: false,
     setHeaders: (response, path) =>
-      void response.header(
-        'cache-control',
-        HASH_IN_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+      void response.headers({
+        'cache-control': HASH_IN_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        'permissions-policy': 'camera=(self), geolocation=(self), microphone=()',
+      }),
   });
   // Every screen has a URL, and the app finds the screen itself.
   http.setNotFoundHandler((request, response) => {

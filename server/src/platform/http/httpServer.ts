@@ -3,22 +3,32 @@ import multipart from '@fastify/multipart';
 import { contract } from '@keyround/core/api/contract';
 import { API_PREFIX } from '@keyround/core/api/endpoint';
 import { openApiDocument } from '@keyround/core/api/openApi';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { MINUTE_MS } from '@keyround/core/values/time';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { loggerOptions, RequestLog } from '../logging';
 import type { Settings } from '../settings';
+import type { RouteOptions } from './admission';
+import { MAX_BODY_BYTES, MAX_FORM_PARTS } from './bodyLimits';
 import { serveBrowserApp } from './browserApp';
 import { refuser } from './refusals';
-import { addRoutes, type RouteOptions } from './routes';
+import { addRoutes } from './routes';
 import { securityHeaders } from './securityHeaders';
 
-const MAX_BODY_BYTES = 256 * 1024;
-const MAX_FORM_PARTS = 20;
+/** For a request to arrive whole. The app gives a photo two minutes. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export const createHttpServer = (settings: Settings) =>
   Fastify({
-    logger: { level: settings.LOG_LEVEL },
-    logController: new LogController({ disableRequestLogging: true }),
+    logger: loggerOptions(settings),
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
+    trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that reaches a stopping instance on an open connection is served like any other.
+    return503OnClosing: false,
     frameworkErrors: refuser({}),
   });
 
@@ -35,6 +45,10 @@ export async function serveApi(http: FastifyInstance, settings: Settings, option
   const constraints = options.features.flatMap((feature) => Object.entries(feature.constraints ?? {}));
   http.setErrorHandler(refuser(Object.fromEntries(constraints)));
   allowEmptyJson(http);
+  http.addHook('onRequest', (request, response, done) => {
+    response.header('x-request-id', request.id);
+    done();
+  });
   await http.register(helmet, securityHeaders(settings));
   await http.register(multipart, { limits: { parts: MAX_FORM_PARTS, files: 2, fieldSize: MAX_BODY_BYTES } });
 
@@ -44,6 +58,6 @@ export async function serveApi(http: FastifyInstance, settings: Settings, option
   });
   let description: object | undefined;
   http.get(`${API_PREFIX}/openapi.json`, () => (description ??= openApiDocument(contract)));
-  addRoutes(http, options);
+  await addRoutes(http, options);
   await serveBrowserApp(http, settings);
 }

@@ -1,6 +1,8 @@
 import { Problem } from '@keyround/core/problems/problem';
+import { DAY_MS, plusMs } from '@keyround/core/values/time';
 import { createHash } from 'node:crypto';
 import type { Account, Context } from '../context';
+import { DAILY, type Feature } from '../feature';
 import { AlreadyStored } from './handler';
 
 export interface Receipt {
@@ -52,3 +54,13 @@ export async function runOnce({ db, now }: Context, receipt: Receipt | null, run
   }
   return { result, isNew: !(outcome instanceof AlreadyStored) };
 }
+
+/** Twice as long as a phone can stay away and still be signed in. */
+const KEPT_FOR_MS = 180 * DAY_MS;
+
+const dropOldReceipts = ({ db, now }: Context) =>
+  db.deleteFrom('receipts').where('received_at', '<', plusMs(now, -KEPT_FOR_MS)).execute();
+
+export const receiptKeeping: Feature = {
+  sweeps: { dropOldReceipts: { everyMinutes: DAILY, run: dropOldReceipts } },
+};

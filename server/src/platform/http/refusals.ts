@@ -17,7 +17,7 @@ export const refuser =
       error instanceof Problem
         ? error
         : (problemOfDatabase(error, constraints) ?? problemOfFastify(error as FastifyError));
-    if (problem.status >= 500) request.log.error({ err: error }, 'request failed');
+    if (problem.status >= 500) request.log.error({ req: request, err: error }, 'request failed');
     void response
       .code(problem.status)
       .type('application/json')

@@ -1,23 +1,44 @@
+import type { Multipart, MultipartFile } from '@fastify/multipart';
 import { inputSchema, pathParameters, takesBody, type Endpoint } from '@keyround/core/api/endpoint';
 import { id, line } from '@keyround/core/api/inputs';
 import { Problem } from '@keyround/core/problems/problem';
 import { validate } from '@keyround/core/problems/validation';
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { once } from 'node:events';
 import { z } from 'zod';
+import { checkExtent, MAX_BODY_BYTES } from './bodyLimits';
+
+const tooLarge = () => new Problem('too_large');
+
+/** `toBuffer` alone would read an oversized file to its end before it refused it. */
+const bytesOf = (part: MultipartFile) =>
+  Promise.race([part.toBuffer(), once(part.file, 'limit').then(() => Promise.reject(tooLarge()))]);
+
+/** A field's value, also where the sender's library has dressed it as a file. */
+async function valueOf(part: Multipart) {
+  if (part.type === 'field') {
+    if (part.valueTruncated) throw tooLarge();
+    return part.value;
+  }
+  const bytes = await bytesOf(part);
+  if (bytes.length > MAX_BODY_BYTES) throw tooLarge();
+  return bytes.toString();
+}
 
 async function readForm(request: FastifyRequest, { field, maxBytes }: NonNullable<Endpoint['upload']>) {
+  if (Number(request.headers['content-length']) > maxBytes + MAX_BODY_BYTES) throw tooLarge();
   const fields = new Map<string, unknown>();
   let upload: Buffer | null = null;
   try {
     for await (const part of request.parts({ limits: { fileSize: maxBytes } })) {
-      if (part.type === 'field') fields.set(part.fieldname, part.value);
-      else if (part.fieldname === field) upload = await part.toBuffer();
-      else fields.set(part.fieldname, (await part.toBuffer()).toString());
+      if (part.type === 'file' && part.fieldname === field) upload = await bytesOf(part);
+      else fields.set(part.fieldname, await valueOf(part));
     }
     const record = fields.get('record') ?? Object.fromEntries(fields);
     return { given: (typeof record === 'string' ? JSON.parse(record) : record) as unknown, upload };
   } catch (error) {
-    throw new Problem((error as FastifyError).statusCode === 413 ? 'too_large' : 'malformed');
+    if (error instanceof Problem) throw error;
+    throw (error as FastifyError).statusCode === 413 ? tooLarge() : new Problem('malformed');
   }
 }
 
@@ -42,6 +63,7 @@ export function inputReader(endpoint: Endpoint) {
       endpoint.upload && request.isMultipart()
         ? await readForm(request, endpoint.upload)
         : { given: takesBody(endpoint) ? (request.body ?? {}) : request.query, upload: null };
+    checkExtent(given);
     const checked = validate(schema, withQuery(endpoint, request, given));
     if (checked instanceof Problem) throw checked;
     if (endpoint.upload && !endpoint.upload.optional && !upload) {

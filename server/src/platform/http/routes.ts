@@ -1,47 +1,32 @@
-import { can } from '@keyround/core/access/permissions';
 import { contract, type EndpointName } from '@keyround/core/api/contract';
 import { API_PREFIX, DEVICE_TIME_HEADER, fillPath, type Endpoint } from '@keyround/core/api/endpoint';
 import { instant } from '@keyround/core/api/inputs';
-import { Problem } from '@keyround/core/problems/problem';
 import { languageOf } from '@keyround/core/values/language';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Account, Context, RequestContext } from '../context';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { Account, RequestContext } from '../context';
 import { transact } from '../database/transact';
-import type { Feature } from '../feature';
+import { createAdmission, type RouteOptions } from './admission';
 import { isKeptOnDevices, sendIfChanged } from './conditionalReads';
 import { Download } from './download';
 import type { Handler, Write } from './handler';
+import { addressOf } from './rateLimit';
 import { receiptFor, runOnce } from './receipts';
 import { inputReader } from './requestInput';
-
-export interface RouteOptions {
-  features: Feature[];
-  newContext: () => Context;
-  /** Reads the account behind an access token afresh, or refuses it. */
-  identify: (ctx: Context, accessToken: string) => Promise<Account>;
-}
 
 type CallContext = RequestContext & { caller: Account | null };
 type Input = { client_id?: string };
 
-async function admit(
-  ctx: Context,
-  request: FastifyRequest,
-  { permission }: Endpoint,
-  identify: RouteOptions['identify'],
-) {
-  if (permission === 'public') return null;
-  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw new Problem('unauthenticated');
-  const caller = await identify(ctx, token);
-  if (permission !== 'account' && !can(caller.role, permission)) throw new Problem('forbidden');
-  return caller;
+interface Plumbing extends RouteOptions {
+  admitTo: Awaited<ReturnType<typeof createAdmission>>;
+  inUploadTurn: LimitFunction;
 }
 
-function describeSender({ headers, ip }: FastifyRequest) {
+function describeSender(request: FastifyRequest) {
+  const { headers } = request;
   const deviceTime = headers[DEVICE_TIME_HEADER];
   return {
-    ip,
+    ip: addressOf(request),
     language: languageOf(headers['accept-language']),
     deviceTime: deviceTime ? (instant.safeParse(deviceTime).data ?? null) : null,
     // Browsers add this header themselves, and a page cannot take it off.
@@ -66,7 +51,7 @@ async function runWrite(
 function addRoute(
   http: FastifyInstance,
   name: EndpointName,
-  { features, newContext, identify }: RouteOptions,
+  { features, newContext, admitTo, inUploadTurn }: Plumbing,
 ) {
   const endpoint: Endpoint = contract[name];
   const [handler, second] = features.flatMap(({ routes }) => routes?.[name] ?? []) as Handler<
@@ -81,15 +66,16 @@ function addRoute(
     method: endpoint.method,
     url: API_PREFIX + fillPath(endpoint, (parameter) => `:${parameter}`),
     onSend: isKeptOnDevices(endpoint) ? [sendIfChanged] : [],
+    onRequest: admitTo(name),
     async handler(request, response) {
-      const base = newContext();
-      const caller = await admit(base, request, endpoint, identify);
+      const base = { ...newContext(), ...describeSender(request), log: request.log, caller: request.caller };
       const { input, upload } = await readInput(request);
-      const ctx = { ...base, ...describeSender(request), caller, upload };
+      const ctx = { ...base, upload };
+      const inTurn = <Result>(work: () => Promise<Result>) => (upload ? inUploadTurn(work) : work());
       const { answer, isNew } =
         typeof handler === 'function'
           ? { answer: await handler(ctx, input), isNew: true }
-          : await runWrite(ctx, name, handler, input);
+          : await inTurn(() => runWrite(ctx, name, handler, input));
       response.header('cache-control', 'no-store');
       if (answer instanceof Download) {
         return response
@@ -102,6 +88,10 @@ function addRoute(
   });
 }
 
-export function addRoutes(http: FastifyInstance, options: RouteOptions) {
-  for (const name of Object.keys(contract) as EndpointName[]) addRoute(http, name, options);
+export async function addRoutes(http: FastifyInstance, options: RouteOptions) {
+  const admitTo = await createAdmission(http, options);
+  // An upload holds its connection while the file is stored. If the store hangs, the other half still carry an SOS.
+  const inUploadTurn = pLimit(Math.floor(options.newContext().settings.DATABASE_POOL_SIZE / 2));
+  const plumbing = { ...options, admitTo, inUploadTurn };
+  for (const name of Object.keys(contract) as EndpointName[]) addRoute(http, name, plumbing);
 }
