@@ -12,7 +12,7 @@ import { atOwnSites, inOrganization } from '../platform/scope';
 import { datedWithin } from '../roster/scope';
 import { asHours, flagsOfPart } from '../timesheets/lines';
 import { countIn, countsBy } from './counting';
-import { inOrder, serveReport, type ReportScope } from './report';
+import { defineReport, inOrder, type ReportScope } from './report';
 
 type Line = Record<'id' | 'site_id' | 'user_id' | 'date' | 'starts_at', string> &
   Record<'name' | 'ends_at', string | null> & { listed: boolean };
@@ -110,7 +110,7 @@ async function totals(ctx: MemberContext, scope: ReportScope) {
   };
 }
 
-export const getAttendanceReport = serveReport({
+export const attendanceReport = defineReport({
   type: 'attendance',
   rows,
   totals,

@@ -4,7 +4,7 @@ import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
 import { onSiteDates } from '../sites/onSiteDates';
 import { isOpenOrder } from '../workOrders/conditions';
-import { inOrder, serveReport, type ReportScope } from './report';
+import { defineReport, inOrder, type ReportScope } from './report';
 
 export const ordersDoneIn = (ctx: MemberContext, scope: ReportScope) =>
   ordersIn(ctx, scope).where(onSiteDates('work_orders.completed_at', scope, scope.sites));
@@ -50,7 +50,7 @@ function totals(ctx: MemberContext, scope: ReportScope) {
     .executeTakeFirstOrThrow();
 }
 
-export const getCostReport = serveReport({
+export const costReport = defineReport({
   type: 'maintenance-cost',
   rows,
   totals,

@@ -1,10 +1,17 @@
 import type { Feature } from '../platform/feature';
-import { getAttendanceReport } from './attendanceReport';
-import { getCostReport } from './costReport';
-import { getIncidentReport } from './incidentReport';
-import { getPatrolReport } from './patrolReport';
+import { attendanceReport } from './attendanceReport';
+import { costReport } from './costReport';
+import { incidentReport } from './incidentReport';
+import { patrolReport } from './patrolReport';
+import { serveReport } from './report';
 import { getServiceReport } from './serviceReport';
 
 export const reports: Feature = {
-  routes: { getAttendanceReport, getPatrolReport, getIncidentReport, getCostReport, getServiceReport },
+  routes: {
+    getAttendanceReport: serveReport(attendanceReport),
+    getPatrolReport: serveReport(patrolReport),
+    getIncidentReport: serveReport(incidentReport),
+    getCostReport: serveReport(costReport),
+    getServiceReport,
+  },
 };

@@ -5,7 +5,7 @@ import { filteredIncidents } from '../incidents/visibleIncidents';
 import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
 import { countIn, countsBy } from './counting';
-import { inOrder, serveReport, type ReportScope } from './report';
+import { defineReport, inOrder, type ReportScope } from './report';
 
 function rows(ctx: MemberContext, scope: ReportScope) {
   const incidents = filteredIncidents(ctx, scope)
@@ -35,7 +35,7 @@ export async function incidentTotals(ctx: MemberContext, scope: ReportScope) {
   };
 }
 
-export const getIncidentReport = serveReport({
+export const incidentReport = defineReport({
   type: 'incidents',
   rows,
   totals: incidentTotals,

@@ -7,7 +7,7 @@ import { matching } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
 import { atOwnSites } from '../platform/scope';
 import { countIn, countsBy } from './counting';
-import { inOrder, serveReport, type ReportScope } from './report';
+import { defineReport, inOrder, type ReportScope } from './report';
 
 /** Rounds that are still to come are no history yet. */
 const runsIn = ({ db, caller }: MemberContext, scope: ReportScope) =>
@@ -51,7 +51,7 @@ export async function patrolTotals(ctx: MemberContext, scope: ReportScope) {
 
 const yesOrNo = (value: boolean) => (value ? 'yes' : 'no');
 
-export const getPatrolReport = serveReport({
+export const patrolReport = defineReport({
   type: 'patrol',
   rows,
   totals: patrolTotals,

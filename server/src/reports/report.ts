@@ -3,7 +3,7 @@ import type { ReportQuery, ReportType } from '@keyround/core/reports/contract';
 import { checkRange } from '@keyround/core/values/dateRange';
 import { groupBy } from '@keyround/core/values/groupBy';
 import type { Instant } from '@keyround/core/values/time';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Compilable, type SelectQueryBuilder } from 'kysely';
 import { sitesIn, type Scope } from '../dashboard/scope';
 import type { MemberContext } from '../platform/context';
 import { csvDownload, type CsvColumn } from '../platform/csv/csvDownload';
@@ -18,6 +18,7 @@ export interface ReportScope extends Scope {
 }
 
 interface Rows<Row> {
+  query: Compilable;
   page(paging: ReportQuery): Promise<Page<Row>>;
   all(): AsyncIterable<Row>;
 }
@@ -29,13 +30,10 @@ export function inOrder<DB, Table extends keyof DB, Row>(
 ): Rows<Row> {
   // A day at one site and a year at fifty want different plans.
   const planned = query.modifyFront(sql.raw(PLAN_EACH_TIME));
-  return { page: (paging) => readPage(planned, paging, order), all: () => everyRow(planned, order) };
+  return { query, page: (paging) => readPage(planned, paging, order), all: () => everyRow(planned, order) };
 }
 
-export async function reportScope(
-  ctx: MemberContext,
-  { site_id, from, to }: ReportQuery,
-): Promise<ReportScope> {
+export async function reportScope(ctx: MemberContext, { site_id, from, to }: Scope): Promise<ReportScope> {
   checkRange({ from, to });
   const sites = await sitesIn(ctx, { site_id }).select(['id', 'name', 'timezone']).execute();
   if (site_id && sites.length === 0) throw notFound();
@@ -77,13 +75,15 @@ export async function reportPage<Row extends AtSite, Totals>(
   return { from: scope.from, to: scope.to, totals, items: named, next_cursor };
 }
 
-interface Report<Row, Totals> {
+export interface Report<Row, Totals> {
   type: ReportType;
   rows: (ctx: MemberContext, scope: ReportScope) => Rows<Row>;
   totals: (ctx: MemberContext, scope: ReportScope) => Promise<Totals>;
   /** Headings and codes are the same in every language, since spreadsheets and other programs are built on them. */
   columns: (site: SiteCells) => CsvColumn<NoInfer<Row>>[];
 }
+
+export const defineReport = <Row, Totals>(report: Report<Row, Totals>) => report;
 
 /** The handler of a report whose page and file hold the same rows. */
 export const serveReport =

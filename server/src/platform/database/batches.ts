@@ -1,16 +1,11 @@
 import type { SelectQueryBuilder } from 'kysely';
+import pLimit from 'p-limit';
 import { readPage } from './paging';
 
 const BATCH_ROWS = 1000;
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** Bulk reads run one at a time, so that any number of downloads takes one connection from other requests. */
-export function inTurn<Result>(read: () => Promise<Result>) {
-  const result = lastTurn.then(read);
-  lastTurn = Promise.allSettled([result]).then(() => undefined);
-  return result;
-}
+/** Bulk reads take turns, so that any number of downloads takes at most two connections from other requests. */
+export const inTurn = pLimit(2);
 
 /**
  * All of a query's rows, for a download. Each batch is a statement of its own, so no connection waits for a slow
@@ -25,6 +20,8 @@ export async function* everyRow<DB, Table extends keyof DB, Row>(
   while (batch.next_cursor) {
     // PostgreSQL works on the next batch while this one is written out.
     const next = batchAfter(batch.next_cursor);
+    // If the reader leaves, nobody awaits it.
+    next.catch(() => undefined);
     yield* batch.items;
     batch = await next;
   }
