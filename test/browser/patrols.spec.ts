@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
 import { addRoute, northOf, startWalk } from '../support/patrols';
-import { button, field, heading, inspect, screen, sheet, tab } from '../support/screen';
+import { button, field, heading, inspect, screen, sheet, slideToStart, tab } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
 /** New York time on the day that tests start, at 09:00. */
@@ -15,14 +15,6 @@ async function guardedSite(server, fields = {}) {
     addRoute(place, { names, apartM: 30, ...fields }),
   ]);
   return { ...place, ...made, guard };
-}
-
-async function slideToStart(page) {
-  const { x, y, width, height } = await button(page, 'Start Perimeter round').boundingBox();
-  await page.mouse.move(x + height / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - height / 2, y + height / 2, { steps: 12 });
-  await page.mouse.up();
 }
 
 const scanning = (server, camera, page) => async (checkpoint, time, answer) => {
@@ -44,7 +36,7 @@ test('Acceptance check 8: a strict route scanned A, C, B is out of order. Accept
   await expect(screen(page)).toContainText('09:08 · 3 checkpoints · 30 min');
   await inspect(page, 'next-patrol');
 
-  await slideToStart(page);
+  await slideToStart(page, 'Perimeter round');
   await expect(heading(page, 'Main lobby')).toBeVisible();
   await scan(A, '09:02', 'Main lobby scanned');
   await expect(heading(page, 'Loading dock')).toBeVisible();
@@ -64,7 +56,7 @@ test('Acceptance check 8: a strict route scanned A, C, B is out of order. Accept
   await page.mouse.move(0, 0);
   await expect(screen(page)).toContainText('Due now');
   await inspect(page, 'my-patrols');
-  await slideToStart(page);
+  await slideToStart(page, 'Perimeter round');
   await expect(heading(page, 'Main lobby')).toBeVisible();
   await scan(A, '10:05', 'Main lobby scanned');
   await scan(B, '10:20', 'Loading dock scanned');
@@ -93,7 +85,7 @@ test('Acceptance check 10: scans made with no signal outlive a restart, and sync
   await loseSignal(page);
   await page.reload();
 
-  await slideToStart(page);
+  await slideToStart(page, 'Perimeter round');
   await camera.show(A.qr_value);
   await expect(heading(page, 'Loading dock')).toBeVisible();
   camera.clear();

@@ -115,8 +115,8 @@ test('each role gets its own tabs on a shared phone, and signing out warns of un
   const { admin, add, site } = await server.organization();
   const page = await openApp();
   const tabsOf = {
-    admin: ['Work', 'Team', 'Security'],
-    supervisor: ['Work', 'Team', 'Security'],
+    admin: ['Overview', 'Work', 'Team', 'Security'],
+    supervisor: ['Overview', 'Work', 'Team', 'Security'],
     occupant: ['Requests', 'Inbox'],
     guard: ['Today', 'Patrols', 'Incidents', 'Inbox'],
     technician: ['Today', 'Work', 'Assets', 'Inbox'],

@@ -57,3 +57,11 @@ export async function inspect(page, name) {
     )
     .toBe(false);
 }
+
+export async function slideToStart(page, route) {
+  const { x, y, width, height } = await button(page, `Start ${route}`).boundingBox();
+  await page.mouse.move(x + height / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - height / 2, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}

@@ -1,6 +1,8 @@
 // Every namespace, one to a line. The name exported here is the one that `useTexts` takes.
 export { common } from './texts/common';
+export { dashboard } from './texts/dashboard';
 export { device } from './texts/device';
+export { search } from './texts/search';
 export { shell } from './texts/shell';
 export { auth } from './texts/auth';
 export { organizations } from './texts/organizations';

@@ -14,6 +14,8 @@ interface Choices {
   serverUrl: string | null;
   /** The site switcher. Null is all of one's sites. */
   siteId: string | null;
+  /** The organization whose first-day steps are over, or hidden. */
+  pastFirstDay: string | null;
   /** Where to go after signing in. It is kept here because a mailed link opens another tab. */
   wanted: { path: string; at: Instant } | null;
 }
@@ -32,6 +34,7 @@ const initialState: DeviceState = {
   theme: 'system',
   serverUrl: null,
   siteId: null,
+  pastFirstDay: null,
   wanted: null,
 };
 

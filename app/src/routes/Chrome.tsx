@@ -7,8 +7,9 @@ import { ForemostControl } from '../components/sheet/foremost';
 import { AlertPins } from '../pages/alerts/AlertPins';
 import { useHasSosButton } from '../pages/alerts/Emergencies';
 import { InboxBell } from '../pages/inbox/InboxBell';
+import { SearchButton } from '../pages/search/SearchButton';
 import { ConnectionBanner } from '../pages/sync/ConnectionBanner';
-import { useMember } from '../session/useSession';
+import { useCan, useMember } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
 import { goBack, goTo } from './navigate';
 import { useMenu } from './useMenu';
@@ -26,13 +27,15 @@ export function Chrome({ name, children }: Props) {
   const hasTabBar = !isWide && (siblings.length > 0 || name === profile.key);
   const hasSos = useHasSosButton();
   const hasBell = (isWide || hasTabBar) && name !== 'Inbox' && !tabs.some(({ key }) => key === 'Inbox');
+  const hasSearch = useCan('reports.read') && isWide && name !== 'Search';
 
   const chrome = {
     hasTabBar,
     onBack: hasTabBar || (isWide && isTop) ? undefined : goBack,
     leading: !isWide && name === tabs[0]?.key && <Avatar name={me.name} />,
-    trailing: (hasBell || hasSos) && (
+    trailing: (hasSearch || hasBell || hasSos) && (
       <>
+        {hasSearch && <SearchButton />}
         {hasBell && <InboxBell />}
         {hasSos && <ForemostControl />}
       </>

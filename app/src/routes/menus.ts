@@ -1,12 +1,15 @@
 import type { Role } from '@keyround/core/access/roles';
+import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import type { Glyph } from '../components/Icon';
 import type { TextKey } from '../i18n/i18n';
 import type { ScreenName } from './screen';
 
 export interface Tab {
-  /** The tab opens the first, and takes its icon. Several get a row to switch between them. */
+  /** The tab opens the first. Several get a row to switch between them. */
   screens: [ScreenName, ...ScreenName[]];
-  /** Unless given, the first screen's. */
+  /** These two are the first screen's, unless given. */
   label?: TextKey<'shell'>;
+  icon?: Glyph;
 }
 
 interface RoleMenu {
@@ -16,9 +19,10 @@ interface RoleMenu {
 }
 
 const managerTabs: Tab[] = [
+  { screens: ['Overview'] },
   { label: 'tab.work', screens: ['WorkOrders', 'Requests', 'PmPlans', 'Assets', 'Parts'] },
   { label: 'tab.team', screens: ['Attendance', 'Roster', 'Timesheets', 'MyShifts', 'People'] },
-  { label: 'tab.security', screens: ['Patrols', 'Incidents', 'Alerts', 'Routes'] },
+  { label: 'tab.security', icon: ShieldTick, screens: ['Patrols', 'Incidents', 'Alerts', 'Routes'] },
 ];
 
 export const menus: Record<Role, RoleMenu> = {

@@ -3,6 +3,7 @@ import { assetScreens } from '../pages/assets/screens';
 import { attendanceScreens } from '../pages/attendance/screens';
 import { auditScreens } from '../pages/audit/screens';
 import { checkpointScreens } from '../pages/checkpoints/screens';
+import { dashboardScreens } from '../pages/dashboard/screens';
 import { inboxScreens } from '../pages/inbox/screens';
 import { incidentScreens } from '../pages/incidents/screens';
 import { inviteScreens } from '../pages/invites/screens';
@@ -14,6 +15,7 @@ import { pmPlanScreens } from '../pages/pmPlans/screens';
 import { profileScreens } from '../pages/profile/screens';
 import { requestScreens } from '../pages/requests/screens';
 import { rosterScreens } from '../pages/roster/screens';
+import { searchScreens } from '../pages/search/screens';
 import { siteScreens } from '../pages/sites/screens';
 import { syncScreens } from '../pages/sync/screens';
 import { tagScreens } from '../pages/tags/screens';
@@ -26,6 +28,8 @@ import type { ScreenEntry, ScreenName } from './screen';
 export const screens: Record<ScreenName, ScreenEntry> = {
   ...profileScreens,
   ...todayScreens,
+  ...dashboardScreens,
+  ...searchScreens,
   ...siteScreens,
   ...organizationScreens,
   ...userScreens,

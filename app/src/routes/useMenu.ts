@@ -21,9 +21,10 @@ export function useMenu() {
   return {
     profile: destination('Profile'),
     more: more.map(destination),
-    tabs: tabs.map(({ screens: names, label }) => ({
+    tabs: tabs.map(({ screens: names, label, icon }) => ({
       ...destination(names[0]),
       ...(label && { label: t(label) }),
+      ...(icon && { icon }),
       members: names.map(destination),
     })),
   };

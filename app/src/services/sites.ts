@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { chose } from '../redux/deviceState';
 import { useDeviceState } from '../redux/store';
 import { useMember } from '../session/useSession';
 import { useRead } from './useRead';
@@ -25,4 +27,10 @@ export function useSites() {
       zoneOf: (id: string | null | undefined) => byId(id)?.timezone ?? timezone,
     };
   }, [data, chosenId, timezone]);
+}
+
+/** Moves the switcher to a site, or with none to all of them. */
+export function useChooseSite() {
+  const dispatch = useDispatch();
+  return (siteId: string | undefined) => void dispatch(chose({ siteId: siteId ?? null }));
 }

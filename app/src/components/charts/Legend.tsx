@@ -3,7 +3,7 @@ import { height, radius } from '../../theme/measures';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
-type Props = { entries: readonly { label: string; color: string; figure?: string; onPress?: () => void }[] };
+type Props = { entries: readonly { label: string; color?: string; figure?: string; onPress?: () => void }[] };
 
 export function Legend({ entries }: Props) {
   return (
@@ -12,7 +12,7 @@ export function Legend({ entries }: Props) {
         const Entry = onPress ? Tappable : View;
         return (
           <Entry key={label} {...(onPress && { onPress })} style={[styles.entry, onPress && styles.target]}>
-            <View style={[styles.dot, { backgroundColor: color }]} />
+            {color ? <View style={[styles.dot, { backgroundColor: color }]} /> : null}
             <Text variant="meta">
               {figure ? <Text variant="label" color="text">{`${figure} `}</Text> : null}
               {label}

@@ -8,14 +8,18 @@ import { Stack } from '../Stack';
 import { Legend } from './Legend';
 
 type Part = { label: string; value: number; tone: Tone; onPress?: () => void };
-type Props = { parts: readonly Part[] };
+type Props = {
+  parts: readonly Part[];
+  /** Figures that follow in the legend, but are no part of the whole. */
+  apart?: readonly Omit<Part, 'tone'>[];
+};
 
 const BAR_HEIGHT_PT = 14;
 
 const sumOf = (parts: readonly Part[]) => parts.reduce((sum, { value }) => sum + value, 0);
 
 /** Parts of a whole. The legend under the bar says the same in words. */
-export function StackedBar({ parts }: Props) {
+export function StackedBar({ parts, apart = [] }: Props) {
   const { colors, fills } = useTheme();
   const format = useFormat();
   const drawn = parts.filter(({ value }) => value > 0);
@@ -40,10 +44,9 @@ export function StackedBar({ parts }: Props) {
         </Svg>
       </View>
       <Legend
-        entries={parts.map((part) => ({
-          ...part,
-          color: fills[part.tone],
-          figure: format.number(part.value),
+        entries={[...parts.map((part) => ({ ...part, color: fills[part.tone] })), ...apart].map((entry) => ({
+          ...entry,
+          figure: format.number(entry.value),
         }))}
       />
     </Stack>

@@ -13,11 +13,12 @@ type Props = {
   /** Called with the trimmed text, once typing pauses. */
   onChange: (text: string) => void;
   inCard?: boolean;
+  autoFocus?: boolean;
 };
 
 const PAUSE_MS = 220;
 
-export function SearchBox({ placeholder, value = '', onChange, inCard }: Props) {
+export function SearchBox({ placeholder, value = '', onChange, inCard, autoFocus }: Props) {
   const t = useTexts('common');
   const [typed, setTyped] = useState(value);
   const [reported, setReported] = useState(value);
@@ -47,6 +48,7 @@ export function SearchBox({ placeholder, value = '', onChange, inCard }: Props) 
       placeholder={placeholder}
       icon={SearchNormal1}
       onPage={!inCard}
+      autoFocus={autoFocus}
       value={typed}
       onChangeText={setTyped}
       onSubmitEditing={() => report(typed)}

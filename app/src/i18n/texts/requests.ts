@@ -83,6 +83,7 @@ export const requests = defineTexts({
     'count.urgent_other': '{{count}} urgent',
     'empty.queue': 'Nothing to triage',
     'empty.title': 'No requests here',
+    'empty.action': 'Create first request',
     'empty.message': 'Occupants’ requests arrive here. You can also enter one that came by phone.',
     place: 'Where',
     from: 'From',
@@ -234,6 +235,7 @@ export const requests = defineTexts({
     'count.urgent_other': '{{count}} urgentes',
     'empty.queue': 'Nada por revisar',
     'empty.title': 'Aquí no hay solicitudes',
+    'empty.action': 'Crear la primera solicitud',
     'empty.message':
       'Aquí llegan las solicitudes de los ocupantes. También puedes anotar una recibida por teléfono.',
     place: 'Dónde',

@@ -23,7 +23,7 @@ export function AlertsScreen() {
   const format = useFormat();
   const { nameOf, zoneOf } = useSites();
   const [{ status }, setFilters] = useParams<'Alerts'>();
-  const alerts = usePages('listAlerts', { status });
+  const alerts = usePages('listAlerts', { status: status === 'open' ? ['active', 'acknowledged'] : status });
   const drill = useCan('alerts.drill') && { label: t('drill.run'), onPress: () => go('Drill') };
 
   const when = (alert: Alert) => format.when(alert.raised_at, zoneOf(alert.site_id));
@@ -41,7 +41,10 @@ export function AlertsScreen() {
               <ChoiceChip
                 label={common('status')}
                 value={status}
-                options={alertStatuses.map((value) => ({ value, label: t(`status.${value}`) }))}
+                options={(['open', ...alertStatuses] as const).map((value) => ({
+                  value,
+                  label: t(`status.${value}`),
+                }))}
                 onChange={(value) => setFilters({ status: value })}
               />
               {drill && <Chip {...drill} icon={Radar} />}

@@ -8,7 +8,7 @@ import { DrillScreen } from './DrillScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    Alerts: { status?: Alert['status'] };
+    Alerts: { status?: Alert['status'] | 'open' };
     Drill: { sent?: string };
     Alert: { id: string };
   }

@@ -6,7 +6,7 @@ import { useSites } from '../../services/sites';
 import type { Tone } from '../../theme/palette';
 import { joinMeta } from '../../utils/joinMeta';
 
-const tones: Record<AssetStatus, Tone> = {
+export const assetTones: Record<AssetStatus, Tone> = {
   operational: 'good',
   needs_attention: 'warning',
   down: 'danger',
@@ -21,8 +21,8 @@ export function useAssetLooks() {
     rowOf: ({ name, status }: AssetSummary) => ({
       title: name,
       icon: Box,
-      tone: status === 'operational' ? undefined : tones[status],
-      pill: { label: t(`status.${status}`), tone: tones[status] },
+      tone: status === 'operational' ? undefined : assetTones[status],
+      pill: { label: t(`status.${status}`), tone: assetTones[status] },
     }),
     labelOf: (asset: AssetSummary & { label_url: string }): PrintedLabel => ({
       content: asset.label_url,

@@ -60,6 +60,7 @@ function AllIncidents() {
     >
       <PagedList
         {...frame.list}
+        empty={{ ...frame.list.empty, action: { label: t('empty.action'), onPress: report } }}
         query={incidents}
         header={<IncidentFilterBar openCount={counts?.open} />}
         row={words.row}

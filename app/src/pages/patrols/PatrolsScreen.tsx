@@ -41,6 +41,8 @@ export function PatrolsScreen() {
   const status = (filters.status?.split(',') as RunStatus[] | undefined) ?? statusesInView;
   const order = view === 'history' ? 'desc' : 'asc';
   const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, order });
+  const routes = useRead('listRoutes', runs.data?.length === 0 ? { site_id: scope.site_id, limit: 1 } : null);
+  const createLabel = routes.data?.items.length === 0 ? routeTexts('empty.action') : t('empty.action');
   // A missed run has no guard, so no guard has a figure of their own.
   const completion = useRead('getPatrolCompletion', guard_id ? null : scope).data;
   const subtitle = completion?.due
@@ -88,7 +90,7 @@ export function PatrolsScreen() {
           icon: Routing,
           title: t('empty.title'),
           message: t('empty.message'),
-          action: can(role, 'routes.manage') && { label: t('empty.action'), onPress: () => go('NewRoute') },
+          action: can(role, 'routes.manage') && { label: createLabel, onPress: () => go('NewRoute') },
         }}
       />
     </Screen>

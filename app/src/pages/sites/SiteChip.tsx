@@ -1,21 +1,19 @@
-import { useDispatch } from 'react-redux';
 import { ChoiceChip } from '../../components/list/ChoiceChip';
 import { useTexts } from '../../i18n/useTexts';
-import { chose } from '../../redux/deviceState';
-import { useSites } from '../../services/sites';
+import { useChooseSite, useSites } from '../../services/sites';
 
 type Props = { required?: boolean };
 
 /** The site switcher, for people with several. The choice holds on every screen: read it from `useSites`. */
 export function SiteChip({ required }: Props) {
   const t = useTexts('common');
-  const dispatch = useDispatch();
+  const onChange = useChooseSite();
   const { active, chosen, current } = useSites();
   if (active.length < 2) return null;
   const shared = {
     label: t('site'),
     options: active.map(({ id, name }) => ({ value: id, label: name })),
-    onChange: (siteId?: string) => dispatch(chose({ siteId: siteId ?? null })),
+    onChange,
   };
   return required ? (
     <ChoiceChip {...shared} required value={current?.id} />

@@ -41,6 +41,10 @@ export function TriageScreen() {
     status: status === 'all' ? undefined : status,
     sort: isQueue ? 'triage' : 'newest',
   });
+  const anyEver = useRead(
+    'listRequests',
+    requests.data?.length === 0 ? { site_id: chosen?.id, limit: 1 } : null,
+  );
   const [converting, setConverting] = useState<ListedRequest | null>(null);
 
   const enter = { label: t('enter'), onPress: () => go('NewRequest') };
@@ -126,7 +130,7 @@ export function TriageScreen() {
           tone: isQueue ? 'good' : 'accent',
           title: t(isQueue ? 'empty.queue' : 'empty.title'),
           message: t('empty.message'),
-          action: enter,
+          action: anyEver.data?.items.length === 0 ? { ...enter, label: t('empty.action') } : enter,
         }}
       />
       {converting && <ConvertSheet request={converting} onClose={() => setConverting(null)} />}

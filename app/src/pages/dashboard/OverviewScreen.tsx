@@ -1,0 +1,65 @@
+import { Columns } from '../../components/detail/Columns';
+import { FilterBar } from '../../components/list/FilterBar';
+import { Screen } from '../../components/screen/Screen';
+import { QueryState } from '../../components/states/QueryState';
+import { useFormat } from '../../i18n/useFormat';
+import { useTexts } from '../../i18n/useTexts';
+import { useIsLiveDown } from '../../live/useLiveChannel';
+import { useRead } from '../../services/useRead';
+import { useSession } from '../../session/useSession';
+import { useIsWide } from '../../theme/useIsWide';
+import { useSignal } from '../../utils/signal';
+import { SearchButton } from '../search/SearchButton';
+import { FirstDay } from './FirstDay';
+import { NeedsYou } from './NeedsYou';
+import { SitesCompared } from './SitesCompared';
+import { StatusBars } from './StatusBars';
+import { Tiles } from './Tiles';
+import { RecentWork } from './trends/WorkTrends';
+import { everyMinute, usePeriod } from './usePeriod';
+
+export function OverviewScreen() {
+  const t = useTexts('dashboard');
+  const format = useFormat();
+  const isWide = useIsWide();
+  const { cache, reachable } = useSession();
+  const [isLiveDown, isReachable] = [useIsLiveDown(), useSignal(reachable)];
+  const { today, scope, chips } = usePeriod('30-days');
+  const dashboard = useRead('getDashboard', scope, everyMinute);
+  const needs = useRead('getNeeds', { site_id: scope.site_id }, everyMinute);
+
+  return (
+    <Screen
+      home
+      width="full"
+      title={t('title')}
+      subtitle={[
+        format.date(today, isWide ? 'long' : 'withWeekday'),
+        isReachable && !isLiveDown && t('live'),
+      ]}
+      actions={isWide && chips}
+      onRefresh={() => cache.queries.invalidateQueries()}
+    >
+      {!isWide && (
+        <FilterBar>
+          <SearchButton />
+          {chips}
+        </FilterBar>
+      )}
+      <FirstDay />
+      <QueryState query={dashboard}>
+        {(figures) => (
+          <>
+            <QueryState query={needs}>{(data) => <NeedsYou {...data} />}</QueryState>
+            <Tiles figures={figures} />
+            {!isWide && <StatusBars figures={figures} />}
+            <Columns aside={isWide && <StatusBars figures={figures} />}>
+              <RecentWork scope={scope} />
+            </Columns>
+            <SitesCompared scope={scope} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
