@@ -29,12 +29,18 @@ export const restsOnClaim = (stay: StayFacts) => stay.in_source === 'claim' || s
 export const staysOverlap = (a: StayFacts, b: StayFacts) =>
   a.id !== b.id && secondOf(a.in_at) < lastSecondOf(b) && secondOf(b.in_at) < lastSecondOf(a);
 
-/** The stay that makes a check-in at `at` a second one. */
+/** Whether a stay begun at `at` would be the person's open one. */
+const wouldBeOpen = (ledger: Ledger, at: Instant) =>
+  !standing(ledger).some((stay) => stay.open || secondOf(at) < secondOf(stay.in_at));
+
+/** The stay that makes a check-in at `at` a second one. Someone known to have left can always come back. */
 export const stayInTheWay = <S extends StayFacts>(ledger: Ledger<S>, at: Instant) =>
   standing(ledger).find(
     (stay) =>
       (secondOf(stay.in_at) <= secondOf(at) && secondOf(at) < lastSecondOf(stay)) ||
-      (stay.out_at === null && Math.abs(msBetween(stay.in_at, at)) < SAME_ARRIVAL_MS),
+      (stay.out_at === null &&
+        Math.abs(msBetween(stay.in_at, at)) < SAME_ARRIVAL_MS &&
+        !wouldBeOpen(ledger, at)),
   );
 
 /** The stay that a check-out closes: the one that it names, or else the last one begun by then. */
@@ -62,7 +68,7 @@ export const beginStay = (
   check_out_id: null,
   in_claimed: false,
   out_claimed: false,
-  open: !standing(ledger).some((stay) => stay.open || secondOf(start.in_at) < secondOf(stay.in_at)),
+  open: wouldBeOpen(ledger, start.in_at),
   cancelled: false,
   approved: false,
   overlapping: false,

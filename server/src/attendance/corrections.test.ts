@@ -193,3 +193,20 @@ test('times that cannot be true are refused', async () => {
   expect(await admin.outcome('approveClaim', { id: twice.id })).toBe('409 stay_overlaps');
   expect(await admin.outcome('approveClaim', { id: twice.id, ...times('01-11 16:00') })).toBe('200');
 });
+
+test('someone whose claimed check-out was rejected can still check in again', async () => {
+  const { admin, guard, site } = await guardedSite(server);
+  const stay = await checkIn(guard, site, '01-11 08:00');
+  const { id } = await claim(guard, site, undefined, '01-11 08:30', stay);
+  await admin.call('rejectClaim', { id, reason });
+  const again = await checkIn(guard, site, '01-11 09:00');
+  expect((await admin.call('listStays', { open: true })).items).toMatchObject([{ id: again.id }]);
+});
+
+test('an admin who steps down in mid-shift can still check out of a site that is no longer theirs', async () => {
+  const { admin, site, add, addSite } = await guardedSite(server);
+  const deputy = await add('admin', { sites: [await addSite()] });
+  await checkIn(deputy, site, '12-31 08:00');
+  expect((await admin.call('editUser', { id: deputy.id, role: 'supervisor' })).site_ids).toHaveLength(1);
+  expect(await checkOut(deputy, site, '12-31 12:00')).toMatchObject({ flags: ['left_site'] });
+});

@@ -39,7 +39,7 @@ export const attendance: Feature = {
     'site.edited': rememberFence,
     'roster.changed': followRoster,
     'user.deactivated': signOffSite,
-    'user.role_changed': (ctx, change) => isStaff(change.role) || signOffSite(ctx, change),
+    'user.moved': (ctx, change) => isStaff(change.post.role) || signOffSite(ctx, change),
     'user.deleted': deleteSelfiesOf,
   },
   constraints: { one_open_stay: 'already_checked_in', stay_runs_forward: 'out_before_in' },

@@ -105,7 +105,14 @@ export async function replanRoute(ctx: Context, { route }: { route: RouteRow }) 
 export async function replanSite(ctx: Context, { before, after }: { before: Site; after: Site }) {
   if (before.timezone === after.timezone && before.archived === after.archived) return;
   const routes = routesToPlan(ctx).where('routes.org_id', '=', after.org_id).where('site_id', '=', after.id);
-  for (const route of await routes.execute()) await replan(ctx, route);
+  const locked = await routes.execute();
+  // Even a run whose instant stays may now fall on another of the site's dates.
+  await ctx.db
+    .deleteFrom('patrol_runs')
+    .where((eb) => eb.and({ org_id: after.org_id, site_id: after.id, status: 'scheduled' }))
+    .where('listed_at', '>', ctx.now)
+    .execute();
+  for (const route of locked) await planFrom(ctx, route, ctx.now);
 }
 
 /** Keeps every route planned 48 hours ahead. Times that passed while the server was down get no run. */

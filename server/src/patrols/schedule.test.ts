@@ -189,3 +189,13 @@ test('3 completed, 1 late and 4 to come is 75%, whatever else is walked; nothing
   expect(await admin.call('getPatrolCompletion')).toEqual({ due: 4, completed: 3, percent: 75 });
   expect(await runs({ extra: false, status: settledStatuses })).toHaveLength(4);
 });
+
+test('after a change of time zone, coming runs count for the site’s new dates', async () => {
+  server.clock.set('2027-02-01T15:00:00Z');
+  const { admin, site, runs } = await setUp({ times: ['02:00', '23:00'] });
+  await admin.call('editSite', { id: site.id, timezone: 'America/Los_Angeles' });
+  expect((await runs({ from: '2027-02-02', to: '2027-02-02' })).map((run) => run.scheduled_at)).toEqual([
+    '2027-02-02T10:00:00.000Z',
+    '2027-02-03T07:00:00.000Z',
+  ]);
+});

@@ -1,4 +1,3 @@
-import { can } from '@keyround/core/access/permissions';
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { createDueOrders, runPmPlans } from './createDueOrders';
@@ -17,7 +16,7 @@ export const pmPlans: Feature = {
   },
   on: {
     'user.deactivated': handOverPlans,
-    'user.role_changed': (ctx, change) => can(change.role, 'work_orders.work') || handOverPlans(ctx, change),
+    'user.moved': handOverPlans,
   },
   // Somewhere a day begins at each quarter of an hour.
   sweeps: { createDueOrders: { everyMinutes: 15, run: createDueOrders } },

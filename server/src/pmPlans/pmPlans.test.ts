@@ -1,5 +1,5 @@
 import { addAsset } from '@keyround/test/support/assets';
-import { addPlan, finishOrder, weeklyPlan } from '@keyround/test/support/maintenance';
+import { addOrder, addPlan, finishOrder, weeklyPlan } from '@keyround/test/support/maintenance';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
@@ -127,4 +127,47 @@ test('compliance goes by the original due date, counts cancelled orders, and wai
   expect(await titles('on_time')).toEqual(['early', 'on time']);
   expect(await titles('missed')).toEqual(['cancelled', 'postponed']);
   expect(await titles('counted')).toHaveLength(4);
+});
+
+test.each([
+  ['technician', 'technician', ['kept', 'kept']],
+  ['technician', 'supervisor', ['freed', 'kept']],
+  ['supervisor', 'supervisor', ['freed', 'kept']],
+  ['technician', 'guard', ['freed', 'freed']],
+])(
+  'a %s who becomes a %s at one site of two keeps only the work that they can open',
+  async (was, role, fates) => {
+    const org = await server.organization();
+    const sites = [org.site, await org.addSite()];
+    const { id } = await org.add(was, { sites });
+    for (const site of sites) {
+      await addPlan({ ...org, site }, { assignee_id: id });
+      await addOrder({ ...org, site }, { assignee_id: id });
+    }
+    await org.admin.call('editUser', { id, role, site_ids: [sites[1].id] });
+    for (const list of ['listPmPlans', 'listWorkOrders']) {
+      const { items } = await org.admin.call(list);
+      const isKeptAt = (site) => items.find(({ site_id }) => site_id === site.id).assignee_id === id;
+      expect(
+        sites.map((site) => (isKeptAt(site) ? 'kept' : 'freed')),
+        list,
+      ).toEqual(fates);
+    }
+  },
+);
+
+test('when a site’s time zone is corrected, its open orders fall due at the end of its new day', async () => {
+  const org = await server.organization();
+  server.clock.set('2027-01-20T15:00:00Z');
+  await addPlan(org, { next_due: '2027-01-20', assignee_id: org.admin.id });
+  await org.admin.call('runPmPlans');
+  await addOrder(org, { due_at: '2027-01-25T10:00:00Z' });
+  await org.admin.call('editSite', { id: org.site.id, timezone: 'America/Los_Angeles' });
+  server.clock.set('2027-01-21T07:00:00Z');
+  const [planned, timed] = await ordersOf(org);
+  expect(planned).toMatchObject({ due_at: '2027-01-21T07:59:59.999Z', overdue: false });
+  expect(timed.due_at).toBe('2027-01-25T10:00:00.000Z');
+  await org.admin.call('setWorkOrderStatus', { id: planned.id, status: 'in_progress' });
+  await finishOrder(org.admin, planned);
+  expect(await ordersOf(org, { compliance: 'on_time' })).toHaveLength(1);
 });

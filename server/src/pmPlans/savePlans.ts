@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context, MemberContext } from '../platform/context';
 import { columnsOf, isAnyOf, notFound } from '../platform/database/conditions';
-import type { Events } from '../platform/events';
 import { newRecordId } from '../platform/http/handler';
 import { atOwnSites, inOrganization } from '../platform/scope';
+import type { Handover } from '../users/events';
 import { canWorkAt, checklistFrom, getAssignee } from '../workOrders/references';
 import { announcePlans } from './events';
 import { getPmPlan, plansWithAssets } from './readPlans';
@@ -87,12 +87,14 @@ export async function editPmPlan(ctx: MemberContext, input: Received<'editPmPlan
   return input.id;
 }
 
-export async function handOverPlans(ctx: Context, { orgId, userId, successor }: Events['user.deactivated']) {
-  const plans = await plansWithAssets(ctx)
+export async function handOverPlans(ctx: Context, { orgId, userId, successor, post }: Handover) {
+  const theirs = await plansWithAssets(ctx)
     .select(['pm_plans.org_id', 'pm_plans.id', 'assets.site_id'])
     .where('pm_plans.org_id', '=', orgId)
     .where('assignee_id', '=', userId)
     .execute();
+  const plans = theirs.filter(({ site_id }) => !post || !canWorkAt(post, site_id));
+  const lost = plans.map(({ id }) => id);
   const takenOver = plans
     .filter(({ site_id }) => successor && canWorkAt(successor, site_id))
     .map(({ id }) => id);
@@ -101,6 +103,7 @@ export async function handOverPlans(ctx: Context, { orgId, userId, successor }: 
     .set({ assignee_id: sql`case when ${isAnyOf('id', takenOver)} then ${successor?.id}::uuid end` })
     .where('org_id', '=', orgId)
     .where('assignee_id', '=', userId)
+    .where(isAnyOf('id', lost))
     .execute();
   await announcePlans(ctx, plans);
 }

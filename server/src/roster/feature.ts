@@ -1,4 +1,3 @@
-import { isStaff } from '@keyround/core/access/roles';
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { assignShifts, createRosterEntry, editRosterEntry, removeRosterEntry } from './changeEntries';
@@ -31,6 +30,6 @@ export const roster: Feature = {
   on: {
     'site.edited': followSite,
     'user.deactivated': handOverShifts,
-    'user.role_changed': (ctx, change) => isStaff(change.role) || handOverShifts(ctx, change),
+    'user.moved': handOverShifts,
   },
 };

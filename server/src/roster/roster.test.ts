@@ -171,3 +171,12 @@ test('a leaver’s coming shifts go to their successor where that person is free
     created: 2,
   });
 });
+
+test('someone taken off a site loses their coming shifts there, and keeps the past and those elsewhere', async () => {
+  const { admin, guard, addSite, template } = await setUp();
+  const yard = await addSite();
+  for (const day of ['01-11', '01-13']) await putOnShift(admin, template, guard, day);
+  await putOnShift(admin, await addShift(admin, yard), guard, '01-14');
+  await admin.call('editUser', { id: guard.id, site_ids: [yard.id] });
+  expect((await entriesOf(admin)).map(({ date }) => date)).toEqual(['2027-01-11', '2027-01-14']);
+});

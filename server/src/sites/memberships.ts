@@ -26,3 +26,12 @@ export async function setSites(ctx: Context, user: { id: string; orgId: string }
     .execute();
   await joinSites(ctx, user, siteIds);
 }
+
+/** An admin belongs everywhere without a row. One who steps down has left, as of now, each site that is not theirs. */
+export async function endAdminReach({ db, now }: Context, user: { id: string; orgId: string }) {
+  await sql`
+    insert into site_members (org_id, user_id, site_id, left_at)
+    select org_id, ${user.id}, id, ${now} from sites where org_id = ${user.orgId} order by created_at
+    on conflict (user_id, site_id) do update set left_at = excluded.left_at
+    where site_members.left_at is not null`.execute(db);
+}

@@ -4,7 +4,7 @@ import { Problem } from '@keyround/core/problems/problem';
 import { lockOrganization } from '../organizations/readOrganization';
 import { emit, type MemberContext } from '../platform/context';
 import { columnsOf } from '../platform/database/conditions';
-import { setSites } from '../sites/memberships';
+import { endAdminReach, setSites } from '../sites/memberships';
 import { checkSites } from '../sites/readSites';
 import { askForAddress } from './changeAddress';
 import { announceUser } from './events';
@@ -30,8 +30,10 @@ export async function editUser(ctx: MemberContext, input: Received<'editUser'>) 
     await checkSites(ctx, site_ids);
     await setSites(ctx, { id, orgId }, site_ids);
   }
+  if (before.role === 'admin' && role !== 'admin') await endAdminReach(ctx, { id, orgId });
   if (email) await askForAddress(ctx, before, email, organization.name);
-  await announceUser(ctx, actorId, before, await lockUser(ctx, orgId, id));
+  const after = await lockUser(ctx, orgId, id);
+  await announceUser(ctx, actorId, before, after);
 
   // Checked after the edit, so that nobody succeeds themselves.
   const successor = successor_id
@@ -39,6 +41,7 @@ export async function editUser(ctx: MemberContext, input: Received<'editUser'>) 
     : null;
   const handover = { orgId, userId: id, actorId, successor };
   if (before.active && !active) await emit(ctx, 'user.deactivated', handover);
-  if (before.role !== role) await emit(ctx, 'user.role_changed', { ...handover, role });
+  const hasLeftASite = before.site_ids.some((siteId) => !after.site_ids.includes(siteId));
+  if (before.role !== role || hasLeftASite) await emit(ctx, 'user.moved', { ...handover, post: after });
   return id;
 }

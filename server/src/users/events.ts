@@ -3,20 +3,23 @@ import { isDeepStrictEqual } from 'node:util';
 import { emit, type Context } from '../platform/context';
 import type { UserRecord } from './userRecord';
 
+/** A person's coming shifts, open orders and plans go to the successor, or to nobody. */
+export interface Handover {
+  orgId: string;
+  userId: string;
+  actorId: string;
+  /** Active staff, who may be no member of every site. */
+  successor: { id: string; name: string; role: Role; site_ids: string[] } | null;
+  /** The role and sites of someone who stays on. They keep whatever these can hold. */
+  post?: { role: Role; site_ids: string[] };
+}
+
 declare module '../platform/events' {
   interface Events {
-    /**
-     * Also raised when an account is deleted. Their coming shifts, open orders and plans go to the successor, who is
-     * active staff but may be no member of every site, or to nobody.
-     */
-    'user.deactivated': {
-      orgId: string;
-      userId: string;
-      actorId: string;
-      successor: { id: string; name: string; role: Role; site_ids: string[] } | null;
-    };
-    /** Whatever the new role cannot hold is handed over in the same way. */
-    'user.role_changed': Events['user.deactivated'] & { role: Role };
+    /** Also raised when an account is deleted. */
+    'user.deactivated': Handover;
+    /** They have another role, or have left a site. */
+    'user.moved': Required<Handover>;
     /** Follows `user.deactivated`. The `users` row stays, for the work records; what is personal must go. */
     'user.deleted': { orgId: string; userId: string };
     /** Their role, sites or standing changed, or a session of theirs ended: whatever holds the old access must let go. */

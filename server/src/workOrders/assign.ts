@@ -2,7 +2,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { statusOnceAssigned } from '@keyround/core/workOrders/transitions';
 import type { Context, MemberContext } from '../platform/context';
 import { isAnyOf, notFound } from '../platform/database/conditions';
-import type { Events } from '../platform/events';
+import type { Handover } from '../users/events';
 import { changeOrder, lockedOrders, type Change } from './changeOrder';
 import { isOpenOrder, visibleTo } from './conditions';
 import type { OrderRow } from './orderRow';
@@ -39,16 +39,14 @@ const release = (order: OrderRow): Change => ({
   entries: [{ kind: 'unassigned', detail: { from: order.assignee_id } }],
 });
 
-export async function handOverOrders(
-  ctx: Context,
-  { orgId, userId, actorId, successor }: Events['user.deactivated'],
-) {
+export async function handOverOrders(ctx: Context, { orgId, userId, actorId, successor, post }: Handover) {
   const orders = await lockedOrders(ctx)
     .where('org_id', '=', orgId)
     .where('assignee_id', '=', userId)
     .where(isOpenOrder)
     .execute();
   for (const order of orders) {
+    if (post && canWorkAt(post, order.site_id)) continue;
     const change =
       successor && canWorkAt(successor, order.site_id) ? assignment(order, successor) : release(order);
     await changeOrder(ctx, actorId, order, change);

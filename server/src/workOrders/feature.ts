@@ -1,10 +1,10 @@
-import { can } from '@keyround/core/access/permissions';
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { getAssetReadings, listAssetHistory } from './assetWork';
 import { assignWorkOrders, handOverOrders } from './assign';
 import { createWorkOrder } from './createWorkOrder';
 import { editWorkOrder } from './editWorkOrder';
+import { followTimeZone } from './followTimeZone';
 import { logHours } from './labour';
 import { countWorkOrders, listWorkOrders } from './listOrders';
 import { eventPhotos, orderPhotos } from './photos';
@@ -38,6 +38,7 @@ export const workOrders: Feature = {
   },
   on: {
     'user.deactivated': handOverOrders,
-    'user.role_changed': (ctx, change) => can(change.role, 'work_orders.work') || handOverOrders(ctx, change),
+    'user.moved': handOverOrders,
+    'site.edited': followTimeZone,
   },
 };
