@@ -2,12 +2,19 @@ import type { Received } from '@keyround/core/api/contract';
 import { kindOfNotice, noticeKindNames, type NoticeKind } from '@keyround/core/inbox/kinds';
 import { wordNotice, type NoticeDetails } from '@keyround/core/inbox/wording';
 import { sql } from 'kysely';
-import type { MemberContext } from '../platform/context';
+import type { Member, MemberContext } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites, inOrganization } from '../platform/scope';
 
 const MAX_COUNTED = 1000;
+
+/** A technician's order is theirs to see at whichever site it is. */
+const isOfOwnOrder = ({ id, role }: Member) =>
+  role === 'technician'
+    ? sql<boolean>`${lookUp('work_orders', 'assignee_id', 'notices.record_id')} = ${id}`
+    : sql<boolean>`false`;
 
 /** A notice quotes its record, so it goes out of sight with the role or the site that it came by. */
 function visibleNotices({ db, caller }: MemberContext) {
@@ -17,7 +24,7 @@ function visibleNotices({ db, caller }: MemberContext) {
     .where(inOrganization(caller, 'notices'))
     .where('user_id', '=', caller.id)
     .where(isAnyOf('kind', kinds))
-    .where((eb) => eb.or([eb('site_id', 'is', null), atOwnSites(caller, 'notices')]));
+    .where((eb) => eb.or([eb('site_id', 'is', null), atOwnSites(caller, 'notices'), isOfOwnOrder(caller)]));
 }
 
 export async function listNotices(ctx: MemberContext, input: Received<'listNotices'>) {

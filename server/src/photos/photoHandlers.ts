@@ -8,13 +8,13 @@ import { openPhoto, photoUrl } from './readPhotos';
 import { removePhotos } from './removePhotos';
 import { storePhoto } from './storePhoto';
 
-type Lookup<Found> = (ctx: MemberContext, record: { id: string }) => Promise<Found>;
+type Lookup<Found> = (ctx: MemberContext, record: { id: string; at?: string }) => Promise<Found>;
 type OnePhoto = { id: string; photo_id: string };
 
 interface PhotoRules<Owner> {
   /** Finds the record among those whose photos the caller may see, or refuses. */
   read: Lookup<unknown>;
-  /** The same, for adding and removing. */
+  /** The same, for adding and removing. A photo that waited on a phone says when it was taken. */
   write: Lookup<Owner>;
   /** Announces the change to the record. */
   changed: (ctx: MemberContext, owner: Owner, photoId: string) => Promise<unknown>;
@@ -24,8 +24,11 @@ interface PhotoRules<Owner> {
 export function photoHandlers<Owner>(kind: PhotoOwnerKind, rules: PhotoRules<Owner>) {
   const ownerOf = ({ caller }: MemberContext, id: string) => ({ kind, orgId: caller.orgId, id });
 
-  async function add(ctx: MemberContext, { id, client_id }: { id: string; client_id: string }) {
-    const owner = await rules.write(ctx, { id });
+  async function add(
+    ctx: MemberContext,
+    { id, client_id, at }: { id: string; client_id: string; at?: string },
+  ) {
+    const owner = await rules.write(ctx, { id, at });
     await storePhoto(ctx, ownerOf(ctx, id), ctx.upload as Buffer, client_id);
     await rules.changed(ctx, owner, client_id);
     return client_id;

@@ -7,36 +7,57 @@ import { newRecordId } from '../platform/http/handler';
 import { getSite, getSiteAsOf } from '../sites/readSites';
 import { changeOrder, lockOrder } from './changeOrder';
 import { insertOrders } from './insertOrders';
-import { checkAssetIsAt, checklistFrom, dueColumns, getAssignee } from './references';
+import type { OrderRow } from './orderRow';
+import { assetAt, checklistFrom, dueColumns, getAssignee } from './references';
 import { madeAt } from './timeline';
 
 type Input = Received<'createWorkOrder'>;
 
-async function siteAndAssignee(ctx: MemberContext, input: Input) {
-  const { caller } = ctx;
-  if (caller.role !== 'technician') {
-    const site = await getSite(ctx, { id: input.site_id });
-    return {
-      site,
-      assignee: input.assignee_id ? await getAssignee(ctx, input.assignee_id, [site.id]) : null,
-    };
-  }
-  const site = await getSiteAsOf(ctx, input.site_id, madeAt(ctx, input));
-  if ((input.assignee_id ?? caller.id) !== caller.id) throw new Problem('forbidden');
-  if (!input.asset_id && !input.follows_id) throw new Problem('own_work_needs_asset');
-  return { site, assignee: caller };
+async function placeForManager(ctx: MemberContext, { site_id, asset_id, assignee_id }: Input) {
+  return {
+    site: await getSite(ctx, { id: site_id }),
+    assignee: assignee_id ? await getAssignee(ctx, assignee_id, [site_id]) : null,
+    asset_id: asset_id && (await assetAt(ctx, asset_id, site_id)),
+  };
 }
 
-async function create(ctx: MemberContext, input: Input, origin?: Origin) {
-  const { site, assignee } = await siteAndAssignee(ctx, input);
-  if (input.asset_id) await checkAssetIsAt(ctx, input.asset_id, site.id);
+const siteOf = ({ db }: MemberContext, { org_id, site_id }: OrderRow) =>
+  db
+    .selectFrom('sites')
+    .selectAll()
+    .where((eb) => eb.and({ org_id, id: site_id }))
+    .executeTakeFirstOrThrow();
+
+/** An order can be assigned to a technician from another site, who can then follow it up there. */
+async function placeForTechnician(ctx: MemberContext, input: Input, followed?: OrderRow) {
+  const { site_id, asset_id, assignee_id } = input;
+  const at = madeAt(ctx, input);
+  const site = await (followed?.site_id === site_id ? siteOf(ctx, followed) : getSiteAsOf(ctx, site_id, at));
+  if (assignee_id && assignee_id !== ctx.caller.id) throw new Problem('forbidden');
+  if (!asset_id && !followed) throw new Problem('own_work_needs_asset');
+  const knownSince = followed && followed.asset_id === asset_id ? followed.created_at : at;
+  return {
+    site,
+    assignee: ctx.caller,
+    asset_id: asset_id && (await assetAt(ctx, asset_id, site_id, knownSince)),
+  };
+}
+
+async function create(
+  ctx: MemberContext,
+  input: Input,
+  { origin, followed }: { origin?: Origin; followed?: OrderRow },
+) {
+  const { site, assignee, asset_id } = await (ctx.caller.role === 'technician'
+    ? placeForTechnician(ctx, input, followed)
+    : placeForManager(ctx, input));
   const id = newRecordId(input);
   await insertOrders(ctx, ctx.caller.id, [
     {
       org_id: site.org_id,
       id,
       site_id: site.id,
-      asset_id: input.asset_id,
+      asset_id,
       title: input.title,
       description: input.description ?? '',
       priority: input.priority,
@@ -52,8 +73,8 @@ async function create(ctx: MemberContext, input: Input, origin?: Origin) {
 }
 
 export async function createWorkOrder(ctx: MemberContext, input: Input) {
-  const followed = input.follows_id && (await lockOrder(ctx, input.follows_id, input.at));
-  const id = await create(ctx, input);
+  const followed = input.follows_id ? await lockOrder(ctx, input.follows_id, input.at) : undefined;
+  const id = await create(ctx, input, { followed });
   if (followed) {
     await changeOrder(ctx, ctx.caller.id, followed, {
       set: { checklist: withStep(followed.checklist, input.follows_step, { follow_up_id: id }) },
@@ -65,7 +86,7 @@ export async function createWorkOrder(ctx: MemberContext, input: Input) {
 
 /** An order for a request or an incident. Returns its id. */
 export const createOrderFromSource = (ctx: MemberContext, origin: Origin, input: Input) =>
-  create(ctx, input, origin);
+  create(ctx, input, { origin });
 
 /** Lets an open order serve one more request or incident. */
 export async function attachOrigin(ctx: MemberContext, orderId: string, origin: Origin) {

@@ -7,7 +7,7 @@ import { assignment } from './assign';
 import { changeOrder, lockOrder, type Change } from './changeOrder';
 import { labourCorrection } from './labour';
 import type { OrderRow } from './orderRow';
-import { checkAssetIsAt, checklistFrom, dueColumns, getAssignee } from './references';
+import { assetAt, checklistFrom, dueColumns, getAssignee } from './references';
 
 type Input = Received<'editWorkOrder'>;
 
@@ -27,7 +27,7 @@ async function fieldEdit(ctx: MemberContext, order: OrderRow, input: Input): Pro
   );
   if (changed.length === 0) return undefined;
   const set: Partial<OrderRow> = Object.fromEntries(changed);
-  if (set.asset_id) await checkAssetIsAt(ctx, set.asset_id, order.site_id);
+  if (set.asset_id) await assetAt(ctx, set.asset_id, order.site_id);
   return { set, entries: [{ kind: 'edited', detail: { fields: Object.keys(set) } }] };
 }
 

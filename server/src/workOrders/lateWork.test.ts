@@ -1,5 +1,7 @@
 import { HOUR_MS, MINUTE_MS, plusMs } from '@keyround/core/values/time';
+import { addAsset } from '@keyround/test/support/assets';
 import { addOrder, addPart, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
+import { photoFile } from '@keyround/test/support/photos';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
@@ -83,4 +85,52 @@ test('a phone keeps its owner’s open orders, urgent first, and closed ones for
   expect(await titles()).toEqual(['urgent', 'dated', 'undated', 'closed']);
   server.clock.advance(25 * HOUR_MS);
   expect(await titles()).toEqual(['urgent', 'dated', 'undated']);
+});
+
+test('a photo taken before a reassignment is kept, and one taken after it is not', async () => {
+  const { id } = await addStartedOrder(org, technician);
+  const [before, file] = [server.stamp(), await photoFile()];
+  server.clock.advance(HOUR_MS);
+  await admin.call('editWorkOrder', { id, assignee_id: admin.id });
+  const send = (stamp) => technician.outcome('addWorkOrderPhoto', { id, ...stamp }, { file });
+  expect([await send(before), await send(server.stamp())]).toEqual(['201', '404 not_found']);
+});
+
+test('work logged on an asset before it moved to another site is kept', async () => {
+  const [near, far] = [await org.addSite(), await org.addSite()];
+  const roving = await org.add('technician', { sites: [org.site, near] });
+  const [pump, fan] = [await addAsset(org), await addAsset(org)];
+  const workOn = ({ id }) => ({
+    ...server.stamp(),
+    site_id: org.site.id,
+    asset_id: id,
+    title: 'Oiled',
+    priority: 'low',
+  });
+  const [onPump, onFan] = [workOn(pump), workOn(fan)];
+  server.clock.advance(HOUR_MS);
+  await admin.call('editAsset', { id: pump.id, site_id: near.id });
+  await admin.call('editAsset', { id: fan.id, site_id: far.id });
+  expect((await roving.call('createWorkOrder', onPump)).asset_id).toBe(pump.id);
+  expect((await roving.call('createWorkOrder', onFan)).asset_id).toBeNull();
+  expect(await roving.outcome('createWorkOrder', workOn(pump))).toBe('422 asset_at_other_site');
+  expect(await roving.outcome('createWorkOrder', workOn(fan))).toBe('404 not_found');
+});
+
+test('a technician sent to a site that is not theirs finds the order in their inbox, and can follow it up', async () => {
+  const [site, elsewhere, visitor] = [await org.addSite(), await org.addSite(), await org.add('technician')];
+  const { id: asset_id } = await addAsset({ admin, site });
+  const { id } = await addOrder({ admin, site }, { assignee_id: visitor.id, asset_id });
+  expect((await visitor.call('listNotices')).items).toMatchObject([{ opens: { id } }]);
+  const followUp = ({ id: site_id }) =>
+    visitor.outcome('createWorkOrder', {
+      site_id,
+      asset_id,
+      follows_id: id,
+      title: 'Worn belt',
+      priority: 'high',
+    });
+  expect([await followUp(site), await followUp(elsewhere)]).toEqual(['201', '404 not_found']);
+  await admin.call('editWorkOrder', { id, assignee_id: admin.id });
+  expect((await visitor.call('listNotices')).items).toEqual([]);
 });

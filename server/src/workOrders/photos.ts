@@ -2,6 +2,7 @@ import { photoHandlers } from '../photos/photoHandlers';
 import type { MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
 import { inOrganization } from '../platform/scope';
+import { lockOrder } from './changeOrder';
 import { visibleTo } from './conditions';
 import { announceOrder } from './events';
 import type { OrderRow } from './orderRow';
@@ -33,7 +34,11 @@ const orderOfEvent = ({ db, caller }: MemberContext, { id }: Named) =>
 const changed = (ctx: MemberContext, order: OrderRow) =>
   announceOrder(ctx, order, order, { actorId: ctx.caller.id });
 
-export const orderPhotos = photoHandlers('work_order', { read: findOrder, write: findOrder, changed });
+export const orderPhotos = photoHandlers('work_order', {
+  read: findOrder,
+  write: (ctx, { id, at }) => lockOrder(ctx, id, at),
+  changed,
+});
 
 export const eventPhotos = photoHandlers('work_order_event', {
   read: (ctx, event) =>

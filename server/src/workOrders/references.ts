@@ -1,4 +1,5 @@
 import { Problem } from '@keyround/core/problems/problem';
+import { isBefore, type Instant } from '@keyround/core/values/time';
 import { editedChecklist, type Step, type StepInput } from '@keyround/core/workOrders/checklist';
 import type { DueInput } from '@keyround/core/workOrders/contract';
 import { assignableRoles } from '@keyround/core/workOrders/records';
@@ -22,15 +23,22 @@ export async function getAssignee(ctx: MemberContext, id: string, siteIds: strin
   throw new Problem('person_at_other_site', {}, { assignee_id: new Problem('person_at_other_site') });
 }
 
-export async function checkAssetIsAt({ db, caller }: MemberContext, assetId: string, siteId: string) {
+/**
+ * The asset for an order at this site. Work logged at `madeAt` is not refused because the asset may have been moved
+ * since, though it loses the asset if that is now out of reach.
+ */
+export async function assetAt({ db, caller }: MemberContext, id: string, siteId: string, madeAt?: Instant) {
   const asset = await db
     .selectFrom('assets')
-    .select('site_id')
+    .select(['site_id', 'created_at', 'labelled_at as edited_at'])
     .where(inOrganization(caller, 'assets'))
-    .where('id', '=', assetId)
+    .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  if (asset.site_id === siteId) return;
-  throw reachesSite(caller, asset.site_id) ? new Problem('asset_at_other_site') : notFound();
+  if (asset.site_id === siteId) return id;
+  const isInReach = reachesSite(caller, asset.site_id);
+  if (madeAt && isBefore(madeAt, asset.edited_at) && isBefore(asset.created_at, asset.edited_at))
+    return isInReach ? id : null;
+  throw isInReach ? new Problem('asset_at_other_site') : notFound();
 }
 
 /** Nothing, if the input says nothing of when the work is due. */
