@@ -36,7 +36,7 @@ async function reportHazard(page, description) {
   await field(page, 'What did you find?').fill(description);
   await takePhoto(page);
   await button(page, 'Send report').click();
-  await expect(button(page, 'Send report')).toBeHidden();
+  await expect(page).not.toHaveURL(/incidents\/new/);
 }
 
 async function scanAsset(page, camera, asset) {
