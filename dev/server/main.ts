@@ -12,6 +12,7 @@ import { startMailbox } from './mailbox';
 import { mailboxPage } from './mailboxPage';
 import { places } from './places';
 import { SAMPLE_PASSWORD, sampleLogin } from './sample/organization';
+import { sheetReader } from './unbuiltReader';
 
 const forPhone = process.argv.includes('--phone');
 const stored = { FILES_DIR: '.data/files', TOKEN_SECRET: 'for development only, and so no secret' };
@@ -36,7 +37,7 @@ const settings = readSettings({
   GOOGLE_MAPS_KEY: process.env.GOOGLE_MAPS_KEY,
   LOG_LEVEL: 'warn',
 });
-const server = await createServer(settings, realAdapters(settings));
+const server = await createServer(settings, { ...realAdapters(settings), sheetReader });
 await server.http.register(cors, { origin: appUrl, methods: '*', exposedHeaders: '*' });
 server.http.get('/dev/places', () => places(server.newContext()));
 server.http.get('/dev/mailbox', (_request, response) =>

@@ -10,6 +10,7 @@ import { freePort } from './freePort';
 import { startMailbox } from './mailbox';
 import { movableClock } from './movableClock';
 import { recordingPush } from './recordingPush';
+import { sheetReader } from './unbuiltReader';
 
 const JOB_POLL_MS = 15;
 
@@ -34,7 +35,7 @@ export async function startStage(
     RATE_LIMIT_PER_MINUTE: '0',
     ...environment,
   });
-  const server = await createServer(settings, { ...realAdapters(settings), clock, push });
+  const server = await createServer(settings, { ...realAdapters(settings), clock, push, sheetReader });
   await server.start({ scheduleSweeps: false });
   const { db } = server.newContext();
 

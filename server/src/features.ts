@@ -25,6 +25,7 @@ import { roster } from './roster/feature';
 import { sites } from './sites/feature';
 import { tags } from './tags/feature';
 import { timesheets } from './timesheets/feature';
+import { transfer } from './transfer/feature';
 import { users } from './users/feature';
 import { workOrders } from './workOrders/feature';
 
@@ -59,6 +60,7 @@ export const createFeatures = (): Feature[] => [
   alerts(),
   dashboard,
   reports,
+  transfer(),
   audit,
   live(),
 ];

@@ -43,7 +43,7 @@ const textOf = ({ body }) => (Buffer.isBuffer(body) ? body.toString() : JSON.str
 async function checkScope(
   name,
   role,
-  { arrange = async () => ({}), personalTo = [], siteless = [], dropped = [] }: Expectation,
+  { arrange = async () => ({}), personalTo = [], siteless = [], dropped = [], sameForAll }: Expectation,
 ) {
   const endpoint = contract[name];
   const { input = {}, shows, file } = await arrange(home, home[role]);
@@ -60,7 +60,7 @@ async function checkScope(
     ...(seesOneSite && { otherSite }),
     ...(personalTo.includes(role) && { colleagues }),
   });
-  if (endpoint.method === 'GET' && ids.length === 0)
+  if (endpoint.method === 'GET' && ids.length === 0 && !sameForAll)
     expect(shows, 'a read that names no record needs `shows`').toBeDefined();
 
   for (const [where, place] of elsewhere) {

@@ -20,6 +20,8 @@ export interface Expectation {
   personalTo?: string[];
   /** The record belongs to no site (`true`), or these ids in the input don't. */
   siteless?: true | string[];
+  /** The reply holds no organization's data. */
+  sameForAll?: true;
   /** Ids that are dropped, not refused, when out of the caller's reach. */
   dropped?: string[];
 }

@@ -21,6 +21,7 @@ import { rosterEndpoints } from '../roster/contract';
 import { siteEndpoints } from '../sites/contract';
 import { tagEndpoints } from '../tags/contract';
 import { timesheetEndpoints } from '../timesheets/contract';
+import { transferEndpoints } from '../transfer/contract';
 import { userEndpoints } from '../users/contract';
 import { workOrderEndpoints } from '../workOrders/contract';
 import type { ReceivedBy, SentTo } from './endpoint';
@@ -50,6 +51,7 @@ export const contract = {
   ...alertEndpoints,
   ...dashboardEndpoints,
   ...reportEndpoints,
+  ...transferEndpoints,
   ...auditEndpoints,
 };
 

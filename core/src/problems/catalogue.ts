@@ -14,6 +14,7 @@ import { pmPlanProblems } from '../pmPlans/problems';
 import { requestProblems } from '../requests/problems';
 import { rosterProblems } from '../roster/problems';
 import { tagProblems } from '../tags/problems';
+import { transferProblems } from '../transfer/problems';
 import { userProblems } from '../users/problems';
 import { workOrderProblems } from '../workOrders/problems';
 import { fieldProblems } from './fieldProblems';
@@ -41,6 +42,7 @@ export const catalogue = {
   ...incidentProblems,
   ...requestProblems,
   ...alertProblems,
+  ...transferProblems,
 };
 
 export type ProblemCode = keyof typeof catalogue;

@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { Readable } from 'node:stream';
 import { Download } from '../http/download';
+import { withFormulaGuard } from './formulaGuard';
 
 /** Rows written out at a time. */
 const CSV_BATCH_ROWS = 1000;
@@ -11,10 +12,7 @@ export type CsvColumn<Row> = { header: string } & (
   | { number: (row: Row) => number | string | null | undefined }
 );
 
-// The library's own escaping goes by a value's first character alone, and would turn -5 into text.
-const FORMULA_START = /^([\t\r\n]|\s*[=+\-@＝＋－＠])/;
-const asText = (value: string | null | undefined) =>
-  value && FORMULA_START.test(value) ? `'${value}` : value;
+const asText = (value: string | null | undefined) => value && withFormulaGuard(value);
 
 const lines = (records: unknown[][], bom = false) =>
   stringify(records, { bom, record_delimiter: 'windows', quoted_match: /[\r\n]/ });

@@ -1,0 +1,66 @@
+import { listKinds } from '@keyround/core/transfer/fields';
+import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+import type { MemberContext } from '../../platform/context';
+import { everyRow } from '../../platform/database/batches';
+import { Download } from '../../platform/http/download';
+import { inOrganization } from '../../platform/scope';
+import { exportList } from '../exportList';
+import { tableFiles } from './tables';
+
+const readMe = (now: string, lostPhotos: string[]) =>
+  [
+    `Keyround: everything that your organization held on ${now}.`,
+    '',
+    'lists/   Assets, parts, people, checkpoints and plans, as Keyround imports them.',
+    'tables/  Every record, one CSV file for each table. Records name each other by id. Instants are in UTC.',
+    'photos/  Every photo and selfie, under the path that tables/photos.csv gives it.',
+    '',
+    'Text that a spreadsheet would run as a formula has an apostrophe added in front.',
+    'Passwords, sign-in links and other tokens are left out.',
+    ...lostPhotos.map((path) => `Missing from the server's file store: photos/${path}`),
+    '',
+  ].join('\r\n');
+
+/** Adds one file after another, each only as fast as the archive is downloaded. */
+async function fill(ctx: MemberContext, zip: ZipFile, output: Readable) {
+  let current: Readable | undefined;
+  output.once('close', () => current?.destroy());
+  async function add(path: string, content: Readable, compress = true) {
+    current = output.destroyed ? content.destroy() : content;
+    zip.addReadStream(content, path, { compress, mtime: new Date(ctx.now) });
+    await finished(content);
+  }
+
+  for (const kind of listKinds)
+    await add(`lists/${kind}.csv`, (await exportList(ctx, { kind })).content as Readable);
+  for (const { name, open } of await tableFiles(ctx)) await add(`tables/${name}`, open().content as Readable);
+
+  const photos = ctx.db
+    .selectFrom('photos')
+    .select('path')
+    .where(inOrganization(ctx.caller, 'photos'))
+    .where('removed_at', 'is', null);
+  const lost: string[] = [];
+  for await (const { path } of everyRow(photos, { by: ['id'] })) {
+    const content = await ctx.files.open(path);
+    if (content) await add(`photos/${path}`, content, false);
+    else lost.push(path);
+  }
+  zip.addBuffer(Buffer.from(readMe(ctx.now, lost)), 'README.txt', { mtime: new Date(ctx.now) });
+  zip.end();
+}
+
+export function exportOrganization(ctx: MemberContext) {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  // A failure breaks the download off, so that a part is never taken for the whole.
+  const breakOff = (error: Error) => output.destroy(error);
+  fill(ctx, zip.on('error', breakOff), output).catch(breakOff);
+  return Promise.resolve(
+    new Download(output, {
+      'content-disposition': `attachment; filename="keyround-${ctx.now.slice(0, 10)}.zip"`,
+    }),
+  );
+}
