@@ -26,6 +26,7 @@ export { patrols } from './texts/patrols';
 export { walking } from './texts/walking';
 export { incidents } from './texts/incidents';
 export { requests } from './texts/requests';
+export { reports } from './texts/reports';
 export { inbox } from './texts/inbox';
 export { alerts } from './texts/alerts';
 export { audit } from './texts/audit';

@@ -21,6 +21,7 @@ const textStyles = {
   heading: { sizePt: 12, linePt: 17, bold: true, color: inks.text },
   body: { sizePt: 10, linePt: 14, bold: false, color: inks.text },
   note: { sizePt: 10, linePt: 14, bold: false, color: inks.secondary },
+  footnote: { sizePt: 8, linePt: 11, bold: false, color: inks.secondary },
   cell: { sizePt: 8.5, linePt: 11, bold: false, color: inks.text },
   boldCell: { sizePt: 8.5, linePt: 11, bold: true, color: inks.text },
 };

@@ -1,5 +1,6 @@
 import { textsOf } from '../i18n/i18n';
 import { blockStyles, text, type Block, type Strip } from './blocks';
+import { chartStyles } from './charts';
 import { markup } from './html';
 import { colors, inks, pageSize, printPages, type PageSetup } from './pages';
 
@@ -7,6 +8,8 @@ interface Document extends PageSetup {
   organization: string;
   title: string;
   subtitle?: string;
+  /** At the head of every page: the title, unless given. */
+  runningTitle?: string;
   blocks: readonly (Block | false)[];
 }
 
@@ -17,7 +20,7 @@ const BOTTOM_PT = 60;
 const BETWEEN_BLOCKS_PT = 16;
 const UNDER_HEADING_PT = 4;
 
-const styles = `${blockStyles}
+const styles = `${blockStyles}${chartStyles}
   header, main, footer { position: absolute; left: ${MARGIN_PT}pt; right: ${MARGIN_PT}pt }
   header, footer { display: flex; justify-content: space-between; gap: 24pt; font-size: 8.5pt; color: ${inks.secondary} }
   header { top: 36pt; padding-bottom: 7pt; border-bottom: 1.5pt solid ${colors.accent} }
@@ -61,7 +64,7 @@ function withSpaceAfter(strips: Strip[]) {
 }
 
 /** Flows blocks onto numbered pages under a running heading. We do it ourselves, since not every printer's CSS can. */
-export function printDocument({ organization, title, subtitle, blocks, ...setup }: Document) {
+export function printDocument({ organization, title, subtitle, runningTitle, blocks, ...setup }: Document) {
   const t = textsOf('common');
   const { width, height } = pageSize(setup);
   const widthPt = width - 2 * MARGIN_PT;
@@ -69,7 +72,7 @@ export function printDocument({ organization, title, subtitle, blocks, ...setup 
   const strips = [opening, ...blocks.map((block) => (block ? block(widthPt) : []))].flatMap(withSpaceAfter);
   const pages = paginate(strips, height - TOP_PT - BOTTOM_PT).map(
     (page, index, all) => markup`
-      <header><b>${organization}</b><span>${title}</span></header>
+      <header><b>${organization}</b><span>${runningTitle ?? title}</span></header>
       <main>${page.map(boxed)}</main>
       <footer><span>${t('appName')}</span><span>${t('partOfWhole', { part: index + 1, whole: all.length })}</span></footer>`,
   );

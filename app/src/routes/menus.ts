@@ -26,8 +26,8 @@ const managerTabs: Tab[] = [
 ];
 
 export const menus: Record<Role, RoleMenu> = {
-  admin: { tabs: managerTabs, more: ['Sites', 'Organization', 'Audit'] },
-  supervisor: { tabs: managerTabs, more: [] },
+  admin: { tabs: managerTabs, more: ['Reports', 'Sites', 'Organization', 'Audit'] },
+  supervisor: { tabs: managerTabs, more: ['Reports'] },
   technician: {
     tabs: [
       { screens: ['Today'] },

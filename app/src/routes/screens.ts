@@ -13,6 +13,7 @@ import { patrolRouteScreens } from '../pages/patrolRoutes/screens';
 import { patrolScreens } from '../pages/patrols/screens';
 import { pmPlanScreens } from '../pages/pmPlans/screens';
 import { profileScreens } from '../pages/profile/screens';
+import { reportScreens } from '../pages/reports/screens';
 import { requestScreens } from '../pages/requests/screens';
 import { rosterScreens } from '../pages/roster/screens';
 import { searchScreens } from '../pages/search/screens';
@@ -47,6 +48,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   ...patrolScreens,
   ...incidentScreens,
   ...requestScreens,
+  ...reportScreens,
   ...inboxScreens,
   ...alertScreens,
   ...auditScreens,

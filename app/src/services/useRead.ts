@@ -2,6 +2,7 @@ import type { Contract, EndpointName, Reply, Sent } from '@keyround/core/api/con
 import type { Page } from '@keyround/core/api/replies';
 import { NavigationContext } from '@react-navigation/native';
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -49,10 +50,9 @@ export function useRead<Name extends ReadName>(
 
 const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);
 
-/** A list, page by page. `data` is the items so far, and stays while a changed filter loads. */
-export function usePages<Name extends ListName>(name: Name, input: Sent<Name> | null) {
+export function usePageOptions<Name extends ListName>(name: Name, input: Sent<Name> | null) {
   const { api } = useSession();
-  return useInfiniteQuery({
+  return infiniteQueryOptions({
     queryKey: [name, input, 'pages'],
     queryFn: ({ pageParam, signal }) =>
       api.call(name, { ...input, cursor: pageParam ?? undefined } as unknown as Sent<Name>, {
@@ -60,11 +60,17 @@ export function usePages<Name extends ListName>(name: Name, input: Sent<Name> | 
       }) as Promise<Page<ItemOf<Name>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
-    select: allItems<ItemOf<Name>>,
-    placeholderData: keepPreviousData,
     enabled: useIsShown() && input !== null,
   });
 }
+
+/** A list, page by page. `data` is the items so far, and stays while a changed filter loads. */
+export const usePages = <Name extends ListName>(name: Name, input: Sent<Name> | null) =>
+  useInfiniteQuery({
+    ...usePageOptions(name, input),
+    select: allItems<ItemOf<Name>>,
+    placeholderData: keepPreviousData,
+  });
 
 /** For an editor, which reads its record once: starting from a cached copy would save old values over new ones. */
 export const useFreshRead = <Name extends ReadName>(name: Name, input: Sent<Name>) =>

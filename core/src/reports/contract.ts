@@ -24,34 +24,30 @@ const report = <Row extends z.ZodType, Totals extends z.ZodType>(row: Row, total
       totals: totals.nullable().describe('Of the whole period. Only the first page has them.'),
     }),
     download: 'text/csv',
+    // A year's totals are too costly to work out again at each check-in or scan.
+    records: [],
   }) as const;
-
-const shifts = ['attendance', 'correction', 'roster_entry', 'leave'] as const;
 
 export const reportEndpoints = {
   getAttendanceReport: {
     ...report(records.attendanceRow, records.attendanceTotals),
     summary: 'Report each rostered shift and each unscheduled stay',
     path: '/reports/attendance',
-    records: shifts,
   },
   getPatrolReport: {
     ...report(records.patrolRow, records.patrolTotals),
     summary: 'Report each round that was walked or missed',
     path: '/reports/patrol',
-    records: ['patrol_run'],
   },
   getIncidentReport: {
     ...report(records.incidentRow, records.incidentTotals),
     summary: 'Report each incident, hazard and fault',
     path: '/reports/incidents',
-    records: ['incident'],
   },
   getCostReport: {
     ...report(records.costRow, records.costTotals),
     summary: 'Report the cost of each work order done in the period',
     path: '/reports/maintenance-cost',
-    records: ['work_order'],
   },
   getServiceReport: {
     ...report(records.serviceRow, records.serviceTotals),
@@ -59,7 +55,6 @@ export const reportEndpoints = {
       'Report one site’s service to its owner, with nothing personal or internal. The items are the work done',
     path: '/reports/service',
     input: query.required({ site_id: true }),
-    records: [...shifts, 'patrol_run', 'incident', 'work_order', 'request'],
   },
 } as const satisfies Endpoints;
 

@@ -1,3 +1,5 @@
+import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import { Button } from '../../components/Button';
 import { Columns } from '../../components/detail/Columns';
 import { FilterBar } from '../../components/list/FilterBar';
 import { Screen } from '../../components/screen/Screen';
@@ -5,6 +7,7 @@ import { QueryState } from '../../components/states/QueryState';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useIsLiveDown } from '../../live/useLiveChannel';
+import { go, useParams } from '../../routes/navigate';
 import { useRead } from '../../services/useRead';
 import { useSession } from '../../session/useSession';
 import { useIsWide } from '../../theme/useIsWide';
@@ -20,6 +23,8 @@ import { everyMinute, usePeriod } from './usePeriod';
 
 export function OverviewScreen() {
   const t = useTexts('dashboard');
+  const reports = useTexts('reports');
+  const [period] = useParams<'Overview'>();
   const format = useFormat();
   const isWide = useIsWide();
   const { cache, reachable } = useSession();
@@ -56,6 +61,12 @@ export function OverviewScreen() {
             <Columns aside={isWide && <StatusBars figures={figures} />}>
               <RecentWork scope={scope} />
             </Columns>
+            <Button
+              variant="quiet"
+              icon={DocumentText}
+              label={reports('title')}
+              onPress={() => go('Reports', period)}
+            />
             <SitesCompared scope={scope} />
           </>
         )}

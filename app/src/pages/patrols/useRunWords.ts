@@ -7,7 +7,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
 import type { Tone } from '../../theme/palette';
 
-const statusTones: Record<RunStatus, Tone> = {
+export const statusTones: Record<RunStatus, Tone> = {
   scheduled: 'neutral',
   in_progress: 'accent',
   completed: 'good',
