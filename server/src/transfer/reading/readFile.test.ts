@@ -1,6 +1,7 @@
 import { csvBytes, workbookBytes } from '@keyround/test/support/spreadsheets';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { readFile } from './readFile';
 
@@ -249,8 +250,8 @@ test('rows are numbered as a spreadsheet numbers them, and a damaged one swallow
 });
 
 test('a file that is no table, or is past a limit, is refused by name', async () => {
-  const swollen = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(10) }));
-  swollen.writeUInt32LE(2 ** 30, swollen.indexOf('PK\x01\x02') + 24);
+  const swollen = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(200_000) }));
+  swollen.writeUInt32LE(151 * 2 ** 20, swollen.indexOf('PK\x01\x02') + 24);
   const refusals = {
     empty_file: [' \n,,\n'],
     unreadable_file: [

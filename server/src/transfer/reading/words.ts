@@ -25,11 +25,11 @@ const vocabularies: Record<ChoiceType, Vocabulary> = {
     },
     needs_attention: {
       en: 'Needs attention, attention, needs repair, pending',
-      es: 'Requiere atención, necesita atención, atención, pendiente',
+      es: 'Por revisar, requiere atención, necesita atención, atención, pendiente',
     },
     down: {
       en: 'Down, broken, out of order, out of service, not working, emergency shutdown, out for repair, out for diagnostics, undeployable, broken - not fixable',
-      es: 'Fuera de servicio, averiado, averiada, parado, parada, no operativo, en reparación',
+      es: 'Parado, parada, fuera de servicio, averiado, averiada, no operativo, en reparación',
     },
     retired: {
       en: 'Retired, archived, disposed, decommissioned, scrapped, lost/stolen',
