@@ -8,6 +8,7 @@ export { auth } from './texts/auth';
 export { organizations } from './texts/organizations';
 export { profile } from './texts/profile';
 export { sites } from './texts/sites';
+export { transfer } from './texts/transfer';
 export { users } from './texts/users';
 export { invites } from './texts/invites';
 export { photos } from './texts/photos';

@@ -22,6 +22,7 @@ import { syncScreens } from '../pages/sync/screens';
 import { tagScreens } from '../pages/tags/screens';
 import { timesheetScreens } from '../pages/timesheets/screens';
 import { todayScreens } from '../pages/today/screens';
+import { transferScreens } from '../pages/transfer/screens';
 import { userScreens } from '../pages/users/screens';
 import { workOrderScreens } from '../pages/workOrders/screens';
 import type { ScreenEntry, ScreenName } from './screen';
@@ -51,6 +52,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   ...reportScreens,
   ...inboxScreens,
   ...alertScreens,
+  ...transferScreens,
   ...auditScreens,
   ...syncScreens,
 };

@@ -13,9 +13,10 @@ export type EmptyStateProps = {
   tone?: Tone;
   /** "Create first …", for the roles that may. */
   action?: Action | false;
+  otherAction?: Action | false;
 };
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, tone, action, otherAction }: EmptyStateProps) {
   return (
     <View style={styles.state}>
       <Well icon={icon} tone={tone} size={64} />
@@ -29,12 +30,18 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} compact />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} compact />
+          {otherAction && <Button {...otherAction} variant="quiet" compact />}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: space.inset, paddingHorizontal: space.inset, paddingVertical: 40 },
+  actions: { maxWidth: '100%', gap: space.small },
   words: { width: '100%', maxWidth: 360, gap: space.tight },
 });

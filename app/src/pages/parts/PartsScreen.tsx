@@ -15,6 +15,7 @@ import { go, useParams } from '../../routes/navigate';
 import { usePages, useRead } from '../../services/useRead';
 import { useWorksOffline } from '../../services/workOrders';
 import { useCan } from '../../session/useSession';
+import { TransferChip, useImportAction } from '../transfer/offers';
 import { usePartWords } from './usePartWords';
 
 type Props = { parts: ListQuery<KeptPart>; counts: Reply<'countParts'> | undefined };
@@ -55,6 +56,7 @@ function PartList({ parts, counts }: Props) {
   const words = usePartWords();
   const manages = useCan('parts.manage');
   const [{ q, low_stock, archived, sort = 'name', direction = 'asc' }, setFilters] = useParams<'Parts'>();
+  const importAction = useImportAction('parts');
   const create = () => go('NewPart');
 
   return (
@@ -98,6 +100,7 @@ function PartList({ parts, counts }: Props) {
                 onPress={() => setFilters({ ...noView, archived: 'true' })}
               />
             )}
+            <TransferChip kind="parts" />
           </FilterBar>
         }
         row={words.row}
@@ -133,6 +136,7 @@ function PartList({ parts, counts }: Props) {
           title: t('empty.title'),
           message: t('empty.message'),
           action: manages && { label: t('empty.action'), onPress: create },
+          otherAction: importAction,
         }}
       />
     </Screen>

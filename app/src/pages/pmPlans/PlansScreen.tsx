@@ -22,6 +22,7 @@ import { useAction, useWrite } from '../../services/useWrite';
 import { joinMeta } from '../../utils/joinMeta';
 import { wallClock } from '../../utils/wallClock';
 import { SiteChip } from '../sites/SiteChip';
+import { TransferChip, useImportAction } from '../transfer/offers';
 import { ComingWeeks } from './ComingWeeks';
 
 const isRunning = (plan: PmPlan) => plan.active && !plan.asset_retired;
@@ -39,6 +40,7 @@ export function PlansScreen() {
   const runNow = useAction(async () =>
     toast.success(t('created', { count: (await write('runPmPlans', {})).created })),
   );
+  const importAction = useImportAction('pm-plans');
   const create = () => go('NewPmPlan');
 
   const someAreDue = plans.data?.some(
@@ -91,6 +93,7 @@ export function PlansScreen() {
                 onPress={() => setFilters({ week: undefined, active: 'false' })}
               />
               <SiteChip />
+              <TransferChip kind="pm-plans" />
             </FilterBar>
           </>
         }
@@ -123,6 +126,7 @@ export function PlansScreen() {
           title: t('empty.title'),
           message: t('empty.message'),
           action: { label: t('empty.action'), onPress: create },
+          otherAction: importAction,
         }}
       />
     </Screen>

@@ -1,4 +1,5 @@
 import { isManager, isStaff } from '@keyround/core/access/roles';
+import ArrowSwapVertical from 'iconsax-react-nativejs/dist/esm/ArrowSwapVertical';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
@@ -28,6 +29,7 @@ export function ProfileScreen() {
   const users = useTexts('users');
   const requests = useTexts('requests');
   const incidents = useTexts('incidents');
+  const transfer = useTexts('transfer');
   const audit = useTexts('audit');
   const sync = useTexts('sync');
   const { role, organization } = useMember();
@@ -52,6 +54,7 @@ export function ProfileScreen() {
             onPress={() => go('RequestSettings')}
           />
           <MenuItem label={t('organization')} icon={Briefcase} onPress={() => go('Organization')} />
+          <MenuItem label={transfer('title')} icon={ArrowSwapVertical} onPress={() => go('Transfer')} />
           <MenuItem label={audit('title')} icon={ClipboardText} onPress={() => go('Audit')} />
         </Menu>
       )}
