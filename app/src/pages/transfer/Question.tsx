@@ -14,8 +14,8 @@ type Props<Value extends OptionValue> = {
   hint?: string;
   options: Option<Value>[];
   /** Without one the card stands out, since the import waits for it. */
-  answer?: Value;
-  onAnswer: (value: Value) => void;
+  answer?: NoInfer<Value>;
+  onAnswer: (value: NoInfer<Value>) => void;
 };
 
 const MAX_CHIPS = 6;

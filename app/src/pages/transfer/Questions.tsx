@@ -69,7 +69,7 @@ export function Questions({ kind, result, options, onChoose }: Props) {
         .map((field) => (
           <Question
             key={field}
-            title={t('ask.column', { field: fields[field]?.[language] })}
+            title={t('ask.column', { field: fields[field]?.[language] ?? field })}
             hint={hasColumn(field) ? undefined : t('ask.column.hint')}
             options={layout.columns.map(({ header, examples }, value) => ({
               value,

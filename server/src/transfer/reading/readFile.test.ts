@@ -1,6 +1,6 @@
 import { csvBytes, workbookBytes } from '@keyround/test/support/spreadsheets';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { readFile } from './readFile';
@@ -145,6 +145,27 @@ test('a workbook’s own dates and numbers raise no question', async () => {
   expect(await read('parts', store)).toMatchObject({
     values: [{ qty: '1.125', min_qty: '0', unit_cost: '0.3', archived: true }],
     faults: [],
+  });
+});
+
+test('a workbook’s padded numbers and error cells are read as they are shown', async () => {
+  const padded = (value) => ({ value, format: '00000' });
+  const parts = unzipSync(
+    await workbookBytes({
+      A: [
+        ['SKU', 'Qty'],
+        [padded(417), padded(3)],
+        [8, 999],
+      ],
+    }),
+  );
+  const path = 'xl/worksheets/sheet1.xml';
+  parts[path] = Buffer.from(
+    String(Buffer.from(parts[path])).replace('><v>999<', ' t="e"><f>1/0</f><v>#DIV/0!<'),
+  );
+  expect(await read('parts', zipSync(parts))).toMatchObject({
+    values: [{ sku: '00417', qty: '00003' }, { sku: '8' }],
+    faults: ['3 qty unreadable_number'],
   });
 });
 

@@ -1,8 +1,8 @@
 import { Problem } from '@keyround/core/problems/problem';
 import { MAX_UNPACKED_MB } from '@keyround/core/transfer/contract';
-import { unzipSync } from 'fflate';
-// This build unpacks each part only to its declared size, where the one for Node would follow a false header.
+import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { cellsAsShown } from './shownCells';
 import { isFilled, type Cell, type Table } from './table';
 
 /** All that a spreadsheet keeps of a number. Further digits are the noise of binary fractions. */
@@ -10,7 +10,8 @@ const SIGNIFICANT_DIGITS = 15;
 
 export const isWorkbook = (bytes: Buffer) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
-function unpackedBytes(bytes: Buffer) {
+/** No part is unpacked past the size that it declares, so adding those up is enough. */
+function refuseIfTooLarge(bytes: Buffer) {
   let total = 0;
   unzipSync(bytes, {
     filter({ size, originalSize }) {
@@ -18,7 +19,17 @@ function unpackedBytes(bytes: Buffer) {
       return false;
     },
   });
-  return total;
+  if (total > MAX_UNPACKED_MB * 2 ** 20) throw new Problem('workbook_too_large', { limit: MAX_UNPACKED_MB });
+}
+
+function withCellsAsShown(bytes: Buffer) {
+  const parts = unzipSync(bytes);
+  const textOf = (path: string) => new TextDecoder().decode(parts[path]);
+  const asShown = cellsAsShown(textOf('xl/styles.xml'));
+  for (const path of Object.keys(parts)) {
+    if (/^xl\/worksheets\/[^/]+\.xml$/.test(path)) parts[path] = Buffer.from(asShown(textOf(path)));
+  }
+  return zipSync(parts, { level: 0 }).buffer;
 }
 
 function cellOf(value: unknown): Cell {
@@ -32,9 +43,8 @@ function cellOf(value: unknown): Cell {
 
 export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
   try {
-    if (unpackedBytes(bytes) > MAX_UNPACKED_MB * 2 ** 20)
-      throw new Problem('workbook_too_large', { limit: MAX_UNPACKED_MB });
-    const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
+    refuseIfTooLarge(bytes);
+    const sheets = await readXlsxFile(withCellsAsShown(bytes));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       lines: data
