@@ -44,6 +44,8 @@ create index assets_by_name on assets (org_id, sort_name, id);
 create index assets_by_site on assets (org_id, site_id, sort_name, id);
 create index assets_by_status on assets (org_id, status, sort_name, id);
 create index assets_by_category on assets (org_id, category, sort_name, id);
+create index assets_by_code on assets (org_id, left(natural_order(search_text(code)), 60), sort_name, id);
+create index assets_by_location on assets (org_id, left(natural_order(search_text(location)), 60), sort_name, id);
 create index assets_to_count on assets (org_id, site_id, status, category);
 create index assets_by_chunk on assets (org_id, site_id, chunk) include (revision);
 create index assets_by_text on assets using gin (search gin_trgm_ops);

@@ -44,8 +44,9 @@ test('Acceptance checks 1 and 2: the geofence blocks a check-in, and one at 08:1
   await expect(screen(page)).toContainText('08:00–16:00 · in since 08:15');
   await inspect(page, 'today-checked-in');
 
-  const desk = await openApp(admin, { viewport: DESKTOP, path: '/attendance' });
-  await desk.getByRole('checkbox', { name: 'Late: 1' }).click();
+  const desk = await openApp(admin, { viewport: DESKTOP });
+  await button(desk, '1 late').click();
+  await expect(desk.getByRole('checkbox', { name: 'Late: 1' })).toBeChecked();
   await expect(screen(desk).getByRole('row', { name: /Test guard.*08:15.*Late/ })).toBeVisible();
 });
 

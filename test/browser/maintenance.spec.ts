@@ -43,7 +43,8 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   await inspect(page, 'part-form');
   await button(page, 'Save part').click();
   await expect(row(page, /Roller bearing/)).toContainText('5 pcs');
-  await expect(button(page, 'Low stock 0')).toBeVisible();
+  await tab(page, 'Overview').click();
+  await expect(button(page, '0 Low-stock parts')).toBeVisible();
 
   await tab(page, 'Work orders').click();
   await button(page, 'Create first work order').click();
@@ -62,7 +63,8 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   await expect(screen(page)).toContainText(/Cost\D*60\.00/);
 
   await addOrder(org, { title: 'Annex lights' });
-  await tab(page, 'Parts').click();
+  await tab(page, 'Overview').click();
+  await button(page, '1 Low-stock parts').click();
   await expect(row(page, /Roller bearing/)).toContainText(/3 pcs.*Low stock/);
   await expect(button(page, 'Low stock 1')).toBeVisible();
   await inspect(page, 'parts');

@@ -53,7 +53,6 @@ test('Acceptance check 8: a strict route scanned A, C, B is out of order. Accept
 
   await server.moveClocks(at('10:00'));
   await tab(page, 'Patrols').click();
-  await page.mouse.move(0, 0);
   await expect(screen(page)).toContainText('Due now');
   await inspect(page, 'my-patrols');
   await slideToStart(page, 'Perimeter round');

@@ -39,7 +39,7 @@ export function Tappable({
   const springs = feedback === 'spring';
   const scale = useSpring(pressed && springs && !reducedMotion ? motion.pressedScale : 1);
   const touched = springs
-    ? [hovered && styles.hovered, pressed && styles.pressed]
+    ? [hovered && !rest['aria-selected'] && styles.hovered, pressed && styles.pressed]
     : (hovered || pressed) && styles.tinted;
 
   return (

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { Sort } from '../components/list/declaration';
 
-export type SortParams<Key extends string> = { sort?: Key; direction?: Sort['direction'] };
+export type SortParams = { sort?: string; direction?: Sort['direction'] };
 
 /** A table's order, kept in the URL: `order` goes into its read, and `sortable` onto its list. The first key is the usual one. */
 export function useSort<Key extends string>(
@@ -9,7 +9,7 @@ export function useSort<Key extends string>(
   usualDirection: Sort['direction'] = 'asc',
 ) {
   const navigation = useNavigation();
-  const params: SortParams<string> = useRoute().params ?? {};
+  const params: SortParams = useRoute().params ?? {};
   const key = keys.find((each) => each === params.sort) ?? keys[0];
   const direction = (['asc', 'desc'] as const).find((each) => each === params.direction) ?? usualDirection;
   const onSort = (next: Sort<Key>) =>

@@ -1,4 +1,4 @@
-import type { Reply } from '@keyround/core/api/contract';
+import type { Reply, Sent } from '@keyround/core/api/contract';
 import type { Asset, AssetSummary, KeptAsset } from '@keyround/core/assets/contract';
 import { useMemo, useState } from 'react';
 import { isRefusal } from '../api/failure';
@@ -16,10 +16,13 @@ const noneKept = createSignal<KeptAsset[] | undefined>(undefined);
 /** Each hook below answers from these where the device has them, so it is the same with or without a signal. */
 const useKeptAssets = () => useSignal(useAssetRegister()?.assets ?? noneKept);
 
-export function useAssets({ q, site_id, category, status }: AssetFilters): ListQuery<AssetSummary> {
+export function useAssets(
+  { q, site_id, category, status }: AssetFilters,
+  order?: Pick<Sent<'listAssets'>, 'sort' | 'direction'>,
+): ListQuery<AssetSummary> {
   const { cache } = useSession();
   const kept = useKeptAssets();
-  const fromServer = usePages('listAssets', kept ? null : { q, site_id, category, status });
+  const fromServer = usePages('listAssets', kept ? null : { q, site_id, category, status, ...order });
   const found = useMemo(
     () => kept && searchAssets(kept, { q, site_id, category, status }),
     [kept, q, site_id, category, status],

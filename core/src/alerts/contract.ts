@@ -128,7 +128,7 @@ export const alertEndpoints = {
     input: z
       .object({ status: input.anyOf(alertStatuses), site_id: input.id })
       .partial()
-      .extend(input.paging),
+      .extend({ ...input.sorting(['time'], 'desc'), ...input.paging }),
     reply: reply.pageOf(alert),
     records: ['alert'],
   },

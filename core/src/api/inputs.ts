@@ -82,5 +82,14 @@ export const paging = {
   cursor: z.string().max(2000).optional(),
 };
 
+/** Spread into the query of a list that a table can sort. The first key is the usual one. */
+export const sorting = <const Key extends string>(
+  keys: readonly [Key, ...Key[]],
+  usual: 'asc' | 'desc' = 'asc',
+) => ({
+  sort: (z.enum(keys) as z.ZodType<Key, Key>).prefault(keys[0]),
+  direction: z.enum(['asc', 'desc']).default(usual),
+});
+
 /** Spread into a write that must say which it is and when it was made. Every other write accepts both. */
 export const stamp = { client_id: id, at: instant };

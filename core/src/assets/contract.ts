@@ -59,6 +59,8 @@ const chunkStamp = z.object({ chunk: z.number(), stamp: z.number() });
 
 const photos = photoEndpoints('asset', { read: 'assets.read', write: 'assets.manage', records: ['asset'] });
 
+export const assetSorts = ['name', 'code', 'category', 'location', 'site'] as const;
+
 export const assetEndpoints = {
   listAssets: {
     summary: 'List the assets at one’s sites, by name. `q` is any part of a code, name, serial or location',
@@ -70,6 +72,7 @@ export const assetEndpoints = {
       site_id: input.id.optional(),
       category: input.text().optional(),
       status: input.anyOf(assetStatuses).optional(),
+      ...input.sorting(assetSorts),
       ...input.paging,
     }),
     reply: reply.pageOf(listedAsset),

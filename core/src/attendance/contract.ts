@@ -22,6 +22,8 @@ import {
 const boardFilters = z.object({ site_id: input.id, from: input.date, to: input.date }).partial();
 const shiftsAndStays = ['attendance', 'correction', 'roster_entry', 'leave'] as const;
 
+export const boardSorts = ['state', 'name', 'shift', 'arrival'] as const;
+
 export const attendanceEndpoints = {
   recordAttendance: {
     summary: 'Check in or out',
@@ -85,7 +87,7 @@ export const attendanceEndpoints = {
     input: boardFilters
       .extend({ user_id: input.id, q: input.text(), open: input.flag, to_settle: input.flag })
       .partial()
-      .extend(input.paging),
+      .extend({ ...input.sorting(['time'], 'desc'), ...input.paging }),
     reply: reply.pageOf(namedStay),
     records: ['attendance', 'correction'],
   },
@@ -113,7 +115,7 @@ export const attendanceEndpoints = {
     input: boardFilters
       .extend({ state: input.anyOf(boardStates), q: input.text() })
       .partial()
-      .extend(input.paging),
+      .extend({ ...input.sorting(boardSorts), ...input.paging }),
     reply: reply.pageOf(boardRow),
     records: shiftsAndStays,
   },

@@ -39,7 +39,7 @@ export const auditEndpoints = {
     input: z
       .object({ record_type: input.anyOf(recordTypes), record_id: input.id, actor_id: input.id })
       .partial()
-      .extend(input.paging),
+      .extend({ ...input.sorting(['time'], 'desc'), ...input.paging }),
     reply: reply.pageOf(auditEntry),
     records: recordTypes,
   },

@@ -24,6 +24,8 @@ const checkpoint = z.object(labelFields).partial().extend({
 });
 export type Checkpoint = z.output<typeof checkpoint>;
 
+export const checkpointSorts = ['name', 'site'] as const;
+
 export const checkpointEndpoints = {
   listCheckpoints: {
     summary: 'List checkpoints, by name. Only managers get their codes',
@@ -34,6 +36,7 @@ export const checkpointEndpoints = {
       q: input.text().optional(),
       site_id: input.id.optional(),
       archived: input.flag.default(false),
+      ...input.sorting(checkpointSorts),
       ...input.paging,
     }),
     reply: reply.pageOf(checkpoint),

@@ -56,6 +56,8 @@ export type ListedRoute = z.output<typeof listedRoute>;
 const route = listedRoute.extend(routeVersion.shape);
 export type PatrolRoute = z.output<typeof route>;
 
+export const routeSorts = ['name', 'site', 'checkpoints', 'expected_min'] as const;
+
 export const patrolRouteEndpoints = {
   listRoutes: {
     summary: 'List patrol routes, by name',
@@ -67,6 +69,7 @@ export const patrolRouteEndpoints = {
       site_id: input.id.optional(),
       checkpoint_id: input.id.optional(),
       archived: input.flag.default(false),
+      ...input.sorting(routeSorts),
       ...input.paging,
     }),
     reply: reply.pageOf(listedRoute),

@@ -37,7 +37,10 @@ export const requestEndpoints = {
     method: 'GET',
     path: '/requests',
     permission: 'requests.submit',
-    input: requestFilters.extend({ sort: z.enum(['triage', 'newest']).optional(), ...input.paging }),
+    input: requestFilters.extend({
+      sort: z.enum(['triage', 'newest', 'oldest']).optional(),
+      ...input.paging,
+    }),
     reply: reply.pageOf(listedRequest),
     records: ['request'],
   },

@@ -33,13 +33,20 @@ export const site = z.object({
 });
 export type Site = z.output<typeof site>;
 
+export const siteSorts = ['name', 'timezone', 'radius_m'] as const;
+
 export const siteEndpoints = {
   listSites: {
     summary: 'List one’s sites, by name',
     method: 'GET',
     path: '/sites',
     permission: 'sites.read',
-    input: z.object({ q: input.text().optional(), archived: input.flag.default(false), ...input.paging }),
+    input: z.object({
+      q: input.text().optional(),
+      archived: input.flag.default(false),
+      ...input.sorting(siteSorts),
+      ...input.paging,
+    }),
     reply: reply.pageOf(site),
     records: ['site'],
   },

@@ -32,13 +32,29 @@ export type Timesheet = z.output<typeof timesheet>;
 
 const records = ['attendance', 'correction', 'roster_entry', 'leave', 'user'] as const;
 
+export const timesheetSorts = [
+  'name',
+  'scheduled_min',
+  'worked_min',
+  'outside_min',
+  'unsettled_min',
+  'late_min',
+  'absences',
+  'leave_days',
+] as const;
+
 export const timesheetEndpoints = {
   listTimesheets: {
     summary: 'List the timesheet of everyone with a shift, a stay or leave in the period, by name',
     method: 'GET',
     path: '/timesheets',
     permission: 'attendance.manage',
-    input: period.extend({ user_id: input.id.optional(), q: input.text().optional(), ...input.paging }),
+    input: period.extend({
+      user_id: input.id.optional(),
+      q: input.text().optional(),
+      ...input.sorting(timesheetSorts),
+      ...input.paging,
+    }),
     reply: reply.pageOf(timesheet),
     records,
   },

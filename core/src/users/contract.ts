@@ -40,6 +40,8 @@ const userInFull = user.extend({ pending_email: z.string().nullable().optional()
 
 export const siteIds = input.ids(1000);
 
+export const userSorts = ['name', 'role'] as const;
+
 export const userEndpoints = {
   getMe: {
     summary: 'Read the signed-in user',
@@ -75,7 +77,7 @@ export const userEndpoints = {
     input: z
       .object({ q: input.text(), role: input.anyOf(roles), site_id: input.id, active: input.flag })
       .partial()
-      .extend(input.paging),
+      .extend({ ...input.sorting(userSorts), ...input.paging }),
     reply: reply.pageOf(user),
     records: ['user'],
   },

@@ -71,5 +71,5 @@ export function listAlerts(ctx: MemberContext, input: Received<'listAlerts'>) {
   const { status, site_id } = input;
   let alerts = visibleAlerts(ctx).where(matching({ status, site_id }));
   if (status && !status.includes('resolved')) alerts = alerts.where(isOpen);
-  return readPage(alerts, input, { by: ['received_at', 'id'], direction: 'desc' });
+  return readPage(alerts, input, { by: ['received_at', 'id'], direction: input.direction });
 }

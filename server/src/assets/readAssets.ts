@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
-import { readPage } from '../platform/database/paging';
+import { inSiteOrder, inTextOrder, readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 
 /** Its `status` is the shown one, so a count by it equals the list filtered by it. */
@@ -47,11 +47,22 @@ export const getAsset = (ctx: MemberContext, { id }: { id: string }) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 
+const sortKeys = {
+  name: [],
+  code: [inTextOrder('code')],
+  category: [sql.ref('category')],
+  location: [inTextOrder('location')],
+  site: [inSiteOrder('assets')],
+};
+
 export function listAssets(ctx: MemberContext, input: Received<'listAssets'>) {
   const { site_id, category, status } = input;
   let assets = listedAssets(ctx).where(matching({ site_id, category, status }));
   if (input.q) assets = assets.where(holdsText('search', input.q));
-  return readPage(assets, input, { by: ['sort_name', 'id'] });
+  return readPage(assets, input, {
+    by: [...sortKeys[input.sort], 'sort_name', 'id'],
+    direction: input.direction,
+  });
 }
 
 export const countAssets = async (ctx: MemberContext, { site_id }: Received<'countAssets'>) => ({

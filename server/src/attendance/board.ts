@@ -96,8 +96,16 @@ export async function listBoard(ctx: MemberContext, input: Received<'listBoard'>
     .where(matching({ 'users.org_id': ctx.caller.orgId, state: input.state }));
   if (input.q) rows = rows.where(holdsText('sort_name', input.q));
   const urgency = sql`array_position(${sql.lit(`{${boardStates.join()}}`)}::text[], state)`;
+  const start = sql`coalesce(starts_at, arrived_at)`;
+  const sortKeys = {
+    state: [urgency, start],
+    name: [],
+    shift: [start],
+    arrival: [sql`coalesce(arrived_at, 'infinity')`],
+  };
   return readPage(rows, input, {
-    by: [urgency, sql`coalesce(starts_at, arrived_at)`, 'sort_name', 'board.id'],
+    by: [...sortKeys[input.sort], 'sort_name', 'board.id'],
+    direction: input.direction,
   });
 }
 

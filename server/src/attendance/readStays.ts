@@ -44,7 +44,10 @@ export function listStays(ctx: MemberContext, input: Received<'listStays'>) {
   if (open !== undefined) stays = stays.where('open', '=', sql.lit(open));
   if (to_settle !== undefined) stays = stays.where(needsSettling(ctx.now), '=', sql.lit(to_settle));
   if (q) stays = stays.where(holdsText('users.sort_name', q));
-  return readPage(stays, input, { by: ['stays.date', 'stays.in_at', 'stays.id'], direction: 'desc' });
+  return readPage(stays, input, {
+    by: ['stays.date', 'stays.in_at', 'stays.id'],
+    direction: input.direction,
+  });
 }
 
 export async function getStay(ctx: MemberContext, { id }: { id: string }) {

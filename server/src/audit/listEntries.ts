@@ -42,7 +42,7 @@ export async function listAuditEntries(ctx: MemberContext, input: Received<'list
     ])
     .where(inOrganization(ctx.caller, 'entry'))
     .where(matching({ record_type, record_id, actor_id }));
-  const page = await readPage(entries, input, { by: ['written_order'], direction: 'desc' });
+  const page = await readPage(entries, input, { by: ['written_order'], direction: input.direction });
   const named = await readNames(ctx, [...new Set(page.items.flatMap(({ changes }) => idsIn(changes)))]);
 
   const items = page.items.map(({ changes, contact_details, ...entry }) => {

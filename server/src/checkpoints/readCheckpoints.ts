@@ -2,7 +2,7 @@ import { isManager } from '@keyround/core/access/roles';
 import type { Received } from '@keyround/core/api/contract';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
-import { readPage } from '../platform/database/paging';
+import { inSiteOrder, readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 
 /** Only managers get the codes: with them, a round could be scanned from a chair. */
@@ -16,9 +16,14 @@ export const visibleCheckpoints = ({ db, caller }: MemberContext) =>
 export const getCheckpoint = (ctx: MemberContext, { id }: { id: string }) =>
   visibleCheckpoints(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const sortKeys = { name: [], site: [inSiteOrder('checkpoints')] };
+
 export function listCheckpoints(ctx: MemberContext, input: Received<'listCheckpoints'>) {
   const { site_id, archived, q } = input;
   let checkpoints = visibleCheckpoints(ctx).where(matching({ site_id, archived }));
   if (q) checkpoints = checkpoints.where(holdsText('sort_name', q));
-  return readPage(checkpoints, input, { by: ['sort_name', 'id'] });
+  return readPage(checkpoints, input, {
+    by: [...sortKeys[input.sort], 'sort_name', 'id'],
+    direction: input.direction,
+  });
 }

@@ -3,7 +3,7 @@ import type { Stop } from '@keyround/core/patrolRoutes/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
-import { readPage } from '../platform/database/paging';
+import { inSiteOrder, readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 
 export const visibleRoutes = ({ db, caller }: MemberContext) =>
@@ -24,11 +24,21 @@ export const holdsCheckpoint = (id: string) => sql<boolean>`${id} = any(routes.c
 export const getRoute = (ctx: MemberContext, { id }: { id: string }) =>
   visibleRoutes(ctx).select(stopsOfRoute).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const sortKeys = {
+  name: [],
+  site: [inSiteOrder('routes')],
+  checkpoints: [sql`cardinality(checkpoint_ids)`],
+  expected_min: [sql.ref('expected_min')],
+};
+
 export function listRoutes(ctx: MemberContext, input: Received<'listRoutes'>) {
   let routes = visibleRoutes(ctx)
     .where(matching({ site_id: input.site_id }))
     .where('archived_at', input.archived ? 'is not' : 'is', null);
   if (input.q) routes = routes.where(holdsText('sort_name', input.q));
   if (input.checkpoint_id) routes = routes.where(holdsCheckpoint(input.checkpoint_id));
-  return readPage(routes, input, { by: ['sort_name', 'id'] });
+  return readPage(routes, input, {
+    by: [...sortKeys[input.sort], 'sort_name', 'id'],
+    direction: input.direction,
+  });
 }

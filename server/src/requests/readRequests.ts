@@ -71,7 +71,11 @@ export function getRequest(ctx: MemberContext, { id }: { id: string }) {
 export function listRequests(ctx: MemberContext, input: Received<'listRequests'>) {
   const { sort = isManager(ctx.caller.role) ? 'triage' : 'newest', status } = input;
   let requests = filteredRequests(ctx, input).select(listedColumns(ctx));
-  if (sort === 'newest') return readPage(requests, input, { by: ['created_at', 'id'], direction: 'desc' });
+  if (sort !== 'triage')
+    return readPage(requests, input, {
+      by: ['created_at', 'id'],
+      direction: sort === 'newest' ? 'desc' : 'asc',
+    });
   // The same filter in the index's terms, so that a short queue ends the scan before the history begins.
   if (status?.join() === 'submitted') requests = requests.where('triage_rank', '<', sql.lit(2));
   return readPage(requests, input, { by: ['triage_rank', 'created_at', 'id'] });

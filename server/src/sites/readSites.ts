@@ -37,10 +37,15 @@ export async function getSiteAsOf(ctx: MemberContext, id: string, at: Instant) {
   return { ...site, leftSince: true };
 }
 
+const sortKeys = { name: [], timezone: ['timezone'], radius_m: ['radius_m'] } as const;
+
 export function listSites(ctx: MemberContext, input: Received<'listSites'>) {
   let sites = visibleSites(ctx).where('archived', '=', input.archived);
   if (input.q) sites = sites.where(holdsText('sort_name', input.q));
-  return readPage(sites, input, { by: ['sort_name', 'id'] });
+  return readPage(sites, input, {
+    by: [...sortKeys[input.sort], 'sort_name', 'id'],
+    direction: input.direction,
+  });
 }
 
 export const getMySites = async (ctx: MemberContext) => ({

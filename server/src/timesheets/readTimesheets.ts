@@ -40,7 +40,10 @@ export function listTimesheets(ctx: MemberContext, input: Received<'listTimeshee
     .where('line_count', '>', sql.lit(0))
     .where(matching({ 'users.id': input.user_id }));
   if (input.q) sheets = sheets.where(holdsText('sort_name', input.q));
-  return readPage(sheets, input, { by: ['sort_name', 'users.id'] });
+  return readPage(sheets, input, {
+    by: [...(input.sort === 'name' ? [] : [input.sort]), 'sort_name', 'users.id'],
+    direction: input.direction,
+  });
 }
 
 export const getTimesheet = (ctx: MemberContext, input: Received<'getTimesheet'>) =>

@@ -47,6 +47,8 @@ export function getUser(ctx: MemberContext, { id }: { id: string }) {
     .executeTakeFirstOrThrow(notFound);
 }
 
+const sortKeys = { name: [], role: [sql.ref('role')] };
+
 export function listUsers(ctx: MemberContext, input: Received<'listUsers'>) {
   const { caller } = ctx;
   let users = selectUsers(ctx).where(matching({ role: input.role, active: input.active }));
@@ -54,7 +56,10 @@ export function listUsers(ctx: MemberContext, input: Received<'listUsers'>) {
     users = users.where(belongsAt(reachesSite(caller, input.site_id) ? [input.site_id] : []));
   // A search must not find what a reply would leave out.
   if (input.q) users = users.where(holdsText(isManager(caller.role) ? 'search_words' : 'sort_name', input.q));
-  return readPage(users, input, { by: ['sort_name', 'id'] });
+  return readPage(users, input, {
+    by: [...sortKeys[input.sort], 'sort_name', 'id'],
+    direction: input.direction,
+  });
 }
 
 export async function getMe(ctx: AccountContext) {

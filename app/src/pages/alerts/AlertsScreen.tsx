@@ -10,6 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useCan } from '../../session/useSession';
@@ -23,7 +24,11 @@ export function AlertsScreen() {
   const format = useFormat();
   const { nameOf, zoneOf } = useSites();
   const [{ status }, setFilters] = useParams<'Alerts'>();
-  const alerts = usePages('listAlerts', { status: status === 'open' ? ['active', 'acknowledged'] : status });
+  const { order, sortable } = useSort(['time'], 'desc');
+  const alerts = usePages('listAlerts', {
+    ...order,
+    status: status === 'open' ? ['active', 'acknowledged'] : status,
+  });
   const drill = useCan('alerts.drill') && { label: t('drill.run'), onPress: () => go('Drill') };
 
   const when = (alert: Alert) => format.when(alert.raised_at, zoneOf(alert.site_id));
@@ -58,10 +63,11 @@ export function AlertsScreen() {
           meta: [when(alert), nameOf(alert.site_id)],
           pill: statusPill(t, alert),
         })}
+        {...sortable}
         columns={[
           { label: t('alert'), cell: (alert) => alertTitle(t, alert) },
           { label: common('site'), cell: (alert) => nameOf(alert.site_id) },
-          { label: t('event.raised'), cell: when },
+          { label: t('event.raised'), sortKey: 'time', cell: when },
           { label: t('acknowledgedBy'), cell: (alert) => alert.acknowledger?.name },
           { label: t('answeredIn'), cell: answeredIn, align: 'right' },
         ]}

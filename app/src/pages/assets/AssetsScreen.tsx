@@ -1,4 +1,4 @@
-import { assetStatuses, type AssetSummary } from '@keyround/core/assets/contract';
+import { assetSorts, assetStatuses, type AssetSummary } from '@keyround/core/assets/contract';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
@@ -15,7 +15,9 @@ import { optionsOf } from '../../components/sheet/options';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useAssetCounts, useAssets } from '../../services/assets';
+import { useAssetRegister } from '../../services/assetsOffline';
 import { useSites } from '../../services/sites';
 import { useCan } from '../../session/useSession';
 import { useIsWide } from '../../theme/useIsWide';
@@ -38,8 +40,11 @@ export function AssetsScreen() {
   const [printing, setPrinting] = useState(false);
 
   const filters = { q, category, status, site_id: chosen?.id };
-  const assets = useAssets(filters);
-  const loadLabels = useListedLabels('listAssets', filters, labelOf);
+  // The copy on a technician's device is always by name.
+  const isKept = Boolean(useAssetRegister());
+  const { order, sortable } = useSort(assetSorts);
+  const assets = useAssets(filters, order);
+  const loadLabels = useListedLabels('listAssets', { ...filters, ...order }, labelOf);
   const { categories, countOf } = useAssetCounts(chosen?.id);
   const counted = (key: 'count' | 'downCount', count = 0) =>
     count > 0 && t(key, { count, number: format.number(count) });
@@ -103,14 +108,21 @@ export function AssetsScreen() {
           ...rowOf(asset),
           meta: [asset.code, asset.location, !chosen && nameOf(asset.site_id)],
         })}
+        {...(!isKept && sortable)}
         columns={[
-          { label: common('name'), cell: (asset) => asset.name },
-          { label: t('code'), cell: (asset) => asset.code },
-          { label: t('category'), cell: (asset) => asset.category },
-          { label: t('location'), cell: (asset) => asset.location, flex: 1.5 },
+          { label: common('name'), sortKey: 'name', cell: (asset) => asset.name },
+          { label: t('code'), sortKey: 'code', cell: (asset) => asset.code },
+          { label: t('category'), sortKey: 'category', cell: (asset) => asset.category },
+          { label: t('location'), sortKey: 'location', cell: (asset) => asset.location, flex: 1.5 },
           ...(chosen
             ? []
-            : [{ label: common('site'), cell: (asset: AssetSummary) => nameOf(asset.site_id) }]),
+            : [
+                {
+                  label: common('site'),
+                  sortKey: 'site' as const,
+                  cell: (asset: AssetSummary) => nameOf(asset.site_id),
+                },
+              ]),
         ]}
         onOpen={({ id }) => go('Asset', { id })}
         filtered={filtered}

@@ -23,6 +23,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
@@ -54,7 +55,8 @@ export function AuditScreen() {
   const { timezone, currency } = useMember().organization;
   const { zoneOf } = useSites();
   const [{ record_type, record_id, actor_id }, setFilters] = useParams<'Audit'>();
-  const entries = usePages('listAuditEntries', { record_type, record_id, actor_id });
+  const { order, sortable } = useSort(['time'], 'desc');
+  const entries = usePages('listAuditEntries', { record_type, record_id, actor_id, ...order });
   const [opened, setOpened] = useState<AuditEntry>();
 
   const typeOf = (entry: AuditEntry) => auditedTypes.find((type) => type === entry.record_type);
@@ -103,12 +105,18 @@ export function AuditScreen() {
           ],
           pill: { label: t(`action.${entry.action}`), tone: tones[entry.action] },
         })}
+        {...sortable}
         columns={[
           { label: t('type.other'), cell: titleOf },
           { label: t('kind'), cell: kindOf },
           { label: t('changes'), cell: summaryOf, flex: 3.5 },
           { label: t('by'), cell: (entry) => entry.actor_name, flex: 1.2 },
-          { label: common('time'), cell: (entry) => format.time(entry.at, timezone), flex: 0.6 },
+          {
+            label: common('time'),
+            sortKey: 'time',
+            cell: (entry) => format.time(entry.at, timezone),
+            flex: 0.6,
+          },
         ]}
         onOpen={setOpened}
         filtered={Boolean(record_type ?? record_id ?? actor_id)}

@@ -1,5 +1,6 @@
 import { can } from '@keyround/core/access/permissions';
 import { isManager } from '@keyround/core/access/roles';
+import { checkpointSorts } from '@keyround/core/checkpoints/contract';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
@@ -11,6 +12,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
@@ -28,7 +30,8 @@ export function CheckpointsScreen() {
   const [{ q, archived }, setFilters] = useParams<'Checkpoints'>();
   const [printing, setPrinting] = useState(false);
   const filters = { q, archived, site_id: sites.chosen?.id };
-  const checkpoints = usePages('listCheckpoints', filters);
+  const { order, sortable } = useSort(checkpointSorts);
+  const checkpoints = usePages('listCheckpoints', { ...filters, ...order });
   const loadLabels = useListedLabels('listCheckpoints', filters, (checkpoint) =>
     printedLabel(checkpoint, sites.nameOf(checkpoint.site_id)),
   );
@@ -71,9 +74,10 @@ export function CheckpointsScreen() {
           icon: Location,
           meta: [!sites.chosen && sites.nameOf(site_id), nfc_uid && t('nfc'), instruction],
         })}
+        {...sortable}
         columns={[
-          { label: common('name'), cell: ({ name }) => name },
-          { label: common('site'), cell: ({ site_id }) => sites.nameOf(site_id) },
+          { label: common('name'), sortKey: 'name', cell: ({ name }) => name },
+          { label: common('site'), sortKey: 'site', cell: ({ site_id }) => sites.nameOf(site_id) },
           { label: t('instruction'), cell: ({ instruction }) => instruction, flex: 3 },
           { label: t('nfc'), cell: ({ nfc_uid }) => nfc_uid },
         ]}

@@ -2,13 +2,14 @@ import type { IncidentCategory, IncidentStatus, Severity } from '@keyround/core/
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
+import type { SortParams } from '../../routes/useSort';
 import { IncidentScreen } from './IncidentScreen';
 import { IncidentsScreen } from './IncidentsScreen';
 import { ReportIncidentScreen } from './ReportIncidentScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    Incidents: {
+    Incidents: SortParams & {
       q?: string;
       open?: 'true';
       status?: IncidentStatus;

@@ -1,4 +1,5 @@
 import { can } from '@keyround/core/access/permissions';
+import { routeSorts } from '@keyround/core/patrolRoutes/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
@@ -12,6 +13,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useTexts } from '../../i18n/useTexts';
 import { useFormat } from '../../i18n/useFormat';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
@@ -26,7 +28,8 @@ export function RoutesScreen() {
   const sites = useSites();
   const mayCreate = can(useMember().role, 'routes.manage');
   const [{ q, archived }, setFilters] = useParams<'Routes'>();
-  const routes = usePages('listRoutes', { q, archived, site_id: sites.chosen?.id });
+  const { order, sortable } = useSort(routeSorts);
+  const routes = usePages('listRoutes', { q, archived, site_id: sites.chosen?.id, ...order });
   const create = () => go('NewRoute');
 
   return (
@@ -68,14 +71,21 @@ export function RoutesScreen() {
             schedule.summary(route),
           ],
         })}
+        {...sortable}
         columns={[
-          { label: t('route'), cell: (route) => route.name },
-          { label: common('site'), cell: (route) => sites.nameOf(route.site_id) },
+          { label: t('route'), sortKey: 'name', cell: (route) => route.name },
+          { label: common('site'), sortKey: 'site', cell: (route) => sites.nameOf(route.site_id) },
           { label: t('schedule'), cell: schedule.summary, flex: 2 },
           { label: t('order'), cell: (route) => t(route.strict_order ? 'strict' : 'anyOrder') },
-          { label: t('checkpoints'), cell: (route) => route.checkpoint_ids.length, align: 'right' },
+          {
+            label: t('checkpoints'),
+            sortKey: 'checkpoints',
+            cell: (route) => route.checkpoint_ids.length,
+            align: 'right',
+          },
           {
             label: t('duration'),
+            sortKey: 'expected_min',
             cell: (route) => format.duration(route.expected_min * MINUTE_MS),
             align: 'right',
           },

@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
@@ -27,7 +28,7 @@ export function PatrolsScreen() {
   const words = useRunWords();
   const sites = useSites();
   const { role } = useMember();
-  const [{ view: chosenView, ...filters }, setFilters] = useParams<'Patrols'>();
+  const [{ view: chosenView, sort, direction, ...filters }, setFilters] = useParams<'Patrols'>();
   const filtered = Object.values(filters).some(Boolean);
   const view = chosenView ?? (filtered ? 'history' : 'today');
   const today = wallClock(useNow(MINUTE_MS), sites.zoneOf(sites.chosen?.id)).date;
@@ -39,8 +40,8 @@ export function PatrolsScreen() {
     view
   ];
   const status = (filters.status?.split(',') as RunStatus[] | undefined) ?? statusesInView;
-  const order = view === 'history' ? 'desc' : 'asc';
-  const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, order });
+  const { order, sortable } = useSort(['time'], view === 'history' ? 'desc' : 'asc');
+  const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, order: order.direction });
   const routes = useRead('listRoutes', runs.data?.length === 0 ? { site_id: scope.site_id, limit: 1 } : null);
   const createLabel = routes.data?.items.length === 0 ? routeTexts('empty.action') : t('empty.action');
   // A missed run has no guard, so no guard has a figure of their own.
@@ -65,9 +66,10 @@ export function PatrolsScreen() {
             !sites.chosen && sites.nameOf(run.site_id),
           ],
         })}
+        {...sortable}
         columns={[
           { label: routeTexts('route'), cell: (run) => run.route_name },
-          { label: common('time'), cell: words.time, flex: 0.6 },
+          { label: common('time'), sortKey: 'time', cell: words.time, flex: 0.6 },
           { label: common('site'), cell: (run) => sites.nameOf(run.site_id) },
           { label: t('guard'), cell: (run) => run.guard_name },
           { label: t('scanned'), cell: words.progress, flex: 0.7 },

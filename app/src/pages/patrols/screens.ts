@@ -1,6 +1,7 @@
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
+import type { SortParams } from '../../routes/useSort';
 import { PatrolsScreen } from './PatrolsScreen';
 import { RunScreen } from './RunScreen';
 import { MyPatrolsScreen } from './walking/MyPatrolsScreen';
@@ -9,7 +10,7 @@ import { WalkScreen } from './walking/WalkScreen';
 declare module '../../routes/screen' {
   interface ScreenParams {
     /** With no parameter, today's runs. `status` may hold several, separated by commas. */
-    Patrols: {
+    Patrols: SortParams & {
       view?: 'today' | 'history' | 'coming';
       from?: string;
       to?: string;

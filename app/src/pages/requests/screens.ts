@@ -2,6 +2,7 @@ import type { RequestStatus } from '@keyround/core/requests/records';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import { textsOf } from '../../i18n/i18n';
 import type { Screens } from '../../routes/screen';
+import type { SortParams } from '../../routes/useSort';
 import { NewRequestScreen } from './NewRequestScreen';
 import { RequestScreen } from './RequestScreen';
 import { RequestsScreen } from './RequestsScreen';
@@ -13,7 +14,13 @@ import { ScannedCodeScreen } from './visitors/ScannedCodeScreen';
 declare module '../../routes/screen' {
   interface ScreenParams {
     /** With no status, a manager gets those that wait for triage. */
-    Requests: { q?: string; status?: RequestStatus | 'all'; category?: string; from?: string; to?: string };
+    Requests: SortParams & {
+      q?: string;
+      status?: RequestStatus | 'all';
+      category?: string;
+      from?: string;
+      to?: string;
+    };
     NewRequest: undefined;
     Request: { id: string };
     RequestSettings: undefined;

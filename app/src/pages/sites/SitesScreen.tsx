@@ -1,3 +1,4 @@
+import { siteSorts } from '@keyround/core/sites/contract';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import { Chip } from '../../components/Chip';
@@ -8,6 +9,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { usePages } from '../../services/useRead';
 
 export function SitesScreen() {
@@ -15,7 +17,8 @@ export function SitesScreen() {
   const common = useTexts('common');
   const format = useFormat();
   const [{ q, archived }, setFilters] = useParams<'Sites'>();
-  const sites = usePages('listSites', { q, archived });
+  const { order, sortable } = useSort(siteSorts);
+  const sites = usePages('listSites', { q, archived, ...order });
   const create = () => go('NewSite');
 
   return (
@@ -48,11 +51,17 @@ export function SitesScreen() {
           meta: [format.metres(site.radius_m), site.address_note],
           pill: site.selfie_required && { label: t('selfie') },
         })}
+        {...sortable}
         columns={[
-          { label: common('name'), cell: (site) => site.name },
+          { label: common('name'), sortKey: 'name', cell: (site) => site.name },
           { label: t('addressNote'), cell: (site) => site.address_note, flex: 2 },
-          { label: t('timeZone'), cell: (site) => site.timezone },
-          { label: t('radius'), cell: (site) => format.metres(site.radius_m), align: 'right' },
+          { label: t('timeZone'), sortKey: 'timezone', cell: (site) => site.timezone },
+          {
+            label: t('radius'),
+            sortKey: 'radius_m',
+            cell: (site) => format.metres(site.radius_m),
+            align: 'right',
+          },
         ]}
         onOpen={({ id }) => go('SiteEditor', { id })}
         filtered={Boolean(q ?? archived)}

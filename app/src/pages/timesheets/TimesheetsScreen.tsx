@@ -1,3 +1,4 @@
+import { timesheetSorts } from '@keyround/core/timesheets/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
@@ -10,6 +11,7 @@ import { confirm } from '../../feedback/confirm';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { useDownload } from '../../services/useDownload';
 import { usePages } from '../../services/useRead';
@@ -31,7 +33,8 @@ export function TimesheetsScreen() {
   const period = usePayPeriod();
   const { chosen } = useSites();
   const filters = { ...period.range, site_id: chosen?.id };
-  const sheets = usePages('listTimesheets', { ...filters, q });
+  const { order, sortable } = useSort(timesheetSorts);
+  const sheets = usePages('listTimesheets', { ...filters, ...order, q });
   const time = (minutes: number) => format.duration(minutes * MINUTE_MS);
 
   const payroll = useAction(async () => {
@@ -99,23 +102,38 @@ export function TimesheetsScreen() {
           ],
           pill: sheet.to_settle > 0 && { label: t('toSettle', { total: sheet.to_settle }), tone: 'danger' },
         })}
+        {...sortable}
         columns={[
-          { label: common('name'), cell: (sheet) => sheet.name },
-          { label: t('scheduled'), cell: (sheet) => time(sheet.scheduled_min), align: 'right' },
-          { label: t('worked'), cell: (sheet) => time(sheet.worked_min), align: 'right', flex: 1.2 },
+          { label: common('name'), sortKey: 'name', cell: (sheet) => sheet.name },
+          {
+            label: t('scheduled'),
+            sortKey: 'scheduled_min',
+            cell: (sheet) => time(sheet.scheduled_min),
+            align: 'right',
+          },
+          {
+            label: t('worked'),
+            sortKey: 'worked_min',
+            cell: (sheet) => time(sheet.worked_min),
+            align: 'right',
+            flex: 1.2,
+          },
           {
             label: t('outside'),
+            sortKey: 'outside_min',
             cell: (sheet) => (sheet.outside_min ? time(sheet.outside_min) : null),
             align: 'right',
             flex: 1.2,
           },
           {
             label: t('unsettled'),
+            sortKey: 'unsettled_min',
             cell: (sheet) => (sheet.unsettled_min ? time(sheet.unsettled_min) : null),
             align: 'right',
           },
           {
             label: t('late'),
+            sortKey: 'late_min',
             cell: (sheet) =>
               sheet.late_count
                 ? joinMeta([t('times', { count: sheet.late_count }), time(sheet.late_min)])
@@ -123,9 +141,15 @@ export function TimesheetsScreen() {
             align: 'right',
             flex: 1.6,
           },
-          { label: t('absences'), cell: (sheet) => sheet.absences || null, align: 'right' },
+          {
+            label: t('absences'),
+            sortKey: 'absences',
+            cell: (sheet) => sheet.absences || null,
+            align: 'right',
+          },
           {
             label: t('leave'),
+            sortKey: 'leave_days',
             cell: (sheet) => (sheet.leave_days ? common('days', { count: sheet.leave_days }) : null),
             align: 'right',
             flex: 0.8,

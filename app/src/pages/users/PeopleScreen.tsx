@@ -1,5 +1,5 @@
 import { isManager, roles, staffRoles, type Role } from '@keyround/core/access/roles';
-import type { User } from '@keyround/core/users/contract';
+import { userSorts, type User } from '@keyround/core/users/contract';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
@@ -13,6 +13,7 @@ import { Screen } from '../../components/screen/Screen';
 import { optionsOf } from '../../components/sheet/options';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { nameOf } from '../../services/users';
@@ -30,7 +31,8 @@ export function PeopleScreen() {
   const [{ q, role, deactivated }, setFilters] = useParams<'People'>();
   // With one site there is no switcher, and someone who is at no site must still be found.
   const site_id = sites.length > 1 ? chosen?.id : undefined;
-  const people = usePages('listUsers', { q, role, site_id, active: !deactivated });
+  const { order, sortable } = useSort(userSorts);
+  const people = usePages('listUsers', { q, role, site_id, active: !deactivated, ...order });
   const filtered = Boolean(q ?? role ?? deactivated);
   const invite = { label: t('invite'), onPress: () => go('Invites') };
 
@@ -85,9 +87,10 @@ export function PeopleScreen() {
           meta: [common(`role.${person.role}`), sitesOf(person)],
           pill: !person.active && { label: t(person.deleted ? 'deleted' : 'deactivated') },
         })}
+        {...sortable}
         columns={[
-          { label: common('name'), cell: nameOf },
-          { label: common('role'), cell: (person) => common(`role.${person.role}`) },
+          { label: common('name'), sortKey: 'name', cell: nameOf },
+          { label: common('role'), sortKey: 'role', cell: (person) => common(`role.${person.role}`) },
           { label: common('sites'), cell: sitesOf, flex: 1.6 },
           ...(isManager(me.role)
             ? [{ label: common('email'), cell: (person: User) => person.email, flex: 2 }]

@@ -3,12 +3,18 @@ import { Problem } from '@keyround/core/problems/problem';
 import { sql, type Expression, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 import { isBadData } from './failures';
+import { lookUp } from './lookUp';
 
 interface Order<DB, Table extends keyof DB> {
   /** None may be null, and together they are unique. An index on them makes every page equally quick. */
   by: (StringReference<DB, Table> | Expression<unknown>)[];
   direction?: 'asc' | 'desc';
 }
+
+/** A sort key for typed text, where "Lift 2" comes before "lift 10". It is cut short so that it fits a cursor. */
+export const inTextOrder = (column: string) => sql`left(natural_order(search_text(${sql.ref(column)})), 60)`;
+
+export const inSiteOrder = (table: string) => lookUp('sites', 'sort_name', `${table}.site_id`);
 
 const position = z.array(z.union([z.string(), z.number(), z.boolean()]));
 

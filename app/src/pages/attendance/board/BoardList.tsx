@@ -1,4 +1,5 @@
 import type { Sent } from '@keyround/core/api/contract';
+import { boardSorts } from '@keyround/core/attendance/contract';
 import type { BoardRow } from '@keyround/core/attendance/records';
 import type { Instant } from '@keyround/core/values/time';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
@@ -12,6 +13,7 @@ import { useDevice } from '../../../domain/device';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { go } from '../../../routes/navigate';
+import { useSort } from '../../../routes/useSort';
 import { useSites } from '../../../services/sites';
 import { usePages } from '../../../services/useRead';
 import { useAction } from '../../../services/useWrite';
@@ -27,7 +29,8 @@ export function BoardList({ filters, ...list }: Props) {
   const format = useFormat();
   const words = useStayWords();
   const { zoneOf, nameOf } = useSites();
-  const rows = usePages('listBoard', filters);
+  const { order, sortable } = useSort(boardSorts);
+  const rows = usePages('listBoard', { ...filters, ...order });
   const [awaited, setAwaited] = useState<BoardRow>();
 
   const timeOf = (row: BoardRow, at: Instant | null) =>
@@ -59,11 +62,17 @@ export function BoardList({ filters, ...list }: Props) {
               ? { label: t('problem.claimed'), tone: 'accent' }
               : { label: t(`state.${row.state}`), tone: stateTones[row.state] },
         })}
+        {...sortable}
         columns={[
-          { label: common('name'), cell: (row) => row.name },
-          { label: t('board.shift'), cell: (row) => joinMeta([row.shift_name, shiftOf(row)]), flex: 2.5 },
+          { label: common('name'), sortKey: 'name', cell: (row) => row.name },
+          {
+            label: t('board.shift'),
+            sortKey: 'shift',
+            cell: (row) => joinMeta([row.shift_name, shiftOf(row)]),
+            flex: 2.5,
+          },
           { label: common('site'), cell: (row) => nameOf(row.site_id), flex: 1.5 },
-          { label: t('record.in'), cell: (row) => timeOf(row, row.arrived_at) },
+          { label: t('record.in'), sortKey: 'arrival', cell: (row) => timeOf(row, row.arrived_at) },
           { label: t('record.out'), cell: (row) => timeOf(row, row.left_at) },
         ]}
         onOpen={(row) => (row.stay_id ? go('Stay', { id: row.stay_id }) : setAwaited(row))}

@@ -7,6 +7,7 @@ import { PagedList } from '../../../components/list/PagedList';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { go } from '../../../routes/navigate';
+import { useSort } from '../../../routes/useSort';
 import { useSites } from '../../../services/sites';
 import { usePages } from '../../../services/useRead';
 import { useStayWords } from '../useStayWords';
@@ -30,7 +31,8 @@ export function StayList({ view, filters, ...list }: Props) {
   const format = useFormat();
   const words = useStayWords();
   const { zoneOf, nameOf } = useSites();
-  const stays = usePages('listStays', { ...filters, ...views[view].only });
+  const { order, sortable } = useSort(['time'], 'desc');
+  const stays = usePages('listStays', { ...filters, ...views[view].only, ...order });
   return (
     <PagedList
       {...list}
@@ -42,11 +44,12 @@ export function StayList({ view, filters, ...list }: Props) {
         meta: [words.times(stay), words.length(stay), !filters.site_id && nameOf(stay.site_id)],
         pill: words.pill(stay),
       })}
+      {...sortable}
       columns={[
         { label: common('name'), cell: (stay) => stay.user_name },
         { label: t('board.shift'), cell: (stay) => stay.shift_name },
         { label: common('site'), cell: (stay) => nameOf(stay.site_id) },
-        { label: common('time'), cell: words.times },
+        { label: common('time'), sortKey: 'time', cell: words.times },
         { label: t('stay.length'), cell: words.length, align: 'right' },
       ]}
       onOpen={({ id }) => go('Stay', { id })}

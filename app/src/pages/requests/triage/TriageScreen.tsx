@@ -14,6 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { go, useParams } from '../../../routes/navigate';
+import { useSort } from '../../../routes/useSort';
 import { useSites } from '../../../services/sites';
 import { usePages, useRead } from '../../../services/useRead';
 import { useCan } from '../../../session/useSession';
@@ -23,6 +24,8 @@ import { Stars } from '../following/Rating';
 import { useRequestWords } from '../useRequestWords';
 import { ConvertSheet } from './ConvertSheet';
 import { TriageFilters } from './TriageFilters';
+
+const byAge = { asc: 'newest', desc: 'oldest' } as const;
 
 export function TriageScreen() {
   const t = useTexts('requests');
@@ -35,11 +38,12 @@ export function TriageScreen() {
   const [{ status = 'submitted', ...filters }, setFilters] = useParams<'Requests'>();
   const isQueue = status === 'submitted';
   const counts = useRead('countRequests', { site_id: chosen?.id }).data;
+  const { order, sortable } = useSort([isQueue ? 'triage' : 'age', 'age']);
   const requests = usePages('listRequests', {
     ...filters,
     site_id: chosen?.id,
     status: status === 'all' ? undefined : status,
-    sort: isQueue ? 'triage' : 'newest',
+    sort: order.sort === 'triage' ? 'triage' : byAge[order.direction],
   });
   const anyEver = useRead(
     'listRequests',
@@ -50,7 +54,7 @@ export function TriageScreen() {
   const enter = { label: t('enter'), onPress: () => go('NewRequest') };
   const place = (request: ListedRequest) => joinMeta([request.location, !chosen && nameOf(request.site_id)]);
   const age = (request: ListedRequest) => format.ago(request.created_at, now);
-  const lastColumn: Column<ListedRequest> = isQueue
+  const lastColumn: Column<ListedRequest, never> = isQueue
     ? {
         label: t('similar'),
         cell: ({ similar }) => joinMeta(similar.map((other) => other.description)),
@@ -109,6 +113,7 @@ export function TriageScreen() {
         query={requests}
         header={<TriageFilters counts={counts} />}
         row={row}
+        {...sortable}
         columns={[
           { label: t('request'), cell: (request) => words.row(request).title, flex: 2.6 },
           { label: t('place'), cell: place, flex: 1.4 },
@@ -117,7 +122,7 @@ export function TriageScreen() {
             cell: (request) => request.contact_name || t(`channel.${request.channel}`),
             flex: 1.2,
           },
-          { label: t('age'), cell: age, flex: 0.9 },
+          { label: t('age'), sortKey: 'age', cell: age, flex: 0.9 },
           lastColumn,
         ]}
         onOpen={({ id }) => go('Request', { id })}
