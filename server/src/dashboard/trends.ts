@@ -83,17 +83,17 @@ export async function getCostTrend(ctx: MemberContext, filters: DashboardFilters
     .groupBy('asset_id')
     .orderBy(sql`sum(cost) desc, asset_id`)
     .limit(COSTLIEST_ASSETS);
-  const { costs } = await readTogether(ctx, { costs: groupedBy(span, done.select(cost)) });
-  return {
-    months: months.map((month, index) => ({ ...month, cost: costs[index]?.cost ?? '0' })),
-    assets: await ctx.db
+  const [{ costs }, assets] = await Promise.all([
+    readTogether(ctx, { costs: groupedBy(span, done.select(cost)) }),
+    ctx.db
       .selectFrom(costliest.as('costly'))
       .innerJoin('assets', 'assets.id', 'costly.asset_id')
       .select(['id', 'code', 'name', 'cost'])
       .where('org_id', '=', ctx.caller.orgId)
       .orderBy(sql`cost::numeric desc, sort_name`)
       .execute(),
-  };
+  ]);
+  return { months: months.map((month, index) => ({ ...month, cost: costs[index]?.cost ?? '0' })), assets };
 }
 
 export async function getServiceTrend(ctx: MemberContext, filters: DashboardFilters) {
