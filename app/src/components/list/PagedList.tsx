@@ -14,7 +14,7 @@ import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './dec
 import { LoadMore } from './LoadMore';
 import { LongList } from './LongList';
 import { itemsOf, loadNextPage, type ListQuery } from './paging';
-import { TableEntry, TableFoot, TableHead } from './Table';
+import { TableEntry, TableFoot, TableHead, useFitsTable } from './Table';
 
 type VacancyProps = {
   empty: EmptyStateProps;
@@ -34,12 +34,14 @@ type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> &
 export function PagedList<Item, SortKey extends string>(props: Props<Item, SortKey>) {
   const { query, header, columns, onOpen, sort, onSort } = props;
   const isWide = useIsWide();
+  const fitsTable = useFitsTable(columns);
   const footRoom = useContext(FootRoomContext);
   const refreshControl = usePullToRefresh(query.refetch);
   const scrollDirection = useScrollDirection();
 
   const entries = entriesOf(itemsOf(query.data), props);
-  const table = isWide && columns && entries.length > 0 ? { columns, ...endColumnsOf(entries) } : undefined;
+  const table =
+    fitsTable && columns && entries.length > 0 ? { columns, ...endColumnsOf(entries) } : undefined;
   const tools = (
     <View style={[styles.tools, Boolean(header ?? query.error) && styles.spaced]}>
       {header}

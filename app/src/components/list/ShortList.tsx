@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { useIsWide } from '../../theme/useIsWide';
 import { Stack } from '../Stack';
 import { CardEntry } from './CardEntry';
 import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './declaration';
-import { TableEntry, TableFoot, TableHead } from './Table';
+import { TableEntry, TableFoot, TableHead, useFitsTable } from './Table';
 
 type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> & { items: readonly Item[] };
 
@@ -16,12 +15,12 @@ export function ShortList<Item, SortKey extends string>({
   onSort,
   ...declaration
 }: Props<Item, SortKey>) {
-  const isWide = useIsWide();
+  const fitsTable = useFitsTable(columns);
   if (items.length === 0) return null;
   const entries = entriesOf(items, declaration);
   const propsOf = (entry: Entry<Item>) => ({ entry, onPress: onOpen && (() => onOpen(entry.item)) });
 
-  if (!isWide || !columns) {
+  if (!fitsTable || !columns) {
     return (
       <Stack>
         {entries.map((entry) => (

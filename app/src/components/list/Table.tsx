@@ -2,9 +2,9 @@ import ArrowDown from 'iconsax-react-nativejs/dist/esm/ArrowDown';
 import ArrowSwapVertical from 'iconsax-react-nativejs/dist/esm/ArrowSwapVertical';
 import ArrowUp from 'iconsax-react-nativejs/dist/esm/ArrowUp';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useTexts } from '../../i18n/useTexts';
-import { height, radius, space } from '../../theme/measures';
+import { height, radius, space, WIDE_FROM_PT } from '../../theme/measures';
 import { makeStyles } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
@@ -30,6 +30,15 @@ const shareOf = ({ flex, align }: Pick<Column<never>, 'flex' | 'align'>, index: 
   flex: flex ?? (index === 0 ? 2 : 1),
   justifyContent: align === 'right' ? 'flex-end' : 'flex-start',
 });
+
+const SIDE_BAR_AND_GUTTERS_PT = 300;
+const NARROWEST_COLUMN_PT = 105;
+
+/** In less room than this, words would break in the middle, so the list stays cards. The first column counts twice. */
+export function useFitsTable(columns: readonly unknown[] = []) {
+  const needed = SIDE_BAR_AND_GUTTERS_PT + NARROWEST_COLUMN_PT * (columns.length + 1);
+  return useWindowDimensions().width >= Math.max(WIDE_FROM_PT, needed);
+}
 
 export function TableHead<Item, SortKey extends string>({
   columns,

@@ -1,4 +1,5 @@
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/detail/Columns';
 import { FilterBar } from '../../components/list/FilterBar';
@@ -21,12 +22,15 @@ import { Tiles } from './Tiles';
 import { RecentWork } from './trends/WorkTrends';
 import { everyMinute, usePeriod } from './usePeriod';
 
+const CHARTS_SIDE_BY_SIDE_FROM_PT = 1200;
+
 export function OverviewScreen() {
   const t = useTexts('dashboard');
   const reports = useTexts('reports');
   const [period] = useParams<'Overview'>();
   const format = useFormat();
   const isWide = useIsWide();
+  const sideBySide = useWindowDimensions().width >= CHARTS_SIDE_BY_SIDE_FROM_PT;
   const { cache, reachable } = useSession();
   const [isLiveDown, isReachable] = [useIsLiveDown(), useSignal(reachable)];
   const { today, scope, chips } = usePeriod('30-days');
@@ -57,8 +61,8 @@ export function OverviewScreen() {
           <>
             <QueryState query={needs}>{(data) => <NeedsYou {...data} />}</QueryState>
             <Tiles figures={figures} />
-            {!isWide && <StatusBars figures={figures} />}
-            <Columns aside={isWide && <StatusBars figures={figures} />}>
+            {!sideBySide && <StatusBars figures={figures} />}
+            <Columns aside={sideBySide && <StatusBars figures={figures} />}>
               <RecentWork scope={scope} />
             </Columns>
             <Button
