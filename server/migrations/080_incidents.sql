@@ -45,7 +45,7 @@ create index incidents_by_run on incidents (org_id, run_id) where run_id is not 
 create index incidents_by_asset on incidents (org_id, asset_id) where asset_id is not null;
 create index incidents_by_order on incidents (org_id, work_order_id) where work_order_id is not null;
 
--- What managers did about an incident: a note, a new status, a work order, or several at once.
+-- What was done about an incident: a note, a new status, a work order, a check of its repair, or several at once.
 create table incident_reviews (
   org_id uuid not null,
   incident_id uuid not null,
@@ -54,6 +54,8 @@ create table incident_reviews (
   user_id uuid not null,
   status incident_status,
   work_order_id uuid,
+  -- Set where someone has checked that order's work. Otherwise the order was created here.
+  fixed boolean check (fixed is null or work_order_id is not null),
   note text not null default '',
   primary key (org_id, incident_id, position),
   foreign key (org_id, incident_id) references incidents,

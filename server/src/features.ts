@@ -5,6 +5,7 @@ import { audit } from './audit/feature';
 import { auth } from './auth/feature';
 import { checkpoints } from './checkpoints/feature';
 import { dashboard } from './dashboard/feature';
+import { handover } from './handover/feature';
 import { inbox } from './inbox/feature';
 import { incidents } from './incidents/feature';
 import { invites } from './invites/feature';
@@ -55,6 +56,7 @@ export const createFeatures = (): Feature[] => [
   patrols,
   incidents,
   requests,
+  handover,
   push,
   inbox,
   alerts(),

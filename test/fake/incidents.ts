@@ -28,6 +28,7 @@ export function fakeIncidents(site) {
         photo_paths: [],
         photos: [],
         reviews: [],
+        thread: [],
       });
       return incidents[0];
     },

@@ -12,13 +12,15 @@ type Props = {
   action?: Action | false;
   /** Makes the whole card one button, so it may hold no other control. */
   onPress?: () => void;
+  /** That button's name, where it isn't the card's text. */
+  'aria-label'?: string;
   /** The rounder corners of a home screen. */
   tile?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
-export function Card({ title, action, onPress, tile, style, children }: Props) {
+export function Card({ title, action, onPress, tile, style, children, ...name }: Props) {
   const styles = useStyles();
   const cardStyle = [styles.card, tile && styles.tile, style];
   const content = (
@@ -28,7 +30,7 @@ export function Card({ title, action, onPress, tile, style, children }: Props) {
     </>
   );
   return onPress ? (
-    <Tappable onPress={onPress} style={cardStyle}>
+    <Tappable {...name} onPress={onPress} style={cardStyle}>
       {content}
     </Tappable>
   ) : (

@@ -26,6 +26,8 @@ export { patrolRoutes } from './texts/patrolRoutes';
 export { patrols } from './texts/patrols';
 export { walking } from './texts/walking';
 export { incidents } from './texts/incidents';
+export { faults } from './texts/faults';
+export { handover } from './texts/handover';
 export { requests } from './texts/requests';
 export { reports } from './texts/reports';
 export { inbox } from './texts/inbox';

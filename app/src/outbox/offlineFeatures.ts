@@ -1,6 +1,7 @@
 import { alertsOffline } from '../services/alertsOffline';
 import { assetsOffline } from '../services/assetsOffline';
 import { attendanceOffline } from '../services/attendanceOffline';
+import { handoverOffline } from '../services/handoverOffline';
 import { incidentsOffline } from '../services/incidentsOffline';
 import { partsOffline } from '../services/partsOffline';
 import { patrolsOffline } from '../services/patrolsOffline';
@@ -16,6 +17,7 @@ const offlineFeatures = [
   workOrdersOffline,
   patrolsOffline,
   incidentsOffline,
+  handoverOffline,
   alertsOffline,
 ] as const;
 

@@ -4,6 +4,7 @@ import { attendanceScreens } from '../pages/attendance/screens';
 import { auditScreens } from '../pages/audit/screens';
 import { checkpointScreens } from '../pages/checkpoints/screens';
 import { dashboardScreens } from '../pages/dashboard/screens';
+import { handoverScreens } from '../pages/handover/screens';
 import { inboxScreens } from '../pages/inbox/screens';
 import { incidentScreens } from '../pages/incidents/screens';
 import { inviteScreens } from '../pages/invites/screens';
@@ -49,6 +50,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   ...patrolScreens,
   ...incidentScreens,
   ...requestScreens,
+  ...handoverScreens,
   ...reportScreens,
   ...inboxScreens,
   ...alertScreens,

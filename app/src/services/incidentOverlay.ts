@@ -1,5 +1,6 @@
 import type { Reply } from '@keyround/core/api/contract';
 import type { Incident } from '@keyround/core/incidents/contract';
+import { faultStage } from '@keyround/core/incidents/thread';
 import type { Me } from '@keyround/core/users/contract';
 import type { LookUpKept, Stamped } from '../outbox/queuedWrite';
 
@@ -41,5 +42,29 @@ export function withWaitingReport(data: Kept, report: Stamped<'reportIncident'>,
     photo_paths: [],
     photos: [],
     reviews: [],
+    thread: [{ kind: 'reported', at: report.at, user_name: me.name, order_number: null, note: '' }],
   });
+}
+
+export function withWaitingAnswer(data: Kept, answer: Stamped<'verifyRepair'>, me: Me): Kept {
+  const { at, fixed, note = '' } = answer;
+  const isAsked = (fault: Incident) =>
+    fault.id === answer.id &&
+    fault.work_order_id === answer.work_order_id &&
+    faultStage(fault) === 'to_check';
+  const answered = (fault: Incident): Incident => ({
+    ...fault,
+    status: fixed ? 'closed' : 'in_review',
+    thread: [
+      ...fault.thread,
+      {
+        kind: fixed ? 'fixed' : 'not_fixed',
+        at,
+        user_name: me.name,
+        order_number: fault.work_order_number,
+        note,
+      },
+    ],
+  });
+  return { items: data.items.map((fault) => (isAsked(fault) ? answered(fault) : fault)) };
 }

@@ -2,7 +2,8 @@ import { staffRoles } from '@keyround/core/access/roles';
 import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
 import { textsOf } from '../i18n/i18n';
 import { queuedWrite, type OfflineFeature } from '../outbox/queuedWrite';
-import { withIncident, withWaitingReport } from './incidentOverlay';
+import { joinMeta } from '../utils/joinMeta';
+import { withIncident, withWaitingAnswer, withWaitingReport } from './incidentOverlay';
 import { queuedPhoto } from './photosOffline';
 
 const report = queuedWrite<'reportIncident', 'getMyIncidents'>({
@@ -12,7 +13,16 @@ const report = queuedWrite<'reportIncident', 'getMyIncidents'>({
   shows: { in: 'getMyIncidents', waiting: withWaitingReport, confirmed: withIncident },
 });
 
+const answer = queuedWrite<'verifyRepair', 'getMyIncidents'>({
+  endpoint: 'verifyRepair',
+  describe({ id, fixed }, kept) {
+    const { title } = titleAndBody(kept?.items.find((fault) => fault.id === id)?.description ?? '');
+    return joinMeta([textsOf('faults')(fixed ? 'step.fixed' : 'step.not_fixed'), title]);
+  },
+  shows: { in: 'getMyIncidents', waiting: withWaitingAnswer },
+});
+
 export const incidentsOffline = {
   kept: { getMyIncidents: staffRoles },
-  writes: [report, queuedPhoto('addIncidentPhoto')],
+  writes: [report, answer, queuedPhoto('addIncidentPhoto')],
 } satisfies OfflineFeature;

@@ -127,6 +127,7 @@ export function withNewOrder(mine: Mine, input: Stamped<'createWorkOrder'>, me: 
     labour_rate: mine.labour_rate,
     cost: '0',
     origins: [],
+    thread: [],
     checklist: [],
     parts: [],
     photos: [],

@@ -6,6 +6,7 @@ import { auditEndpoints } from '../audit/contract';
 import { authEndpoints } from '../auth/contract';
 import { checkpointEndpoints } from '../checkpoints/contract';
 import { dashboardEndpoints } from '../dashboard/contract';
+import { handoverEndpoints } from '../handover/contract';
 import { inboxEndpoints } from '../inbox/contract';
 import { incidentEndpoints } from '../incidents/contract';
 import { inviteEndpoints } from '../invites/contract';
@@ -46,6 +47,7 @@ export const contract = {
   ...patrolEndpoints,
   ...incidentEndpoints,
   ...requestEndpoints,
+  ...handoverEndpoints,
   ...pushEndpoints,
   ...inboxEndpoints,
   ...alertEndpoints,

@@ -19,6 +19,7 @@ export const recordTypes = [
   'incident',
   'alert',
   'request',
+  'site_note',
   'notice',
 ] as const;
 export type RecordType = (typeof recordTypes)[number];

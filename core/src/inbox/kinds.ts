@@ -1,10 +1,17 @@
 import { attendanceKinds } from './kinds/attendance';
+import { faultKinds } from './kinds/faults';
 import type { KindOfNotice } from './kinds/kind';
 import { patrolKinds } from './kinds/patrols';
 import { requestKinds } from './kinds/requests';
 import { workKinds } from './kinds/work';
 
-export const noticeKinds = { ...workKinds, ...attendanceKinds, ...patrolKinds, ...requestKinds };
+export const noticeKinds = {
+  ...workKinds,
+  ...attendanceKinds,
+  ...patrolKinds,
+  ...faultKinds,
+  ...requestKinds,
+};
 
 export type NoticeKind = keyof typeof noticeKinds;
 

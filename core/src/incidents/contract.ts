@@ -7,6 +7,7 @@ import { refusedAs } from '../problems/validation';
 import { priorities, workOrder } from '../workOrders/records';
 import { orderStatuses } from '../workOrders/transitions';
 import { incidentCategories, incidentStatuses, severities } from './rules';
+import { thread } from './thread';
 
 /** What the reporter fills in. */
 export const incidentForm = z.object({
@@ -72,6 +73,7 @@ const incident = listedIncident.extend({
   work_order_status: z.enum(orderStatuses).nullable(),
   photos: z.array(photo),
   reviews: z.array(review),
+  thread,
 });
 export type Incident = z.output<typeof incident>;
 
@@ -151,7 +153,8 @@ export const incidentEndpoints = {
     records: ['incident'],
   },
   orderIncidentRepair: {
-    summary: 'Create the work order for a hazard or fault, or return the one that it has',
+    summary:
+      'Create the work order for a hazard or fault, or the follow-up to a failed repair, or return the one that it has',
     method: 'POST',
     path: '/incidents/{id}/work-order',
     permission: 'incidents.manage',
@@ -164,6 +167,33 @@ export const incidentEndpoints = {
     reply: workOrder,
     status: 201,
     records: ['incident', 'work_order', 'asset'],
+  },
+  verifyRepair: {
+    summary:
+      'Say whether a finished repair fixed the fault. Yes closes the incident, and no tells the managers',
+    method: 'POST',
+    path: '/incidents/{id}/verify',
+    permission: 'patrols.walk',
+    input: z.object({
+      ...input.stamp,
+      fixed: z.boolean(),
+      /** The repair that was looked at. Unless given, the latest. */
+      work_order_id: input.id.optional(),
+      note: input.text(input.MAX_NOTE_CHARS).optional(),
+    }),
+    // Once it is closed, the rest is no longer a guard's to read.
+    reply: listedIncident.pick({ id: true, status: true }),
+    records: ['incident', 'work_order'],
+  },
+  getAssetFaults: {
+    summary: 'Read the latest faults on an asset, each with its thread',
+    method: 'GET',
+    path: '/assets/{id}/faults',
+    permission: 'assets.read',
+    reply: z.object({
+      faults: z.array(z.object({ id: reply.id, site_id: reply.id, title: z.string(), thread })),
+    }),
+    records: ['incident', 'work_order'],
   },
   addIncidentPhoto: photos.add,
   getIncidentPhoto: photos.get,

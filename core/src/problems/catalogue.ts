@@ -3,6 +3,7 @@ import { assetProblems } from '../assets/problems';
 import { attendanceProblems } from '../attendance/problems';
 import { authProblems } from '../auth/problems';
 import { checkpointProblems } from '../checkpoints/problems';
+import { handoverProblems } from '../handover/problems';
 import { incidentProblems } from '../incidents/problems';
 import { inviteProblems } from '../invites/problems';
 import { organizationProblems } from '../organizations/problems';
@@ -41,6 +42,7 @@ export const catalogue = {
   ...patrolProblems,
   ...incidentProblems,
   ...requestProblems,
+  ...handoverProblems,
   ...alertProblems,
   ...transferProblems,
 };

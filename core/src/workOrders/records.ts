@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as reply from '../api/replies';
+import { thread } from '../incidents/thread';
 import { photo } from '../photos/contract';
 import { step, stepResult } from './checklist';
 import { orderStatuses } from './transitions';
@@ -109,6 +110,8 @@ export const workOrder = orderSummary.extend({
   timezone: z.string(),
   asset_location: z.string().nullable(),
   origins: z.array(origin),
+  /** Of the incident that it comes from. */
+  thread,
   checklist: z.array(step),
   parts: z.array(partUsage),
   events: z.array(orderEvent),

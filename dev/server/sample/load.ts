@@ -4,6 +4,8 @@ import { startStage } from '../stage';
 import { sampleAlerts } from './alerts';
 import { sampleAssets } from './assets';
 import { sampleAttendance } from './attendance';
+import { sampleFaults } from './faults';
+import { sampleHandover } from './handover';
 import { sampleIncidents } from './incidents';
 import { sampleOrganization } from './organization';
 import { sampleParts } from './parts';
@@ -26,6 +28,8 @@ const chapters: ((sample: Sample) => Promise<void> | void)[] = [
   samplePmPlans,
   samplePatrols,
   sampleIncidents,
+  sampleFaults,
+  sampleHandover,
   sampleRequests,
   sampleAlerts,
 ];

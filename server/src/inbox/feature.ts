@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { writeRecord } from '../platform/http/handler';
 import { attendanceNews } from './news/attendance';
+import { faultNews } from './news/faults';
 import { patrolNews } from './news/patrols';
 import { requestNews } from './news/requests';
 import { workNews } from './news/work';
@@ -14,6 +15,13 @@ export const inbox: Feature = {
     markNoticesRead: writeRecord(markNoticesRead, getMyInbox),
     muteNotices: writeRecord(muteNotices, getMyInbox),
   },
-  on: { ...workNews, ...attendanceNews, ...patrolNews, ...requestNews, 'user.deleted': emptyInbox },
+  on: {
+    ...workNews,
+    ...attendanceNews,
+    ...patrolNews,
+    ...faultNews,
+    ...requestNews,
+    'user.deleted': emptyInbox,
+  },
   sweeps: { forgetOldNotices: { everyMinutes: 60, run: forgetOldNotices } },
 };

@@ -1,6 +1,7 @@
 import { isRepairable, type IncidentCategory, type Severity } from '@keyround/core/incidents/rules';
 import { emit, type Context } from '../platform/context';
 import type { Events } from '../platform/events';
+import type { IncidentRow } from './visibleIncidents';
 
 declare module '../platform/events' {
   interface Events {
@@ -14,6 +15,9 @@ declare module '../platform/events' {
       severity: Severity;
       description: string;
     };
+    /** Its work order is done. */
+    'incident.repaired': { fault: IncidentRow; actorId: string | null };
+    'incident.not_fixed': { fault: IncidentRow; checker: { id: string; name: string } };
   }
 }
 
@@ -38,12 +42,15 @@ export const announceIncident = (ctx: Context, incident: Announced) =>
   });
 
 /** An incident shows how its order stands, also to guards, who hear nothing of the order itself. */
-export async function announceRepair(ctx: Context, { order }: Events['work_order.status_changed']) {
+export async function announceRepair(ctx: Context, { order, actorId }: Events['work_order.status_changed']) {
   if (order.source !== 'incident') return;
   const served = await ctx.db
     .selectFrom('incidents')
-    .select(['org_id', 'id', 'site_id', 'reporter_id', 'category', 'status'])
+    .selectAll()
     .where((eb) => eb.and({ org_id: order.org_id, work_order_id: order.id }))
     .execute();
-  for (const incident of served) await announceIncident(ctx, incident);
+  for (const fault of served) {
+    await announceIncident(ctx, fault);
+    if (order.status === 'done') await emit(ctx, 'incident.repaired', { fault, actorId });
+  }
 }

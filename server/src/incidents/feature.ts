@@ -1,12 +1,14 @@
 import type { Feature } from '../platform/feature';
-import { writeRecord } from '../platform/http/handler';
+import { write, writeRecord } from '../platform/http/handler';
 import { getWorkOrder } from '../workOrders/readOrders';
+import { getAssetFaults } from './assetFaults';
 import { announceRepair } from './events';
 import { incidentPhotos } from './incidentPhotos';
 import { orderRepair } from './orderRepair';
 import { countIncidents, getIncident, getMyIncidents, listIncidents } from './readIncidents';
 import { reportIncident } from './reportIncident';
 import { reviewIncident } from './reviewIncident';
+import { verifyRepair } from './verifyRepair';
 
 export const incidents: Feature = {
   routes: {
@@ -17,6 +19,8 @@ export const incidents: Feature = {
     reportIncident: writeRecord(reportIncident, getIncident),
     reviewIncident: writeRecord(reviewIncident, getIncident),
     orderIncidentRepair: writeRecord(orderRepair, getWorkOrder),
+    verifyRepair: write(verifyRepair),
+    getAssetFaults,
     addIncidentPhoto: incidentPhotos.add,
     getIncidentPhoto: incidentPhotos.get,
   },

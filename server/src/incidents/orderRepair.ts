@@ -1,5 +1,6 @@
 import type { Received } from '@keyround/core/api/contract';
 import { isRepairable, priorityFor } from '@keyround/core/incidents/rules';
+import { faultStage } from '@keyround/core/incidents/thread';
 import { Problem } from '@keyround/core/problems/problem';
 import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
 import type { MemberContext } from '../platform/context';
@@ -7,6 +8,7 @@ import { lookUp } from '../platform/database/lookUp';
 import { AlreadyStored } from '../platform/http/handler';
 import { carryPhotos } from '../workOrders/carryPhotos';
 import { createOrderFromSource } from '../workOrders/createWorkOrder';
+import { getIncident } from './readIncidents';
 import { recordReview } from './reviewIncident';
 import { lockIncident, visibleIncidents } from './visibleIncidents';
 
@@ -14,21 +16,21 @@ export async function orderRepair(ctx: MemberContext, input: Received<'orderInci
   const { id, ...choices } = input;
   const incident = await lockIncident(ctx, { id });
   if (!isRepairable(incident.category)) throw new Problem('not_repairable');
-  const { order_status, checkpoint_name, asset_site_id, ...contact } = await visibleIncidents(ctx)
+  const shown = await getIncident(ctx, { id });
+  const needsAnother = shown.work_order_status === 'cancelled' || faultStage(shown) === 'not_fixed';
+  if (incident.work_order_id && !needsAnother) return new AlreadyStored(incident.work_order_id);
+
+  const { asset_site_id, ...contact } = await visibleIncidents(ctx)
     .select([
-      lookUp('work_orders', 'status', 'incidents.work_order_id').as('order_status'),
-      lookUp('checkpoints', 'name', 'incidents.checkpoint_id').as('checkpoint_name'),
       lookUp('assets', 'site_id', 'incidents.asset_id').as('asset_site_id'),
       lookUp('users', 'name', 'incidents.reporter_id').$notNull().as('contact_name'),
       lookUp('users', 'phone', 'incidents.reporter_id').$notNull().as('contact_phone'),
     ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  if (incident.work_order_id && order_status !== 'cancelled')
-    return new AlreadyStored(incident.work_order_id);
 
   const { site_id, lat, lng } = incident;
-  const location = [checkpoint_name, incident.location].filter(Boolean).join(' · ');
+  const location = [shown.checkpoint_name, incident.location].filter(Boolean).join(' · ');
   // An asset that has since moved to another site would have the order refused.
   const { asset_id = asset_site_id === site_id ? incident.asset_id : null } = choices;
   const orderId = await createOrderFromSource(

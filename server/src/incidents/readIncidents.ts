@@ -9,6 +9,7 @@ import { isAnyOf, notFound } from '../platform/database/conditions';
 import { instantAsText, lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { getSite } from '../sites/readSites';
+import { threadOf } from '../workOrders/faultThread';
 import { filteredIncidents, isOpenDanger, visibleIncidents } from './visibleIncidents';
 
 const KEPT_OWN_REPORTS = 30;
@@ -26,6 +27,7 @@ const details = ({ caller }: MemberContext) =>
     lookUp('work_orders', 'number', 'incidents.work_order_id').as('work_order_number'),
     lookUp('work_orders', 'status', 'incidents.work_order_id').as('work_order_status'),
     photosOf('incident', 'incidents').as('photos'),
+    threadOf('incidents', 'id').as('thread'),
     sql<Review[]>`(
       select coalesce(json_agg(json_build_object(
         'at', ${instantAsText('review.at')},
@@ -35,7 +37,7 @@ const details = ({ caller }: MemberContext) =>
         'note', ${isManager(caller.role) ? sql`review.note` : sql`''`}
       ) order by review.position), '[]')
       from incident_reviews review
-      where review.org_id = incidents.org_id and review.incident_id = incidents.id
+      where review.org_id = incidents.org_id and review.incident_id = incidents.id and review.fixed is null
         and ${isManager(caller.role) ? sql`true` : sql`num_nonnulls(review.status, review.work_order_id) > 0`}
     )`.as('reviews'),
   ] as const;

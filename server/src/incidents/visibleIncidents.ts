@@ -12,14 +12,14 @@ export const isOpenIncident = sql<boolean>`incidents.status <> 'closed'`;
 export const isOpenDanger = (caller: Member) =>
   sql<boolean>`(${atOwnSites(caller, 'incidents')} and ${isOpenIncident} and incidents.category <> 'incident')`;
 
-function mayRead(caller: Member) {
+export function mayReadIncident(caller: Member) {
   if (isManager(caller.role)) return atOwnSites(caller, 'incidents');
   const own = sql<boolean>`(${inOrganization(caller, 'incidents')} and incidents.reporter_id = ${caller.id})`;
   return caller.role === 'guard' ? sql<boolean>`(${own} or ${isOpenDanger(caller)})` : own;
 }
 
 export const visibleIncidents = ({ db, caller }: MemberContext) =>
-  db.selectFrom('incidents').where(mayRead(caller));
+  db.selectFrom('incidents').where(mayReadIncident(caller));
 
 /** A count over this equals the list with the same filters. */
 export function filteredIncidents(ctx: MemberContext, filters: IncidentFilters) {

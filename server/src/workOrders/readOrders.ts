@@ -9,6 +9,7 @@ import { instantAsText } from '../platform/database/lookUp';
 import { inOrganization } from '../platform/scope';
 import { isOpenOrder, isOverdueOrder, visibleTo } from './conditions';
 import { partsOfOrder, rateOfOrder } from './costing';
+import { threadOf } from './faultThread';
 
 const MAX_KEPT_ORDERS = 1000;
 const KEPT_AFTER_CLOSING_MS = DAY_MS;
@@ -68,6 +69,7 @@ const wholeOrders = (ctx: MemberContext) =>
       'sites.timezone',
       'assets.location as asset_location',
       sql<Origin[]>`origins`.as('origins'),
+      threadOf('work_orders', 'source_id').as('thread'),
       sql<Step[]>`checklist`.as('checklist'),
       partsOfOrder.as('parts'),
       eventsOfOrder.as('events'),
@@ -85,6 +87,7 @@ const withheld = {
   labour_rate: '0',
   cost: '0',
   origins: [],
+  thread: [],
   checklist: [],
   parts: [],
   events: [],

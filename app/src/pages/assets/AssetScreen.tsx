@@ -8,6 +8,7 @@ import { go, useParams } from '../../routes/navigate';
 import { useAsset } from '../../services/assets';
 import { useSites } from '../../services/sites';
 import { useCan, useSession } from '../../session/useSession';
+import { AssetThreads } from '../incidents/faults/Thread';
 import { AssetWork, LogWorkButton } from '../workOrders/asset/AssetWork';
 import { AssetFacts } from './AssetFacts';
 import { AssetLabel } from './AssetLabel';
@@ -44,6 +45,7 @@ export function AssetScreen() {
           >
             <AssetFacts asset={asset} />
             <AssetWork asset={asset} />
+            <AssetThreads assetId={id} />
           </Columns>
         )}
       </QueryState>

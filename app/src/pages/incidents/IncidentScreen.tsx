@@ -1,5 +1,6 @@
 import type { Incident } from '@keyround/core/incidents/contract';
-import { isRepairable, priorityFor } from '@keyround/core/incidents/rules';
+import { priorityFor } from '@keyround/core/incidents/rules';
+import { faultStage, needsOrder } from '@keyround/core/incidents/thread';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
@@ -13,15 +14,16 @@ import { useDevice } from '../../domain/device';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useKept, useUnsent } from '../../outbox/useOutbox';
-import { useParams } from '../../routes/navigate';
+import { goBack, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
-import { useWrite } from '../../services/useWrite';
-import { useCan } from '../../session/useSession';
+import { useAction, useWrite } from '../../services/useWrite';
+import { useCan, useSession } from '../../session/useSession';
 import { NewOrderSheet } from '../requests/triage/NewOrderSheet';
+import { IsItFixed } from './faults/IsItFixed';
 import { IncidentMenu } from './IncidentMenu';
 import { IncidentSummary } from './IncidentSummary';
-import { severityTones, statusTones, useIncidentWords } from './useIncidentWords';
+import { severityTones, useIncidentWords } from './useIncidentWords';
 
 const MAP_HEIGHT_PT = 220;
 
@@ -30,6 +32,7 @@ export function IncidentScreen() {
   const [{ id }] = useParams<'Incident'>();
   const unsent = useUnsent(id);
   const manages = useCan('incidents.manage') && !unsent;
+  const mayCheck = useCan('patrols.walk');
   const kept = useKept('getMyIncidents');
   const onDevice = kept.data?.items.find((incident) => incident.id === id);
   const fromServer = useRead('getIncident', onDevice ? null : { id });
@@ -54,6 +57,10 @@ export function IncidentScreen() {
             }
           >
             <IncidentSummary incident={incident} />
+            {mayCheck && faultStage(incident) === 'to_check' && (
+              // A closed fault is no longer a guard's to see.
+              <IsItFixed fault={incident} onFixed={manages ? undefined : goBack} />
+            )}
             <Position incident={incident} />
           </Columns>
         )}
@@ -62,24 +69,36 @@ export function IncidentScreen() {
   );
 }
 
-const needsOrder = ({ category, status, work_order_status }: Incident) =>
-  isRepairable(category) && status !== 'closed' && (work_order_status ?? 'cancelled') === 'cancelled';
-
 function OrderButton({ incident }: { incident: Incident }) {
   const t = useTexts('requests');
+  const faults = useTexts('faults');
   const write = useWrite();
-  const [open, setOpen] = useState(false);
+  const { api } = useSession();
+  const [source, setSource] = useState<Incident>();
+  const failedOrderId = faultStage(incident) === 'not_fixed' && incident.work_order_id;
+  // A follow-up is on the asset that was worked on, which the report may not have named.
+  const open = useAction(async () => {
+    const { asset_id, asset_name } = failedOrderId
+      ? await api.call('getWorkOrder', { id: failedOrderId })
+      : incident;
+    setSource({ ...incident, asset_id, asset_name });
+  });
   return (
     <>
-      <Button label={t('convert')} icon={ClipboardText} onPress={() => setOpen(true)} />
-      {open && (
+      <Button
+        label={failedOrderId ? faults('followUp') : t('convert')}
+        icon={ClipboardText}
+        busy={open.busy}
+        onPress={open.run}
+      />
+      {source && (
         <NewOrderSheet
-          source={incident}
+          source={source}
           priority={priorityFor(incident.severity)}
           create={async (choices) =>
             (await write('orderIncidentRepair', { ...choices, id: incident.id })).number
           }
-          onClose={() => setOpen(false)}
+          onClose={() => setSource(undefined)}
         />
       )}
     </>
@@ -120,15 +139,12 @@ function History({ incident }: { incident: Incident }) {
     note: words.doubts(incident),
     tone: severityTones[incident.severity],
   };
-  const reviews = incident.reviews.map((review) => ({
-    title: words.review(review),
-    meta: [format.when(review.at, zone), review.user_name],
-    note: review.note,
-    tone: statusTones[review.status ?? 'in_review'],
-  }));
+  const sequel = words
+    .sequel(incident)
+    .map((entry) => ({ ...entry, meta: [format.when(entry.at, zone), entry.by] }));
   return (
     <Card title={t('history')}>
-      <Timeline events={[reported, ...reviews]} />
+      <Timeline events={[reported, ...sequel]} />
     </Card>
   );
 }

@@ -28,6 +28,7 @@ import { useSites } from '../../services/sites';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoDraft } from '../photos/usePhotoDraft';
 import { SiteField } from '../sites/SiteField';
+import { KnownFaults, useFaultsAt } from './faults/KnownFaults';
 import { categoryIcons } from './useIncidentWords';
 import { AssetField } from '../assets/AssetField';
 
@@ -66,10 +67,11 @@ export function ReportIncidentScreen() {
       goBack();
     },
   });
-  const [siteId, category, severity] = useWatch({
+  const [siteId, category, severity, checkpointId] = useWatch({
     control: form.control,
-    name: ['site_id', 'category', 'severity'],
+    name: ['site_id', 'category', 'severity', 'checkpoint_id'],
   });
+  const known = useFaultsAt(checkpointId).filter(({ id }) => id !== clientId);
 
   return (
     <FormScreen
@@ -79,6 +81,7 @@ export function ReportIncidentScreen() {
       submitLabel={t('send')}
       submitIcon={Send2}
     >
+      <KnownFaults faults={known} />
       <FormCard>
         <TilesField
           form={form}

@@ -5,5 +5,5 @@ import { go } from '../../routes/navigate';
 
 export function ReportTile() {
   const t = useTexts('incidents');
-  return <ShortcutTile icon={Danger} label={t('report')} onPress={() => go('ReportIncident')} />;
+  return <ShortcutTile icon={Danger} label={t('report.short')} onPress={() => go('ReportIncident')} />;
 }

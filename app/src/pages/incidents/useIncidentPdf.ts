@@ -24,11 +24,13 @@ export function useIncidentPdf() {
   return async (incident: Incident) => {
     const [site, zone] = [nameOf(incident.site_id), zoneOf(incident.site_id)];
     const pictures = await Promise.all(incident.photos.map(({ url }) => api.picture(url)));
-    const reviews = incident.reviews.map((review) => [
-      format.dateTime(review.at, zone),
-      review.user_name,
-      [words.review(review), review.note].filter(Boolean).join(': '),
-    ]);
+    const reviews = words
+      .sequel(incident)
+      .map(({ at, by, title, note }) => [
+        format.dateTime(at, zone),
+        by,
+        [title, note].filter(Boolean).join(': '),
+      ]);
     await printer.sharePdf(
       printDocument({
         name: `${t('pdf.title')} ${wallClock(incident.at, zone).date} ${site}`,

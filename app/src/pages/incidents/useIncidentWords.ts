@@ -1,5 +1,7 @@
 import type { Incident, ListedIncident, Review } from '@keyround/core/incidents/contract';
 import type { IncidentStatus, Severity } from '@keyround/core/incidents/rules';
+import { faultStage, type ThreadStep } from '@keyround/core/incidents/thread';
+import { msBetween } from '@keyround/core/values/time';
 import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
@@ -26,25 +28,56 @@ export const statusTones: Record<IncidentStatus, Tone> = {
   in_review: 'neutral',
   closed: 'good',
 };
+const stageTones = { being_fixed: 'accent', to_check: 'good', not_fixed: 'danger' } as const;
+const stepTones: Record<ThreadStep['kind'], Tone> = {
+  reported: 'warning',
+  ordered: 'accent',
+  cancelled: 'neutral',
+  done: 'good',
+  fixed: 'good',
+  not_fixed: 'danger',
+};
 const flags = ['received_late', 'clock_skew', 'mock_location', 'left_site'] as const;
 
 /** How an incident reads, on every screen and on paper. */
 export function useIncidentWords() {
   const t = useTexts('incidents');
+  const faults = useTexts('faults');
   const format = useFormat();
   const { zoneOf } = useSites();
   const outbox = useOutboxItems();
 
   const place = (incident: ListedIncident) => joinMeta([incident.checkpoint_name, incident.location]);
 
-  function pill({ id, status }: ListedIncident): PillProps {
+  function pill(incident: ListedIncident | Incident): PillProps {
+    const { id, status } = incident;
     if (outbox.some((item) => item.id === id))
       return { label: t('unsent'), tone: 'warning', icon: CloudCross };
+    const stage = 'thread' in incident && faultStage(incident);
+    if (stage && stage !== 'reported') return { label: faults(`stage.${stage}`), tone: stageTones[stage] };
     return { label: t(`status.${status}`), tone: statusTones[status] };
   }
 
+  const step = ({ kind, at, user_name, order_number, note }: ThreadStep) => ({
+    title: faults(`step.${kind}`, { number: order_number ?? '' }),
+    at,
+    by: user_name ?? '',
+    note,
+    tone: stepTones[kind],
+  });
+
+  const review = ({ status, at, user_name, note }: Review) => ({
+    title: t(`review.${status ?? 'note'}`),
+    at,
+    by: user_name,
+    note,
+    tone: statusTones[status ?? 'in_review'],
+  });
+
   return {
     place,
+    pill,
+    step,
     row: (incident: ListedIncident): RowContent => ({
       title: titleAndBody(incident.description).title,
       icon: categoryIcons[incident.category],
@@ -70,9 +103,11 @@ export function useIncidentWords() {
           t(`flag.${flag}`, { when: format.dateTime(incident.received_at, zoneOf(incident.site_id)) }),
         )
         .join(' '),
-    review({ status, work_order_number }: Review) {
-      if (work_order_number) return t('review.order', { number: work_order_number });
-      return t(`review.${status ?? 'note'}`);
-    },
+    /** All that followed the report: its thread, with the managers' own steps in between. */
+    sequel: ({ thread, reviews }: Incident) =>
+      [
+        ...thread.filter(({ kind }) => kind !== 'reported').map(step),
+        ...reviews.filter(({ work_order_number }) => !work_order_number).map(review),
+      ].sort((a, b) => msBetween(b.at, a.at)),
   };
 }

@@ -1,15 +1,32 @@
+import { MINUTE_MS } from '@keyround/core/values/time';
+import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/screen/Screen';
 import { TileGrid } from '../../components/tiles/TileGrid';
+import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
+import { useKept } from '../../outbox/useOutbox';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
+import { dutyAt } from '../attendance/dutyAt';
 import { MyShiftsTile } from '../attendance/MyShiftsScreen';
 import { ShiftCard } from '../attendance/ShiftCard';
+import { FromLastShift, SiteNotesTile } from '../handover/OnToday';
 import { ReportTile } from '../incidents/ReportTile';
 import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
 import { ScanTile } from '../tags/ScanButton';
 import { TodayOrders } from '../workOrders/TodayOrders';
+
+const FOUR_TILES_FROM_PT = 380;
+
+/** Where the person is checked in or next due. */
+function useDutySite() {
+  const { byId, current } = useSites();
+  const mine = useKept('getMyAttendance').data;
+  const now = useNow(MINUTE_MS);
+  const duty = mine && dutyAt(mine, now);
+  return byId((duty?.stay ?? duty?.shift)?.site_id) ?? current;
+}
 
 /** A guard's or technician's first screen. Each card belongs to its feature. */
 export function TodayScreen() {
@@ -17,22 +34,26 @@ export function TodayScreen() {
   const format = useFormat();
   const { role } = useMember();
   const { cache } = useSession();
-  const { current, zoneOf } = useSites();
+  const { zoneOf } = useSites();
+  const site = useDutySite();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Screen
       home
-      title={format.greeting(zoneOf(current?.id))}
-      subtitle={[t(`role.${role}`), current?.name]}
+      title={format.greeting(zoneOf(site?.id))}
+      subtitle={[t(`role.${role}`), site?.name]}
       onRefresh={() => cache.queries.invalidateQueries()}
     >
       <ShiftCard />
       {role === 'guard' && <NextPatrolCard />}
-      {role === 'technician' && <TodayOrders />}
-      <TileGrid columns={3}>
+      <TileGrid columns={width / fontScale < FOUR_TILES_FROM_PT ? 2 : 4}>
         <ReportTile />
         <ScanTile />
+        <SiteNotesTile siteId={site?.id} />
         <MyShiftsTile />
       </TileGrid>
+      {role === 'technician' && <TodayOrders />}
+      <FromLastShift siteId={site?.id} />
     </Screen>
   );
 }

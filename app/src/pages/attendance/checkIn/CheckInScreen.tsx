@@ -13,9 +13,10 @@ import type { Photo } from '../../../domain/photo';
 import { toast } from '../../../feedback/toast';
 import { useTexts } from '../../../i18n/useTexts';
 import { useKept, useQueue } from '../../../outbox/useOutbox';
-import { goInstead } from '../../../routes/navigate';
+import { goBack, goInstead } from '../../../routes/navigate';
 import { useSites } from '../../../services/sites';
 import { useAction } from '../../../services/useWrite';
+import { AtTheGate } from '../../handover/AtTheGate';
 import { PhotoCamera } from '../../photos/PhotoCamera';
 import { isOpen, type OpenGate } from './gate';
 import { GateCard } from './GateCard';
@@ -45,6 +46,7 @@ const icons = { in: LoginCurve, out: LogoutCurve };
 
 function Checking({ type, mine }: Props & { mine: MyAttendance }) {
   const t = useTexts('attendance');
+  const common = useTexts('common');
   const { clock, vibrate } = useDevice();
   const { nameOf } = useSites();
   const queue = useQueue();
@@ -82,9 +84,14 @@ function Checking({ type, mine }: Props & { mine: MyAttendance }) {
     <Screen
       title={t(`action.${type}`)}
       subtitle={made ? nameOf(made.siteId) : [card.site?.name, shift?.name]}
+      footer={made && <Button label={common('done')} onPress={goBack} />}
     >
       {made ? (
-        <OutcomeCard made={made} stays={mine.stays} />
+        <>
+          {' '}
+          <OutcomeCard made={made} stays={mine.stays} />
+          <AtTheGate made={made} />
+        </>
       ) : (
         <>
           <GateCard {...card} />

@@ -14,7 +14,6 @@ import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useUnsent } from '../../../outbox/useOutbox';
-import { goBack } from '../../../routes/navigate';
 import { claimInstead } from '../../../services/attendanceOffline';
 import { useSites } from '../../../services/sites';
 import { radius, space } from '../../../theme/measures';
@@ -36,7 +35,6 @@ const looks = {
 /** Takes over the gate's card, and changes again when the server answers. */
 export function OutcomeCard({ made, stays }: Props) {
   const t = useTexts('attendance');
-  const common = useTexts('common');
   const format = useFormat();
   const words = useStayWords();
   const { washes } = useTheme();
@@ -52,7 +50,7 @@ export function OutcomeCard({ made, stays }: Props) {
     <>
       <Card>
         <Reveal style={[styles.stage, { backgroundColor: washes[tone] }]}>
-          <Icon icon={icon} color={tone} size={88} filled={!unsent} />
+          <Icon icon={icon} color={tone} size={64} filled={!unsent} />
           <View role="status" aria-live="polite" style={styles.words}>
             <Text variant="compactTitle" color={tone} heading={2} align="center">
               {t(unsent?.refusal ? 'done.refused' : `done.${made.type}`)}
@@ -73,14 +71,13 @@ export function OutcomeCard({ made, stays }: Props) {
         </Stack>
       </Card>
       {remedy && <Button {...remedy} variant="accent" />}
-      <Button label={common('done')} onPress={goBack} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   stage: {
-    minHeight: 280,
+    minHeight: 170,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.gap,

@@ -11,6 +11,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useUnsent } from '../../../outbox/useOutbox';
 import { useSites } from '../../../services/sites';
+import { useFaultsAt } from '../../incidents/faults/KnownFaults';
 import { progressOf, type StopProgress } from '../progress';
 import { breaksOrder } from '../useRunWords';
 
@@ -31,9 +32,11 @@ function StopRow({ run, stop, onSkip }: Props & { stop: StopProgress }) {
   const { name, instruction, scan, skip } = stop;
   const t = useTexts('patrols');
   const walking = useTexts('walking');
+  const faults = useTexts('faults');
   const format = useFormat();
   const zone = useSites().zoneOf(run.site_id);
   const onPhone = useUnsent((scan ?? skip)?.id) && walking('onPhone');
+  const count = useFaultsAt(stop.id).length;
 
   if (scan) {
     const outOfOrder = breaksOrder(run, scan) && t('outOfOrder');
@@ -64,6 +67,7 @@ function StopRow({ run, stop, onSkip }: Props & { stop: StopProgress }) {
       icon={Location}
       tone="neutral"
       meta={instruction}
+      pill={count > 0 && { label: faults('knownCount', { count }), tone: 'warning' }}
       trailing={
         <RoundButton
           icon={Slash}

@@ -10,6 +10,7 @@ import { RefreshFailure, type Loadable } from '../../../components/states/QueryS
 import { useTexts } from '../../../i18n/useTexts';
 import { go } from '../../../routes/navigate';
 import { useCan } from '../../../session/useSession';
+import { OrderThread } from '../../incidents/faults/Thread';
 import { ChecklistCard } from '../checklist/ChecklistCard';
 import { CostCard } from './CostCard';
 import { OrderFacts } from './OrderFacts';
@@ -66,6 +67,7 @@ export function OrderDetail({ order, query }: Props) {
         ))}
         {order.checklist.length > 0 && <ChecklistCard order={order} />}
         <CostCard order={order} />
+        <OrderThread thread={order.thread} zone={order.timezone} />
       </Columns>
     </Screen>
   );

@@ -1,0 +1,38 @@
+import { MANAGERS, STAFF } from '../expectations';
+
+const noteAt = ({ site }) => ({ site_id: site.id, text: 'The dock key is with the cleaners' });
+const handoverNote = (place) =>
+  place.guard.call('leaveHandoverNote', { ...noteAt(place), ...place.server.stamp() });
+
+export default {
+  getMyHandover: [
+    {
+      roles: STAFF,
+      arrange: async (place) => ({ shows: (await place.admin.call('createStandingNote', noteAt(place))).id }),
+    },
+    {
+      roles: ['supervisor', 'technician', 'guard'],
+      arrange: async (place) => ({ shows: (await handoverNote(place)).id }),
+    },
+  ],
+  leaveHandoverNote: {
+    roles: STAFF,
+    arrange: async (place) => ({ input: { ...noteAt(place), ...place.server.stamp() } }),
+  },
+  confirmNoteRead: {
+    roles: STAFF,
+    arrange: async (place) => ({ input: { id: (await handoverNote(place)).id, ...place.server.stamp() } }),
+  },
+  listSiteNotes: {
+    roles: MANAGERS,
+    arrange: async (place) => ({
+      input: { site_id: place.site.id, kind: 'handover' },
+      shows: (await handoverNote(place)).id,
+    }),
+  },
+  createStandingNote: { roles: MANAGERS, arrange: async (place) => ({ input: noteAt(place) }) },
+  editSiteNote: {
+    roles: MANAGERS,
+    arrange: async (place) => ({ input: { id: (await handoverNote(place)).id, archived: true } }),
+  },
+};
