@@ -82,6 +82,8 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   await expect(screen(desk)).toContainText('Work order 1002 created');
 
   const followUp = await finishRepair('09:12');
+  await button(phone, 'Back').click();
+  await button(phone, 'Scan').click();
   await button(phone, 'Yes, fixed').click();
   await expect.poll(stored).toMatchObject({ status: 'closed' });
   await button(phone, 'Back').click();

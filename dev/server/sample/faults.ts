@@ -69,7 +69,7 @@ export async function sampleFaults(sample: Sample) {
   });
   door.repair(12, 'Realigned the strike plate.');
 
-  const lamp = await bookFault(sample, reliefGuard, 9, {
+  const lamp = await bookFault(sample, reliefGuard, 5, {
     checkpoint: 'Loading dock',
     description: 'The light over the dock is out',
   });

@@ -1,3 +1,4 @@
+import { faultStage } from '@keyround/core/incidents/thread';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +10,16 @@ import { loadSample } from './load';
 import { SAMPLE_PASSWORD, sampleLogin } from './organization';
 
 const LOADED_AT = '2027-03-17T10:40:00.000Z';
+
+async function expectWaitingFor(guard) {
+  expect((await guard.call('getMyIncidents')).items.map(faultStage)).toEqual(
+    expect.arrayContaining(['being_fixed', 'to_check', 'not_fixed']),
+  );
+  const { notes, happenings } = await guard.call('getMyHandover');
+  expect(notes).toContainEqual(expect.objectContaining({ kind: 'standing', read: true }));
+  expect(notes).toContainEqual(expect.objectContaining({ kind: 'handover', read: false }));
+  expect(happenings).not.toEqual([]);
+}
 
 test('the sample organization loads, with a login for each role', { timeout: 300_000 }, async () => {
   const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
@@ -26,6 +37,8 @@ test('the sample organization loads, with a login for each role', { timeout: 300
       email: sampleLogin(role),
       password: SAMPLE_PASSWORD,
     });
-    expect(await new Actor(stage.url, tokens).call('getMe')).toMatchObject({ role });
+    const person = new Actor(stage.url, tokens);
+    expect(await person.call('getMe')).toMatchObject({ role });
+    if (role === 'guard') await expectWaitingFor(person);
   }
 });

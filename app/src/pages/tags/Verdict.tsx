@@ -10,6 +10,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { goInstead } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useCan } from '../../session/useSession';
+import { FaultsAtCheckpoint } from '../incidents/faults/KnownFaults';
 import { BindMenu } from './BindMenu';
 import { NotFound } from './NotFound';
 import type { LookUp } from './useLookUp';
@@ -18,10 +19,18 @@ import { useOpenOwner } from './useOpenOwner';
 /** What a look-up came to, where it opened no other screen. */
 export function Verdict({ lookUp }: { lookUp: LookUp }) {
   const mayBind = useCan('assets.manage');
+  const walksPatrols = useCan('patrols.walk');
   const open = useOpenOwner();
   const { asked, owner, busy } = lookUp;
   if (busy) return <Loading />;
-  if (owner) return <OwnerCard owner={owner} />;
+  if (owner) {
+    return (
+      <>
+        <OwnerCard owner={owner} />
+        {owner.kind === 'checkpoint' && walksPatrols && <FaultsAtCheckpoint id={owner.id} />}
+      </>
+    );
+  }
   return (
     <>
       <NotFound lookUp={lookUp} />

@@ -1,6 +1,5 @@
 import type { Incident } from '@keyround/core/incidents/contract';
 import { faultStage } from '@keyround/core/incidents/thread';
-import type { Run } from '@keyround/core/patrols/contract';
 import { memo } from 'react';
 import { ShortList } from '../../../components/list/ShortList';
 import { Stack } from '../../../components/Stack';
@@ -41,9 +40,9 @@ export function KnownFaults({ faults }: { faults: Incident[] }) {
   );
 }
 
-// The screen around it is drawn again every second, for its timer.
-export const FaultsAtLastScan = memo(function FaultsAtLastScan({ run }: { run: Run }) {
-  const faults = useFaultsAt(run.scans.at(-1)?.checkpoint_id);
+// A round's screen is drawn again every second, for its timer.
+export const FaultsAtCheckpoint = memo(function FaultsAtCheckpoint({ id }: { id: string | undefined }) {
+  const faults = useFaultsAt(id);
   const toCheck = faults.filter((fault) => faultStage(fault) === 'to_check');
   return (
     <>

@@ -15,7 +15,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useQueue } from '../../../outbox/useOutbox';
 import { useAction } from '../../../services/useWrite';
-import { FaultsAtLastScan } from '../../incidents/faults/KnownFaults';
+import { FaultsAtCheckpoint } from '../../incidents/faults/KnownFaults';
 import { ReportFromRound } from '../../incidents/ReportFromRound';
 import { progressOf } from '../progress';
 import { useRunWords } from '../useRunWords';
@@ -61,7 +61,7 @@ export function RoundUnderWay({ kept, run }: { kept: MyPatrols; run: StartedRun 
       footer={<Button icon={Flag} label={t('finish')} busy={finish.busy} onPress={finish.run} />}
     >
       <ProgressRail stops={stops} />
-      <FaultsAtLastScan run={run} />
+      <FaultsAtCheckpoint id={run.scans.at(-1)?.checkpoint_id} />
       <ScanCard kept={kept} run={run} paused={skipping !== undefined} onSkip={setSkipping} />
       {elapsedMs > allowedMs(run.route) && <Banner icon={Timer1} message={t('overTime')} />}
       <ReportFromRound run={run} />
