@@ -29,6 +29,7 @@ test.each(sortsOfLists)(
 );
 
 test.each([
+  ['listIncidents', 'severity', ['low', 'high', 'critical']],
   ['listUsers', 'role', ['admin', 'supervisor', 'technician', 'guard']],
   ['listTimesheets', 'late_min', [0, 15]],
 ])('%s by %s runs %j', async (list, sort, values) => {

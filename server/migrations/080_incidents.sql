@@ -40,6 +40,7 @@ create index incidents_by_site on incidents (org_id, site_id, at, id);
 create index incidents_by_date on incidents (org_id, date);
 create index incidents_by_reporter on incidents (org_id, reporter_id, at, id);
 create index incidents_by_status on incidents (org_id, status, at, id);
+create index incidents_by_severity on incidents (org_id, severity, at, id);
 create index incidents_open on incidents (org_id, site_id, at, id) include (severity) where status <> 'closed';
 create index incidents_by_run on incidents (org_id, run_id) where run_id is not null;
 create index incidents_by_asset on incidents (org_id, asset_id) where asset_id is not null;

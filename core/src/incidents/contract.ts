@@ -98,13 +98,15 @@ export type IncidentFilters = z.output<typeof incidentFilters>;
 
 const photos = photoEndpoints('incident', { read: 'incidents.report', records: ['incident'] });
 
+export const incidentSorts = ['time', 'severity'] as const;
+
 export const incidentEndpoints = {
   listIncidents: {
     summary: 'List incidents, newest first',
     method: 'GET',
     path: '/incidents',
     permission: 'incidents.report',
-    input: incidentFilters.extend(input.paging),
+    input: incidentFilters.extend({ ...input.sorting(incidentSorts, 'desc'), ...input.paging }),
     reply: reply.pageOf(listedIncident),
     records: ['incident'],
   },

@@ -47,10 +47,12 @@ const inFull = (ctx: MemberContext) => visibleIncidents(ctx).selectAll().select(
 export const getIncident = (ctx: MemberContext, { id }: { id: string }) =>
   inFull(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const sortKeys = { time: [], severity: [sql.ref('severity')] };
+
 export const listIncidents = (ctx: MemberContext, input: Received<'listIncidents'>) =>
   readPage(filteredIncidents(ctx, input).selectAll().select(names), input, {
-    by: ['at', 'id'],
-    direction: 'desc',
+    by: [...sortKeys[input.sort], 'at', 'id'],
+    direction: input.direction,
   });
 
 export async function countIncidents(ctx: MemberContext, { site_id }: Received<'countIncidents'>) {

@@ -1,4 +1,4 @@
-import type { ListedIncident } from '@keyround/core/incidents/contract';
+import { incidentSorts, type ListedIncident } from '@keyround/core/incidents/contract';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import { Chip } from '../../components/Chip';
@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useKept } from '../../outbox/useOutbox';
 import { go, useParams } from '../../routes/navigate';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
 import { useCan, useMe } from '../../session/useSession';
@@ -44,8 +45,9 @@ function AllIncidents() {
   const frame = useListFrame();
   const words = useIncidentWords();
   const { chosen, nameOf, zoneOf } = useSites();
-  const [filters, setFilters] = useParams<'Incidents'>();
-  const incidents = usePages('listIncidents', { ...filters, site_id: chosen?.id });
+  const [{ sort, direction, ...filters }, setFilters] = useParams<'Incidents'>();
+  const { order, sortable } = useSort(incidentSorts, 'desc');
+  const incidents = usePages('listIncidents', { ...filters, ...order, site_id: chosen?.id });
   const counts = useRead('countIncidents', { site_id: chosen?.id }).data;
 
   return (
@@ -64,10 +66,12 @@ function AllIncidents() {
         query={incidents}
         header={<IncidentFilterBar openCount={counts?.open} />}
         row={words.row}
+        {...sortable}
         columns={[
           { label: t('incident'), cell: (incident) => words.row(incident).title, flex: 3 },
           {
             label: t('severity'),
+            sortKey: 'severity',
             cell: ({ severity }) => <Pill label={t(`severity.${severity}`)} tone={severityTones[severity]} />,
             flex: 0.8,
           },
@@ -75,7 +79,12 @@ function AllIncidents() {
             ? { label: t('location'), cell: words.place }
             : { label: common('site'), cell: ({ site_id }) => nameOf(site_id) },
           { label: t('reporter'), cell: (incident) => incident.reporter_name },
-          { label: t('when'), cell: ({ at, site_id }) => format.when(at, zoneOf(site_id)), flex: 1.2 },
+          {
+            label: t('when'),
+            sortKey: 'time',
+            cell: ({ at, site_id }) => format.when(at, zoneOf(site_id)),
+            flex: 1.2,
+          },
         ]}
         filtered={Object.values(filters).some(Boolean)}
         onClearFilters={() =>
