@@ -38,7 +38,7 @@ function rows({ db, caller, now }: MemberContext, scope: ReportScope) {
       ${asHours(sql`coalesce(sum(unsettled_ms), 0)`)} as unsettled_hours,
       string_agg(array_to_string(${flagsOfPart(now)}, ' '), ' ') as flags
     from (
-      select * from stay_parts where rostered and roster_entry_id = roster_entries.id
+      select * from stay_parts where rostered and org_id = roster_entries.org_id and roster_entry_id = roster_entries.id
       union all
       select * from stay_parts where not rostered and org_id = roster_entries.org_id and stay_id = roster_entries.id
     ) as part join stays on stays.org_id = part.org_id and stays.id = part.stay_id

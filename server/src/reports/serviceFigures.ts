@@ -27,9 +27,9 @@ const coverage = (ctx: MemberContext, scope: ReportScope) =>
     .where(shiftState(ctx.now), '<>', 'on_leave')
     .select([
       sql<number>`date_part('epoch', sum(ends_at - starts_at)) * 1000`.as('rostered_ms'),
-      sql<number>`coalesce(sum((select sum(inside_ms) from stay_parts where roster_entry_id = roster_entries.id)), 0)`.as(
-        'covered_ms',
-      ),
+      sql<number>`coalesce(sum((
+        select sum(inside_ms) from stay_parts where org_id = roster_entries.org_id and roster_entry_id = roster_entries.id
+      )), 0)`.as('covered_ms'),
     ]);
 
 const hoursOf = (spans: ({ covered_ms: number; rostered_ms: number } | undefined)[]) => ({
