@@ -22,7 +22,7 @@ await Promise.all(
 const { guard, technician, occupant } = people;
 const { site } = ours;
 
-/** For each type: who besides the site's managers may hear of such a record, and how one is made. */
+/** For each type: who besides the site's managers may hear of such a record, how one is made, and which managers. */
 const cases = {
   work_order: [['technician'], () => addOrder(ours, { assignee_id: technician.id })],
   alert: [['guard'], () => guard.call('raiseAlert', server.stamp())],
@@ -40,10 +40,15 @@ const cases = {
     ['distant supervisor', 'technician', 'fellow technician', 'distant technician'],
     () => addPart(ours),
   ],
+  invite: [
+    [],
+    () => ours.admin.call('createInvite', { email: 'new@example.com', role: 'guard', site_ids: [site.id] }),
+    ['admin'],
+  ],
 };
 
 test.each(Object.keys(cases))('only those who may read a %s hear of it', async (type) => {
-  const [others, make] = cases[type];
+  const [others, make, managers = ['admin', 'supervisor']] = cases[type];
   const ears = await Promise.all(
     Object.entries(people).map(async ([name, person]) => {
       const asksForMore = /foreign|distant/.test(name)
@@ -66,6 +71,6 @@ test.each(Object.keys(cases))('only those who may read a %s hear of it', async (
   await expect.poll(haveHeard, { timeout: 15_000 }).toBe(true);
 
   const hearers = ears.filter(({ changes, notices }) => JSON.stringify([changes, notices]).includes(id));
-  expect(hearers.map(({ name }) => name).sort()).toEqual(['admin', 'supervisor', ...others].sort());
+  expect(hearers.map(({ name }) => name).sort()).toEqual([...managers, ...others].sort());
   for (const { changes } of hearers) expect(changes).toContainEqual({ type, id });
 });

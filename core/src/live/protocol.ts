@@ -10,7 +10,7 @@ const MAX_SITES_NAMED = 500;
 export const liveAuth = z.object({
   token: input.verbatim(200),
   /** The sites' channels to join. Unless given, all of one's own. */
-  site_ids: input.ids(MAX_SITES_NAMED).optional(),
+  site_ids: input.ids(MAX_SITES_NAMED).nullish(),
 });
 
 /** How far a long write has got, told only to the person who sent it. */

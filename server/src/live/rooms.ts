@@ -14,7 +14,7 @@ const roleIn = (orgId: string, role: Role) => `${role} of ${orgId}`;
 
 export const roomOfPerson = (userId: string) => room(userId, NO_SITE);
 
-export function roomsToJoin(member: Member, chosenSiteIds: string[] | undefined) {
+export function roomsToJoin(member: Member, chosenSiteIds?: string[] | null) {
   const chosen = chosenSiteIds?.filter((id) => reachesSite(member, id));
   const forRole = chosen ?? (member.role === 'admin' ? [EVERY_SITE] : member.siteIds);
   const forPerson = chosen ?? [EVERY_SITE];
@@ -24,8 +24,9 @@ export function roomsToJoin(member: Member, chosenSiteIds: string[] | undefined)
   ];
 }
 
-export function roomsToTell({ orgId, siteId, alsoRoles = [], alsoUsers = [] }: Events['record.changed']) {
-  const roles = [...new Set([...managerRoles, ...alsoRoles])].map((role) => roleIn(orgId, role));
+export function roomsToTell(change: Events['record.changed']) {
+  const { orgId, siteId, managers = managerRoles, alsoRoles = [], alsoUsers = [] } = change;
+  const roles = [...new Set([...managers, ...alsoRoles])].map((role) => roleIn(orgId, role));
   const places = siteId ? [siteId, EVERY_SITE] : [NO_SITE];
   return [...roles, ...alsoUsers].flatMap((audience) =>
     audience ? places.map((place) => room(audience, place)) : [],

@@ -12,6 +12,8 @@ export interface Events {
     id: string;
     orgId: string;
     siteId: string | null;
+    /** Narrows them, for a record that supervisors may not read. */
+    managers?: readonly ['admin'];
     alsoRoles?: readonly Role[];
     alsoUsers?: readonly (string | null)[];
   };

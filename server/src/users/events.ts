@@ -40,8 +40,9 @@ export async function announceUser<Record extends UserRecord>(
   const siteIds = [...new Set([...(before?.site_ids ?? []), ...after.site_ids])];
   const audience = { alsoUsers: [after.id], alsoRoles: isStaff(after.role) ? staffRoles : [] };
   for (const siteId of siteIds) await emit(ctx, 'record.changed', { ...record, ...audience, siteId });
-  if (after.role === 'admin' || siteIds.length === 0)
-    await emit(ctx, 'record.changed', { ...record, siteId: null, alsoUsers: [after.id] });
+  const atNoSite = { ...record, siteId: null, alsoUsers: [after.id] };
+  if ([before?.role, after.role].includes('admin')) await emit(ctx, 'record.changed', atNoSite);
+  else if (siteIds.length === 0) await emit(ctx, 'record.changed', { ...atNoSite, managers: ['admin'] });
   await emit(ctx, 'record.audited', { ...record, actorId, label: after.name, before, after });
   if (before && !isDeepStrictEqual(accessOf(before), accessOf(after)))
     await emit(ctx, 'user.access_changed', { userId: after.id });
