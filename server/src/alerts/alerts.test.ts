@@ -211,3 +211,10 @@ test('readiness names the sites with no supervisor or number, and that locked ph
     ],
   });
 });
+
+test('the SOS of someone who has given no name yet still says who they are', async () => {
+  const { guard, supervisor, raise } = await staffedSite();
+  await server.db.updateTable('users').set({ name: '' }).where('id', '=', guard.id).execute();
+  await raise();
+  expect((await server.mailbox.take(supervisor.email)).subject).toBe(`SOS: ${guard.email} needs help`);
+});

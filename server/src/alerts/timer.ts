@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../platform/context';
+import { lookUp } from '../platform/database/lookUp';
 import { deliver } from './deliver';
 import { addToTimeline, type AlertRow } from './history';
 import { allAlerts } from './readAlerts';
@@ -36,6 +37,7 @@ const readPlaced = (ctx: Context, { org_id, id }: AlertRow) =>
     )
     .select((eb) => [
       'sites.name as site_name',
+      lookUp('users', 'email', 'alerts.user_id').$notNull().as('sender_email'),
       eb.fn.coalesce('sites.timezone', 'organizations.timezone').as('timezone'),
     ])
     .where('alerts.org_id', '=', org_id)

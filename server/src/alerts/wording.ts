@@ -6,12 +6,11 @@ import type { Instant } from '@keyround/core/values/time';
 import { spellInstant } from '../inbox/details';
 import type { Letter } from '../platform/mail/letter';
 
-export type PlacedAlert = Alert & { site_name: string | null; timezone: string };
+export type PlacedAlert = Alert & { site_name: string | null; timezone: string; sender_email: string };
 
 const en = {
   title: (name: string) => `SOS: ${name} needs help`,
   drillTitle: (name: string) => `Drill: a test SOS from ${name}`,
-  someone: 'a colleague',
   drill: 'This is a test. Nobody is in danger.',
   raised: (when: string) => `Raised ${when}.`,
   unanswered: 'Nobody has acknowledged it yet.',
@@ -25,7 +24,6 @@ const en = {
 const es: typeof en = {
   title: (name) => `SOS: ${name} necesita ayuda`,
   drillTitle: (name) => `Simulacro: SOS de prueba de ${name}`,
-  someone: 'alguien del equipo',
   drill: 'Es una prueba. Nadie está en peligro.',
   raised: (when) => `Enviado el ${when}.`,
   unanswered: 'Nadie lo ha confirmado todavía.',
@@ -44,7 +42,7 @@ export function wordAlert(alert: PlacedAlert, language: Language, publicUrl: str
   const when = (at: Instant) => spellInstant(at, alert.timezone)[language];
   const join = (parts: (string | false | null)[], between: string) => parts.filter(Boolean).join(between);
 
-  const title = (alert.drill ? words.drillTitle : words.title)(sender.name || words.someone);
+  const title = (alert.drill ? words.drillTitle : words.title)(sender.name || alert.sender_email);
   const body = join(
     [
       alert.drill && words.drill,

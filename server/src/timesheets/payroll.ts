@@ -30,7 +30,7 @@ function payrollDays(ctx: MemberContext, period: Period, userIds: string[]) {
     .leftJoin('sites', (join) =>
       join.onRef('sites.org_id', '=', 'users.org_id').onRef('sites.id', '=', 'day.site_id'),
     )
-    .select(['staff_number', 'users.name', 'sites.name as site_name'])
+    .select(['staff_number', 'users.name', 'email', 'sites.name as site_name'])
     .selectAll('day')
     .orderBy(sql`users.sort_name, users.id, day.date, sites.sort_name`);
 }
@@ -57,7 +57,7 @@ export async function downloadPayroll(ctx: MemberContext, period: Period) {
     `payroll-${period.from}-${period.to}.csv`,
     [
       { header: 'Staff number', text: (day) => day.staff_number },
-      { header: 'Name', text: (day) => day.name },
+      { header: 'Name', text: (day) => day.name || day.email },
       { header: 'Date', text: (day) => day.date },
       { header: 'Site', text: (day) => day.site_name },
       { header: 'Scheduled hours', number: (day) => day.scheduled_hours },

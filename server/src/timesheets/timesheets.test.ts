@@ -119,3 +119,10 @@ test('a period counts both its ends, and may be 366 days but no more', async () 
     ]);
   }
 });
+
+test('the payroll file names someone who has given no name by their address', async () => {
+  const { admin, guard, site } = await guardedSite(server);
+  await server.db.updateTable('users').set({ name: '' }).where('id', '=', guard.id).execute();
+  await work(guard, site, '01-11 08:00', '01-11 09:00');
+  expect((await payrollLines(admin))[1]).toContain(`,${guard.email},2027-01-11,`);
+});
