@@ -132,7 +132,8 @@ export const partEndpoints = {
         .refine((delta) => Number(delta) !== 0, refusedAs('zero_change')),
       reason: input.text(1000).min(1),
     }),
-    reply: part,
+    reply: stockMove,
+    status: 201,
     records: ['part'],
   },
 } as const satisfies Endpoints;

@@ -1,5 +1,5 @@
 import type { Feature } from '../platform/feature';
-import { writeRecord } from '../platform/http/handler';
+import { write, writeRecord } from '../platform/http/handler';
 import { adjustStock } from './moveStock';
 import { countParts, getMyParts, getPart, listParts } from './readParts';
 import { createPart, editPart } from './savePart';
@@ -12,7 +12,7 @@ export const parts: Feature = {
     getPart,
     createPart: writeRecord(createPart, getPart),
     editPart: writeRecord(editPart, getPart),
-    adjustStock: writeRecord(adjustStock, getPart),
+    adjustStock: write(adjustStock),
   },
   constraints: { one_part_per_sku: 'sku_taken' },
 };

@@ -48,7 +48,10 @@ export async function moveStock(ctx: MemberContext, partId: string, move: Move) 
   return after;
 }
 
-export async function adjustStock(ctx: MemberContext, { id, ...move }: Received<'adjustStock'>) {
-  await moveStock(ctx, id, { ...move, kind: 'adjustment' });
-  return id;
+export async function adjustStock(ctx: MemberContext, input: Received<'adjustStock'>): Promise<StockMove> {
+  const { id: part_id, delta, reason, at = ctx.now } = input;
+  const [id, move] = [newRecordId(input), { kind: 'adjustment', delta, reason, at } as const];
+  const { qty } = await moveStock(ctx, part_id, { ...move, client_id: id });
+  const by = { user_id: ctx.caller.id, user_name: ctx.caller.name };
+  return { ...move, ...by, id, part_id, qty_after: qty, work_order_id: null, work_order_number: null };
 }

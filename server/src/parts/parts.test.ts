@@ -10,7 +10,15 @@ const movesOf = async ({ id }, reader = admin) => (await reader.call('listStockM
 
 test('opening stock, an adjustment and an edited quantity are each a move', async () => {
   const part = await addPart(org, { qty: 5 });
-  await admin.call('adjustStock', { id: part.id, delta: '-1.5', reason: 'Damaged' });
+  const damaged = { ...server.stamp(), id: part.id, delta: '-1.5', reason: 'Damaged' };
+  expect([await admin.outcome('adjustStock', damaged), await admin.outcome('adjustStock', damaged)]).toEqual([
+    '201',
+    '200',
+  ]);
+  expect(await admin.call('adjustStock', damaged)).toEqual({
+    ...(await movesOf(part))[0],
+    id: damaged.client_id,
+  });
   expect(await admin.call('editPart', { id: part.id, qty: 10 })).toMatchObject({ qty: '10' });
   expect(await movesOf(part)).toMatchObject([
     { kind: 'adjustment', delta: '6.5', qty_after: '10' },
@@ -34,7 +42,10 @@ test('0.3 less three times 0.1 is exactly nothing', async () => {
 test('a part is low under its minimum, and not at it', async () => {
   const own = await server.organization();
   const { id } = await addPart(own, { qty: 5, min_qty: 4 });
-  const remove = () => own.admin.call('adjustStock', { id, delta: -1, reason: 'Count' });
+  async function remove() {
+    await own.admin.call('adjustStock', { id, delta: -1, reason: 'Count' });
+    return own.admin.call('getPart', { id });
+  }
   expect((await remove()).low_stock).toBe(false);
   expect((await remove()).low_stock).toBe(true);
   expect(await own.admin.call('countParts')).toEqual({ total: 1, low_stock: 1 });
@@ -87,7 +98,7 @@ test('stock equals the sum of its moves, whatever happens at once', async () => 
         }),
       );
       for (const outcome of outcomes)
-        expect(outcome).toMatch(/^(200|409 insufficient_stock|409 more_than_used)$/);
+        expect(outcome).toMatch(/^(20[01]|409 insufficient_stock|409 more_than_used)$/);
       const moves = await movesOf(part);
       expect(inTenths((await admin.call('getPart', part)).qty)).toBe(total(moves.map(({ delta }) => delta)));
       expect(moves.filter(({ qty_after }) => Number(qty_after) < 0)).toEqual([]);

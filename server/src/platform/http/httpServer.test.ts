@@ -44,3 +44,12 @@ test('the OpenAPI document describes the contract', async () => {
   );
   expect(paths['/sites/{id}'].patch.description).toBe('Roles: admin.');
 });
+
+test('null leaves an optional field of a create out, but is no value for a required one or in an edit', async () => {
+  const { admin } = await server.organization();
+  const fields = { name: 'Depot', lat: 40, lng: -74, radius_m: 50, selfie_required: null, timezone: null };
+  const site = await admin.call('createSite', { ...fields, client_id: null });
+  expect(site).toMatchObject({ selfie_required: false, timezone: 'America/New_York' });
+  expect(await admin.outcome('createSite', { ...fields, lat: null })).toBe('400 invalid_input');
+  expect(await admin.outcome('editSite', { id: site.id, timezone: null })).toBe('400 invalid_input');
+});

@@ -49,9 +49,22 @@ function withQuery({ inQuery }: Endpoint, { query }: FastifyRequest, body: unkno
   return { ...(body as object), ...Object.fromEntries(asked) };
 }
 
+/** Many clients write null for a field that they leave out. Not in an edit, where null asks to clear it. */
+function nullDropper({ method }: Endpoint, { shape }: z.ZodObject) {
+  const fields = Object.entries<z.ZodType>(method === 'PATCH' ? {} : shape)
+    .filter(([, field]) => field.safeParse(undefined).success && !field.safeParse(null).success)
+    .map(([name]) => name);
+  return (body: unknown) => {
+    const unset = fields.filter((name) => (body as Record<string, unknown> | null)?.[name] === null);
+    if (unset.length === 0) return body;
+    return Object.fromEntries(Object.entries(body as object).filter(([name]) => !unset.includes(name)));
+  };
+}
+
 /** Gives the function that reads and checks a request to this endpoint. */
 export function inputReader(endpoint: Endpoint) {
   const schema = inputSchema(endpoint);
+  const withoutNulls = nullDropper(endpoint, schema);
   const inPath = z.object(
     Object.fromEntries(pathParameters(endpoint).map((name) => [name, /(^|_)id$/.test(name) ? id : line])),
   );
@@ -64,7 +77,7 @@ export function inputReader(endpoint: Endpoint) {
         ? await readForm(request, endpoint.upload)
         : { given: takesBody(endpoint) ? (request.body ?? {}) : request.query, upload: null };
     checkExtent(given);
-    const checked = validate(schema, withQuery(endpoint, request, given));
+    const checked = validate(schema, withQuery(endpoint, request, withoutNulls(given)));
     if (checked instanceof Problem) throw checked;
     if (endpoint.upload && !endpoint.upload.optional && !upload) {
       throw new Problem('invalid_input', {}, { [endpoint.upload.field]: new Problem('required') });
