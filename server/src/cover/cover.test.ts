@@ -1,8 +1,8 @@
+import { addShift, checkIn, putOnShift, siteTime } from '@keyround/test/support/attendance';
+import { addOrder } from '@keyround/test/support/maintenance';
+import { addRoute } from '@keyround/test/support/patrols';
+import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
-import { addShift, checkIn, putOnShift, siteTime } from '../../../test/support/attendance';
-import { addOrder } from '../../../test/support/maintenance';
-import { addRoute } from '../../../test/support/patrols';
-import { serverForFile } from '../../../test/support/serverForFile';
 
 const server = await serverForFile();
 

@@ -1,9 +1,9 @@
+import { addAsset } from '@keyround/test/support/assets';
+import { addShift, checkIn, checkOut, putOnShift, siteTime } from '@keyround/test/support/attendance';
+import { addOrder, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
+import { addRoute, startWalk } from '@keyround/test/support/patrols';
+import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
-import { addAsset } from '../../../test/support/assets';
-import { addShift, checkIn, checkOut, putOnShift, siteTime } from '../../../test/support/attendance';
-import { addOrder, addStartedOrder, finishOrder } from '../../../test/support/maintenance';
-import { addRoute, startWalk } from '../../../test/support/patrols';
-import { serverForFile } from '../../../test/support/serverForFile';
 
 const server = await serverForFile();
 const at = (time) => siteTime(`01-12 ${time}`);

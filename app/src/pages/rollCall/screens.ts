@@ -1,0 +1,22 @@
+import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
+import { textsOf } from '../../i18n/i18n';
+import type { Screens } from '../../routes/screen';
+import { EvacuationScreen } from './EvacuationScreen';
+import { RollCallScreen } from './RollCallScreen';
+
+declare module '../../routes/screen' {
+  interface ScreenParams {
+    RollCall: { view?: 'evacuations'; q?: string };
+    Evacuation: { id: string };
+  }
+}
+
+export const rollCallScreens = {
+  RollCall: {
+    path: 'roll-call',
+    component: RollCallScreen,
+    for: 'attendance.manage',
+    menu: { icon: UserTick, label: () => textsOf('rollCall')('title') },
+  },
+  Evacuation: { path: 'evacuations/:id', component: EvacuationScreen, for: 'attendance.manage' },
+} satisfies Screens;
