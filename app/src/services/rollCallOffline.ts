@@ -7,7 +7,9 @@ const mark = queuedWrite<'markEvacuee', 'getMyEvacuations'>({
   endpoint: 'markEvacuee',
   describe({ user_id, accounted_for }, kept) {
     const person = kept?.evacuations.flatMap(({ people }) => people).find((each) => each.user_id === user_id);
-    return textsOf('rollCall')(accounted_for ? 'queued.ticked' : 'queued.unticked', { name: person?.name ?? '' });
+    return textsOf('rollCall')(accounted_for ? 'queued.ticked' : 'queued.unticked', {
+      name: person?.name ?? '',
+    });
   },
   shows: { in: 'getMyEvacuations', waiting: withWaitingMark, confirmed: withEvacuation },
 });

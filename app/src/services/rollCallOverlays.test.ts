@@ -15,5 +15,7 @@ test('a waiting tick shows on that person in that evacuation alone', () => {
 });
 
 test('a reply that says the evacuation has ended takes it off the device', () => {
-  expect(withEvacuation(underWay, { ...tower, ended_at: '2027-01-12T14:06:00.000Z' }).evacuations).toEqual([yard]);
+  expect(withEvacuation(underWay, { ...tower, ended_at: '2027-01-12T14:06:00.000Z' }).evacuations).toEqual([
+    yard,
+  ]);
 });

@@ -4,7 +4,11 @@ import type { Stamped } from '../outbox/queuedWrite';
 
 type UnderWay = Reply<'getMyEvacuations'>;
 
-export function withWaitingMark({ evacuations }: UnderWay, mark: Stamped<'markEvacuee'>, me: { name: string }) {
+export function withWaitingMark(
+  { evacuations }: UnderWay,
+  mark: Stamped<'markEvacuee'>,
+  me: { name: string },
+) {
   const marked = { accounted_for: mark.accounted_for, marked_at: mark.at, marked_by_name: me.name };
   const withMark = ({ people, ...evacuation }: Evacuation) => ({
     ...evacuation,
@@ -14,5 +18,7 @@ export function withWaitingMark({ evacuations }: UnderWay, mark: Stamped<'markEv
 }
 
 export const withEvacuation = ({ evacuations }: UnderWay, latest: Evacuation) => ({
-  evacuations: evacuations.map((each) => (each.id === latest.id ? latest : each)).filter((each) => !each.ended_at),
+  evacuations: evacuations
+    .map((each) => (each.id === latest.id ? latest : each))
+    .filter((each) => !each.ended_at),
 });

@@ -61,7 +61,10 @@ test('a gap stays in "Needs you" until it is dismissed, even after its shift', a
   expect(await supervisor.outcome('coverShift', cover())).toBe('409 shift_over');
   expect(await supervisor.call('dismissShiftGaps', { ids: [id] })).toEqual({ dismissed: 1 });
   expect(await needsOf(supervisor)).toEqual([]);
-  expect(await supervisor.call('getShiftGap', { id })).toMatchObject({ status: 'dismissed', settled_by_name: 'Sofía' });
+  expect(await supervisor.call('getShiftGap', { id })).toMatchObject({
+    status: 'dismissed',
+    settled_by_name: 'Sofía',
+  });
 });
 
 test('candidates have the role, no leave and no clash, and come by site and then by hours that week', async () => {
@@ -92,7 +95,9 @@ test('candidates have the role, no leave and no clash, and come by site and then
   ]);
   expect((await supervisor.call('listCoverCandidates', { id })).items).toHaveLength(2);
   for (const { id: user_id } of [onLeave, clashing])
-    expect(await admin.outcome('coverShift', { id, user_id, start_time: '11:00' })).toBe('409 not_free_to_cover');
+    expect(await admin.outcome('coverShift', { id, user_id, start_time: '11:00' })).toBe(
+      '409 not_free_to_cover',
+    );
   expect((await admin.call('listRosterEntries', { user_id: onLeave.id })).items).toEqual([]);
 });
 
@@ -105,7 +110,9 @@ test('one step rosters the cover from the agreed time, moves the orders at risk 
   await order('Can wait', { due_date: '2027-01-20' });
   await order('Elsewhere', { site_id: (await place.addSite()).id });
   await sweepAt('01-12 10:30');
-  expect((await noticesOf(supervisor))[0].body).toMatch(/18:00\. Work at risk: #1001 Lift stuck; #1002 Tap drips\.$/);
+  expect((await noticesOf(supervisor))[0].body).toMatch(
+    /18:00\. Work at risk: #1001 Lift stuck; #1002 Tap drips\.$/,
+  );
 
   const refusal = (fields) => supervisor.outcome('coverShift', cover(fields));
   expect(await refusal({ start_time: '10:00' })).toBe('422 start_passed');
@@ -160,9 +167,13 @@ test('a check-in that syncs late withdraws the notice', async () => {
 test('a claimed check-in withdraws it until the claim is rejected', async () => {
   const { supervisor, absent, site } = await rostered();
   await sweepAt('01-12 10:30');
-  const claim = await absent.call('claimTime', { site_id: site.id, in_at: siteTime('01-12 10:00'), reason: 'No GPS' });
+  const claim = await absent.call('claimTime', {
+    site_id: site.id,
+    in_at: siteTime('01-12 10:00'),
+    reason: 'No GPS',
+  });
   expect(await gapsOf(supervisor)).toEqual([]);
-  await supervisor.call('rejectClaim', { id: claim.id, note: 'Not here', reason: 'Not here' });
+  await supervisor.call('rejectClaim', { id: claim.id, reason: 'Not here' });
   await sweepAt('01-12 10:31');
   expect(await gapsOf(supervisor)).toHaveLength(1);
   expect((await noticesOf(supervisor)).map(({ kind }) => kind)).toEqual(['no_show', 'correction_claimed']);

@@ -31,7 +31,8 @@ export async function roundsAtRisk({ db }: Context, shift: Entry): Promise<Round
     .orderBy('sort_name')
     .execute();
   return routes.flatMap((route) => {
-    const from = route.unplanned_at && isBefore(route.unplanned_at, starts_at) ? starts_at : route.unplanned_at;
+    const from =
+      route.unplanned_at && isBefore(route.unplanned_at, starts_at) ? starts_at : route.unplanned_at;
     const unplanned = from && isBefore(from, ends_at) ? timetable(route, from, ends_at).due : [];
     const times = [...route.planned, ...unplanned.filter((time) => isBefore(time, ends_at))];
     return times.length > 0 ? { route_id: route.id, name: route.name, times } : [];

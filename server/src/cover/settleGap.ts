@@ -21,7 +21,12 @@ import type { Entry } from './risks';
 const settle = ({ db, caller, now }: MemberContext, ids: string[], coverEntryId: string | null) =>
   db
     .updateTable('roster_entries')
-    .set({ cover_asked: true, cover_settled_by: caller.id, cover_settled_at: now, cover_entry_id: coverEntryId })
+    .set({
+      cover_asked: true,
+      cover_settled_by: caller.id,
+      cover_settled_at: now,
+      cover_entry_id: coverEntryId,
+    })
     .where(atOwnSites(caller, 'roster_entries'))
     .where(isAnyOf('id', ids))
     .returningAll();

@@ -45,11 +45,16 @@ export async function tellOfGaps(ctx: Context, gaps: Entry[]) {
     const titles = orders.map(({ number, title }) => `#${number} ${title}`);
     await notify(ctx, first.on_leave ? 'leave_uncovered' : 'no_show', {
       ...news,
-      details: { ...news.details, rounds: sentence(ROUNDS_AT_RISK, rounds), orders: sentence(WORK_AT_RISK, titles) },
+      details: {
+        ...news.details,
+        rounds: sentence(ROUNDS_AT_RISK, rounds),
+        orders: sentence(WORK_AT_RISK, titles),
+      },
     });
   }
 }
 
 export async function tellOfSpareCover(ctx: Context, covered: Entry[]) {
-  for (const shifts of absencesIn(covered)) await notify(ctx, 'cover_spare', (await newsOf(ctx, shifts)).news);
+  for (const shifts of absencesIn(covered))
+    await notify(ctx, 'cover_spare', (await newsOf(ctx, shifts)).news);
 }

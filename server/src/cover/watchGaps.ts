@@ -74,7 +74,10 @@ export function followLeave(ctx: Context, { orgId, change, leave, entries }: Eve
 }
 
 /** A removed shift needs no cover. If it was cover itself, its gap is open again and the next sweep tells of it. */
-export async function followRemovedShifts(ctx: Context, { orgId, change, entries }: Events['roster.changed']) {
+export async function followRemovedShifts(
+  ctx: Context,
+  { orgId, change, entries }: Events['roster.changed'],
+) {
   if (change !== 'removed') return;
   const reopened = await ctx.db
     .updateTable('roster_entries')

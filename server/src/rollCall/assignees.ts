@@ -37,7 +37,11 @@ export async function listAssignees(ctx: MemberContext, input: Received<'listAss
     select count(*) from work_orders where ${visibleTo(caller)} and assignee_id = person.id and ${isOpenOrder}
   )`;
   const readiness = sql`case when on_site then 0 when on_leave_until is null then 1 else 2 end`;
-  return readPage(db.selectFrom(people.as('person')).selectAll().select(openOrders.as('open_orders')), input, {
-    by: [readiness, sql`role != 'technician'`, 'sort_name', 'id'],
-  });
+  return readPage(
+    db.selectFrom(people.as('person')).selectAll().select(openOrders.as('open_orders')),
+    input,
+    {
+      by: [readiness, sql`role != 'technician'`, 'sort_name', 'id'],
+    },
+  );
 }

@@ -67,7 +67,8 @@ export async function markEvacuee(ctx: MemberContext, input: Received<'markEvacu
     .select(['marked_by', 'marked_at'])
     .where(person)
     .executeTakeFirstOrThrow(notFound);
-  if (last.marked_at && last.marked_by !== caller.id && isBefore(madeAt, last.marked_at)) return evacuation.id;
+  if (last.marked_at && last.marked_by !== caller.id && isBefore(madeAt, last.marked_at))
+    return evacuation.id;
   await db
     .updateTable('evacuees')
     .set({ accounted_for: input.accounted_for, marked_by: caller.id, marked_at: madeAt })

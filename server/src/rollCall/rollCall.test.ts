@@ -23,7 +23,8 @@ async function morning() {
 test('the roll call has each person’s latest checkpoint or job of this visit', async () => {
   const place = await morning();
   const { supervisor, guard, technician, site } = place;
-  const sightings = async () => (await supervisor.call('listOnSite', site)).items.map((each) => each.last_seen);
+  const sightings = async () =>
+    (await supervisor.call('listOnSite', site)).items.map((each) => each.last_seen);
   const { route, checkpoints } = await addRoute(place);
   const earlier = await startWalk(guard, route, at('07:00'));
   await earlier.scan(checkpoints[2], at('07:05'));
@@ -69,7 +70,12 @@ test('the roll has whoever may be inside, gains late check-ins and loses nobody'
   );
   const shift = await addShift(admin, site);
   await Promise.all([rostered, onLeave].map((person) => putOnShift(admin, shift, person)));
-  await admin.call('recordLeave', { user_id: onLeave.id, kind: 'sick', from: '2027-01-12', to: '2027-01-12' });
+  await admin.call('recordLeave', {
+    user_id: onLeave.id,
+    kind: 'sick',
+    from: '2027-01-12',
+    to: '2027-01-12',
+  });
   await startWalk(walker, (await addRoute(place)).route, at('08:55'));
   const { id } = await admin.call('startEvacuation', { site_id: site.id });
 
@@ -94,7 +100,8 @@ test('of two managers’ marks the later one stands, by the server’s clock', a
   server.clock.set(at('09:10'));
   const mark = async (manager, accounted_for, time, deviceTime = '09:10') => {
     const input = { id, user_id: guard.id, accounted_for, at: at(time) };
-    return (await manager.call('markEvacuee', input, { headers: { 'x-device-time': at(deviceTime) } })).people[0];
+    return (await manager.call('markEvacuee', input, { headers: { 'x-device-time': at(deviceTime) } }))
+      .people[0];
   };
   await mark(admin, false, '09:05');
   expect(await mark(supervisor, true, '09:02')).toMatchObject({ accounted_for: false });
@@ -142,7 +149,12 @@ test('assignees come on site first and on leave last, with the open work that th
     add('technician', { name: 'Stranger', sites: [yard] }),
   ]);
   await checkIn(elsewhere, yard, '01-12 08:00');
-  await admin.call('recordLeave', { user_id: away.id, kind: 'holiday', from: '2027-01-11', to: '2027-01-15' });
+  await admin.call('recordLeave', {
+    user_id: away.id,
+    kind: 'holiday',
+    from: '2027-01-11',
+    to: '2027-01-15',
+  });
   await addOrder(place, { assignee_id: technician.id });
   await addOrder({ admin, site: yard }, { assignee_id: technician.id });
   await finishOrder(technician, await addStartedOrder(place, technician));

@@ -14,7 +14,8 @@ async function gapAt({ admin, site, guard }) {
 
 const reliefs = new Map();
 function reliefAt({ organization, site }) {
-  if (!reliefs.has(site.id)) reliefs.set(site.id, organization.add('guard', { sites: [site], name: 'Relief' }));
+  if (!reliefs.has(site.id))
+    reliefs.set(site.id, organization.add('guard', { sites: [site], name: 'Relief' }));
   return reliefs.get(site.id);
 }
 
@@ -43,5 +44,8 @@ export default {
       input: { id: (await gapAt(place)).id, user_id: (await reliefAt(place)).id, start_time: '09:00' },
     }),
   },
-  dismissShiftGaps: { roles: MANAGERS, arrange: async (place) => ({ input: { ids: [(await gapAt(place)).id] } }) },
+  dismissShiftGaps: {
+    roles: MANAGERS,
+    arrange: async (place) => ({ input: { ids: [(await gapAt(place)).id] } }),
+  },
 };

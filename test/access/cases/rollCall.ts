@@ -11,7 +11,10 @@ const named = async (place) => ({ input: { id: (await underWay(place)).id }, sho
 export default {
   listAssignees: {
     roles: MANAGERS,
-    arrange: async ({ site, technician }) => ({ input: { site_id: site.id, limit: 200 }, shows: technician.id }),
+    arrange: async ({ site, technician }) => ({
+      input: { site_id: site.id, limit: 200 },
+      shows: technician.id,
+    }),
   },
   startEvacuation: { roles: MANAGERS, arrange: async ({ site }) => ({ input: { site_id: site.id } }) },
   getEvacuation: { roles: MANAGERS, arrange: named },

@@ -79,7 +79,8 @@ export const rollCall = defineTexts({
     'evacuations.empty.message': 'Aquí se guarda el resultado de cada evacuación o simulacro.',
     start: 'Iniciar recuento de evacuación',
     'start.title': '¿Iniciar un recuento en {{site}}?',
-    'start.message': 'Se avisa a los responsables de la sede para pasar lista en común. No suena ninguna alarma.',
+    'start.message':
+      'Se avisa a los responsables de la sede para pasar lista en común. No suena ninguna alarma.',
     'start.confirm': 'Iniciar recuento',
     join: 'Unirse al recuento',
     pin: 'Evacuación en {{site}}',

@@ -47,13 +47,21 @@ export function CoverSheet({ gap, person, onClose }: Props) {
       onClose={onClose}
     >
       {phone !== '' && (
-        <Button label={t('call', { phone })} icon={Call} variant="quiet" compact onPress={() => call(phone)} />
+        <Button
+          label={t('call', { phone })}
+          icon={Call}
+          variant="quiet"
+          compact
+          onPress={() => call(phone)}
+        />
       )}
       <TimeField form={form} name="start_time" label={t('fill.from')} hint={t('fill.from.hint')} />
       {gap.orders.length > 0 && (
         <SwitchField form={form} name="move_orders" label={t('fill.orders', { count: gap.orders.length })} />
       )}
-      {!person.belongs && <Banner tone="accent" message={t('fill.joins', { name, site: nameOf(gap.site_id) })} />}
+      {!person.belongs && (
+        <Banner tone="accent" message={t('fill.joins', { name, site: nameOf(gap.site_id) })} />
+      )}
     </FormSheet>
   );
 }

@@ -61,7 +61,12 @@ function Summary({ gap }: Props) {
   const words = useGapWords();
   const { call } = useTelephone();
   return (
-    <SummaryCard avatar={gap.user_name} title={gap.user_name} meta={common(`role.${gap.role}`)} pill={words.pill(gap)}>
+    <SummaryCard
+      avatar={gap.user_name}
+      title={gap.user_name}
+      meta={common(`role.${gap.role}`)}
+      pill={words.pill(gap)}
+    >
       <Fact label={t('shift')} value={gap.shift_name} />
       <Fact label={t('when')} value={words.when(gap)} />
       <Fact label={common('phone')} value={gap.phone} onPress={() => call(gap.phone)} />
@@ -104,7 +109,11 @@ function AtRisk({ gap: { rounds, orders, site_id } }: Props) {
         />
       ))}
       {orders.map((order) => (
-        <ListRow key={order.id} {...orderWords.row(order)} onPress={() => go('WorkOrder', { id: order.id })} />
+        <ListRow
+          key={order.id}
+          {...orderWords.row(order)}
+          onPress={() => go('WorkOrder', { id: order.id })}
+        />
       ))}
     </Section>
   );

@@ -44,7 +44,12 @@ export function GapsScreen() {
               options={optionsOf(gapReasons, (each) => t(`reason.${each}`))}
               onChange={(value) => setFilters({ reason: value })}
             />
-            <PersonChip label={common('name')} roles={staffRoles} value={user_id} onChange={(id) => setFilters({ user_id: id })} />
+            <PersonChip
+              label={common('name')}
+              roles={staffRoles}
+              value={user_id}
+              onChange={(id) => setFilters({ user_id: id })}
+            />
           </FilterBar>
         }
         row={(gap) => ({

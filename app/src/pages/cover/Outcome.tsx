@@ -31,7 +31,9 @@ export function Outcome({ gap }: { gap: GapDetail }) {
       {status === 'withdrawn' && (
         <Banner
           tone="good"
-          message={arrived_at ? t('arrived', { name, time: format.time(arrived_at, zone) }) : t('expected', { name })}
+          message={
+            arrived_at ? t('arrived', { name, time: format.time(arrived_at, zone) }) : t('expected', { name })
+          }
         />
       )}
       {cover && (

@@ -8,7 +8,7 @@ export function useDismiss(ids: string[]) {
   const t = useTexts('cover');
   const write = useWrite();
   const { run, busy } = useAction(async (asked: string[]) => {
-    for (const group of inGroupsOf(asked, MAX_PAGE_ITEMS)) await write('dismissShiftGaps', { ids: group });
+    for (const group of inGroupsOf(MAX_PAGE_ITEMS, asked)) await write('dismissShiftGaps', { ids: group });
   });
   const question = {
     title: t('dismiss.title', { count: ids.length }),

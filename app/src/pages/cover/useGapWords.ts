@@ -17,7 +17,8 @@ export function useGapWords() {
 
   function pill(gap: ShiftGap): PillProps {
     const { status, reason } = gap;
-    if (status !== 'open') return { label: t(`status.${status}`), tone: status === 'dismissed' ? 'neutral' : 'good' };
+    if (status !== 'open')
+      return { label: t(`status.${status}`), tone: status === 'dismissed' ? 'neutral' : 'good' };
     if (isOver(gap)) return { label: t('over') };
     return { label: t(`reason.${reason}`), tone: reason === 'no_show' ? 'danger' : 'warning' };
   }

@@ -7,6 +7,12 @@ export function CallButton({ name, phone }: { name: string; phone: string }) {
   const t = useTexts('rollCall');
   const { call } = useTelephone();
   return (
-    <RoundButton icon={Call} variant="bare" label={t('call', { name })} disabled={!phone} onPress={() => call(phone)} />
+    <RoundButton
+      icon={Call}
+      variant="bare"
+      label={t('call', { name })}
+      disabled={!phone}
+      onPress={() => call(phone)}
+    />
   );
 }

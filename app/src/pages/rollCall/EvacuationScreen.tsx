@@ -58,7 +58,12 @@ function EndButton({ evacuation }: Props) {
   const { missing } = tallyOf(evacuation);
   return (
     <>
-      <Button label={t('end')} icon={TickCircle} variant={missing > 0 ? 'quiet' : 'main'} onPress={() => setIsAsking(true)} />
+      <Button
+        label={t('end')}
+        icon={TickCircle}
+        variant={missing > 0 ? 'quiet' : 'main'}
+        onPress={() => setIsAsking(true)}
+      />
       {isAsking && (
         <NoteSheet
           title={missing > 0 ? t('missing', { count: missing }) : t('end')}

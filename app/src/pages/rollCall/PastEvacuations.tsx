@@ -24,7 +24,13 @@ export function PastEvacuations({ siteId, header }: { siteId: string | undefined
       row={(result) => {
         const tone = result.accounted_for < result.headcount ? 'danger' : 'good';
         const label = t('tally', { part: result.accounted_for, whole: result.headcount });
-        return { title: when(result), icon: UserTick, tone, meta: [took(result), result.note], pill: { label, tone } };
+        return {
+          title: when(result),
+          icon: UserTick,
+          tone,
+          meta: [took(result), result.note],
+          pill: { label, tone },
+        };
       }}
       columns={[
         { label: t('started'), cell: when },

@@ -30,18 +30,30 @@ export function Roll({ evacuation }: { evacuation: Evacuation }) {
   const [typed, setTyped] = useState('');
   // Fixed at the tap: if others' ticks took rows away, the wrong person would slide under a finger.
   const [hiddenIds, setHiddenIds] = useState<string[]>();
-  const shown = namedLike(people, typed).filter((each) => !each.accounted_for || !hiddenIds?.includes(each.user_id));
+  const shown = namedLike(people, typed).filter(
+    (each) => !each.accounted_for || !hiddenIds?.includes(each.user_id),
+  );
 
   const metaOf = (person: Evacuee) =>
-    [joinMeta([common(`role.${person.role}`), words.presence(person)]), words.lastSeen(person)].filter(Boolean).join('\n');
+    [joinMeta([common(`role.${person.role}`), words.presence(person)]), words.lastSeen(person)]
+      .filter(Boolean)
+      .join('\n');
   const toggle = ({ user_id, accounted_for }: Evacuee) =>
-    void queue('markEvacuee', { id, user_id, accounted_for: !accounted_for }).then(() => vibrate('tick'), toast.failure);
+    void queue('markEvacuee', { id, user_id, accounted_for: !accounted_for }).then(
+      () => vibrate('tick'),
+      toast.failure,
+    );
 
   return (
     <>
       {people.length > MAX_UNSEARCHED_PEOPLE && (
         <FilterBar search={{ placeholder: t('search'), value: typed, onChange: setTyped }}>
-          <Chip label={common('all')} count={people.length} selected={!hiddenIds} onPress={() => setHiddenIds(undefined)} />
+          <Chip
+            label={common('all')}
+            count={people.length}
+            selected={!hiddenIds}
+            onPress={() => setHiddenIds(undefined)}
+          />
           <Chip
             label={t('notAccounted')}
             count={tallyOf(evacuation).missing}

@@ -34,17 +34,35 @@ export function RollCallScreen() {
   }
 
   const roleOf = ({ role }: PersonOnSite) => common(`role.${role}`);
-  const search = { placeholder: t('search'), value: q, onChange: (text: string) => setParams({ q: text || undefined }) };
+  const search = {
+    placeholder: t('search'),
+    value: q,
+    onChange: (text: string) => setParams({ q: text || undefined }),
+  };
   const filters = (
     <FilterBar search={view ? undefined : search}>
       <SiteChip required />
-      <Chip label={t('onSite')} count={people?.length} selected={!view} onPress={() => setParams({ view: undefined })} />
-      <Chip label={t('evacuations')} selected={Boolean(view)} onPress={() => setParams({ view: 'evacuations' })} />
+      <Chip
+        label={t('onSite')}
+        count={people?.length}
+        selected={!view}
+        onPress={() => setParams({ view: undefined })}
+      />
+      <Chip
+        label={t('evacuations')}
+        selected={Boolean(view)}
+        onPress={() => setParams({ view: 'evacuations' })}
+      />
     </FilterBar>
   );
 
   return (
-    <Screen title={t('title')} subtitle={site?.name} scroll={false} footer={site && <EvacuateButton siteId={site.id} />}>
+    <Screen
+      title={t('title')}
+      subtitle={site?.name}
+      scroll={false}
+      footer={site && <EvacuateButton siteId={site.id} />}
+    >
       {view ? (
         <PastEvacuations siteId={site?.id} header={filters} />
       ) : (

@@ -25,7 +25,12 @@ export function TallyCard({ evacuation }: Props) {
     <Card>
       <Row gap="inset">
         <Ring share={whole && part / whole} tone="good" label={t('tally', { part, whole })}>
-          <Text variant={whole < 100 ? 'cardTitle' : 'label'} color="text" allowFontScaling={false} evenDigits>
+          <Text
+            variant={whole < 100 ? 'cardTitle' : 'label'}
+            color="text"
+            allowFontScaling={false}
+            evenDigits
+          >
             {part}/{whole}
           </Text>
         </Ring>

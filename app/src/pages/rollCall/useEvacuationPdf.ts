@@ -37,7 +37,12 @@ export function useEvacuationPdf(evacuation: Evacuation) {
           heading(t('people')),
           text(t('staffOnly')),
           table({
-            columns: [{ label: common('name') }, { label: common('role') }, { label: t('lastSeen'), flex: 2 }, { label: t('result'), flex: 2 }],
+            columns: [
+              { label: common('name') },
+              { label: common('role') },
+              { label: t('lastSeen'), flex: 2 },
+              { label: t('result'), flex: 2 },
+            ],
             rows: people.map((person) => [
               person.name,
               common(`role.${person.role}`),
