@@ -16,4 +16,5 @@ export const rollCall: Feature = {
     getMyEvacuations,
     listEvacuations,
   },
+  neverLimited: ['listOnSite', 'startEvacuation', 'markEvacuee', 'getEvacuation', 'getMyEvacuations'],
 };
