@@ -4,6 +4,7 @@ import { attendance } from './attendance/feature';
 import { audit } from './audit/feature';
 import { auth } from './auth/feature';
 import { checkpoints } from './checkpoints/feature';
+import { cover } from './cover/feature';
 import { dashboard } from './dashboard/feature';
 import { handover } from './handover/feature';
 import { inbox } from './inbox/feature';
@@ -22,6 +23,7 @@ import { pmPlans } from './pmPlans/feature';
 import { push } from './push/feature';
 import { reports } from './reports/feature';
 import { requests } from './requests/feature';
+import { rollCall } from './rollCall/feature';
 import { roster } from './roster/feature';
 import { sites } from './sites/feature';
 import { tags } from './tags/feature';
@@ -60,6 +62,8 @@ export const createFeatures = (): Feature[] => [
   push,
   inbox,
   alerts(),
+  rollCall,
+  cover,
   dashboard,
   reports,
   transfer(),

@@ -32,5 +32,7 @@ export { requests } from './texts/requests';
 export { reports } from './texts/reports';
 export { inbox } from './texts/inbox';
 export { alerts } from './texts/alerts';
+export { rollCall } from './texts/rollCall';
+export { cover } from './texts/cover';
 export { audit } from './texts/audit';
 export { sync } from './texts/sync';

@@ -5,6 +5,7 @@ import { handoverOffline } from '../services/handoverOffline';
 import { incidentsOffline } from '../services/incidentsOffline';
 import { partsOffline } from '../services/partsOffline';
 import { patrolsOffline } from '../services/patrolsOffline';
+import { rollCallOffline } from '../services/rollCallOffline';
 import { sitesOffline } from '../services/sitesOffline';
 import { workOrdersOffline } from '../services/workOrdersOffline';
 import type { KindOf, OfflineFeature } from './queuedWrite';
@@ -19,6 +20,7 @@ const offlineFeatures = [
   incidentsOffline,
   handoverOffline,
   alertsOffline,
+  rollCallOffline,
 ] as const;
 
 type KeptBy<Feature> = Feature extends { kept: infer Kept } ? keyof Kept : never;

@@ -22,7 +22,11 @@ const managerTabs: Tab[] = [
   { screens: ['Overview'] },
   { label: 'tab.work', screens: ['WorkOrders', 'Requests', 'PmPlans', 'Assets', 'Parts'] },
   { label: 'tab.team', screens: ['Attendance', 'Roster', 'Timesheets', 'SiteNotes', 'MyShifts', 'People'] },
-  { label: 'tab.security', icon: ShieldTick, screens: ['Patrols', 'Incidents', 'Alerts', 'Routes'] },
+  {
+    label: 'tab.security',
+    icon: ShieldTick,
+    screens: ['Patrols', 'Incidents', 'Alerts', 'RollCall', 'Routes'],
+  },
 ];
 
 export const menus: Record<Role, RoleMenu> = {

@@ -3,6 +3,7 @@ import { assetScreens } from '../pages/assets/screens';
 import { attendanceScreens } from '../pages/attendance/screens';
 import { auditScreens } from '../pages/audit/screens';
 import { checkpointScreens } from '../pages/checkpoints/screens';
+import { coverScreens } from '../pages/cover/screens';
 import { dashboardScreens } from '../pages/dashboard/screens';
 import { handoverScreens } from '../pages/handover/screens';
 import { inboxScreens } from '../pages/inbox/screens';
@@ -16,6 +17,7 @@ import { pmPlanScreens } from '../pages/pmPlans/screens';
 import { profileScreens } from '../pages/profile/screens';
 import { reportScreens } from '../pages/reports/screens';
 import { requestScreens } from '../pages/requests/screens';
+import { rollCallScreens } from '../pages/rollCall/screens';
 import { rosterScreens } from '../pages/roster/screens';
 import { searchScreens } from '../pages/search/screens';
 import { siteScreens } from '../pages/sites/screens';
@@ -54,6 +56,8 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   ...reportScreens,
   ...inboxScreens,
   ...alertScreens,
+  ...rollCallScreens,
+  ...coverScreens,
   ...transferScreens,
   ...auditScreens,
   ...syncScreens,

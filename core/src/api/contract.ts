@@ -5,6 +5,7 @@ import { attendanceEndpoints } from '../attendance/contract';
 import { auditEndpoints } from '../audit/contract';
 import { authEndpoints } from '../auth/contract';
 import { checkpointEndpoints } from '../checkpoints/contract';
+import { coverEndpoints } from '../cover/contract';
 import { dashboardEndpoints } from '../dashboard/contract';
 import { handoverEndpoints } from '../handover/contract';
 import { inboxEndpoints } from '../inbox/contract';
@@ -18,6 +19,7 @@ import { pmPlanEndpoints } from '../pmPlans/contract';
 import { pushEndpoints } from '../push/contract';
 import { reportEndpoints } from '../reports/contract';
 import { requestEndpoints } from '../requests/contract';
+import { rollCallEndpoints } from '../rollCall/contract';
 import { rosterEndpoints } from '../roster/contract';
 import { siteEndpoints } from '../sites/contract';
 import { tagEndpoints } from '../tags/contract';
@@ -51,6 +53,8 @@ export const contract = {
   ...pushEndpoints,
   ...inboxEndpoints,
   ...alertEndpoints,
+  ...rollCallEndpoints,
+  ...coverEndpoints,
   ...dashboardEndpoints,
   ...reportEndpoints,
   ...transferEndpoints,

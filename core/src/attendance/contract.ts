@@ -14,7 +14,6 @@ import {
   boardStates,
   myAttendance,
   namedStay,
-  personOnSite,
   stayDetail,
 } from './records';
 
@@ -98,14 +97,6 @@ export const attendanceEndpoints = {
     permission: 'attendance.record',
     reply: stayDetail,
     records: ['attendance', 'correction'],
-  },
-  listOnSite: {
-    summary: 'List everyone who is checked in at a site now, by name, on one page',
-    method: 'GET',
-    path: '/sites/{id}/on-site',
-    permission: 'attendance.manage',
-    reply: reply.pageOf(personOnSite),
-    records: ['attendance'],
   },
   listBoard: {
     summary: 'List who is absent, late, present, due, unscheduled and on leave',

@@ -123,21 +123,11 @@ export const myAttendance = z.object({
 });
 export type MyAttendance = z.output<typeof myAttendance>;
 
-const person = { user_id: reply.id, name: z.string(), role: z.enum(roles), phone: z.string() };
-
-export const personOnSite = z.object({
-  ...person,
-  site_id: reply.id,
-  stay_id: reply.id,
-  since: reply.instant,
-  /** The check-in is the person's word, not yet approved. */
-  claimed: z.boolean(),
-  /** They may have left without checking out. */
-  overdue: z.boolean(),
-});
-
 export const boardRow = z.object({
-  ...person,
+  user_id: reply.id,
+  name: z.string(),
+  role: z.enum(roles),
+  phone: z.string(),
   /** Of the roster entry or, for someone unscheduled, the stay. */
   id: reply.id,
   site_id: reply.id,

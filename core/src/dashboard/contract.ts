@@ -36,6 +36,7 @@ export const needKinds = [
   'no_shows',
   'urgent_orders',
   'missed_rounds',
+  'leave_gaps',
   'requests',
   'corrections',
 ] as const;
@@ -87,7 +88,7 @@ export const dashboardEndpoints = {
     path: '/dashboard/needs',
     input: bySite,
     reply: z.object({ needs: z.array(need), missed_within: period }),
-    records: ['alert', 'work_order', 'patrol_run', 'request', ...shifts],
+    records: ['alert', 'shift_gap', 'work_order', 'patrol_run', 'request', ...shifts],
   },
   getWorkTrend: {
     ...read,

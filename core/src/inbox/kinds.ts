@@ -2,12 +2,14 @@ import { attendanceKinds } from './kinds/attendance';
 import { faultKinds } from './kinds/faults';
 import type { KindOfNotice } from './kinds/kind';
 import { patrolKinds } from './kinds/patrols';
+import { presenceKinds } from './kinds/presence';
 import { requestKinds } from './kinds/requests';
 import { workKinds } from './kinds/work';
 
 export const noticeKinds = {
   ...workKinds,
   ...attendanceKinds,
+  ...presenceKinds,
   ...patrolKinds,
   ...faultKinds,
   ...requestKinds,

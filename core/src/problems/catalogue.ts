@@ -3,6 +3,7 @@ import { assetProblems } from '../assets/problems';
 import { attendanceProblems } from '../attendance/problems';
 import { authProblems } from '../auth/problems';
 import { checkpointProblems } from '../checkpoints/problems';
+import { coverProblems } from '../cover/problems';
 import { handoverProblems } from '../handover/problems';
 import { incidentProblems } from '../incidents/problems';
 import { inviteProblems } from '../invites/problems';
@@ -13,6 +14,7 @@ import { patrolProblems } from '../patrols/problems';
 import { photoProblems } from '../photos/problems';
 import { pmPlanProblems } from '../pmPlans/problems';
 import { requestProblems } from '../requests/problems';
+import { rollCallProblems } from '../rollCall/problems';
 import { rosterProblems } from '../roster/problems';
 import { tagProblems } from '../tags/problems';
 import { transferProblems } from '../transfer/problems';
@@ -44,6 +46,8 @@ export const catalogue = {
   ...requestProblems,
   ...handoverProblems,
   ...alertProblems,
+  ...rollCallProblems,
+  ...coverProblems,
   ...transferProblems,
 };
 

@@ -4,6 +4,7 @@ import { startStage } from '../stage';
 import { sampleAlerts } from './alerts';
 import { sampleAssets } from './assets';
 import { sampleAttendance } from './attendance';
+import { sampleCover } from './cover';
 import { sampleFaults } from './faults';
 import { sampleHandover } from './handover';
 import { sampleIncidents } from './incidents';
@@ -13,6 +14,7 @@ import { samplePatrols } from './patrols';
 import { samplePeople } from './people';
 import { samplePmPlans } from './pmPlans';
 import { sampleRequests } from './requests';
+import { sampleRollCall } from './rollCall';
 import { sampleRoster } from './roster';
 import { SAMPLE_DAYS, type Sample } from './sample';
 import { sampleWorkOrders } from './workOrders';
@@ -32,6 +34,8 @@ const chapters: ((sample: Sample) => Promise<void> | void)[] = [
   sampleHandover,
   sampleRequests,
   sampleAlerts,
+  sampleRollCall,
+  sampleCover,
 ];
 
 export async function loadSample(environment: Parameters<typeof startStage>[1], now = systemClock.now()) {

@@ -9,7 +9,7 @@ import { approveStay, cancelStay, correctStay, recordStay, signOffSite } from '.
 import { followRoster } from './matchRecords';
 import { getCorrection, listCorrections } from './readCorrections';
 import { getAttendance, listAttendance } from './readRecords';
-import { getMyAttendance, getStay, listOnSite, listStays } from './readStays';
+import { getMyAttendance, getStay, listStays } from './readStays';
 import { recordAttendance } from './recordAttendance';
 import { deleteOldSelfies, deleteSelfiesOf, getSelfie } from './selfies';
 
@@ -22,7 +22,6 @@ export const attendance: Feature = {
     getMyAttendance,
     listStays,
     getStay,
-    listOnSite,
     listBoard,
     getBoardCounts,
     claimTime: writeRecord(claimTime, getCorrection),

@@ -1,7 +1,7 @@
 import type { Received } from '@keyround/core/api/contract';
 import type { AttendanceFlag } from '@keyround/core/attendance/records';
 import { DAY_MS, plusDays, plusMs } from '@keyround/core/values/time';
-import { sql, type NotNull } from 'kysely';
+import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
@@ -9,7 +9,6 @@ import { readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 import { leavesTouching } from '../roster/leaves';
 import { datedWithin, listedFor, readableBy } from '../roster/scope';
-import { getSite } from '../sites/readSites';
 import { needsSettling, stayProblem } from './conditions';
 import { mayDecide } from './mayDecide';
 import { namedCorrections } from './readCorrections';
@@ -93,22 +92,4 @@ export async function getMyAttendance(ctx: MemberContext) {
       .where(lastMoment, '>=', plusMs(now, -KEPT_DAYS_BACK * DAY_MS))
       .execute(),
   };
-}
-
-export async function listOnSite(ctx: MemberContext, { id }: { id: string }) {
-  const site = await getSite(ctx, { id });
-  const items = await ctx.db
-    .selectFrom('stays')
-    .innerJoin('users', 'users.id', 'stays.user_id')
-    .select(['user_id', 'name', 'role', 'phone', 'site_id', 'stays.id as stay_id', 'in_at as since'])
-    .select([
-      sql<boolean>`in_source = 'claim'`.as('claimed'),
-      sql<boolean>`overdue_at < ${ctx.now}`.as('overdue'),
-    ])
-    .$narrowType<{ role: NotNull }>()
-    .where(matching({ 'stays.org_id': site.org_id, site_id: site.id }))
-    .where(sql<boolean>`stays.open`)
-    .orderBy('sort_name')
-    .execute();
-  return { items, next_cursor: null };
 }

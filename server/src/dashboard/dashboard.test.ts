@@ -28,7 +28,7 @@ function figuresAndLists(dashboard, { needs, missed_within }) {
     ...Object.entries(assets).map(([status, count]) => [count, 'listAssets', { status }]),
     ...Object.entries(attendance).map(([state, count]) => [count, 'listBoard', { state }]),
     [needed('alerts'), 'listAlerts', { status: ['active', 'acknowledged'], site_id: undefined }],
-    [needed('no_shows'), 'listBoard', { state: 'absent' }],
+    [needed('no_shows'), 'listShiftGaps', { reason: 'no_show' }],
     [needed('urgent_orders'), 'listWorkOrders', { unassigned: true, priority: 'urgent' }],
     [needed('missed_rounds'), 'listRuns', { status: 'missed', ...missed_within }],
     [needed('requests'), 'listRequests', { status: 'submitted' }],

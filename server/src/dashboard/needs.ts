@@ -1,10 +1,11 @@
 import type { Received } from '@keyround/core/api/contract';
+import type { ShiftGap } from '@keyround/core/cover/contract';
 import { needKinds, type Need, type NeedKind } from '@keyround/core/dashboard/contract';
 import { plusDays } from '@keyround/core/values/time';
 import { sql, type Expression } from 'kysely';
 import { isOpen, isVisibleTo } from '../alerts/readAlerts';
-import { boardShifts } from '../attendance/board';
-import { needsSettling, shiftState } from '../attendance/conditions';
+import { needsSettling } from '../attendance/conditions';
+import { openGaps } from '../cover/readGaps';
 import { runsBetween } from '../patrols/completion';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
@@ -22,6 +23,16 @@ type Waiting = (
   scope: Scope,
 ) => Expression<Record<'id' | 'site_id' | 'title' | 'since', unknown>>;
 
+const gapsFor =
+  (reason: ShiftGap['reason']): Waiting =>
+  (ctx, { site_id }) =>
+    openGaps(ctx, { site_id, reason }).select([
+      'id',
+      'site_id',
+      lookUp('users', 'name', 'roster_entries.user_id').as('title'),
+      'starts_at as since',
+    ]);
+
 /** The records of each kind, by the condition of the list that it opens. Literals let prepared plans use partial indexes. */
 const waiting: Record<NeedKind, Waiting> = {
   // Choosing a site never hides an open alert.
@@ -31,15 +42,8 @@ const waiting: Record<NeedKind, Waiting> = {
       .select(['id', 'site_id', lookUp('users', 'name', 'alerts.user_id').as('title'), 'raised_at as since'])
       .where(isVisibleTo(caller))
       .where(isOpen),
-  no_shows: (ctx, { site_id }) =>
-    boardShifts(ctx, { site_id })
-      .select([
-        'id',
-        'site_id',
-        lookUp('users', 'name', 'roster_entries.user_id').as('title'),
-        'starts_at as since',
-      ])
-      .where(shiftState(ctx.now), '=', 'absent'),
+  no_shows: gapsFor('no_show'),
+  leave_gaps: gapsFor('leave'),
   urgent_orders: (ctx, scope) =>
     ordersIn(ctx, scope)
       .select(['id', 'site_id', 'title', 'created_at as since'])

@@ -1,3 +1,4 @@
+import type { RosterEntry } from '@keyround/core/roster/records';
 import type { Language, Translated } from '@keyround/core/values/language';
 import type { Instant } from '@keyround/core/values/time';
 import type { Context } from '../platform/context';
@@ -20,6 +21,19 @@ export const spellTime = (at: Instant, timeZone: string) => spellMoment(at, { ..
 /** Tue 12 Jan, 02:00 */
 export const spellInstant = (at: Instant, timeZone: string) =>
   spellMoment(at, { weekday: 'short', day: 'numeric', month: 'short', ...TIME, timeZone });
+
+type Shift = Pick<RosterEntry, 'name' | 'starts_at' | 'ends_at'>;
+
+/** The first of some shifts at a site, and how many follow. */
+export function spellShifts([first, ...rest]: [Shift, ...Shift[]], site: { name: string; timezone: string }) {
+  const [from, to] = [spellInstant(first.starts_at, site.timezone), spellTime(first.ends_at, site.timezone)];
+  return {
+    shift: first.name,
+    site: site.name,
+    when: inEachLanguage((language) => `${from[language]}–${to[language]}`),
+    more: rest.length > 0 ? { en: `, and ${rest.length} more`, es: `, y ${rest.length} más` } : '',
+  };
+}
 
 export const spellAmount = (amount: string) =>
   inEachLanguage((language) => Number(amount).toLocaleString(locales[language]));

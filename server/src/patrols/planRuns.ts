@@ -34,7 +34,7 @@ type SitedRoute = RouteRow & { timezone: string; site_archived: boolean };
 const weekdayOf = (date: CalendarDate) => new Date(date).getUTCDay() || 7;
 
 /** The route's times from `from` to the horizon, and the first one beyond it. */
-function timetable(route: SitedRoute, from: Instant, horizon: Instant) {
+export function timetable(route: SitedRoute, from: Instant, horizon: Instant) {
   if (route.archived_at || route.site_archived || route.times.length === 0) return { due: [], next: null };
   // A skipped time moves forward, perhaps onto another of the route's times.
   const due = new Set<Instant>();

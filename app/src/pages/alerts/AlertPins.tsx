@@ -1,28 +1,28 @@
 import type { Alert } from '@keyround/core/alerts/contract';
 import Alarm from 'iconsax-react-nativejs/dist/esm/Alarm';
-import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
-import type { ComponentProps } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
 import { useTexts } from '../../i18n/useTexts';
 import { go } from '../../routes/navigate';
+import { useCan } from '../../session/useSession';
 import { joinMeta } from '../../utils/joinMeta';
+import { EvacuationPins } from '../rollCall/EvacuationPins';
 import { useEmergencies } from './Emergencies';
 import { alertTitle, answerTo, stageLooks } from './looks';
+import { Pin } from './Pin';
 import type { OwnSosControl } from './sos/useOwnSos';
 import { useTelephone } from './useTelephone';
 
 /** Open alerts stay pinned to every screen until they are resolved. */
 export function AlertPins({ screen }: { screen: string }) {
   const emergencies = useEmergencies();
+  const takesRollCalls = useCan('attendance.manage');
   if (!emergencies) return null;
   return (
     <>
       <OwnPin {...emergencies.own} />
       {screen !== 'Alert' && screen !== 'Alerts' && <OthersPin alerts={emergencies.takeover.open} />}
+      {takesRollCalls && screen !== 'Evacuation' && <EvacuationPins />}
     </>
   );
 }
@@ -50,12 +50,4 @@ function OthersPin({ alerts }: { alerts: Alert[] }) {
     return <Pin {...look} message={t('several', { count: alerts.length })} onPress={() => go('Alerts')} />;
   const message = joinMeta([alertTitle(t, first), answerTo(t, first)]);
   return <Pin {...look} message={message} onPress={() => go('Alert', { id: first.id })} />;
-}
-
-function Pin({ onPress, ...banner }: ComponentProps<typeof Banner> & { onPress: () => void }) {
-  return (
-    <Tappable onPress={onPress} aria-label={banner.message}>
-      <Banner {...banner} trailing={<Icon icon={ArrowRight2} color={banner.tone} size={14} />} />
-    </Tappable>
-  );
 }

@@ -19,6 +19,7 @@ import { useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useMe } from '../../session/useSession';
+import { EvacuateButton } from '../rollCall/EvacuateButton';
 import { AlertMap, CallSender } from './AlertScene';
 import { statusPill } from './looks';
 import { OthersOnSite } from './OthersOnSite';
@@ -100,6 +101,7 @@ function Details({ alert }: Props) {
       {drill ? <ReachCard alert={alert} /> : <AlertMap alert={alert} now={now} heightPt={260} />}
       {isUnderWay && <CallSender sender={sender} />}
       {isUnderWay && <OthersOnSite alert={alert} />}
+      {isUnderWay && alert.site_id && <EvacuateButton siteId={alert.site_id} variant="quiet" />}
     </Columns>
   );
 }

@@ -1,41 +1,46 @@
 import type { Alert } from '@keyround/core/alerts/contract';
 import People from 'iconsax-react-nativejs/dist/esm/People';
+import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import { useState } from 'react';
+import { SummaryCard } from '../../components/detail/SummaryCard';
 import { ListRow } from '../../components/list/ListRow';
 import { useTexts } from '../../i18n/useTexts';
 import { useRead } from '../../services/useRead';
 import { useMe } from '../../session/useSession';
-import { useTelephone } from './useTelephone';
+import { PersonCard } from '../rollCall/PersonCard';
+import { useRollWords } from '../rollCall/useRollWords';
 
-/** Who is near enough to help. */
+/** More would push Acknowledge out of sight. */
+const MAX_LISTED_UNASKED = 2;
+
+/** The job that the sender was on, and who is near enough to help. */
 export function OthersOnSite({ alert: { site_id, user_id } }: { alert: Alert }) {
   const t = useTexts('alerts');
-  const common = useTexts('common');
+  const rollCall = useTexts('rollCall');
   const me = useMe();
-  const { call } = useTelephone();
-  const [isListed, setIsListed] = useState(false);
-  const { data } = useRead('listOnSite', site_id ? { id: site_id } : null);
-  const others = data?.items.filter((person) => person.user_id !== user_id && person.user_id !== me.id);
-  if (!others) return null;
-  if (others.length === 0) return <ListRow icon={People} tone="neutral" title={t('nobodyOnSite')} />;
+  const words = useRollWords(site_id);
+  const [isAsked, setIsAsked] = useState<boolean>();
+  const people = useRead('listOnSite', site_id ? { id: site_id } : null).data?.items;
+  if (!people) return null;
+  const sender = people.find((person) => person.user_id === user_id);
+  const others = people.filter((person) => person !== sender && person.user_id !== me.id);
+  const isListed = isAsked ?? others.length <= MAX_LISTED_UNASKED;
   return (
     <>
-      <ListRow
-        icon={People}
-        title={t('othersOnSite', { count: others.length })}
-        meta={others.map(({ name }) => name).join(', ')}
-        onPress={() => setIsListed(!isListed)}
-      />
-      {isListed &&
-        others.map(({ user_id: id, name, role, phone }) => (
-          <ListRow
-            key={id}
-            avatar={name}
-            title={phone ? t('call', { name }) : name}
-            meta={[common(`role.${role}`), phone]}
-            onPress={phone ? () => call(phone) : undefined}
-          />
-        ))}
+      {sender?.last_seen?.kind === 'job' && (
+        <SummaryCard icon={Setting2} title={rollCall('lastSeen')} meta={words.lastSeen(sender)} />
+      )}
+      {others.length === 0 ? (
+        <ListRow icon={People} tone="neutral" title={t('nobodyOnSite')} />
+      ) : (
+        <ListRow
+          icon={People}
+          title={t('othersOnSite', { count: others.length })}
+          meta={!isListed && others.map(({ name }) => name).join(', ')}
+          onPress={() => setIsAsked(!isListed)}
+        />
+      )}
+      {isListed && others.map((person) => <PersonCard key={person.user_id} person={person} />)}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import type { Reply } from '@keyround/core/api/contract';
+import type { ShiftGap } from '@keyround/core/cover/contract';
 import type { Need, NeedKind } from '@keyround/core/dashboard/contract';
 import type { DateRange } from '@keyround/core/values/dateRange';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Alarm from 'iconsax-react-nativejs/dist/esm/Alarm';
+import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
@@ -21,6 +23,11 @@ import { go } from '../../routes/navigate';
 import type { Tone } from '../../theme/palette';
 import { Prompts } from './Prompts';
 
+const openGaps =
+  (reason: ShiftGap['reason']) =>
+  ({ count, id }: Need) =>
+    count === 1 ? go('ShiftGap', { id }) : go('ShiftGaps', { reason });
+
 /** A need of one record opens that record, where it has a screen of its own, and any other its list. */
 const kinds: Record<
   NeedKind,
@@ -31,7 +38,8 @@ const kinds: Record<
     tone: 'danger',
     open: ({ count, id }) => (count === 1 ? go('Alert', { id }) : go('Alerts', { status: 'open' })),
   },
-  no_shows: { icon: UserRemove, tone: 'danger', open: () => go('Attendance', { state: 'absent' }) },
+  no_shows: { icon: UserRemove, tone: 'danger', open: openGaps('no_show') },
+  leave_gaps: { icon: CalendarRemove, tone: 'warning', open: openGaps('leave') },
   urgent_orders: {
     icon: Flash,
     tone: 'danger',

@@ -9,6 +9,8 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
+import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
 import type { Glyph } from '../../components/Icon';
 import { go, navigationRef } from '../../routes/navigate';
 import { useWrite } from '../../services/useWrite';
@@ -21,6 +23,8 @@ const records: Partial<Record<RecordType, { icon: Glyph; screen: (id: string) =>
   work_order: { icon: ClipboardText, screen: (id) => ['WorkOrder', { id }] },
   part: { icon: Box, screen: (id) => ['Part', { id }] },
   roster_entry: { icon: Calendar, screen: () => ['MyShifts'] },
+  shift_gap: { icon: UserRemove, screen: (id) => ['ShiftGap', { id }] },
+  evacuation: { icon: UserTick, screen: (id) => ['Evacuation', { id }] },
   attendance: { icon: Clock, screen: (id) => ['Stay', { id }] },
   patrol_run: { icon: Routing, screen: (id) => ['PatrolRun', { id }] },
   incident: { icon: Danger, screen: (id) => ['Incident', { id }] },

@@ -18,7 +18,7 @@ type ChipProps = Among & {
   onChange: (id: string | undefined) => void;
 };
 
-export function usePersonOptions({ roles, siteId, except }: Among, chosen: unknown, active?: true) {
+function usePersonOptions({ roles, siteId, except }: Among, chosen: unknown, active?: true) {
   const t = useTexts('common');
   const optionOf = (user: User) => ({ value: user.id, label: nameOf(user), meta: t(`role.${user.role}`) });
   const known = useRead('getUser', typeof chosen === 'string' && chosen ? { id: chosen } : null).data;

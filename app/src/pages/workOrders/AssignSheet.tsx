@@ -1,9 +1,9 @@
-import { assignableRoles, type OrderSummary } from '@keyround/core/workOrders/records';
+import type { OrderSummary } from '@keyround/core/workOrders/records';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { toast } from '../../feedback/toast';
 import { useTexts } from '../../i18n/useTexts';
 import { useWrite } from '../../services/useWrite';
-import { usePersonOptions } from '../users/PersonPickers';
+import { useAssigneeOptions } from './useAssigneeOptions';
 
 type Props = { orders: OrderSummary[]; onAssigned?: () => void; onClose: () => void };
 
@@ -25,7 +25,7 @@ export function AssignSheet({ orders, onAssigned, onClose }: Props) {
   return (
     <OptionSheet
       title={t('assignTo')}
-      options={usePersonOptions({ roles: assignableRoles, siteId }, undefined, true)}
+      options={useAssigneeOptions(siteId)}
       chosen={assigneeId ? [assigneeId] : []}
       onPick={({ value, label }) => void assign(value, label).catch(toast.failure)}
       onClose={onClose}

@@ -1,11 +1,12 @@
-import { assignableRoles, priorities, type Priority } from '@keyround/core/workOrders/records';
-import type { FieldValues } from 'react-hook-form';
+import { priorities, type Priority } from '@keyround/core/workOrders/records';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { ChipsField } from '../../components/form/ChipsField';
+import { SelectField } from '../../components/form/SelectField';
 import type { FieldProps } from '../../components/form/useField';
 import { ChoiceChip } from '../../components/list/ChoiceChip';
 import { optionsOf } from '../../components/sheet/options';
 import { useTexts } from '../../i18n/useTexts';
-import { PersonField } from '../users/PersonPickers';
+import { useAssigneeOptions } from './useAssigneeOptions';
 
 type Props<Values extends FieldValues> = Omit<FieldProps<Values>, 'label'>;
 type ChipProps = { value: Priority | undefined; onChange: (priority: Priority | undefined) => void };
@@ -23,15 +24,13 @@ export function PriorityChip(chip: ChipProps) {
   return <ChoiceChip {...chip} {...usePriorityChoice()} />;
 }
 
-export function AssigneeField<Values extends FieldValues>(field: Props<Values> & { siteId?: string }) {
+export function AssigneeField<Values extends FieldValues>({
+  siteId,
+  ...field
+}: Props<Values> & { siteId?: string }) {
   const t = useTexts('workOrders');
+  const options = useAssigneeOptions(siteId, useWatch({ control: field.form.control, name: field.name }));
   return (
-    <PersonField
-      optional
-      {...field}
-      label={t('assignee')}
-      placeholder={t('nobody')}
-      roles={assignableRoles}
-    />
+    <SelectField optional {...field} label={t('assignee')} placeholder={t('nobody')} options={options} />
   );
 }

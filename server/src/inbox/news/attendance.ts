@@ -2,10 +2,8 @@ import { groupBy } from '@keyround/core/values/groupBy';
 import { isBefore, msBetween } from '@keyround/core/values/time';
 import type { Events } from '../../platform/events';
 import type { Feature } from '../../platform/feature';
-import { inEachLanguage, siteOf, spellInstant, spellTime } from '../details';
+import { siteOf, spellShifts } from '../details';
 import { notify } from '../notify';
-
-const andMore = (count: number) => (count > 0 ? { en: `, and ${count} more`, es: `, y ${count} más` } : '');
 
 const about = ({ orgId, correction }: Events['correction.claimed']) => ({
   orgId,
@@ -19,17 +17,15 @@ export const attendanceNews: Feature['on'] = {
     const coming = entries
       .filter(({ ends_at }) => isBefore(ctx.now, ends_at))
       .sort((a, b) => msBetween(b.starts_at, a.starts_at));
-    for (const [first, ...rest] of groupBy(coming, (entry) => entry.user_id + entry.site_id).values()) {
+    for (const shifts of groupBy(coming, (entry) => entry.user_id + entry.site_id).values()) {
+      const [first] = shifts;
       const place = { orgId, siteId: first.site_id };
-      const { name: site, timezone } = await siteOf(ctx, place);
-      const [from, to] = [spellInstant(first.starts_at, timezone), spellTime(first.ends_at, timezone)];
-      const when = inEachLanguage((language) => `${from[language]}–${to[language]}`);
       await notify(ctx, `shifts_${change}`, {
         ...place,
         recordId: first.id,
         to: [first.user_id],
         except: actorId,
-        details: { shift: first.name, site, when, more: andMore(rest.length) },
+        details: spellShifts(shifts, await siteOf(ctx, place)),
       });
     }
   },

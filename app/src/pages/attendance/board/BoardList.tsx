@@ -5,6 +5,7 @@ import type { Instant } from '@keyround/core/values/time';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import People from 'iconsax-react-nativejs/dist/esm/People';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { PagedList } from '../../../components/list/PagedList';
@@ -98,8 +99,13 @@ export function BoardList({ filters, ...list }: Props) {
 /** What a manager can do about someone who has not checked in. */
 function AwaitedSheet({ row, shift, onClose }: { row: BoardRow; shift: string; onClose: () => void }) {
   const t = useTexts('attendance');
+  const cover = useTexts('cover');
   const { telephone } = useDevice();
   const call = useAction(() => telephone.call(row.phone));
+  function findCover() {
+    onClose();
+    go('ShiftGap', { id: row.id });
+  }
   function recordArrival() {
     onClose();
     const in_at = (row.state === 'absent' && row.starts_at) || undefined;
@@ -109,6 +115,9 @@ function AwaitedSheet({ row, shift, onClose }: { row: BoardRow; shift: string; o
     <Sheet title={row.name} message={joinMeta([t(`state.${row.state}`), shift])} onClose={onClose}>
       {row.phone !== '' && (
         <Button label={t('board.call', { phone: row.phone })} icon={Call} onPress={() => call.run()} />
+      )}
+      {row.state !== 'due' && (
+        <Button label={cover('find')} icon={UserAdd} variant="quiet" onPress={findCover} />
       )}
       <Button label={t('entry.title')} icon={Edit2} variant="quiet" onPress={recordArrival} />
     </Sheet>
