@@ -26,6 +26,7 @@ export default defineConfig({
         test: {
           name: 'api',
           include: ['{server/src,dev/server,test}/**/*.test.ts'],
+          exclude: ['**/node_modules', 'test/services'],
           globalSetup: 'test/support/templateDatabase.ts',
         },
       },
