@@ -14,6 +14,8 @@ export interface Location {
   watch(onFix: (fix: Fix) => void, onFailure: (reason: LocationFailure) => void): () => void;
   /** Whether it is allowed and switched on. Asks the person nothing. */
   isUsable(): Promise<boolean>;
+  /** Whether only a rough position is allowed. Asks the person nothing. A browser cannot tell. */
+  isApproximate?(): Promise<boolean>;
   /** Answers at once and asks the person nothing. */
   lastKnown(): Promise<Fix | null>;
 }

@@ -36,6 +36,9 @@ export const attendance = defineTexts({
       'It shows that you are on site, and is not tracked. Allow it in your phone’s settings.',
     'gate.allowLocation.browser':
       'It shows that you are on site, and is not tracked. Allow it in the site settings, beside the page’s address.',
+    'gate.approximate': 'Precise location is off',
+    'gate.allowPrecise':
+      'A rough position cannot show that you are on site. Turn on precise location in your phone’s settings.',
     'gate.locationOff': 'No position',
     'gate.switchOn': 'Switch on location for this device.',
     'gate.selfieNeeded': 'This site needs a selfie',
@@ -187,6 +190,9 @@ export const attendance = defineTexts({
       'Sirve para comprobar que estás en la sede, sin seguirte. Permítela en los ajustes del teléfono.',
     'gate.allowLocation.browser':
       'Sirve para comprobar que estás en la sede, sin seguirte. Permítela en los ajustes del sitio, junto a la dirección de la página.',
+    'gate.approximate': 'La ubicación precisa está desactivada',
+    'gate.allowPrecise':
+      'Una posición aproximada no prueba que estás en la sede. Activa la ubicación precisa en los ajustes del teléfono.',
     'gate.locationOff': 'No hay ubicación',
     'gate.switchOn': 'Activa la ubicación de este dispositivo.',
     'gate.selfieNeeded': 'Esta sede pide un selfi',

@@ -89,3 +89,16 @@ it('gives the last fix with its own time, and none without permission', async ()
   expect(await location.lastKnown()).toBeNull();
   expect(Gps.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
+
+it('tells when only a rough position is allowed, and still reports it, as an SOS needs', async () => {
+  const allow = (accuracy) =>
+    Gps.getForegroundPermissionsAsync.mockResolvedValue({
+      granted: true,
+      [Platform.OS]: { accuracy: Platform.select(accuracy) },
+    });
+  allow({ ios: 'full', android: 'fine' });
+  expect(await location.isApproximate()).toBe(false);
+  allow({ ios: 'reduced', android: 'coarse' });
+  expect(await location.isApproximate()).toBe(true);
+  expect(await watchAndReceive(position({ accuracy: 2000 }))).toMatchObject([{ accuracy_m: 2000 }]);
+});

@@ -64,6 +64,10 @@ export function createLocation(clock: Clock): Location {
     },
     isUsable: async () =>
       (await Gps.getForegroundPermissionsAsync()).granted && Gps.hasServicesEnabledAsync(),
+    async isApproximate() {
+      const { granted, ios, android } = await Gps.getForegroundPermissionsAsync();
+      return granted && (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse');
+    },
     async lastKnown() {
       // It rejects without permission.
       const position = await Gps.getLastKnownPositionAsync().catch(() => null);

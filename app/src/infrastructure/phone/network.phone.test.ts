@@ -2,7 +2,11 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { setImmediate as settle } from 'node:timers/promises';
 import { network } from './network';
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+  NetworkStateType: { UNKNOWN: 'UNKNOWN' },
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 
 const [listener, remove] = [jest.fn(), jest.fn()];
 const change = (state) => addNetworkStateListener.mock.lastCall[0](state);
@@ -14,8 +18,8 @@ it('counts a network with no way to the internet, and an unknown one, as connect
   getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: false });
   network.watch(listener);
   await settle();
-  change({ isConnected: false });
-  change({});
+  change({ isConnected: false, type: 'NONE' });
+  change({ isConnected: false, type: 'UNKNOWN' });
   expect(await heard()).toEqual([true, false, true]);
 });
 

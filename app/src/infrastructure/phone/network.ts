@@ -1,8 +1,17 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import type { Network } from '../../domain/network';
 
-/** Not `isInternetReachable`: the server may be on a building's own network. In doubt, a request finds out. */
-const isConnected = (state: NetworkState) => state.isConnected !== false;
+/**
+ * Not `isInternetReachable`: the server may be on a building's own network. In doubt a request finds out, and Android
+ * calls a kind of link that it doesn't know, such as USB or satellite, disconnected.
+ */
+const isConnected = (state: NetworkState) =>
+  state.isConnected !== false || state.type === NetworkStateType.UNKNOWN;
 
 export const network: Network = {
   watch(listener) {

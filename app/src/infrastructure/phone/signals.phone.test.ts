@@ -5,7 +5,12 @@ import { AppState } from 'react-native';
 import { sounds, vibrate } from './signals';
 
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), release: jest.fn(), seekTo: jest.fn(async () => {}) })),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    release: jest.fn(),
+    seekTo: jest.fn(async () => {}),
+  })),
   setAudioModeAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-haptics', () => ({

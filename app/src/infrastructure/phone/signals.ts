@@ -28,7 +28,7 @@ export const sounds: Sounds = {
     player.loop = true;
     let ringing = true;
     alarmsRinging += 1;
-    const ring = () => tolerate(applyMode().then(() => ringing && player.play()));
+    const ring = () => tolerate(applyMode().finally(() => ringing && player.play()));
     // The system pauses the player for a call, and when the app leaves the screen.
     const onReturn = AppState.addEventListener('change', (state) => state === 'active' && ring());
     ring();

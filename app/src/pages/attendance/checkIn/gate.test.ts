@@ -7,14 +7,31 @@ const annex = { ...tower, id: 'annex', lat: 40.001 };
 const shiftAtAnnex = { site_id: 'annex', starts_at: now, ends_at: '2027-01-12T16:00:00.000Z' };
 const openStay = { id: 'stay', open: true, in_at: '2027-01-11T08:00:00.000Z', out_at: null };
 
-function gate({ type = 'in', state = 'found', camera = 'denied', stays = [openStay], ...fix }) {
+function gate({
+  type = 'in',
+  state = 'found',
+  camera = 'denied',
+  stays = [openStay],
+  isApproximate,
+  ...fix
+}) {
   const position = { state, fix: state === 'found' ? { ...tower, accuracy_m: 10, ...fix } : null };
-  return gateOf({ type, site: tower, position, camera, mine: { stays, shifts: [shiftAtAnnex] }, now }).kind;
+  return gateOf({
+    type,
+    site: tower,
+    position,
+    isApproximate,
+    camera,
+    mine: { stays, shifts: [shiftAtAnnex] },
+    now,
+  }).kind;
 }
 
 test.each([
   [{ state: 'denied' }, 'location_denied'],
   [{ state: 'waiting' }, 'inaccurate'],
+  [{ state: 'waiting', isApproximate: true }, 'location_approximate'],
+  [{ accuracy_m: 2000, isApproximate: true }, 'location_approximate'],
   [{ mocked: true, accuracy_m: 90, lat: 41 }, 'mock_location'],
   [{ accuracy_m: 90, lat: 41 }, 'inaccurate'],
   [{ lat: 41 }, 'outside_geofence'],

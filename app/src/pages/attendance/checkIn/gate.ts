@@ -23,6 +23,7 @@ export type Gate =
         | 'no_site'
         | 'location_denied'
         | 'location_unavailable'
+        | 'location_approximate'
         | 'not_in'
         | 'camera_denied'
         | 'camera_unavailable';
@@ -32,19 +33,21 @@ interface Situation {
   type: 'in' | 'out';
   site: Site | undefined;
   position: LivePosition;
+  isApproximate: boolean;
   camera: Consent | null;
   mine: MyAttendance;
   now: Instant;
 }
 
 /** The server's checks, in the server's order. */
-export function gateOf({ type, site, position, camera, mine, now }: Situation): Gate {
+export function gateOf({ type, site, position, isApproximate, camera, mine, now }: Situation): Gate {
   if (!site) return { kind: type === 'in' || mine.stays.some(({ open }) => open) ? 'no_site' : 'not_in' };
   if (position.state === 'denied' || position.state === 'unavailable')
     return { kind: `location_${position.state}` };
   const { fix } = position;
   const problem = fix && positionProblem(fix, site);
-  if (!fix || problem?.code === 'poor_accuracy') return { kind: 'inaccurate', fix };
+  if (!fix || problem?.code === 'poor_accuracy')
+    return isApproximate ? { kind: 'location_approximate' } : { kind: 'inaccurate', fix };
   if (problem) return { kind: fix.mocked ? 'mock_location' : 'outside_geofence', site, fix, problem };
 
   if (type === 'out') {

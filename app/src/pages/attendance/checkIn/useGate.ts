@@ -12,6 +12,7 @@ import { useSites } from '../../../services/sites';
 import { dutyAt } from '../dutyAt';
 import { gateOf, likeliestSite, shiftAt } from './gate';
 import { useGateWords } from './useGateWords';
+import { useIsApproximate } from './useIsApproximate';
 
 /** Follows the position, and keeps the verdict on checking in or out up to date. */
 export function useGate(type: 'in' | 'out', mine: MyAttendance, { enabled }: { enabled: boolean }) {
@@ -19,6 +20,7 @@ export function useGate(type: 'in' | 'out', mine: MyAttendance, { enabled }: { e
   const [{ site_id }] = useParams<'CheckIn'>();
   const isFocused = useIsFocused();
   const position = useLivePosition({ enabled: enabled && isFocused });
+  const isApproximate = useIsApproximate(position);
   const camera = useConsent(useDevice().camera);
   const now = useNow(SECOND_MS);
   const [hasWaitedLongEnough, setWaitedLongEnough] = useState(false);
@@ -27,7 +29,7 @@ export function useGate(type: 'in' | 'out', mine: MyAttendance, { enabled }: { e
     type === 'out'
       ? byId(mine.stays.find(({ open }) => open)?.site_id)
       : (active.find(({ id }) => id === site_id) ?? likeliestSite(active, position.fix, mine, now));
-  const gate = gateOf({ type, site, position, camera: camera.consent, mine, now });
+  const gate = gateOf({ type, site, position, isApproximate, camera: camera.consent, mine, now });
   if (hasWaitedLongEnough && gate.kind !== 'inaccurate') setWaitedLongEnough(false);
 
   function locateAgain() {
@@ -35,7 +37,7 @@ export function useGate(type: 'in' | 'out', mine: MyAttendance, { enabled }: { e
     position.retry();
   }
   // The last fix before the app was put away says nothing of where the person is now.
-  useOnReturn(() => position.fix && locateAgain());
+  useOnReturn(() => (position.fix || isApproximate) && locateAgain());
 
   const words = useGateWords(gate, { hasWaitedLongEnough, locateAgain, askForCamera: camera.ask });
   const isWaiting = gate.kind === 'inaccurate' && !hasWaitedLongEnough;

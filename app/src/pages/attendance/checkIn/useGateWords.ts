@@ -93,6 +93,8 @@ export function useGateWords(
       );
     case 'location_unavailable':
       return blocked(GpsSlash, t('gate.locationOff'), t('gate.switchOn'), retry(locateAgain));
+    case 'location_approximate':
+      return blocked(GpsSlash, t('gate.approximate'), t('gate.allowPrecise'), settingsOr(locateAgain));
     case 'camera_denied':
       return blocked(
         CameraSlash,
