@@ -1,6 +1,5 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import { columnParsers } from './columnParsers';
 import { DatabaseAway, isConnectionFailure, isOutdatedStatement } from './failures';
 import type { DB } from './schema.generated';
@@ -65,15 +64,15 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     throw new DatabaseAway('A newer instance has changed a table.', { cause: error });
   }
 
-  function query(text: string | Cursor, values: unknown[] = []) {
-    if (typeof text !== 'string') return client.query(text);
+  function query(text: string, values: unknown[] = []) {
     const isNew = values.length > 0 && !names.has(text);
     if (isNew && names.size < MAX_PREPARED_PER_CONNECTION && !text.includes(PLAN_EACH_TIME)) {
       names.set(text, `keyround_${namesGiven++}`);
     }
     return client.query({ name: names.get(text), text, values }).catch(onFailure);
   }
-  return { query: query as PostgresPoolClient['query'], release: (discard) => client.release(discard) };
+  // Kysely asks for a cursor only to stream, which nothing here does.
+  return { query: query as never, release: (discard) => client.release(discard) };
 }
 
 export function createDatabase(pool: pg.Pool): Database {
@@ -85,6 +84,6 @@ export function createDatabase(pool: pg.Pool): Database {
     return prepared;
   }
   return new Kysely({
-    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() }, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
   });
 }
