@@ -5,7 +5,7 @@ import { getAssetFaults } from './assetFaults';
 import { announceRepair } from './events';
 import { incidentPhotos } from './incidentPhotos';
 import { orderRepair } from './orderRepair';
-import { countIncidents, getIncident, getMyIncidents, listIncidents } from './readIncidents';
+import { countIncidents, getIncident, getMyIncidents, getOwnReport, listIncidents } from './readIncidents';
 import { reportIncident } from './reportIncident';
 import { reviewIncident } from './reviewIncident';
 import { verifyRepair } from './verifyRepair';
@@ -16,7 +16,7 @@ export const incidents: Feature = {
     countIncidents,
     getMyIncidents,
     getIncident,
-    reportIncident: writeRecord(reportIncident, getIncident),
+    reportIncident: writeRecord(reportIncident, getOwnReport),
     reviewIncident: writeRecord(reviewIncident, getIncident),
     orderIncidentRepair: writeRecord(orderRepair, getWorkOrder),
     verifyRepair: write(verifyRepair),

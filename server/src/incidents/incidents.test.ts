@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@keyround/core/values/time';
 import { addAsset } from '@keyround/test/support/assets';
 import { addRoute } from '@keyround/test/support/patrols';
 import { addPhoto, photoFile } from '@keyround/test/support/photos';
@@ -182,4 +183,26 @@ test('only the reporter adds photos', async () => {
     { file: await photoFile() },
   );
   expect(await outcome).toBe('404 not_found');
+});
+
+test('a supervisor’s report and photo are kept when they arrive after a move to another site', async () => {
+  const { admin, supervisor, site, addSite } = await building();
+  const stamp = server.stamp();
+  server.clock.advance(HOUR_MS);
+  await admin.call('editUser', { id: supervisor.id, site_ids: [(await addSite()).id] });
+  const { id } = await report(supervisor, site, stamp);
+  await addPhoto(supervisor, 'addIncidentPhoto', { id });
+  expect(await admin.call('getIncident', { id })).toMatchObject({
+    flags: ['received_late', 'left_site'],
+    photos: [{}],
+  });
+  expect(await supervisor.outcome('getIncident', { id })).toBe('404 not_found');
+});
+
+test('a report that names a run still to come does not keep its route from being edited', async () => {
+  const place = await building();
+  const { route } = await addRoute(place, { times: ['03:00'] });
+  const [run] = (await place.guard.call('listRuns')).items;
+  expect((await report(place.guard, place.site, { run_id: run.id })).run_id).toBeNull();
+  expect(await place.admin.outcome('editRoute', { id: route.id, times: [] })).toBe('200');
 });

@@ -10,7 +10,7 @@ import { instantAsText, lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { getSite } from '../sites/readSites';
 import { threadOf } from '../workOrders/faultThread';
-import { filteredIncidents, isOpenDanger, visibleIncidents } from './visibleIncidents';
+import { filteredIncidents, isOpenDanger, ownReports, visibleIncidents } from './visibleIncidents';
 
 const KEPT_OWN_REPORTS = 30;
 const KEPT_OPEN_DANGERS = 100;
@@ -42,7 +42,11 @@ const details = ({ caller }: MemberContext) =>
     )`.as('reviews'),
   ] as const;
 
-const inFull = (ctx: MemberContext) => visibleIncidents(ctx).selectAll().select(names).select(details(ctx));
+const inFull = (ctx: MemberContext, among = visibleIncidents) =>
+  among(ctx).selectAll().select(names).select(details(ctx));
+
+export const getOwnReport = (ctx: MemberContext, { id }: { id: string }) =>
+  inFull(ctx, ownReports).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 export const getIncident = (ctx: MemberContext, { id }: { id: string }) =>
   inFull(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);

@@ -15,12 +15,13 @@ type Report = Received<'reportIncident'>;
 async function runIdAt({ db, caller }: MemberContext, siteId: string, id: string) {
   const run = await db
     .selectFrom('patrol_runs')
-    .select('id')
+    .select(['id', 'started_at'])
     .where(inOrganization(caller, 'patrol_runs'))
     .where('site_id', '=', siteId)
     .where((eb) => eb('id', '=', id).or('client_id', '=', id))
     .executeTakeFirstOrThrow(notFound);
-  return run.id;
+  // Nothing is reported during a run that nobody has started, and replanning must be free to delete it.
+  return run.started_at ? run.id : null;
 }
 
 /** An asset or checkpoint that may have been moved out of reach since the report was made is left out, not refused. */

@@ -12,14 +12,21 @@ export const isOpenIncident = sql<boolean>`incidents.status <> 'closed'`;
 export const isOpenDanger = (caller: Member) =>
   sql<boolean>`(${atOwnSites(caller, 'incidents')} and ${isOpenIncident} and incidents.category <> 'incident')`;
 
+const isOwnReport = (caller: Member) =>
+  sql<boolean>`(${inOrganization(caller, 'incidents')} and incidents.reporter_id = ${caller.id})`;
+
 export function mayReadIncident(caller: Member) {
   if (isManager(caller.role)) return atOwnSites(caller, 'incidents');
-  const own = sql<boolean>`(${inOrganization(caller, 'incidents')} and incidents.reporter_id = ${caller.id})`;
+  const own = isOwnReport(caller);
   return caller.role === 'guard' ? sql<boolean>`(${own} or ${isOpenDanger(caller)})` : own;
 }
 
 export const visibleIncidents = ({ db, caller }: MemberContext) =>
   db.selectFrom('incidents').where(mayReadIncident(caller));
+
+/** For a report and its photos on their way in, since a supervisor may have left the site by then. */
+export const ownReports = ({ db, caller }: MemberContext) =>
+  db.selectFrom('incidents').where(isOwnReport(caller));
 
 /** A count over this equals the list with the same filters. */
 export function filteredIncidents(ctx: MemberContext, filters: IncidentFilters) {
