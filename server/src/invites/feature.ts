@@ -2,7 +2,7 @@ import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { acceptInvite, declineInvite, declineMailedInvite, dropUnansweredInvites } from './answerInvite';
 import { getInvite, getMyOffers, listInvites } from './readInvites';
-import { createInvite, createInvites, resendInvite, revokeInvite } from './sendInvites';
+import { createInvite, createInvites, resendInvite, revokeAdminInvites, revokeInvite } from './sendInvites';
 
 export const invites: Feature = {
   routes: {
@@ -17,5 +17,6 @@ export const invites: Feature = {
     declineInvite: write(declineInvite),
     declineMailedInvite: write(declineMailedInvite),
   },
+  on: { 'user.no_longer_admin': revokeAdminInvites },
   sweeps: { dropUnansweredInvites: { everyMinutes: 60, run: dropUnansweredInvites } },
 };

@@ -127,3 +127,19 @@ test('a batch passes over members and repeats, and goes whole or not at all with
   clock.advance(DAY_MS);
   expect(await ours.admin.outcome('createInvites', { ...terms, emails: some(3) })).toBe('201');
 });
+
+test.each([{ active: false }, { role: 'guard' }])(
+  'no link that an admin sent makes anyone an admin after %o',
+  async (change) => {
+    const { admin, site, add } = await server.organization();
+    const leaver = { admin: await add('admin'), site };
+    const [asAdmin, asGuard] = [await invite(leaver, newEmail(), { role: 'admin' }), await invite(leaver)];
+    const email = newEmail();
+    await leaver.admin.call('editUser', { id: admin.id, email });
+    const newAddress = { token: tokenIn(await mailbox.take(email)) };
+    await admin.call('editUser', { id: leaver.admin.id, ...change });
+    const follow = ({ token }) => visitor.outcome('verifySignIn', { token });
+    for (const link of [asAdmin, newAddress]) expect(await follow(link)).toMatch(/link_not_valid/);
+    expect(await follow(asGuard)).toBe('200');
+  },
+);

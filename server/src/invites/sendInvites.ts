@@ -5,7 +5,7 @@ import { DAY_MS, plusMs } from '@keyround/core/values/time';
 import { randomUUID } from 'node:crypto';
 import { spendInvites } from '../organizations/inviteAllowance';
 import { readOrganization } from '../organizations/readOrganization';
-import type { MemberContext } from '../platform/context';
+import type { Context, MemberContext } from '../platform/context';
 import { isAnyOf, notFound } from '../platform/database/conditions';
 import { newRecordId } from '../platform/http/handler';
 import { queueMail } from '../platform/mail/queue';
@@ -103,4 +103,14 @@ export async function revokeInvite(ctx: MemberContext, { id }: Received<'revokeI
     .executeTakeFirstOrThrow(notFound);
   await announceInvite(ctx, invite);
   return {};
+}
+
+/** Their other invites stand, since a whole team may still be joining by them. */
+export async function revokeAdminInvites(ctx: Context, { userId }: { userId: string }) {
+  const revoked = await ctx.db
+    .deleteFrom('invites')
+    .where((eb) => eb.and({ invited_by: userId, role: 'admin' }))
+    .returning(['org_id', 'id'])
+    .execute();
+  for (const invite of revoked) await announceInvite(ctx, invite);
 }

@@ -86,3 +86,6 @@ export async function redeemAddressChange(ctx: Context, token: string) {
   await announceUser(ctx, change.asked_by, before, { ...before, email });
   return before;
 }
+
+export const withdrawAddressChanges = ({ db }: Context, { userId }: { userId: string }) =>
+  db.deleteFrom('address_changes').where('asked_by', '=', userId).execute();

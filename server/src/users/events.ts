@@ -20,6 +20,8 @@ declare module '../platform/events' {
     'user.deactivated': Handover;
     /** They have another role, or have left a site. */
     'user.moved': Required<Handover>;
+    /** They were an active admin. A link that they sent must not give them that power back. */
+    'user.no_longer_admin': { userId: string };
     /** Follows `user.deactivated`. The `users` row stays, for the work records; what is personal must go. */
     'user.deleted': { orgId: string; userId: string };
     /** Their role, sites or standing changed, or a session of theirs ended: whatever holds the old access must let go. */
@@ -27,6 +29,7 @@ declare module '../platform/events' {
   }
 }
 
+const isActiveAdmin = ({ role, active }: UserRecord) => role === 'admin' && active;
 const accessOf = ({ role, active, site_ids }: UserRecord) => [role, active, site_ids];
 
 /** Tells open screens and the audit log of a change to a member. `before` is null when they join. */
@@ -44,6 +47,8 @@ export async function announceUser<Record extends UserRecord>(
   if ([before?.role, after.role].includes('admin')) await emit(ctx, 'record.changed', atNoSite);
   else if (siteIds.length === 0) await emit(ctx, 'record.changed', { ...atNoSite, managers: ['admin'] });
   await emit(ctx, 'record.audited', { ...record, actorId, label: after.name, before, after });
+  if (before && isActiveAdmin(before) && !isActiveAdmin(after))
+    await emit(ctx, 'user.no_longer_admin', { userId: after.id });
   if (before && !isDeepStrictEqual(accessOf(before), accessOf(after)))
     await emit(ctx, 'user.access_changed', { userId: after.id });
 }

@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
+import { withdrawAddressChanges } from './changeAddress';
 import { deleteMe, deleteUser } from './deleteAccount';
 import { editMe } from './editMe';
 import { editUser } from './editUser';
@@ -17,5 +18,6 @@ export const users: Feature = {
     editUser: writeRecord(editUser, getUser),
     deleteUser: writeRecord(deleteUser, getUser),
   },
+  on: { 'user.no_longer_admin': withdrawAddressChanges },
   constraints: { users_email_key: 'address_taken' },
 };
