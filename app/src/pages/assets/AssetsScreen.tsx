@@ -25,6 +25,7 @@ import { SiteChip } from '../sites/SiteChip';
 import { PrintLabelsSheet } from '../tags/PrintLabelsSheet';
 import { ScanButton } from '../tags/ScanButton';
 import { useListedLabels } from '../tags/useListedLabels';
+import { TransferChip, useImportAction } from '../transfer/offers';
 import { useAssetLooks } from './assetLooks';
 
 export function AssetsScreen() {
@@ -51,6 +52,7 @@ export function AssetsScreen() {
   const filtered = Boolean(q ?? category ?? status);
   const print = mayManage &&
     itemsOf(assets.data).length > 0 && { label: tags('printLabels'), onPress: () => setPrinting(true) };
+  const importAction = useImportAction('assets');
   const create = () => go('NewAsset');
 
   const header = (
@@ -80,6 +82,7 @@ export function AssetsScreen() {
             onPress={() => setFilters({ status: each === status ? undefined : each })}
           />
         ))}
+        <TransferChip kind="assets" />
       </FilterBar>
       {print && !isWide && <Section title={t(filtered ? 'matching' : 'all')} action={print} />}
     </>
@@ -132,6 +135,7 @@ export function AssetsScreen() {
           title: t('empty.title'),
           message: t(mayManage ? 'empty.message' : 'empty.others'),
           action: mayManage && { label: t('empty.action'), onPress: create },
+          otherAction: importAction,
         }}
       />
       {printing && (

@@ -19,6 +19,7 @@ import { useMember } from '../../session/useSession';
 import { SiteChip } from '../sites/SiteChip';
 import { PrintLabelsSheet } from '../tags/PrintLabelsSheet';
 import { useListedLabels } from '../tags/useListedLabels';
+import { TransferChip, useImportAction } from '../transfer/offers';
 import { printedLabel } from './printedLabel';
 
 export function CheckpointsScreen() {
@@ -37,6 +38,7 @@ export function CheckpointsScreen() {
   );
   const mayCreate = can(role, 'routes.manage');
   const mayPrint = isManager(role) && Boolean(checkpoints.data?.length);
+  const importAction = useImportAction('checkpoints');
   const create = () => go('NewCheckpoint');
 
   return (
@@ -67,6 +69,7 @@ export function CheckpointsScreen() {
               selected={Boolean(archived)}
               onPress={() => setFilters({ archived: archived ? undefined : 'true' })}
             />
+            <TransferChip kind="checkpoints" />
           </FilterBar>
         }
         row={({ name, site_id, instruction, nfc_uid }) => ({
@@ -89,6 +92,7 @@ export function CheckpointsScreen() {
           title: t('empty.title'),
           message: t('empty.message'),
           action: mayCreate && { label: t('empty.action'), onPress: create },
+          otherAction: importAction,
         }}
       />
       {printing && (

@@ -4,6 +4,7 @@ import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChoiceChip } from '../../components/list/ChoiceChip';
 import { FilterBar } from '../../components/list/FilterBar';
@@ -19,6 +20,7 @@ import { usePages } from '../../services/useRead';
 import { nameOf } from '../../services/users';
 import { useCan, useMember } from '../../session/useSession';
 import { SiteChip } from '../sites/SiteChip';
+import { TransferChip, useImportAction } from '../transfer/offers';
 import { useSiteNames } from './useSiteNames';
 
 export function PeopleScreen() {
@@ -34,6 +36,7 @@ export function PeopleScreen() {
   const { order, sortable } = useSort(userSorts);
   const people = usePages('listUsers', { q, role, site_id, active: !deactivated, ...order });
   const filtered = Boolean(q ?? role ?? deactivated);
+  const importAction = useImportAction('users');
   const invite = { label: t('invite'), onPress: () => go('Invites') };
 
   return (
@@ -70,14 +73,18 @@ export function PeopleScreen() {
                   onPress={() => setFilters({ deactivated: deactivated ? undefined : 'true' })}
                 />
               )}
+              <TransferChip kind="users" />
             </FilterBar>
             {mayManage && !filtered && people.data?.length === 1 && (
-              <Banner
-                tone="accent"
-                icon={UserAdd}
-                message={t('alone')}
-                action={{ ...invite, label: t('alone.action') }}
-              />
+              <>
+                <Banner
+                  tone="accent"
+                  icon={UserAdd}
+                  message={t('alone')}
+                  action={{ ...invite, label: t('alone.action') }}
+                />
+                {importAction && <Button {...importAction} variant="quiet" compact />}
+              </>
             )}
           </>
         }
