@@ -31,12 +31,13 @@ const shareOf = ({ flex, align }: Pick<Column<never>, 'flex' | 'align'>, index: 
   justifyContent: align === 'right' ? 'flex-end' : 'flex-start',
 });
 
-const SIDE_BAR_AND_GUTTERS_PT = 300;
-const NARROWEST_COLUMN_PT = 105;
+/** The side bar, the gutters, the rows' icons and the status column. */
+const AROUND_COLUMNS_PT = 550;
+const NARROWEST_COLUMN_PT = 80;
 
 /** In less room than this, words would break in the middle, so the list stays cards. The first column counts twice. */
 export function useFitsTable(columns: readonly unknown[] = []) {
-  const needed = SIDE_BAR_AND_GUTTERS_PT + NARROWEST_COLUMN_PT * (columns.length + 1);
+  const needed = AROUND_COLUMNS_PT + NARROWEST_COLUMN_PT * (columns.length + 1);
   return useWindowDimensions().width >= Math.max(WIDE_FROM_PT, needed);
 }
 

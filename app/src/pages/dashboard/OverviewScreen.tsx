@@ -65,12 +65,14 @@ export function OverviewScreen() {
             <Columns aside={sideBySide && <StatusBars figures={figures} />}>
               <RecentWork scope={scope} />
             </Columns>
-            <Button
-              variant="quiet"
-              icon={DocumentText}
-              label={reports('title')}
-              onPress={() => go('Reports', period)}
-            />
+            {!isWide && (
+              <Button
+                variant="quiet"
+                icon={DocumentText}
+                label={reports('title')}
+                onPress={() => go('Reports', period)}
+              />
+            )}
             <SitesCompared scope={scope} />
           </>
         )}

@@ -104,30 +104,32 @@ export function TimesheetsScreen() {
         })}
         {...sortable}
         columns={[
-          { label: common('name'), sortKey: 'name', cell: (sheet) => sheet.name },
+          { label: common('name'), sortKey: 'name', flex: 1.7, cell: (sheet) => sheet.name },
           {
             label: t('scheduled'),
             sortKey: 'scheduled_min',
+            flex: 1.25,
             cell: (sheet) => time(sheet.scheduled_min),
             align: 'right',
           },
           {
             label: t('worked'),
             sortKey: 'worked_min',
+            flex: 1.2,
             cell: (sheet) => time(sheet.worked_min),
             align: 'right',
-            flex: 1.2,
           },
           {
             label: t('outside'),
             sortKey: 'outside_min',
+            flex: 1.1,
             cell: (sheet) => (sheet.outside_min ? time(sheet.outside_min) : null),
             align: 'right',
-            flex: 1.2,
           },
           {
             label: t('unsettled'),
             sortKey: 'unsettled_min',
+            flex: 1.2,
             cell: (sheet) => (sheet.unsettled_min ? time(sheet.unsettled_min) : null),
             align: 'right',
           },
@@ -139,20 +141,20 @@ export function TimesheetsScreen() {
                 ? joinMeta([t('times', { count: sheet.late_count }), time(sheet.late_min)])
                 : null,
             align: 'right',
-            flex: 1.6,
           },
           {
             label: t('absences'),
             sortKey: 'absences',
+            flex: 1.2,
             cell: (sheet) => sheet.absences || null,
             align: 'right',
           },
           {
             label: t('leave'),
             sortKey: 'leave_days',
+            flex: 0.85,
             cell: (sheet) => (sheet.leave_days ? common('days', { count: sheet.leave_days }) : null),
             align: 'right',
-            flex: 0.8,
           },
         ]}
         onOpen={({ user_id }) => go('Timesheet', { user_id, ...filters })}
