@@ -1,5 +1,6 @@
 import { contract } from '@keyround/core/api/contract';
 import { API_PREFIX, fillPath, inputSchema, pathParameters, takesBody } from '@keyround/core/api/endpoint';
+import { nullDropper } from '@keyround/core/api/nullDropper';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -45,7 +46,8 @@ test.each(Object.keys(contract))('%s answers no bad input with a 500', async (na
   const changes = Object.entries(described.properties ?? {}).flatMap(([field, member]) =>
     badValues(member, field).map((value) => ({ [field]: asSent(value) })),
   );
-  const passes = (change) => schema.safeParse({ ...input, ...change }).success;
+  const withoutNulls = nullDropper(endpoint, schema);
+  const passes = (change) => schema.safeParse(withoutNulls({ ...input, ...change })).success;
   const refused = changes.filter((change) => !passes(change));
   const length = Math.min(refused.length, REFUSED_PER_ENDPOINT);
   const [picked] = fc.sample(fc.shuffledSubarray(refused, { minLength: length, maxLength: length }), 1);

@@ -1,6 +1,7 @@
 import type { Multipart, MultipartFile } from '@fastify/multipart';
 import { inputSchema, pathParameters, takesBody, type Endpoint } from '@keyround/core/api/endpoint';
 import { id, line } from '@keyround/core/api/inputs';
+import { nullDropper } from '@keyround/core/api/nullDropper';
 import { Problem } from '@keyround/core/problems/problem';
 import { validate } from '@keyround/core/problems/validation';
 import type { FastifyError, FastifyRequest } from 'fastify';
@@ -47,18 +48,6 @@ function withQuery({ inQuery }: Endpoint, { query }: FastifyRequest, body: unkno
   if (!inQuery) return body;
   const asked = Object.entries(query as object).filter(([field]) => inQuery.includes(field));
   return { ...(body as object), ...Object.fromEntries(asked) };
-}
-
-/** Many clients write null for a field that they leave out. Not in an edit, where null asks to clear it. */
-function nullDropper({ method }: Endpoint, { shape }: z.ZodObject) {
-  const fields = Object.entries<z.ZodType>(method === 'PATCH' ? {} : shape)
-    .filter(([, field]) => field.safeParse(undefined).success && !field.safeParse(null).success)
-    .map(([name]) => name);
-  return (body: unknown) => {
-    const unset = fields.filter((name) => (body as Record<string, unknown> | null)?.[name] === null);
-    if (unset.length === 0) return body;
-    return Object.fromEntries(Object.entries(body as object).filter(([name]) => !unset.includes(name)));
-  };
 }
 
 /** Gives the function that reads and checks a request to this endpoint. */
