@@ -1,5 +1,5 @@
 import { contract } from '@keyround/core/api/contract';
-import { API_PREFIX, fillPath, inputSchema, pathParameters, takesBody } from '@keyround/core/api/endpoint';
+import { API_PREFIX, fillPath, inputSchema, isInQuery, pathParameters } from '@keyround/core/api/endpoint';
 import { nullDropper } from '@keyround/core/api/nullDropper';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -41,10 +41,12 @@ test.each(Object.keys(contract))('%s answers no bad input with a 500', async (na
   const { person, input, file } = await goodCall(name, described);
 
   // A query carries only well-formed text.
-  const asSent = (value) =>
-    takesBody(endpoint) ? value : (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
+  const asSent = (field, value) =>
+    isInQuery(endpoint, field)
+      ? (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed()
+      : value;
   const changes = Object.entries(described.properties ?? {}).flatMap(([field, member]) =>
-    badValues(member, field).map((value) => ({ [field]: asSent(value) })),
+    badValues(member, field).map((value) => ({ [field]: asSent(field, value) })),
   );
   const withoutNulls = nullDropper(endpoint, schema);
   const passes = (change) => schema.safeParse(withoutNulls({ ...input, ...change })).success;
