@@ -27,12 +27,15 @@ export async function getMyPatrols(ctx: MemberContext) {
         sql<boolean>`(select not archived from sites where (org_id, id) = (routes.org_id, routes.site_id))`,
       )
       .orderBy('sort_name')
+      .orderBy('routes.id')
       .execute(),
     // Archived ones too: a run under way may still hold one.
     ctx.db
       .selectFrom('checkpoints')
       .select(['id', 'name', 'qr_value', 'barcode', 'nfc_uid'])
       .where(atOwnSites(ctx.caller, 'checkpoints'))
+      // The same data in another order would have another ETag.
+      .orderBy('id')
       .execute(),
     latestOwnRuns(ctx, KEPT_RUNS),
   ]);
