@@ -11,7 +11,7 @@ import { serverForFile } from '../support/serverForFile';
 import { asText, makeEveryKindOfRecord, replyTo, tokensOf } from './everyKindOfRecord';
 import { kindOf, openPhone, SERVER_NAME } from './storedPhone';
 
-const FIELD_STAFF = ['guard', 'technician'];
+const SENDERS = ['guard', 'technician', 'supervisor'];
 const server = await serverForFile({
   TOKEN_SECRET: 'for this fixture only, and so no secret',
   LOG_LEVEL: 'silent',
@@ -20,7 +20,7 @@ const server = await serverForFile({
 async function queueEveryKindOfWrite(place) {
   const phone = createMemoryPhone();
   const [people, sessions] = [[], {}];
-  for (const role of FIELD_STAFF) {
+  for (const role of SENDERS) {
     const me = await place[role].call('getMe');
     await tokenStore(phone.launch().device.secrets, accountKey(SERVER_NAME, me.id)).write(place[role].tokens);
     sessions[role] = await openPhone(phone, me, { clock: server.clock });
@@ -28,7 +28,7 @@ async function queueEveryKindOfWrite(place) {
   }
   const queued = Object.keys(contract).filter(kindOf);
   for (const name of queued) {
-    const { role, input, file } = await arrangeCall(place, name, FIELD_STAFF);
+    const { role, input, file } = await arrangeCall(place, name, SENDERS);
     await sessions[role].outbox.add(
       name,
       input,
