@@ -26,12 +26,18 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
   const { asset_id, run_id, work_order_id, work_order_status } = incident;
   const opens = (screen: 'Asset' | 'PatrolRun' | 'WorkOrder', id: string | null) =>
     manages && id ? () => go(screen, { id }) : undefined;
+  const status = t(`status.${incident.status}`);
 
   return (
     <SummaryCard
       {...words.row(incident)}
       title={t(`category.${incident.category}`)}
-      meta={[t(`ofSeverity.${incident.severity}`), format.when(incident.at, zone)]}
+      // The pill may tell of the repair, and the lists filter by status.
+      meta={[
+        words.pill(incident).label !== status && status,
+        t(`ofSeverity.${incident.severity}`),
+        format.when(incident.at, zone),
+      ]}
     >
       <Text selectable>{incident.description}</Text>
       <PhotoGrid photos={incident.photos} ownerId={incident.id} />
