@@ -27,7 +27,7 @@ function joined<Type extends ReportType>({ pages }: Pick<InfiniteData<Page<unkno
 /** A report's totals and its rows so far. One period's figures never stand in for another's while it loads. */
 export const useReport = <Type extends ReportType>(type: Type, filters: ReportFilters) =>
   useInfiniteQuery({
-    ...usePageOptions(reportReads[type as ReportType], filters),
+    ...usePageOptions(reportReads[type], filters),
     select: joined<Type>,
     staleTime: 0,
     refetchInterval: MINUTE_MS,
@@ -41,7 +41,7 @@ export async function readWholeReport<Type extends ReportType>(
   maxRows: number,
 ) {
   const read = (cursor?: string) =>
-    api.call(reportReads[type as ReportType], { ...filters, limit: MAX_PAGE_ITEMS, cursor });
+    api.call(reportReads[type], { ...filters, limit: MAX_PAGE_ITEMS, cursor });
   let page = await read();
   if (page.totals && page.totals.rows > maxRows) return page.totals.rows;
   const pages = [page];

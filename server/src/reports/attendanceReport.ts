@@ -5,7 +5,7 @@ import { boardShifts } from '../attendance/board';
 import { leftEarly, shiftState } from '../attendance/conditions';
 import { countAll } from '../dashboard/figures';
 import type { MemberContext } from '../platform/context';
-import { isAnyOf, matching } from '../platform/database/conditions';
+import { matching } from '../platform/database/conditions';
 import { PLAN_EACH_TIME } from '../platform/database/connect';
 import { lookUp } from '../platform/database/lookUp';
 import { atOwnSites, inOrganization } from '../platform/scope';
@@ -75,28 +75,32 @@ function rows({ db, caller, now }: MemberContext, scope: ReportScope) {
 
 export const inMinutes = (ms: number) => Math.round(ms / MINUTE_MS);
 
+/** In milliseconds. */
+export const lengthOfShifts = sql<number>`date_part('epoch', sum(ends_at - starts_at)) * 1000`;
+
+const inScope = ({ caller }: MemberContext, scope: ReportScope, table: string) =>
+  sql<boolean>`${inOrganization(caller, table)} and ${matching({ site_id: scope.sites.map(({ id }) => id) })} and ${datedWithin('date', scope)}`;
+
+export const stayParts = (ctx: MemberContext, scope: ReportScope) =>
+  ctx.db.selectFrom('stay_parts').where(inScope(ctx, scope, 'stay_parts'));
+
 async function totals(ctx: MemberContext, scope: ReportScope) {
-  const { db, caller, now } = ctx;
-  const siteIds = scope.sites.map(({ id }) => id);
-  const inScope = (table: string) =>
-    sql<boolean>`${inOrganization(caller, table)} and ${isAnyOf('site_id', siteIds)} and ${datedWithin('date', scope)}`;
+  const unscheduled = sql<number>`(
+    select count(*) from stays where ${inScope(ctx, scope, 'stays')} and roster_entry_id is null and not cancelled
+  )`;
   const [shifts, time] = await Promise.all([
     boardShifts(ctx, scope)
       .modifyFront(sql.raw(PLAN_EACH_TIME))
-      .select([shiftState(now).as('state'), leftEarly.as('left_early'), countAll.as('count')])
-      .select(sql<number>`date_part('epoch', sum(ends_at - starts_at)) * 1000`.as('length_ms'))
+      .select([shiftState(ctx.now).as('state'), leftEarly.as('left_early')])
+      .select([countAll.as('count'), lengthOfShifts.as('length_ms')])
       .groupBy(['state', 'left_early'])
       .execute(),
-    db
-      .selectFrom('stay_parts')
+    stayParts(ctx, scope)
       .select([
         sql<number>`coalesce(sum(inside_ms + outside_ms), 0)::bigint`.as('worked_ms'),
         sql<number>`coalesce(sum(unsettled_ms), 0)::bigint`.as('unsettled_ms'),
-        sql<number>`(select count(*) from stays where ${inScope('stays')} and roster_entry_id is null and not cancelled)`.as(
-          'unscheduled',
-        ),
+        unscheduled.as('unscheduled'),
       ])
-      .where(inScope('stay_parts'))
       .executeTakeFirstOrThrow(),
   ]);
   const scheduledMs = shifts.reduce((sum, each) => sum + (each.state === 'on_leave' ? 0 : each.length_ms), 0);

@@ -8,7 +8,7 @@ import { getDashboard } from '../dashboard/readDashboard';
 import { groupedBy, readTogether } from '../dashboard/readTogether';
 import type { MemberContext } from '../platform/context';
 import { filteredRequests } from '../requests/visibleRequests';
-import { inMinutes } from './attendanceReport';
+import { inMinutes, lengthOfShifts, stayParts } from './attendanceReport';
 import { ordersDoneIn } from './costReport';
 import { countIn } from './counting';
 import { incidentTotals } from './incidentReport';
@@ -20,34 +20,44 @@ const STARS = [1, 2, 3, 4, 5];
 const minutesUntil = (column: string) =>
   sql<number | null>`avg(date_part('epoch', ${sql.ref(column)} - created_at)) / 60`;
 
-/** A shift that is still to come, or under way, is no shortfall. */
-const coverage = (ctx: MemberContext, scope: ReportScope) =>
+// Only shifts that have ended count: one that is still to come, or under way, is no shortfall.
+
+const rosteredTime = (ctx: MemberContext, scope: ReportScope) =>
   boardShifts(ctx, scope)
     .where('ends_at', '<=', ctx.now)
     .where(shiftState(ctx.now), '<>', 'on_leave')
-    .select([
-      sql<number>`date_part('epoch', sum(ends_at - starts_at)) * 1000`.as('rostered_ms'),
-      sql<number>`coalesce(sum((
-        select sum(inside_ms) from stay_parts where org_id = roster_entries.org_id and roster_entry_id = roster_entries.id
-      )), 0)`.as('covered_ms'),
-    ]);
+    .select(lengthOfShifts.as('ms'));
 
-const hoursOf = (spans: ({ covered_ms: number; rostered_ms: number } | undefined)[]) => ({
-  covered_min: inMinutes(spans.reduce((sum, span) => sum + (span?.covered_ms ?? 0), 0)),
-  rostered_min: inMinutes(spans.reduce((sum, span) => sum + (span?.rostered_ms ?? 0), 0)),
-});
+function coveredTime(ctx: MemberContext, scope: ReportScope) {
+  const unended = boardShifts(ctx, scope)
+    .select('id')
+    // Implied by the next, and for an index.
+    .where('today_until', '>', ctx.now)
+    .where('ends_at', '>', ctx.now);
+  return stayParts(ctx, scope)
+    .where('roster_entry_id', 'is not', null)
+    .where('roster_entry_id', 'not in', unended)
+    .select(sql<number>`sum(inside_ms)`.as('ms'));
+}
+
+const minutesIn = (...spans: ({ ms: number } | undefined)[]) =>
+  inMinutes(spans.reduce((sum, span) => sum + (span?.ms ?? 0), 0));
 
 async function overTime(ctx: MemberContext, scope: ReportScope, spans: DateRange[]) {
   const span = sql`width_bucket(date, ${spans.map(({ from }) => from)}::date[]) - 1`;
-  const { shifts, runs } = await readTogether(ctx, {
-    shifts: groupedBy(span, coverage(ctx, scope)),
+  const { rostered, covered, runs } = await readTogether(ctx, {
+    rostered: groupedBy(span, rosteredTime(ctx, scope)),
+    covered: groupedBy(span, coveredTime(ctx, scope)),
     runs: groupedBy(span, scheduledRuns(ctx, scope)),
   });
   return {
-    hours: hoursOf(Object.values(shifts)),
+    hours: {
+      covered_min: minutesIn(...Object.values(covered)),
+      rostered_min: minutesIn(...Object.values(rostered)),
+    },
     spans: spans.map((range, index) => ({
       ...range,
-      hours: hoursOf([shifts[index]]),
+      hours: { covered_min: minutesIn(covered[index]), rostered_min: minutesIn(rostered[index]) },
       patrol_runs: runs[index] ?? { completed: 0, due: 0 },
     })),
   };

@@ -30,7 +30,7 @@ export function ExportButtons<Type extends ReportType>(report: ReportProps<Type>
 
   const csv = useAction(() =>
     download(
-      reportReads[type as ReportType],
+      reportReads[type],
       { ...filters, format: 'csv' },
       { name: `${type}-${filters.from}-${filters.to}.csv`, mimeType: 'text/csv' },
     ),

@@ -25,7 +25,7 @@ export function TableReport<Type extends ReportType>({ type, layout, filters, to
       row={layout.card}
       columns={layout.columns.filter((column) => !column.paperOnly)}
       onOpen={layout.open}
-      empty={{ icon: DocumentText, title: t('empty.title'), message: t(`empty.${type as ReportType}`) }}
+      empty={{ icon: DocumentText, title: t('empty.title'), message: t(`empty.${type}`) }}
     />
   );
 }
