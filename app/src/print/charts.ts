@@ -15,8 +15,8 @@ const FIGURE_LINE_PT = 22;
 const LINE_PT = 11;
 const TITLE_PT = 20;
 const BAR_ROW_PT = 14;
-const PLOT_PT = 56;
-const MAX_COLUMN_PT = 56;
+const PLOT_PT = 46;
+const MAX_COLUMN_PT = 32;
 const LETTERS_PT = 8;
 
 export const chartStyles = `
@@ -52,11 +52,12 @@ export const figureTiles =
         note: note ? wrapText(note, roomPt, { sizePt: LETTERS_PT }) : [],
       }));
       const lines = Math.max(...tiles.map(({ label, note }) => label.length + note.length));
+      const sizePt = Math.min(FIGURE_SIZE_PT, ...row.map(({ value }) => roomPt / (value.length * DIGIT_EMS)));
       const abovePt = index === 0 ? 0 : GAP_PT;
       const heightPt = abovePt + 2 * TILE_PADDING_PT + FIGURE_LINE_PT + lines * LINE_PT;
       const drawn = tiles.map(
         ({ value, label, note }) =>
-          markup`<div class="tile"><div class="figure" style="font-size: ${Math.min(FIGURE_SIZE_PT, roomPt / (value.length * DIGIT_EMS))}pt">${value}</div><b>${label.join('\n')}</b><div class="quiet">${note.join('\n')}</div></div>`,
+          markup`<div class="tile"><div class="figure" style="font-size: ${sizePt}pt">${value}</div><b>${label.join('\n')}</b><div class="quiet">${note.join('\n')}</div></div>`,
       );
       return {
         heightPt,

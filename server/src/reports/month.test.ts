@@ -230,6 +230,15 @@ test('the service report holds no names, nobody’s own words and no money, as J
   );
 });
 
+test('a shift that is still under way is no shortfall in the hours covered', async () => {
+  server.clock.set(siteTime('03-01 05:00'));
+  const { totals } = await admin.call('getServiceReport', { ...FEBRUARY, site_id: site.id });
+  expect(totals.hours).toEqual({
+    covered_min: minutes.insideShifts - 460,
+    rostered_min: minutes.rostered - 480,
+  });
+});
+
 describe.each(Object.values(reportReads))('%s', (name) => {
   const period = { ...FEBRUARY, site_id: site.id };
 

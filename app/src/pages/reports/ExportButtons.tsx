@@ -15,7 +15,7 @@ import { useIsWide } from '../../theme/useIsWide';
 import type { ReportProps } from './layouts/layout';
 import { useReportPrintout } from './useReportPrintout';
 
-/** About a hundred pages. */
+/** Some eighty pages. */
 const MAX_PDF_ROWS = 2000;
 
 export function ExportButtons<Type extends ReportType>(report: ReportProps<Type>) {

@@ -5,10 +5,10 @@ import { space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
 import type { Figure } from './layouts/layout';
 
-type Props = { figures: Figure[]; wideColumns?: number };
+type Props = { figures: Figure[]; wideColumns: number };
 
 /** A report's totals, in one card. */
-export function Figures({ figures, wideColumns = figures.length }: Props) {
+export function Figures({ figures, wideColumns }: Props) {
   const across = useIsWide() ? wideColumns : 2;
   return (
     <Card style={styles.card}>
