@@ -19,6 +19,8 @@ export interface ReportData<Type extends ReportType> {
   items: ReportRow<Type>[];
 }
 
+export const endpointOf = (type: ReportType) => reportReads[type];
+
 function joined<Type extends ReportType>({ pages }: Pick<InfiniteData<Page<unknown>>, 'pages'>) {
   const { totals } = pages[0] as Partial<ReportData<Type>>;
   return { totals, items: pages.flatMap((page) => page.items) } as ReportData<Type>;
@@ -27,7 +29,7 @@ function joined<Type extends ReportType>({ pages }: Pick<InfiniteData<Page<unkno
 /** A report's totals and its rows so far. One period's figures never stand in for another's while it loads. */
 export const useReport = <Type extends ReportType>(type: Type, filters: ReportFilters) =>
   useInfiniteQuery({
-    ...usePageOptions(reportReads[type], filters),
+    ...usePageOptions(endpointOf(type), filters),
     select: joined<Type>,
     staleTime: 0,
     refetchInterval: MINUTE_MS,
@@ -40,8 +42,7 @@ export async function readWholeReport<Type extends ReportType>(
   filters: ReportFilters,
   maxRows: number,
 ) {
-  const read = (cursor?: string) =>
-    api.call(reportReads[type], { ...filters, limit: MAX_PAGE_ITEMS, cursor });
+  const read = (cursor?: string) => api.call(endpointOf(type), { ...filters, limit: MAX_PAGE_ITEMS, cursor });
   let page = await read();
   if (page.totals && page.totals.rows > maxRows) return page.totals.rows;
   const pages = [page];

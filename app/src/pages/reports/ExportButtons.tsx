@@ -1,4 +1,4 @@
-import { reportReads, type ReportType } from '@keyround/core/reports/contract';
+import type { ReportType } from '@keyround/core/reports/contract';
 import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
 import { Button } from '../../components/Button';
@@ -7,7 +7,7 @@ import { useDevice } from '../../domain/device';
 import { confirm } from '../../feedback/confirm';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { readWholeReport } from '../../services/reports';
+import { endpointOf, readWholeReport } from '../../services/reports';
 import { useDownload } from '../../services/useDownload';
 import { useAction } from '../../services/useWrite';
 import { useSession } from '../../session/useSession';
@@ -30,7 +30,7 @@ export function ExportButtons<Type extends ReportType>(report: ReportProps<Type>
 
   const csv = useAction(() =>
     download(
-      reportReads[type],
+      endpointOf(type),
       { ...filters, format: 'csv' },
       { name: `${type}-${filters.from}-${filters.to}.csv`, mimeType: 'text/csv' },
     ),
