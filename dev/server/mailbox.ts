@@ -1,7 +1,7 @@
 import { simpleParser } from 'mailparser';
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string;
@@ -13,11 +13,12 @@ export interface ReceivedMail {
 const WAIT_FOR_MAIL_MS = 30_000;
 
 /** An SMTP server on loopback that keeps what it is sent and passes nothing on. */
-export async function startMailbox(port = 0) {
+export async function startMailbox(port = 0, options: SMTPServerOptions = {}) {
   const mails: ReceivedMail[] = [];
   const taken = new WeakSet<ReceivedMail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
   const smtp = new SMTPServer({
+    ...options,
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,

@@ -54,7 +54,7 @@ function dumpDatabase() {
   return execFileSync('pg_dump', [...options, server.settings.DATABASE_URL], {
     encoding: 'utf8',
     maxBuffer: Infinity,
-  }).replace(/^(--.*|\\(un)?restrict .*|SET transaction_timeout .*|)\n/gm, '');
+  }).replace(/^( *--.*|\\(un)?restrict .*|SET transaction_timeout .*|)\n/gm, '');
 }
 
 test('records what this version stores', { timeout: 300_000 }, async () => {

@@ -1,23 +1,16 @@
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
+import { startMailbox } from '@keyround/dev/server/mailbox';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { describeError } from '../logging';
 import { NoSuchRecipient, smtpMailer, transportOptions } from './mailer';
 import { mailDelivery } from './queue';
 
 async function failureOfSending(responseCode, text) {
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
+  const mailbox = await startMailbox(0, {
     onRcptTo: ({ address }, _session, done) =>
       done(Object.assign(new Error(`${text} <${address}>`), { responseCode })),
   });
-  await once(smtp.on('error', () => {}).listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void smtp.close());
-  const mailer = smtpMailer({
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    MAIL_FROM: 'k@example.com',
-  });
+  onTestFinished(mailbox.stop);
+  const mailer = smtpMailer({ SMTP_URL: mailbox.url, MAIL_FROM: 'k@example.com' });
   return mailer
     .send({ to: 'ana@example.com', subject: 'Hello', text: 'Hello', html: 'Hello' })
     .catch((error) => error);
