@@ -2,9 +2,14 @@ import type { RosterEntry } from '@keyround/core/roster/records';
 import type { Language, Translated } from '@keyround/core/values/language';
 import type { Instant } from '@keyround/core/values/time';
 import type { Context } from '../platform/context';
+import { remembered } from '../platform/remembered';
 
 const locales: Translated = { en: 'en-GB', es: 'es' };
 const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+const styles = {
+  time: TIME,
+  dayAndTime: { weekday: 'short', day: 'numeric', month: 'short', ...TIME },
+} as const;
 
 /** A notice is stored in every language, since its reader may change theirs. */
 export const inEachLanguage = (spell: (language: Language) => string): Translated => ({
@@ -12,15 +17,19 @@ export const inEachLanguage = (spell: (language: Language) => string): Translate
   es: spell('es'),
 });
 
-const spellMoment = (at: Instant, options: Intl.DateTimeFormatOptions) =>
-  inEachLanguage((language) => new Date(at).toLocaleString(locales[language], options));
+const formatFor = remembered(
+  (language: Language, style: keyof typeof styles, timeZone: string) =>
+    new Intl.DateTimeFormat(locales[language], { ...styles[style], timeZone }),
+);
+
+const spellAs = (style: keyof typeof styles) => (at: Instant, timeZone: string) =>
+  inEachLanguage((language) => formatFor(language, style, timeZone).format(new Date(at)));
 
 /** 02:00 */
-export const spellTime = (at: Instant, timeZone: string) => spellMoment(at, { ...TIME, timeZone });
+export const spellTime = spellAs('time');
 
 /** Tue 12 Jan, 02:00 */
-export const spellInstant = (at: Instant, timeZone: string) =>
-  spellMoment(at, { weekday: 'short', day: 'numeric', month: 'short', ...TIME, timeZone });
+export const spellInstant = spellAs('dayAndTime');
 
 type Shift = Pick<RosterEntry, 'name' | 'starts_at' | 'ends_at'>;
 

@@ -1,13 +1,14 @@
 import { plusDays, plusMs, type CalendarDate, type Instant, type WallTime } from '@keyround/core/values/time';
 import { Temporal } from 'temporal-polyfill';
+import { remembered } from './remembered';
 
 /** A time that the clocks skip moves forward, and one that they repeat is its first occurrence. */
-export function instantAt(date: CalendarDate, time: WallTime, timeZone: string): Instant {
+export const instantAt = remembered((date: CalendarDate, time: WallTime, timeZone: string): Instant => {
   const zoned = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone, {
     disambiguation: 'compatible',
   });
   return new Date(zoned.epochMilliseconds).toISOString();
-}
+});
 
 export const dateAt = (instant: Instant, timeZone: string): CalendarDate =>
   Temporal.Instant.from(instant).toZonedDateTimeISO(timeZone).toPlainDate().toString();

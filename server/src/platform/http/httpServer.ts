@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { contract } from '@keyround/core/api/contract';
 import { API_PREFIX } from '@keyround/core/api/endpoint';
@@ -45,11 +44,11 @@ export async function serveApi(http: FastifyInstance, settings: Settings, option
   const constraints = options.features.flatMap((feature) => Object.entries(feature.constraints ?? {}));
   http.setErrorHandler(refuser(Object.fromEntries(constraints)));
   allowEmptyJson(http);
+  const secure = securityHeaders(settings);
   http.addHook('onRequest', (request, response, done) => {
     response.header('x-request-id', request.id);
-    done();
+    secure(request.raw, response.raw, () => done());
   });
-  await http.register(helmet, securityHeaders(settings));
   await http.register(multipart, { limits: { parts: MAX_FORM_PARTS, files: 2, fieldSize: MAX_BODY_BYTES } });
 
   http.get('/healthz', async () => {

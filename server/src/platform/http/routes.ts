@@ -4,6 +4,7 @@ import { instant } from '@keyround/core/api/inputs';
 import { languageOf } from '@keyround/core/values/language';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
+import { z } from 'zod';
 import type { Account, RequestContext } from '../context';
 import { transact } from '../database/transact';
 import { createAdmission, type RouteOptions } from './admission';
@@ -61,6 +62,7 @@ function addRoute(
   >[];
   if (!handler || second) throw new Error(`Exactly one feature must handle ${name}.`);
   const readInput = inputReader(endpoint);
+  let compiledReply: z.ZodType | undefined;
 
   http.route({
     method: endpoint.method,
@@ -82,8 +84,9 @@ function addRoute(
           .headers({ 'content-type': endpoint.download, ...answer.headers })
           .send(answer.content);
       }
+      compiledReply ??= z.compile(endpoint.reply);
       // Parsing drops every column that the contract does not name.
-      return response.code(isNew ? (endpoint.status ?? 200) : 200).send(endpoint.reply.parse(answer));
+      return response.code(isNew ? (endpoint.status ?? 200) : 200).send(compiledReply.parse(answer));
     },
   });
 }

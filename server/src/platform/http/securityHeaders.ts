@@ -1,4 +1,4 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 const GOOGLE_MAPS_HOSTS = [
@@ -8,9 +8,10 @@ const GOOGLE_MAPS_HOSTS = [
   'https://*.googleusercontent.com',
 ];
 
-export function securityHeaders(settings: Settings): FastifyHelmetOptions {
+/** Helmet itself, because Fastify's plugin for it works out the whole policy again for every request. */
+export function securityHeaders(settings: Settings) {
   const maps = settings.GOOGLE_MAPS_KEY ? GOOGLE_MAPS_HOSTS : [];
-  return {
+  return helmet({
     // A Maps key is restricted by the origin that uses it.
     referrerPolicy: { policy: 'strict-origin' },
     contentSecurityPolicy: {
@@ -30,5 +31,5 @@ export function securityHeaders(settings: Settings): FastifyHelmetOptions {
         frameAncestors: ["'none'"],
       },
     },
-  };
+  });
 }
