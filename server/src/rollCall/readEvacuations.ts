@@ -18,7 +18,7 @@ export const visibleEvacuations = ({ db, caller }: MemberContext) =>
     ])
     .where(atOwnSites(caller, 'evacuations'));
 
-/** Until it ends, its roll gains whoever turns out to be inside, and loses nobody. */
+/** Until it ends, its stored roll is joined by whoever turns out to be inside. */
 async function withPeople({ db, now }: Context, evacuation: Omit<Evacuation, 'people'> & Place) {
   const { org_id, id, site_id, started_at, ended_at } = evacuation;
   const stored = sql`(select * from evacuees where org_id = ${org_id} and evacuation_id = ${id})`;

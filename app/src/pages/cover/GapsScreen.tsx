@@ -55,7 +55,7 @@ export function GapsScreen() {
         row={(gap) => ({
           title: gap.user_name,
           avatar: gap.user_name,
-          meta: [words.when(gap), gap.shift_name, nameOf(gap.site_id)],
+          meta: [words.when(gap), gap.shift_name, !chosen && nameOf(gap.site_id)],
           pill: words.pill(gap),
         })}
         columns={[
