@@ -10,7 +10,6 @@ import { useMe } from '../../session/useSession';
 import { PersonCard } from '../rollCall/PersonCard';
 import { useRollWords } from '../rollCall/useRollWords';
 
-/** More would push Acknowledge out of sight. */
 const MAX_LISTED_UNASKED = 2;
 
 /** The job that the sender was on, and who is near enough to help. */

@@ -58,8 +58,8 @@ export function Takeover({ alert, control }: Props) {
             aside={
               <>
                 <CallSender sender={alert.sender} />
+                {isWide && actions}
                 <OthersOnSite key={alert.id} alert={alert} />
-                {isWide && <View style={styles.asideFoot}>{actions}</View>}
               </>
             }
           >
@@ -137,6 +137,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   body: { gap: space.gap, paddingTop: space.section, paddingBottom: space.gap },
   centred: { flexGrow: 1, justifyContent: 'center' },
-  asideFoot: { marginTop: 'auto' },
   switch: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginBottom: space.tight },
 }));
