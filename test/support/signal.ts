@@ -22,15 +22,20 @@ export function watchTraffic(context) {
   traffic.set(context, seen);
 }
 
-/** Cuts the device off, once the app and what it keeps for a shift are stored on it. */
-export async function loseSignal(page) {
+/** Waits until the app has asked the server nothing for so long. */
+export async function whenQuiet(page, quietMs) {
   const seen = traffic.get(page.context());
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  await page.getByRole('main').or(page.getByRole('dialog')).first().waitFor();
   seen.lastMs = performance.now();
   await expect
-    .poll(() => seen.inTheAir.size === 0 && performance.now() - seen.lastMs > QUIET_MS, { intervals: [100] })
+    .poll(() => seen.inTheAir.size === 0 && performance.now() - seen.lastMs > quietMs, { intervals: [30] })
     .toBe(true);
+}
+
+/** Cuts the device off, once the app and what it keeps for a shift are stored on it. */
+export async function loseSignal(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.getByRole('main').or(page.getByRole('dialog')).first().waitFor();
+  await whenQuiet(page, QUIET_MS);
   await page.context().setOffline(true);
 }
 
