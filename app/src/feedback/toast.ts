@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { explainFailure } from '../api/failure';
 import { currentLanguage } from '../i18n/i18n';
 import type { Tone } from '../theme/palette';
@@ -7,13 +7,25 @@ import type { Tone } from '../theme/palette';
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
 
+let current: ToastShowParams | null = null;
+
+/** Shows it in the newest `ToastHost`. */
+export function showCurrentToast() {
+  if (current) Toast.show({ ...current, ...(Keyboard.isVisible() && { position: 'top' }) });
+}
+
 function show(tone: Tone, message: string) {
-  Toast.show({
+  const note: ToastShowParams = {
     type: 'note',
     text1: message,
     props: { tone },
     visibilityTime: tone === 'good' ? BRIEF_MS : LONG_MS,
-  });
+    onHide() {
+      if (current === note) current = null;
+    },
+  };
+  current = note;
+  showCurrentToast();
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -2,6 +2,7 @@ import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastHost } from '../../feedback/ToastHost';
 import { useTexts } from '../../i18n/useTexts';
 import { height, radius, space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
@@ -83,6 +84,7 @@ export function SheetFrame({ title, message, onClose, scroll = true, footer, chi
         <View style={[styles.corner, { top: headerTop }]}>
           <ForemostControl />
         </View>
+        <ToastHost position="top" />
       </ModalRoot>
     </Modal>
   );
