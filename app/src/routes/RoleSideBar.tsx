@@ -10,8 +10,10 @@ type Props = { current: ScreenName | undefined };
 /** It stands beside the whole stack, so it stays while a record is open, and marks that record's list. */
 export function RoleSideBar({ current }: Props) {
   const { tabs, more, profile } = useMenu();
-  const items = [...tabs.flatMap(({ members }) => members), ...more];
-  const keys = [...items, profile].map(({ key }) => key);
+  const byTab = tabs.map(({ members }) => members);
+  // Only a manager's menu is long enough to need dividing.
+  const groups = more.length > 0 ? [...byTab, more] : [byTab.flat()];
+  const keys = [...groups.flat(), profile].map(({ key }) => key);
   const selected = !current || keys.includes(current) ? current : listFor(screens[current].path, keys);
-  return <SideBar items={items} profile={profile} selected={selected} onSelect={goTo} />;
+  return <SideBar groups={groups} profile={profile} selected={selected} onSelect={goTo} />;
 }

@@ -30,7 +30,7 @@ const managerTabs: Tab[] = [
 ];
 
 export const menus: Record<Role, RoleMenu> = {
-  admin: { tabs: managerTabs, more: ['Reports', 'Sites', 'Organization', 'Audit'] },
+  admin: { tabs: managerTabs, more: ['Reports', 'Sites'] },
   supervisor: { tabs: managerTabs, more: ['Reports'] },
   technician: {
     tabs: [

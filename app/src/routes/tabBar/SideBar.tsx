@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { Fragment } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, nameWithBadge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -11,10 +12,14 @@ import { height, radius, space } from '../../theme/measures';
 import { makeStyles } from '../../theme/useTheme';
 import type { BarProps, Destination } from './destination';
 
+type Props<Key extends string> = Omit<BarProps<Key>, 'items'> & { groups: Destination<Key>[][] };
 type EntryProps = { item: Destination; role: 'tab' | 'button'; current: boolean; onPress: () => void };
 
+/** In a short browser window the entries tighten before they scroll, since a mouse needs less room than a thumb. */
+const SHORTEST_ENTRY_PT = Platform.OS === 'web' ? 30 : height.touch;
+
 /** Stands at the left of the screens, in a row with them. */
-export function SideBar<Key extends string>({ items, profile, selected, onSelect }: BarProps<Key>) {
+export function SideBar<Key extends string>({ groups, profile, selected, onSelect }: Props<Key>) {
   const styles = useStyles();
   const t = useTexts('common');
   const insets = useSafeAreaInsets();
@@ -42,9 +47,14 @@ export function SideBar<Key extends string>({ items, profile, selected, onSelect
             {t('appName')}
           </Text>
         </View>
-        <ScrollView>
-          <View role="tablist" aria-orientation="vertical" style={styles.entries}>
-            {items.map((item) => entryOf(item, 'tab'))}
+        <ScrollView contentContainerStyle={styles.grow}>
+          <View role="tablist" aria-orientation="vertical" style={[styles.entries, styles.grow]}>
+            {groups.map((items, index) => (
+              <Fragment key={index}>
+                {index > 0 && <View style={styles.divider} />}
+                {items.map((item) => entryOf(item, 'tab'))}
+              </Fragment>
+            ))}
           </View>
         </ScrollView>
         <View style={[styles.entries, styles.foot]}>{entryOf(profile, 'button')}</View>
@@ -90,9 +100,18 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: space.small,
   },
   entries: { paddingHorizontal: space.gap, paddingVertical: space.small },
+  grow: { flexGrow: 1 },
+  divider: {
+    height: 1,
+    marginVertical: space.tight,
+    marginHorizontal: 14,
+    backgroundColor: colors.onMainWash,
+  },
   foot: { borderTopWidth: 1, borderTopColor: colors.onMainWash },
   entry: {
-    minHeight: height.touch,
+    flexGrow: 1,
+    minHeight: SHORTEST_ENTRY_PT,
+    maxHeight: height.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gap,
