@@ -15,10 +15,20 @@ import { movedBy, sampleRoutes, type SampleRoute } from './patrolRoutes';
 import { SAMPLE_DAYS, type Sample } from './sample';
 
 const DENSE_DAYS = 14;
+const BUSY_DAYS = 3;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const PICTURE = new URL('../../device/pictures/plant-room.jpg', import.meta.url);
 
 type Mishap = 'missed' | 'late' | 'out of order' | 'locked out' | 'from afar' | 'no GPS';
+
+interface Duty {
+  route: SampleRoute;
+  by: Person;
+  times: WallTime[];
+  /** More rounds, in the last few days only. */
+  added: WallTime[];
+  mishaps: Record<number, Mishap>;
+}
 
 /** The relief guard walks the rounds of one who is not checked in. */
 async function guardOnDuty({ stage, reliefGuard }: Sample, site_id: string, usual: Person) {
@@ -97,27 +107,45 @@ function everyFourHours({ now, tower }: Sample): WallTime[] {
 export async function samplePatrols(sample: Sample) {
   const { admin, stage, guard, nightGuard, yardGuard } = sample;
   const { perimeter, plant, fence } = await sampleRoutes(sample);
-  const duties: { route: SampleRoute; by: Person; times: WallTime[]; mishaps: Record<number, Mishap> }[] = [
+  const duties: Duty[] = [
     {
       route: perimeter,
       by: nightGuard,
       times: ['23:00', '03:00'],
+      added: ['07:00', '11:00'],
       mishaps: { 2: 'out of order', 5: 'missed', 9: 'late', 42: 'late' },
     },
-    { route: plant, by: guard, times: ['16:00'], mishaps: { 3: 'locked out', 8: 'no GPS', 63: 'missed' } },
-    { route: fence, by: yardGuard, times: ['13:00'], mishaps: { 1: 'from afar', 6: 'late', 11: 'missed' } },
+    {
+      route: plant,
+      by: guard,
+      times: ['16:00'],
+      added: ['09:00', '20:00'],
+      mishaps: { 3: 'locked out', 8: 'no GPS', 63: 'missed' },
+    },
+    {
+      route: fence,
+      by: yardGuard,
+      times: ['13:00'],
+      added: ['10:00', '17:00'],
+      mishaps: { 1: 'from afar', 6: 'late', 11: 'missed' },
+    },
   ];
 
   // The rounds were weekly until two weeks ago.
   const weekday = new Date(sample.day(0)).getUTCDay() || 7;
-  for (const { route, by, times, mishaps } of duties) {
+  for (const { route, by, times, added, mishaps } of duties) {
+    const lately = [...times, ...added];
     await admin.call('editRoute', { id: route.id, times: times.slice(0, 1), weekdays: [weekday] });
     sample.at(sample.timeOn(-DENSE_DAYS, '00:00'), () =>
       admin.call('editRoute', { id: route.id, times, weekdays: everyWeekday }),
     );
+    sample.at(sample.timeOn(-BUSY_DAYS, '00:00'), () =>
+      admin.call('editRoute', { id: route.id, times: lately }),
+    );
     for (let daysAgo = SAMPLE_DAYS; daysAgo >= 0; daysAgo -= daysAgo > DENSE_DAYS ? 7 : 1) {
       sample.at(sample.timeOn(-daysAgo, '00:00'), () => stage.sweep('planRuns'));
-      (daysAgo > DENSE_DAYS ? times.slice(0, 1) : times).forEach((time, index) => {
+      const daily = daysAgo > BUSY_DAYS ? times : lately;
+      (daysAgo > DENSE_DAYS ? times.slice(0, 1) : daily).forEach((time, index) => {
         const mishap = index === 0 ? mishaps[daysAgo] : undefined;
         bookRound(sample, route, by, sample.timeOn(-daysAgo, time), daysAgo * 2 + index, mishap);
       });
