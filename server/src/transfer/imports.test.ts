@@ -1,9 +1,11 @@
 import { Actor } from '@keyround/dev/server/actor';
 import { tokenIn } from '@keyround/dev/server/mailbox';
 import { addAsset } from '@keyround/test/support/assets';
+import { listenAs } from '@keyround/test/support/liveSocket';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { faultsIn, fileOf, importFile, workbookBytes } from '@keyround/test/support/spreadsheets';
 import { newEmail } from '@keyround/test/support/testServer';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
@@ -118,6 +120,39 @@ describe('assets', () => {
     expect(await itemsOf(admin, 'listAssets')).toMatchObject([
       { site_id: yard.id, install_date: '2021-03-04' },
     ]);
+  });
+
+  test('a long import reports its progress, and does not flood those who listen', async () => {
+    const { admin, add } = await server.organization();
+    const [sender, technician] = [await listenAs(admin), await listenAs(await add('technician'))];
+    const progress = [];
+    sender.socket.on('progress', ({ done, total }) => progress.push(`${done}/${total}`));
+    await importFile(
+      admin,
+      'assets',
+      ['code,name', ...Array.from({ length: 1200 }, (_, n) => `${n},Fan`)].join('\n'),
+    );
+    await expect.poll(() => progress).toEqual(['1000/1200', '1200/1200']);
+    await expect.poll(() => technician.changes.filter(({ type }) => type === 'asset')).toHaveLength(2);
+  });
+
+  test('more waiting imports than there are connections hold up no SOS', async () => {
+    const organization = await server.organization();
+    const guard = await organization.add('guard');
+    const { id, code } = await addAsset(organization);
+    const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const imports = await server.db.transaction().execute(async (db) => {
+      await db.selectFrom('assets').select('id').where('id', '=', id).forUpdate().execute();
+      const started = Array.from({ length: 14 }, () =>
+        importFile(organization.admin, 'assets', `code,name\n${code},Renamed`),
+      );
+      await expect
+        .poll(async () => (await blocked.execute(server.db)).rows.length, { timeout: 30_000 })
+        .toBe(2);
+      expect(await guard.outcome('raiseAlert', server.stamp())).toBe('201');
+      return started;
+    });
+    expect((await Promise.all(imports)).filter(({ updated }) => updated)).toHaveLength(1);
   });
 
   test('an unknown list, a missing file and one that is too large are refused', async () => {

@@ -19,6 +19,7 @@ export function previewOf(kind: ListKind, steps: Step[], write: CellWriter): Imp
       .join(' · '),
     changes: Object.keys(fieldsOf[kind])
       .filter((field) => field in changes && (before ?? !naming.includes(field)))
+      .filter((field) => before ?? (field !== 'archived' || changes.archived))
       .map((field) => ({ field, before: shown(field, before?.[field]), after: shown(field, changes[field]) }))
       .filter((change) => change.before || change.after),
   }));

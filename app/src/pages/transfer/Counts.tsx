@@ -37,5 +37,11 @@ export function Counts({ result }: { result: ImportResult }) {
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, alignItems: 'center', padding: space.small, borderRadius: radius.well },
+  count: {
+    flexGrow: 1,
+    flexBasis: 76,
+    alignItems: 'center',
+    paddingVertical: space.small,
+    borderRadius: radius.well,
+  },
 });

@@ -7,7 +7,7 @@ import { useLanguage, useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
 import { joinMeta } from '../../utils/joinMeta';
 import { Question } from './Question';
-import { remapped, sortErrors } from './trialReading';
+import { lacksDefault, remapped, SITE_FIELDS, sortErrors } from './trialReading';
 
 type Props = {
   kind: ListKind;
@@ -15,10 +15,6 @@ type Props = {
   options: ImportOptions;
   onChoose: (options: ImportOptions) => void;
 };
-
-const SITE_FIELDS = ['site_id', 'site_ids'];
-/** One answer can stand in for these fields' columns. */
-const DEFAULTED_FIELDS = [...SITE_FIELDS, 'role'];
 
 const forgottenColumns: ImportOptions = {
   columns: undefined,
@@ -38,9 +34,15 @@ export function Questions({ kind, result, options, onChoose }: Props) {
   const { layout } = result;
   const fields = readableFieldsOf(kind);
   const { open } = sortErrors(result);
-  const unplaced = open.flatMap(({ code, field }) => (code.startsWith('column_') && field) || []);
+  const unplaced = open
+    .filter((error) => error.code.startsWith('column_') && !lacksDefault(error))
+    .flatMap(({ field }) => field ?? []);
   const hasColumn = (field: string) => layout.columns.some((column) => column.field === field);
-  const needsDefault = (field: string) => unplaced.includes(field) || (field in fields && !hasColumn(field));
+  const asksDefault = (field: string, answer?: string) =>
+    field in fields &&
+    (answer !== undefined ||
+      !hasColumn(field) ||
+      open.some((error) => error.field === field && lacksDefault(error)));
 
   function answerNotation({ field, readings }: Layout['questions'][number], answer: Notation) {
     const lists = readings.map(({ notation }) => {
@@ -64,20 +66,18 @@ export function Questions({ kind, result, options, onChoose }: Props) {
           onAnswer={(sheet) => onChoose({ ...forgottenColumns, sheet })}
         />
       )}
-      {unplaced
-        .filter((field) => hasColumn(field) || !DEFAULTED_FIELDS.includes(field))
-        .map((field) => (
-          <Question
-            key={field}
-            title={t('ask.column', { field: fields[field]?.[language] ?? field })}
-            hint={hasColumn(field) ? undefined : t('ask.column.hint')}
-            options={layout.columns.map(({ header, examples }, value) => ({
-              value,
-              label: joinMeta([header, examples[0]]),
-            }))}
-            onAnswer={(index) => onChoose(remapped(layout, index, field))}
-          />
-        ))}
+      {unplaced.map((field) => (
+        <Question
+          key={field}
+          title={t('ask.column', { field: fields[field]?.[language] ?? field })}
+          hint={hasColumn(field) ? undefined : t('ask.column.hint')}
+          options={layout.columns.map(({ header, examples }, value) => ({
+            value,
+            label: joinMeta([header, examples[0]]),
+          }))}
+          onAnswer={(index) => onChoose(remapped(layout, index, field))}
+        />
+      ))}
       {layout.questions.map((question) => (
         <Question
           key={question.field}
@@ -96,17 +96,19 @@ export function Questions({ kind, result, options, onChoose }: Props) {
           onAnswer={(notation) => answerNotation(question, notation)}
         />
       ))}
-      {sites.length > 1 && SITE_FIELDS.some(needsDefault) && (
+      {sites.length > 1 && SITE_FIELDS.some((field) => asksDefault(field, options.site_id)) && (
         <Question
           title={t('ask.site')}
+          hint={SITE_FIELDS.some(hasColumn) ? t('ask.silent') : undefined}
           options={sites.map(({ id, name }) => ({ value: id, label: name }))}
           answer={options.site_id}
           onAnswer={(site_id) => onChoose({ site_id })}
         />
       )}
-      {needsDefault('role') && (
+      {asksDefault('role', options.role) && (
         <Question
           title={t('ask.role')}
+          hint={hasColumn('role') ? t('ask.silent') : undefined}
           options={optionsOf(roles, (role) => common(`role.${role}`))}
           answer={options.role}
           onAnswer={(role) => onChoose({ role })}

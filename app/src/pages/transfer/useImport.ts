@@ -1,4 +1,9 @@
-import { MAX_IMPORT_BYTES, MAX_IMPORT_MB, type ImportOptions } from '@keyround/core/transfer/contract';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MB,
+  type ImportOptions,
+  type ImportResult,
+} from '@keyround/core/transfer/contract';
 import type { ListKind } from '@keyround/core/transfer/fields';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -15,7 +20,11 @@ interface Draft {
   id: string;
   file: PickedDocument & { id: string };
   options: ImportOptions;
+  /** Of the file that this one corrects, whose answers it has taken over. */
+  earlierHeadings?: string;
 }
+
+const headingsOf = ({ layout }: ImportResult) => JSON.stringify(layout.columns.map(({ header }) => header));
 
 const spreadsheets = {
   mimeTypes: [
@@ -36,10 +45,26 @@ export function useImport(kind: ListKind) {
   const write = useWrite();
   const [draft, setDraft] = useState<Draft>();
 
+  const { site_id = chosen?.id, role } = draft?.options ?? {};
+  const firstOptions = { site_id, role };
+
+  async function tryOut({ id, file, options, earlierHeadings }: Draft, signal: AbortSignal) {
+    const result = await api.call(
+      'importList',
+      { ...options, kind, dry_run: true },
+      { file: file.part, signal },
+    );
+    // The columns have changed, so the answers about them no longer hold.
+    if (earlierHeadings && earlierHeadings !== headingsOf(result)) {
+      const afresh = { id: newId(), file, options: firstOptions };
+      setDraft((current) => (current?.id === id ? afresh : current));
+    }
+    return result;
+  }
+
   const trial = useQuery({
     queryKey: ['importTrial', draft?.file.id, draft?.id],
-    queryFn: ({ signal }) =>
-      api.call('importList', { ...draft?.options, kind, dry_run: true }, { file: draft?.file.part, signal }),
+    queryFn: ({ signal }) => tryOut(draft as Draft, signal),
     enabled: draft !== undefined,
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === draft?.file.id ? last : undefined),
     persister: undefined,
@@ -49,7 +74,7 @@ export function useImport(kind: ListKind) {
   });
 
   function choose(options: ImportOptions) {
-    if (draft) setDraft({ ...draft, id: newId(), options: { ...draft.options, ...options } });
+    if (draft) setDraft({ id: newId(), file: draft.file, options: { ...draft.options, ...options } });
   }
 
   const saving = useMutation({
@@ -64,10 +89,10 @@ export function useImport(kind: ListKind) {
     const file = await files.pickDocument(spreadsheets);
     if (!file) return;
     if ((file.bytes ?? 0) > MAX_IMPORT_BYTES) return toast.warning(t('tooLarge', { size: MAX_IMPORT_MB }));
-    // Answers about the last file's columns may not hold for this one's.
-    const { site_id = chosen?.id, role } = draft?.options ?? {};
+    const corrected = draft &&
+      trial.data?.error_count && { options: draft.options, earlierHeadings: headingsOf(trial.data) };
     saving.reset();
-    setDraft({ id: newId(), file: { ...file, id: newId() }, options: { site_id, role } });
+    setDraft({ id: newId(), file: { ...file, id: newId() }, ...(corrected || { options: firstOptions }) });
   }
 
   return {
