@@ -44,7 +44,8 @@ export function createReader() {
     stopAfter(MAX_READING_MS);
     try {
       const messages = on(reader, 'message', { close: ['exit'] }) as AsyncIterable<[ReaderMessage]>;
-      reader.send(file);
+      // A send fails only when the process has gone, which ends the loop below.
+      reader.send(file, () => {});
       for await (const [message] of messages) {
         if ('refused' in message) throw new Problem(message.refused.code, message.refused.details);
         if ('finished' in message) return { ...message.finished, rows };
