@@ -44,6 +44,7 @@ test('an empty organization goes from a messy file to printed labels', async ({
   await inspect(page, 'import-file');
 
   await chooseFile(page, /^Choose a file/, 'equipos.csv', plantList(''));
+  await button(page, 'Choose').click();
   await radio(page, 'Placa · 00082').click();
   await expect(screen(page)).toContainText('Row 6NOMBRE: This is required.');
   await inspect(page, 'import-faults');
