@@ -48,7 +48,7 @@ async function sampleRecords(stage) {
     evacuation: await find('evacuations'),
     gap: (await admin.call('listShiftGaps', {})).items[0],
     incident: await find('incidents', { category: 'maintenance', reporter_id: await userId('guard') }),
-    order: await find('work_orders', { status: 'in_progress', assignee_id: await userId('technician') }),
+    order: await find('work_orders', { title: 'Dock door drags on its track' }),
     part: await find('parts', { low_stock: true }),
     plan: await find('pm_plans'),
     request: await find('service_requests', { description: 'The tap keeps dripping' }),

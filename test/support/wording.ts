@@ -1,4 +1,4 @@
-import * as namespaces from '@keyround/app/src/i18n/resources';
+import * as namespaces from '@keyround/app/src/i18n/resources.ts';
 import { screen } from './screen';
 
 const catalogues = Object.values(namespaces);
