@@ -1,7 +1,8 @@
-import * as namespaces from '@keyround/app/src/i18n/resources.ts';
+import { createRequire } from 'node:module';
 import { screen } from './screen';
 
-const catalogues = Object.values(namespaces);
+// The app is no ES module package, so Playwright compiles its files only when they are required.
+const catalogues = Object.values(createRequire(import.meta.url)('@keyround/app/src/i18n/resources.ts'));
 const textsIn = (language) => new Set(catalogues.flatMap((texts) => Object.values(texts[language])));
 const [english, spanish] = [textsIn('en'), textsIn('es')];
 // A key that is one plain word can't be told from a text.
