@@ -1,4 +1,4 @@
-import { inGroupsOf } from '../utils/inGroupsOf';
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { markup, type Html } from './html';
 import { colors, inks } from './pages';
 import { wrapText } from './wrapText';

@@ -1,5 +1,5 @@
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { palettes, type Tone } from '../theme/palette';
-import { inGroupsOf } from '../utils/inGroupsOf';
 import type { Block } from './blocks';
 import { markup } from './html';
 import { colors, inks } from './pages';

@@ -1,5 +1,5 @@
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import type { Paper } from '../domain/printer';
-import { inGroupsOf } from '../utils/inGroupsOf';
 import { markup } from './html';
 import { inks, printPages, type PageSetup } from './pages';
 import { qrCode } from './qrCode';

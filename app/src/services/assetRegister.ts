@@ -1,10 +1,10 @@
 import type { Role } from '@keyround/core/access/roles';
 import type { Reply } from '@keyround/core/api/contract';
 import { MAX_CHUNKS_PER_READ, type KeptAsset } from '@keyround/core/assets/contract';
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import type { Api } from '../api/api';
 import type { KeyValueStore } from '../domain/storage';
 import { CACHE_FORMAT, fitsContract } from '../session/cacheFormat';
-import { inGroupsOf } from '../utils/inGroupsOf';
 import { createSignal } from '../utils/signal';
 import { pack, unpack } from '../utils/storedFormat';
 

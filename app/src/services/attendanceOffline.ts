@@ -1,14 +1,12 @@
 import { staffRoles } from '@keyround/core/access/roles';
 import type { Instant } from '@keyround/core/values/time';
 import { textsOf } from '../i18n/i18n';
-import { queuedWrite, type LookUpKept, type OfflineFeature, type OutboxItem } from '../outbox/queuedWrite';
+import { queuedWrite, type OfflineFeature, type OutboxItem } from '../outbox/queuedWrite';
 import { go } from '../routes/navigate';
 import { joinMeta } from '../utils/joinMeta';
 import { wallClock } from '../utils/wallClock';
 import { withClaimWaiting, withRecordWaiting } from './attendanceOverlays';
-
-const siteOf = (siteId: string, kept: LookUpKept) =>
-  kept('getMySites')?.sites.find(({ id }) => id === siteId);
+import { keptSite } from './sitesOffline';
 
 /** A refused check-in or check-out can be sent on for a manager to judge, unless its position was simulated. */
 export const claimInstead = ({ id, input }: OutboxItem) =>
@@ -23,7 +21,7 @@ export const attendanceOffline = {
       endpoint: 'recordAttendance',
       shows: { in: 'getMyAttendance', waiting: withRecordWaiting },
       describe: ({ type, site_id }, _data, kept) =>
-        joinMeta([textsOf('attendance')(`record.${type}`), siteOf(site_id, kept)?.name]),
+        joinMeta([textsOf('attendance')(`record.${type}`), keptSite(kept, site_id)?.name]),
       remedy: claimInstead,
     }),
     queuedWrite({
@@ -31,7 +29,7 @@ export const attendanceOffline = {
       shows: { in: 'getMyAttendance', waiting: withClaimWaiting },
       describe({ site_id, in_at, out_at }, _data, kept) {
         const t = textsOf('attendance');
-        const site = siteOf(site_id, kept);
+        const site = keptSite(kept, site_id);
         const claimed = (type: 'in' | 'out', at?: Instant) => {
           const wall = at && site && wallClock(at, site.timezone);
           return wall && `${t(`record.${type}`)} ${wall.date} ${wall.time}`;

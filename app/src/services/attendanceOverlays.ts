@@ -12,9 +12,9 @@ import type { MyAttendance } from '@keyround/core/attendance/records';
 import type { Me } from '@keyround/core/users/contract';
 import type { LookUpKept, Stamped } from '../outbox/queuedWrite';
 import { wallClock } from '../utils/wallClock';
+import { keptSite } from './sitesOffline';
 
-const zoneOf = (siteId: string, kept: LookUpKept) =>
-  kept('getMySites')?.sites.find(({ id }) => id === siteId)?.timezone ?? 'UTC';
+const zoneOf = (siteId: string, kept: LookUpKept) => keptSite(kept, siteId)?.timezone ?? 'UTC';
 
 function withJudged(data: MyAttendance, facts: StayFacts, kept: LookUpKept): MyAttendance {
   const { verdict, parts } = judgeStay(facts, data.shifts);

@@ -8,6 +8,7 @@ import { afterReturn, costOf } from '@keyround/core/workOrders/cost';
 import type { OrderEvent, WorkOrder } from '@keyround/core/workOrders/records';
 import { transitionProblem } from '@keyround/core/workOrders/transitions';
 import type { LookUpKept, Stamped } from '../outbox/queuedWrite';
+import { keptSite } from './sitesOffline';
 
 // How a technician's orders look while their writes wait in the outbox.
 
@@ -94,7 +95,7 @@ export const withPartReturned = progress<Stamped<'returnPart'>>((order, { part_i
 
 export function withNewOrder(mine: Mine, input: Stamped<'createWorkOrder'>, me: Me, kept: LookUpKept): Mine {
   const { client_id: id, follows_id, follows_step } = input;
-  const site = kept('getMySites')?.sites.find((each) => each.id === input.site_id);
+  const site = keptSite(kept, input.site_id);
   if (!site || mine.orders.some((order) => order.id === id)) return mine;
   const created: WorkOrder = {
     id,

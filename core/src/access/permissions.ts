@@ -15,7 +15,6 @@ const permissions = {
   'sites.manage':           [Y, _, _, _, _],
   'users.read':             [Y, Y, Y, Y, _],
   'users.manage':           [Y, _, _, _, _],
-  'photos.read':            [Y, Y, Y, Y, Y],
   'roster.read':            [Y, Y, Y, Y, _],
   'roster.manage':          [Y, Y, _, _, _],
   'attendance.record':      [Y, Y, Y, Y, _],

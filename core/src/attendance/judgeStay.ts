@@ -1,4 +1,4 @@
-import { HOUR_MS, isBefore, msBetween, plusMs, type Instant } from '../values/time';
+import { earlierOf, HOUR_MS, isBefore, laterOf, msBetween, plusMs, type Instant } from '../values/time';
 import { restsOnClaim, type StayFacts } from './ledger';
 import type { StayProblem } from './records';
 import { checkInStatus, checkOutStatus, isPastGrace, matchShift, type Shift } from './shiftMatch';
@@ -9,8 +9,6 @@ const MOST_UNEXPLAINED_MS = 2 * HOUR_MS;
 /** After a longer break, someone who is still checked in has more likely gone home than waited. */
 const LONGEST_WAIT_MS = 4 * HOUR_MS;
 
-const later = (a: Instant, b: Instant) => (isBefore(a, b) ? b : a);
-const earlier = (a: Instant, b: Instant) => (isBefore(a, b) ? a : b);
 const lengthOf = (stay: StayFacts) => msBetween(stay.in_at, stay.out_at ?? stay.in_at);
 
 /** The matched shift, and those that begin while the person is still there. */
@@ -24,7 +22,7 @@ function coveredShifts<S extends Shift>(stay: StayFacts, shifts: S[], matched: S
     const lastsIntoIt = stay.out_at ? isPastGrace(shift, stay.out_at) : stay.open;
     if (!lastsIntoIt || (!isCredible && msBetween(reach, shift.starts_at) > LONGEST_WAIT_MS)) break;
     covered.push(shift);
-    reach = later(reach, shift.ends_at);
+    reach = laterOf(reach, shift.ends_at);
   }
   return { covered, reach };
 }
@@ -33,9 +31,9 @@ function coveredShifts<S extends Shift>(stay: StayFacts, shifts: S[], matched: S
 function rosteredMs(from: Instant, to: Instant, shifts: Shift[]) {
   let [total, countedUntil] = [0, from];
   for (const shift of shifts) {
-    const end = earlier(shift.ends_at, to);
-    total += Math.max(0, msBetween(later(shift.starts_at, countedUntil), end));
-    countedUntil = later(countedUntil, end);
+    const end = earlierOf(shift.ends_at, to);
+    total += Math.max(0, msBetween(laterOf(shift.starts_at, countedUntil), end));
+    countedUntil = laterOf(countedUntil, end);
   }
   return total;
 }
@@ -52,7 +50,7 @@ function problemOf(stay: StayFacts, shifts: Shift[]): StayProblem | null {
 
 /** The stay cut at the start of each further shift that it covers. */
 function partsOf<S extends Shift>(stay: StayFacts, covered: S[], shifts: S[], isSettled: boolean) {
-  const startOf = (shift: S | undefined) => shift && later(shift.starts_at, stay.in_at);
+  const startOf = (shift: S | undefined) => shift && laterOf(shift.starts_at, stay.in_at);
   return (covered.length > 0 ? covered : [undefined]).map((shift, position) => {
     const from = (position > 0 && startOf(shift)) || stay.in_at;
     const to = stay.out_at ? (startOf(covered[position + 1]) ?? stay.out_at) : from;
@@ -85,7 +83,7 @@ export function judgeStay<S extends Shift>(stay: StayFacts, ownShifts: readonly 
       in_status: checkInStatus(matched, stay.in_at),
       out_status: stay.out_at ? checkOutStatus(lastToEnd, stay.out_at) : null,
       problem,
-      overdue_at: later(plusMs(stay.in_at, LONGEST_USUAL_STAY_MS), plusMs(reach, MOST_UNEXPLAINED_MS)),
+      overdue_at: laterOf(plusMs(stay.in_at, LONGEST_USUAL_STAY_MS), plusMs(reach, MOST_UNEXPLAINED_MS)),
     },
     parts: stay.cancelled ? [] : partsOf(stay, covered, shifts, problem === null),
   };

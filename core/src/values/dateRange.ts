@@ -1,5 +1,5 @@
 import { Problem } from '../problems/problem';
-import { daysBetween, plusDays, type CalendarDate } from './time';
+import { daysBetween, plusDays, weekdayOf, type CalendarDate } from './time';
 
 const MAX_RANGE_DAYS = 366;
 
@@ -21,8 +21,7 @@ export const datesIn = ({ from, to }: DateRange) =>
 export const sevenDaysFrom = (from: CalendarDate): DateRange => ({ from, to: plusDays(from, 6) });
 
 /** Monday to Sunday. */
-export const weekOf = (date: CalendarDate) =>
-  sevenDaysFrom(plusDays(date, -((new Date(date).getUTCDay() + 6) % 7)));
+export const weekOf = (date: CalendarDate) => sevenDaysFrom(plusDays(date, 1 - weekdayOf(date)));
 
 export function monthOf(date: CalendarDate): DateRange {
   const firstOf = (day: CalendarDate) => `${day.slice(0, 8)}01`;

@@ -1,12 +1,11 @@
-import type { CalendarDate } from '@keyround/core/values/time';
+import { weekdayOf } from '@keyround/core/values/time';
 import type { Sample } from './sample';
 
 /** From here on the whole crew is rostered. Before it, the sample holds one weekly shift. */
 const DENSE_FROM_DAY = -14;
 const FIRST_DAY = -90;
 const LAST_DAY = 13;
-
-const weekdayOf = (date: CalendarDate) => new Date(date).getUTCDay();
+const WEEKEND = [6, 7];
 
 export async function sampleRoster(sample: Sample) {
   const { supervisor, tower, yard, guard, nightGuard, reliefGuard, yardGuard, technician, electrician } =
@@ -22,14 +21,14 @@ export async function sampleRoster(sample: Sample) {
 
   // The sample logins always have a shift today, so their days off are counted from it.
   const today = weekdayOf(sample.day(0));
-  const fromToday = (...offsets: number[]) => offsets.map((offset) => (today + offset) % 7);
+  const fromToday = (...offsets: number[]) => offsets.map((offset) => weekdayOf(sample.day(offset)));
   const patterns = [
     { person: guard, template: late, off: fromToday(3, 4) },
     { person: reliefGuard, template: day, off: fromToday(1, 2) },
     { person: nightGuard, template: night, off: fromToday(2, 3) },
-    { person: technician, template: upkeep, off: [6, 0].filter((weekday) => weekday !== today) },
+    { person: technician, template: upkeep, off: WEEKEND.filter((weekday) => weekday !== today) },
     { person: yardGuard, template: gate, off: fromToday(2, 3, 4) },
-    { person: electrician, template: yardUpkeep, off: [6, 0] },
+    { person: electrician, template: yardUpkeep, off: WEEKEND },
   ];
   const offsets = Array.from({ length: LAST_DAY - FIRST_DAY + 1 }, (_, n) => FIRST_DAY + n);
   for (const { person, template, off } of patterns) {

@@ -3,10 +3,11 @@ import type { Received } from '@keyround/core/api/contract';
 import { HOUR_MS, isBefore, plusMs } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
+import { onOurClock } from '../platform/deviceClock';
 import { atOwnSites } from '../platform/scope';
 import { changeAlert, respondersTo } from './history';
 import { allAlerts, isOpen } from './readAlerts';
-import { newerPosition, onOurClock } from './whereabouts';
+import { newerPosition } from './whereabouts';
 
 const OUTCOME_SHOWN_MS = HOUR_MS;
 

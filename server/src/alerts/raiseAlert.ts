@@ -1,11 +1,12 @@
 import type { Received } from '@keyround/core/api/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
+import { onOurClock } from '../platform/deviceClock';
 import { AlreadyStored } from '../platform/http/handler';
 import { sendAfterCommit } from './events';
 import { addToTimeline, announceAlert, changeAlert, type AlertRow } from './history';
 import { lockOwnAlert } from './ownSos';
-import { newerPosition, onOurClock, siteOfSos } from './whereabouts';
+import { newerPosition, siteOfSos } from './whereabouts';
 
 type Hold = Received<'raiseAlert'>;
 

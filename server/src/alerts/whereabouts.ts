@@ -1,24 +1,17 @@
-import { HOUR_MS, isBefore, MINUTE_MS, msBetween, plusMs, type Instant } from '@keyround/core/values/time';
+import { HOUR_MS, isBefore, plusMs, type Instant } from '@keyround/core/values/time';
 import type { Received } from '@keyround/core/api/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
+import { onOurClock } from '../platform/deviceClock';
 import { atOwnSites } from '../platform/scope';
 
 /** A shift places someone at its site from this long before it starts until this long after it ends. */
 const AROUND_SHIFT_MS = 2 * HOUR_MS;
-/** A clock that seems out by less may only have been slow to arrive. */
-const TRAVEL_MS = MINUTE_MS / 2;
-
-/** A time from the sender's clock, on ours. A position that seems an hour old sends help to the wrong place. */
-export function onOurClock({ now, deviceTime }: MemberContext, instant: Instant) {
-  const behindMs = deviceTime ? msBetween(deviceTime, now) : 0;
-  const corrected = Math.abs(behindMs) > TRAVEL_MS ? plusMs(instant, behindMs) : instant;
-  return isBefore(now, corrected) ? now : corrected;
-}
 
 /** The columns of the position that was sent, unless there is none or a newer one is known. */
 export function newerPosition(ctx: MemberContext, sent: Received<'locateSos'>, knownAt: Instant | null) {
   const { lat, lng, accuracy_m = null } = sent;
+  // A position that seems an hour old sends help to the wrong place.
   const located_at = onOurClock(ctx, sent.located_at ?? sent.at);
   if (lat === undefined || lng === undefined || (knownAt && isBefore(located_at, knownAt))) return undefined;
   return { lat, lng, accuracy_m, located_at };

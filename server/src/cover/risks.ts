@@ -1,5 +1,5 @@
 import type { RoundsAtRisk } from '@keyround/core/cover/contract';
-import { isBefore, type Instant } from '@keyround/core/values/time';
+import { isBefore, laterOf, type Instant } from '@keyround/core/values/time';
 import { sql, type Selectable } from 'kysely';
 import { timetable } from '../patrols/planRuns';
 import type { Context } from '../platform/context';
@@ -31,8 +31,7 @@ export async function roundsAtRisk({ db }: Context, shift: Entry): Promise<Round
     .orderBy('sort_name')
     .execute();
   return routes.flatMap((route) => {
-    const from =
-      route.unplanned_at && isBefore(route.unplanned_at, starts_at) ? starts_at : route.unplanned_at;
+    const from = route.unplanned_at && laterOf(route.unplanned_at, starts_at);
     const unplanned = from && isBefore(from, ends_at) ? timetable(route, from, ends_at).due : [];
     const times = [...route.planned, ...unplanned.filter((time) => isBefore(time, ends_at))];
     return times.length > 0 ? { route_id: route.id, name: route.name, times } : [];

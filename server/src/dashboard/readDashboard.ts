@@ -1,4 +1,5 @@
 import type { DashboardFilters, Figures } from '@keyround/core/dashboard/contract';
+import { percentage } from '@keyround/core/values/percentage';
 import { sql, type Expression } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import {
@@ -23,8 +24,6 @@ const queriesOf = (ctx: MemberContext, scope: Scope) => ({
 });
 type Queries = ReturnType<typeof queriesOf>;
 type Counts = { [Name in keyof Queries]?: Queries[Name] extends Expression<infer Row> ? Row : never };
-
-const percentage = (part: number, whole: number) => (whole === 0 ? null : (100 * part) / whole);
 
 /** A site with no such records has no row. */
 const figuresFrom = ({

@@ -4,11 +4,11 @@ import { Problem } from '@keyround/core/problems/problem';
 import { isBefore, msBetween, plusMs } from '@keyround/core/values/time';
 import { emit, type MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
+import { madeAt } from '../platform/deviceClock';
 import type { Events } from '../platform/events';
 import { newRecordId } from '../platform/http/handler';
 import { atOwnSites, inOrganization } from '../platform/scope';
 import { getSiteAsOf, visibleSites } from '../sites/readSites';
-import { madeAt } from '../workOrders/timeline';
 import { isCurrent } from './readNotes';
 
 type Audience = Pick<Events['record.changed'], 'alsoRoles' | 'alsoUsers'>;

@@ -4,9 +4,9 @@ import { isBefore, type Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import { emit, type MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
+import { madeAt } from '../platform/deviceClock';
 import { inOrganization } from '../platform/scope';
 import { getSiteAsOf } from '../sites/readSites';
-import { madeAt } from '../workOrders/timeline';
 import { recordReview } from './reviewIncident';
 import type { IncidentRow } from './visibleIncidents';
 

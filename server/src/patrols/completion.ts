@@ -1,4 +1,5 @@
 import type { Received } from '@keyround/core/api/contract';
+import { percentage } from '@keyround/core/values/percentage';
 import { plusDays, type CalendarDate } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
@@ -30,5 +31,5 @@ export async function getPatrolCompletion(ctx: MemberContext, input: Received<'g
     .where(runsBetween(input))
     .where(countsForCompletion)
     .executeTakeFirstOrThrow();
-  return { due, completed, percent: due === 0 ? null : (100 * completed) / due };
+  return { due, completed, percent: percentage(completed, due) };
 }

@@ -3,9 +3,10 @@ import type { Site } from '@keyround/core/sites/contract';
 import {
   HOUR_MS,
   isBefore,
+  laterOf,
   plusDays,
   plusMs,
-  type CalendarDate,
+  weekdayOf,
   type Instant,
 } from '@keyround/core/values/time';
 import { randomUUID } from 'node:crypto';
@@ -30,8 +31,6 @@ const routesToPlan = ({ db }: Context) =>
     .forNoKeyUpdate('routes');
 
 type SitedRoute = RouteRow & { timezone: string; site_archived: boolean };
-
-const weekdayOf = (date: CalendarDate) => new Date(date).getUTCDay() || 7;
 
 /** The route's times from `from` to the horizon, and the first one beyond it. */
 export function timetable(route: SitedRoute, from: Instant, horizon: Instant) {
@@ -126,5 +125,5 @@ export const planRuns = (ctx: Context) =>
         .skipLocked()
         .$narrowType<{ unplanned_at: Instant }>()
         .execute(),
-    (tx, route) => planFrom(tx, route, isBefore(route.unplanned_at, ctx.now) ? ctx.now : route.unplanned_at),
+    (tx, route) => planFrom(tx, route, laterOf(route.unplanned_at, ctx.now)),
   );

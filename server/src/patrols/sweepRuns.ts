@@ -1,5 +1,5 @@
 import { allowedMs } from '@keyround/core/patrols/judgeRun';
-import { HOUR_MS, isBefore, msBetween, plusMs, type Instant } from '@keyround/core/values/time';
+import { earlierOf, HOUR_MS, isBefore, msBetween, plusMs, type Instant } from '@keyround/core/values/time';
 import { emit, type Context } from '../platform/context';
 import { announceRun } from './events';
 import { lockedRuns, newsOf, rejudge, routeOfRun, type RunRow, type WalkedRun } from './evidence';
@@ -18,7 +18,7 @@ const abandonedAt = (run: WalkedRun) => plusMs(run.started_at, allowedMs(run.rou
 
 /** Provisional: a later scan or finish judges the run again. */
 export const closeRun = (ctx: Context, run: WalkedRun, at: Instant) =>
-  rejudge(ctx, run, { closed_at: isBefore(at, abandonedAt(run)) ? at : abandonedAt(run) });
+  rejudge(ctx, run, { closed_at: earlierOf(at, abandonedAt(run)) });
 
 const dueRuns = (ctx: Context, status: RunRow['status']) =>
   lockedRuns(ctx)

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { readOrganization } from '../organizations/readOrganization';
 import type { Context, MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 import { dateAt } from '../platform/wallClock';
@@ -41,7 +42,7 @@ export const planColumns = [
   'task',
   'priority',
   'assignee_id',
-  sql<string | null>`(select name from users where id = assignee_id)`.as('assignee_name'),
+  lookUp('users', 'name', 'pm_plans.assignee_id').as('assignee_name'),
   sql<Step[]>`checklist`.as('checklist'),
 ] as const;
 

@@ -1,17 +1,9 @@
 import { Problem } from '@keyround/core/problems/problem';
 import type { ShiftTemplate } from '@keyround/core/roster/records';
-import {
-  isBefore,
-  plusDays,
-  type CalendarDate,
-  type Instant,
-  type WallTime,
-} from '@keyround/core/values/time';
+import { isBefore, laterOf, plusDays, type CalendarDate, type WallTime } from '@keyround/core/values/time';
 import { instantAt, startOfDay } from '../platform/wallClock';
 
 export type ZonedTemplate = ShiftTemplate & { timezone: string };
-
-const later = (a: Instant, b: Instant) => (isBefore(a, b) ? b : a);
 
 /** What a roster entry keeps of its template on one date. */
 export function shiftOn(template: ZonedTemplate, date: CalendarDate, agreedStart?: WallTime) {
@@ -33,9 +25,9 @@ export function shiftOn(template: ZonedTemplate, date: CalendarDate, agreedStart
     agreed_start: agreedStart !== undefined,
     starts_at: startsAt,
     // A start that the clocks skip can move past the end of a very short shift.
-    ends_at: later(startsAt, endsAt),
+    ends_at: laterOf(startsAt, endsAt),
     today_from: startOfDay(date, timezone),
-    today_until: later(startOfDay(nextDay, timezone), endsAt),
+    today_until: laterOf(startOfDay(nextDay, timezone), endsAt),
   };
 }
 

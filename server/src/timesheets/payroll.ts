@@ -1,4 +1,5 @@
 import type { LeaveKind } from '@keyround/core/roster/records';
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { csvDownload } from '../platform/csv/csvDownload';
@@ -38,10 +39,8 @@ function payrollDays(ctx: MemberContext, period: Period, userIds: string[]) {
 const PEOPLE_PER_BATCH = 10;
 
 async function* everyDay(ctx: MemberContext, period: Period, userIds: string[]) {
-  for (let start = 0; start < userIds.length; start += PEOPLE_PER_BATCH)
-    yield* await inTurn(() =>
-      payrollDays(ctx, period, userIds.slice(start, start + PEOPLE_PER_BATCH)).execute(),
-    );
+  for (const people of inGroupsOf(PEOPLE_PER_BATCH, userIds))
+    yield* await inTurn(() => payrollDays(ctx, period, people).execute());
 }
 
 const flagList = (flags: string) => [...new Set(flags.split(' ').filter(Boolean))].sort().join(' ');

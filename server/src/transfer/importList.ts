@@ -2,6 +2,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { Problem } from '@keyround/core/problems/problem';
 import type { ImportResult } from '@keyround/core/transfer/contract';
 import { readableFieldsOf, type ListKind } from '@keyround/core/transfer/fields';
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { emit, type MemberContext } from '../platform/context';
@@ -47,8 +48,7 @@ async function save(ctx: MemberContext, kind: ListKind, created: Step[], updated
   const list = listOf(kind);
   let done = 0;
   async function inBatches<Item>(items: Item[], saveBatch: (batch: Item[]) => Promise<void>) {
-    for (let from = 0; from < items.length; from += BATCH_ROWS) {
-      const batch = items.slice(from, from + BATCH_ROWS);
+    for (const batch of inGroupsOf(BATCH_ROWS, items)) {
       await saveBatch(batch);
       await report((done += batch.length), created.length + updated.length);
     }

@@ -7,6 +7,7 @@ import type { ReadingSeries } from '@keyround/core/workOrders/records';
 import { sql } from 'kysely';
 import { findAsset } from '../assets/readAssets';
 import type { MemberContext } from '../platform/context';
+import { lookUp } from '../platform/database/lookUp';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 
@@ -32,7 +33,7 @@ export async function listAssetHistory(ctx: MemberContext, input: Received<'list
       'completed_at',
     ])
     .select([
-      sql<string | null>`(select name from users where id = assignee_id)`.as('assignee_name'),
+      lookUp('users', 'name', 'work_orders.assignee_id').as('assignee_name'),
       sql<string | null>`(
         select note from work_order_events event
         where event.org_id = work_orders.org_id and work_order_id = work_orders.id and kind = 'done' limit 1

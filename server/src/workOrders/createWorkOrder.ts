@@ -3,13 +3,13 @@ import { Problem } from '@keyround/core/problems/problem';
 import { withStep } from '@keyround/core/workOrders/checklist';
 import type { Origin } from '@keyround/core/workOrders/records';
 import type { MemberContext } from '../platform/context';
+import { madeAt } from '../platform/deviceClock';
 import { newRecordId } from '../platform/http/handler';
 import { getSite, getSiteAsOf } from '../sites/readSites';
 import { changeOrder, lockOrder } from './changeOrder';
 import { insertOrders } from './insertOrders';
 import type { OrderRow } from './orderRow';
 import { assetAt, checklistFrom, dueColumns, getAssignee } from './references';
-import { madeAt } from './timeline';
 
 type Input = Received<'createWorkOrder'>;
 

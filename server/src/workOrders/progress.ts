@@ -3,8 +3,8 @@ import { Problem } from '@keyround/core/problems/problem';
 import { answeredStep, stepDetail, withStep } from '@keyround/core/workOrders/checklist';
 import { isClosed, mayCancel, transitionProblem } from '@keyround/core/workOrders/transitions';
 import { emit, type MemberContext } from '../platform/context';
+import { madeAt } from '../platform/deviceClock';
 import { admitWorkAfterCancel, changeOrder, lockOrder } from './changeOrder';
-import { madeAt } from './timeline';
 
 export async function setWorkOrderStatus(ctx: MemberContext, input: Received<'setWorkOrderStatus'>) {
   const { status } = input;

@@ -1,7 +1,6 @@
-import { isBefore } from '@keyround/core/values/time';
 import type { OrderEvent } from '@keyround/core/workOrders/records';
-import { sql } from 'kysely';
 import type { Context } from '../platform/context';
+import { insertRows } from '../platform/database/manyRows';
 import { newRecordId } from '../platform/http/handler';
 import { timingFlags } from '../platform/timingFlags';
 import type { OrderRow } from './orderRow';
@@ -17,7 +16,6 @@ export interface Entry {
 
 /** Each entry comes with its order as it was before the entry. */
 export async function addToTimelines(ctx: Context, userId: string | null, entries: [OrderRow, Entry][]) {
-  if (entries.length === 0) return;
   const rows = entries.map(([order, entry]) => ({
     org_id: order.org_id,
     id: newRecordId(entry),
@@ -31,12 +29,5 @@ export async function addToTimelines(ctx: Context, userId: string | null, entrie
     at: entry.at ?? ctx.now,
     received_at: ctx.now,
   }));
-  const columns = sql`org_id, id, work_order_id, kind, note, detail, after_close, flags, user_id, at, received_at`;
-  await sql`insert into work_order_events (${columns})
-    select ${columns} from jsonb_populate_recordset(null::work_order_events, ${JSON.stringify(rows)})`.execute(
-    ctx.db,
-  );
+  await insertRows(ctx, 'work_order_events', rows);
 }
-
-/** When a write was made. A device's clock that runs ahead can't put an order's own times in the future. */
-export const madeAt = ({ now }: Context, { at }: { at?: string }) => (at && isBefore(at, now) ? at : now);

@@ -1,4 +1,4 @@
-import { isBefore, MINUTE_MS, plusMs, type Instant } from '@keyround/core/values/time';
+import { isBefore, laterOf, MINUTE_MS, plusMs, type Instant } from '@keyround/core/values/time';
 
 const TRAVEL_MS = 30 * MINUTE_MS;
 const STEP_MS = 5 * MINUTE_MS;
@@ -13,5 +13,5 @@ export function suggestedStart(
 ) {
   const arrival = roundedUp(plusMs(now, isOnSite ? 0 : TRAVEL_MS));
   const soonest = isBefore(arrival, shift.ends_at) ? arrival : now;
-  return isBefore(soonest, shift.starts_at) ? shift.starts_at : soonest;
+  return laterOf(soonest, shift.starts_at);
 }

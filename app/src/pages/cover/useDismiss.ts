@@ -1,8 +1,8 @@
 import { MAX_PAGE_ITEMS } from '@keyround/core/api/inputs';
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { confirm } from '../../feedback/confirm';
 import { useTexts } from '../../i18n/useTexts';
 import { useAction, useWrite } from '../../services/useWrite';
-import { inGroupsOf } from '../../utils/inGroupsOf';
 
 export function useDismiss(ids: string[]) {
   const t = useTexts('cover');

@@ -4,7 +4,7 @@ import { Problem } from '@keyround/core/problems/problem';
 import { MAX_DATES_AT_ONCE, rosterEndpoints } from '@keyround/core/roster/contract';
 import type { ShiftTemplate } from '@keyround/core/roster/records';
 import { checkRange, datesIn, type DateRange } from '@keyround/core/values/dateRange';
-import type { CalendarDate } from '@keyround/core/values/time';
+import { weekdayOf } from '@keyround/core/values/time';
 import { z } from 'zod';
 import { ChipsField } from '../../components/form/ChipsField';
 import { DateField } from '../../components/form/DateField';
@@ -24,7 +24,6 @@ const schema = rosterEndpoints.assignShifts.input
   .pick({ template_id: true, user_ids: true })
   .extend({ from: input.date, to: input.date, weekdays: z.array(z.int()).min(1) });
 
-const weekdayOf = (date: CalendarDate) => new Date(date).getUTCDay();
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export function AssignSheet({ siteId, templates, week, onClose }: Props) {

@@ -1,4 +1,5 @@
 import { Problem } from '@keyround/core/problems/problem';
+import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { readFile, type FileToRead, type Reading } from './readFile';
 
 // The entry point of the process that reads spreadsheets. `readerProcess.ts` is the server's side of it.
@@ -16,8 +17,7 @@ const send = (message: ReaderMessage) => new Promise((resolve) => process.send?.
 async function answer(file: FileToRead) {
   try {
     const { rows, ...finished } = await readFile(file);
-    for (let from = 0; from < rows.length; from += ROWS_PER_MESSAGE)
-      await send({ rows: rows.slice(from, from + ROWS_PER_MESSAGE) });
+    for (const group of inGroupsOf(ROWS_PER_MESSAGE, rows)) await send({ rows: group });
     await send({ finished });
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
