@@ -21,10 +21,11 @@ export async function createServer(settings: Settings, adapters: Adapters) {
     for (const { on } of features) if (on?.[name]) await on[name](ctx, event);
   };
   const newContext = (): Context => ({
-    ...shared,
     now: adapters.clock.now(),
     dispatch,
     afterCommit: (callback) => callback(),
+    // Last, because Node 20 gives an object that starts with a spread a shape of its own, which slows every use of it.
+    ...shared,
   });
 
   await serveApi(http, settings, { features, newContext, identify });

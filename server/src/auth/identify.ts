@@ -1,6 +1,8 @@
 import { Problem } from '@keyround/core/problems/problem';
-import { MINUTE_MS, msBetween } from '@keyround/core/values/time';
+import { isBefore, MINUTE_MS, msBetween } from '@keyround/core/values/time';
+import { sql } from 'kysely';
 import type { Account, Context } from '../platform/context';
+import { gathered } from '../platform/database/gathered';
 import { secretHash } from '../platform/secrets';
 import { siteIdsOfUser } from '../sites/memberships';
 
@@ -17,10 +19,8 @@ function noteSeen({ db, now }: Context, userId: string) {
   return db.updateTable('users').set({ last_seen_at: now }).where('id', '=', unlessBusy).execute();
 }
 
-/** Read on every request, so that a sign-out, deactivation or change of role or sites counts at once. */
-export async function identify(ctx: Context, accessToken: string): Promise<Account> {
-  const { db, settings, now } = ctx;
-  const account = await db
+const holdersOf = gathered((db, hashes: Buffer[]) =>
+  db
     .selectFrom('session_tokens as token')
     .innerJoin('users', 'users.id', 'token.user_id')
     .select([
@@ -31,12 +31,23 @@ export async function identify(ctx: Context, accessToken: string): Promise<Accou
       'org_id as orgId',
       'role',
       'last_seen_at',
+      'access_hash',
+      'access_expires_at',
       siteIdsOfUser.as('siteIds'),
     ])
-    .where('token.access_hash', '=', secretHash(settings, accessToken))
-    .where('token.access_expires_at', '>', now)
+    // The subquery hides the number of hashes, or PostgreSQL would plan again for every short list.
+    .where(sql<boolean>`access_hash = any((select ${hashes}::bytea[])::bytea[])`)
     .where('users.active', 'is', true)
-    .executeTakeFirstOrThrow(() => new Problem('unauthenticated'));
+    .execute(),
+);
+
+/** Read on every request, so that a sign-out, deactivation or change of role or sites counts at once. */
+export async function identify(ctx: Context, accessToken: string): Promise<Account> {
+  const { db, settings, now } = ctx;
+  const hash = secretHash(settings, accessToken);
+  const holder = (await holdersOf(db, hash)).find(({ access_hash }) => access_hash.equals(hash));
+  if (!holder || !isBefore(now, holder.access_expires_at)) throw new Problem('unauthenticated');
+  const { access_hash, access_expires_at, ...account } = holder;
   if (!account.last_seen_at || msBetween(account.last_seen_at, now) >= LAST_SEEN_STEP_MS)
     await noteSeen(ctx, account.id);
   return account;

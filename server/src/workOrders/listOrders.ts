@@ -35,17 +35,15 @@ const sortKeys = {
 
 /** The orders of a few matching assets are found by index. With many, walking the list fills a page sooner. */
 async function answersSearch({ db, caller }: MemberContext, q: string) {
-  const assetMatches = holdsText('assets.search', q);
-  const assets = await db
+  const matchingAssets = db
     .selectFrom('assets')
     .select('id')
     .where(inOrganization(caller, 'assets'))
-    .where(assetMatches)
-    .limit(sql.lit(MANY_ASSETS))
-    .execute();
+    .where(holdsText('search', q));
+  const assets = await matchingAssets.limit(sql.lit(MANY_ASSETS)).execute();
   const number = /^#?(\d{1,9})$/.exec(q)?.[1];
   const ways = [holdsText('sort_title', q)];
-  if (assets.length === MANY_ASSETS) ways.push(assetMatches);
+  if (assets.length === MANY_ASSETS) ways.push(sql`asset_id in ${matchingAssets}`);
   else if (assets.length > 0)
     ways.push(
       isAnyOf(

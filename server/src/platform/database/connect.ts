@@ -1,4 +1,5 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { promisify } from 'node:util';
 import pg from 'pg';
 import { columnParsers } from './columnParsers';
 import { DatabaseAway, isConnectionFailure, isOutdatedStatement } from './failures';
@@ -57,6 +58,8 @@ function markIfAway(error: unknown): never {
 function preparing(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
   let namesGiven = 0;
+  // With pg's own promises, every result stays in memory until the next full collection.
+  const send = promisify<pg.QueryConfig, pg.QueryResult>(client.query.bind(client));
 
   function onFailure(error: unknown) {
     if (!isOutdatedStatement(error)) return markIfAway(error);
@@ -69,7 +72,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     if (isNew && names.size < MAX_PREPARED_PER_CONNECTION && !text.includes(PLAN_EACH_TIME)) {
       names.set(text, `keyround_${namesGiven++}`);
     }
-    return client.query({ name: names.get(text), text, values }).catch(onFailure);
+    return send({ name: names.get(text), text, values }).catch(onFailure);
   }
   // Kysely asks for a cursor only to stream, which nothing here does.
   return { query: query as never, release: (discard) => client.release(discard) };

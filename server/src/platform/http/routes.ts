@@ -70,9 +70,9 @@ function addRoute(
     onSend: isKeptOnDevices(endpoint) ? [sendIfChanged] : [],
     onRequest: admitTo(name),
     async handler(request, response) {
-      const base = { ...newContext(), ...describeSender(request), log: request.log, caller: request.caller };
+      const base = { caller: request.caller, ...newContext(), ...describeSender(request), log: request.log };
       const { input, upload } = await readInput(request);
-      const ctx = { ...base, upload };
+      const ctx = Object.assign(base, { upload });
       const inTurn = <Result>(work: () => Promise<Result>) => (upload ? inUploadTurn(work) : work());
       const { answer, isNew } =
         typeof handler === 'function'
