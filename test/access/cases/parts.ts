@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addPart } from '../../support/maintenance';
 import { MANAGERS } from '../expectations';
 
@@ -22,8 +23,8 @@ export default {
   createPart: {
     roles: MANAGERS,
     siteless: true,
-    arrange: async (_place, caller) => ({
-      input: { name: 'Fuse', sku: caller.id, unit: 'pcs', qty: 1, min_qty: 0, unit_cost: 1 },
+    arrange: async () => ({
+      input: { name: 'Fuse', sku: randomUUID(), unit: 'pcs', qty: 1, min_qty: 0, unit_cost: 1 },
     }),
   },
   countParts: {
