@@ -6,6 +6,7 @@ import { createCamera } from './camera/camera';
 import { DateInput } from './DateInput';
 import { files } from './files';
 import { links } from './links';
+import { LongList } from './list/LongList';
 import { createLocation } from './location';
 import { createMap } from './map/createMap';
 import { network } from './network';
@@ -53,5 +54,6 @@ export function createBrowserDevice(serverUrl: string): Device {
     openSettings: null,
     Map: createMap(serverUrl),
     DateInput,
+    LongList,
   };
 }

@@ -1,4 +1,5 @@
 import type { Icon as Iconsax } from 'iconsax-react-nativejs';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Ink } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
@@ -9,11 +10,11 @@ export type Glyph = Iconsax;
 type Props = { icon: Glyph; color?: Ink; size?: number; filled?: boolean };
 
 /** Decoration: the control or row around it carries the name. */
-export function Icon({ icon: Shape, color = 'secondary', size = 20, filled }: Props) {
+export const Icon = memo(function Icon({ icon: Shape, color = 'secondary', size = 20, filled }: Props) {
   const { inks } = useTheme();
   return (
     <View aria-hidden>
       <Shape size={size} color={inks[color]} variant={filled ? 'Bold' : 'Linear'} />
     </View>
   );
-}
+});

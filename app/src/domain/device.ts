@@ -5,6 +5,7 @@ import type { DateInput } from './dateInput';
 import type { Files } from './files';
 import type { Links } from './links';
 import type { Location } from './location';
+import type { LongList } from './longList';
 import type { MapView } from './map';
 import type { Network } from './network';
 import type { Nfc } from './nfc';
@@ -48,6 +49,7 @@ export interface Device {
   updates?: Updates;
   Map: MapView;
   DateInput: DateInput;
+  LongList: LongList;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -8,9 +8,9 @@ import {
   type ReportType,
 } from '@keyround/core/reports/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { Api } from '../api/api';
-import { usePageOptions } from './useRead';
+import { usePagesAs } from './useRead';
 
 export type ReportFilters = Pick<Sent<'getPatrolReport'>, 'from' | 'to' | 'site_id'>;
 
@@ -28,8 +28,7 @@ function joined<Type extends ReportType>({ pages }: Pick<InfiniteData<Page<unkno
 
 /** A report's totals and its rows so far. One period's figures never stand in for another's while it loads. */
 export const useReport = <Type extends ReportType>(type: Type, filters: ReportFilters) =>
-  useInfiniteQuery({
-    ...usePageOptions(endpointOf(type), filters),
+  usePagesAs(endpointOf(type), filters, {
     select: joined<Type>,
     staleTime: 0,
     refetchInterval: MINUTE_MS,

@@ -4,13 +4,23 @@ import { NavigationContext } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   keepPreviousData,
+  onlineManager,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useSession } from '../session/useSession';
+import {
+  isBackAtPassedOver,
+  pageOfRow,
+  passOver,
+  withoutFarBelow,
+  type LoadedPages,
+} from '../session/nearPages';
 
 type ReadName = {
   [Name in EndpointName]: Contract[Name]['method'] extends 'GET' ? Name : never;
@@ -25,7 +35,7 @@ export type ListName = {
 export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
 
 /** A covered screen stays mounted. It stops fetching, and catches up when it is shown again. */
-function useIsShown() {
+export function useIsShown() {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -50,27 +60,56 @@ export function useRead<Name extends ReadName>(
 
 const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);
 
-export function usePageOptions<Name extends ListName>(name: Name, input: Sent<Name> | null) {
-  const { api } = useSession();
-  return infiniteQueryOptions({
-    queryKey: [name, input, 'pages'],
+type PageOptions<Item, Data> = Partial<
+  UseInfiniteQueryOptions<Page<Item>, Error, Data, QueryKey, string | null>
+>;
+
+export function usePagesAs<Name extends ListName, Data>(
+  name: Name,
+  input: Sent<Name> | null,
+  options: PageOptions<ItemOf<Name>, Data>,
+) {
+  const { api, cache } = useSession();
+  const [reading, setReading] = useState<number>();
+  const enabled = useIsShown() && input !== null;
+  const queryKey: QueryKey = [name, input, 'pages'];
+  const loaded = () => cache.queries.getQueryData<LoadedPages<ItemOf<Name>>>(queryKey);
+
+  const query = useInfiniteQuery({
+    ...options,
+    queryKey,
     queryFn: ({ pageParam, signal }) =>
-      api.call(name, { ...input, cursor: pageParam ?? undefined } as unknown as Sent<Name>, {
+      passOver(loaded(), pageParam, reading ?? 0) ??
+      (api.call(name, { ...input, cursor: pageParam ?? undefined } as unknown as Sent<Name>, {
         signal,
-      }) as Promise<Page<ItemOf<Name>>>,
+      }) as Promise<Page<ItemOf<Name>>>),
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.next_cursor,
-    enabled: useIsShown() && input !== null,
+    getNextPageParam: (page: Page<ItemOf<Name>>) => page.next_cursor,
+    enabled,
   });
+
+  const { data, error, isFetching, isPaused, isPlaceholderData, refetch } = query;
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+
+  const followReader = useEffectEvent((page: number) => {
+    const pages = loaded();
+    // With no signal, what is loaded is all there is.
+    if (!pages || !onlineManager.isOnline()) return;
+    const near = withoutFarBelow(pages, page);
+    if (near !== pages) cache.queries.setQueryData(queryKey, near, { updatedAt: query.dataUpdatedAt });
+    if (isBackAtPassedOver(near, page)) void refetch({ cancelRefetch: false });
+  });
+  const isIdle = enabled && !isFetching && !error;
+  useEffect(() => void (isIdle && reading !== undefined && followReader(reading)), [isIdle, reading]);
+
+  const onRowReached = (row: number) => setReading(pageOfRow(loaded(), row));
+  const paging = { hasNextPage, isFetchingNextPage, fetchNextPage, onRowReached };
+  return { data, error, isFetching, isPaused, isPlaceholderData, refetch, ...paging };
 }
 
 /** A list, page by page. `data` is the items so far, and stays while a changed filter loads. */
 export const usePages = <Name extends ListName>(name: Name, input: Sent<Name> | null) =>
-  useInfiniteQuery({
-    ...usePageOptions(name, input),
-    select: allItems<ItemOf<Name>>,
-    placeholderData: keepPreviousData,
-  });
+  usePagesAs(name, input, { select: allItems<ItemOf<Name>>, placeholderData: keepPreviousData });
 
 /** For an editor, which reads its record once: starting from a cached copy would save old values over new ones. */
 export const useFreshRead = <Name extends ReadName>(name: Name, input: Sent<Name>) =>

@@ -1,9 +1,9 @@
 import type { EndpointName } from '@keyround/core/api/contract';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
-import type { InfiniteData } from '@tanstack/react-query';
 import type { KeyValueStore } from '../domain/storage';
 import { pack, unpack } from '../utils/storedFormat';
 import { CACHE_FORMAT, fitsContract } from './cacheFormat';
+import { isPaged, withoutFarBelow, type LoadedPages } from './nearPages';
 
 const MOST_LISTS = 200;
 const MOST_CHARACTERS = 3_000_000;
@@ -11,10 +11,18 @@ const MOST_CHARACTERS = 3_000_000;
 const PRUNE_AT_SHARE = 0.5;
 const KEY_PREFIX = 'read';
 
+/** A list opens at its top, so only its first pages are worth the disk's time and room. */
+function serialize(query: PersistedQuery) {
+  const { data } = query.state;
+  const kept = isPaged(query) ? withoutFarBelow(data as LoadedPages<unknown>, 0) : data;
+  return pack(CACHE_FORMAT, { ...query, state: { ...query.state, data: kept } });
+}
+
 function deserialize(text: string) {
   const query = unpack<PersistedQuery>(CACHE_FORMAT, text);
-  const [name, , kind] = query?.queryKey ?? [];
-  const replies = kind === 'pages' ? (query?.state.data as InfiniteData<unknown>).pages : [query?.state.data];
+  const [name] = query?.queryKey ?? [];
+  const data = query?.state.data;
+  const replies = query && isPaged(query) ? (data as LoadedPages<unknown>).pages : [data];
   if (query && replies.every((reply) => fitsContract(name as EndpointName, reply))) return query;
   throw new Error('Another release cached this.');
 }
@@ -48,7 +56,7 @@ export function createListCache(store: KeyValueStore) {
   const { persisterFn } = experimental_createQueryPersister({
     storage: { getItem: store.get, setItem, removeItem: store.remove },
     prefix: KEY_PREFIX,
-    serialize: (query) => pack(CACHE_FORMAT, query),
+    serialize,
     deserialize,
     // Old data is what a phone has to work with after a week's leave.
     maxAge: Infinity,

@@ -8,6 +8,7 @@ import type { KeyValueStore } from '../domain/storage';
 import { emptyStore, storeUnder } from './accountStorage';
 import { createKeptRead } from './keptRead';
 import { createListCache } from './listCache';
+import { shortenWhenClosed } from './nearPages';
 
 const FRESH_FOR_MS = 5000;
 /** How long news waits for a fetch that began before it. */
@@ -50,6 +51,8 @@ export async function openServerCache({ api, store: disk, exclusively, keptNames
       mutations: { networkMode: 'always' },
     },
   });
+
+  queries.getQueryCache().subscribe(shortenWhenClosed);
 
   const withRoom = (save: () => Promise<void>) => save().catch(() => emptyStore(listStore).then(save));
 

@@ -1,6 +1,7 @@
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../domain/device';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollDirection } from '../../hooks/useScrollDirection';
 import { useTexts } from '../../i18n/useTexts';
@@ -10,9 +11,8 @@ import { FootRoomContext } from '../screen/chrome';
 import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
 import { NotLoaded, RefreshFailure } from '../states/QueryState';
 import { CardEntry } from './CardEntry';
-import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './declaration';
+import { createEndColumns, entryMaker, type ListDeclaration } from './declaration';
 import { LoadMore } from './LoadMore';
-import { LongList } from './LongList';
 import { itemsOf, loadNextPage, type ListQuery } from './paging';
 import { TableEntry, TableFoot, TableHead, useFitsTable } from './Table';
 
@@ -33,15 +33,18 @@ type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> &
 /** The body of a `<Screen scroll={false}>`: cards on a phone, a table when wide, loaded page by page. */
 export function PagedList<Item, SortKey extends string>(props: Props<Item, SortKey>) {
   const { query, header, columns, onOpen, sort, onSort } = props;
+  const { LongList } = useDevice();
+  const [endColumnsOf] = useState(createEndColumns<Item>);
   const isWide = useIsWide();
   const fitsTable = useFitsTable(columns);
   const footRoom = useContext(FootRoomContext);
   const refreshControl = usePullToRefresh(query.refetch);
   const scrollDirection = useScrollDirection();
 
-  const entries = entriesOf(itemsOf(query.data), props);
+  const items = itemsOf(query.data);
+  const { keyAt, groupLabelAt, entryAt } = entryMaker(items, props);
   const table =
-    fitsTable && columns && entries.length > 0 ? { columns, ...endColumnsOf(entries) } : undefined;
+    fitsTable && columns && items.length > 0 ? { columns, ...endColumnsOf(items, props.row) } : undefined;
   const tools = (
     <View style={[styles.tools, Boolean(header ?? query.error) && styles.spaced]}>
       {header}
@@ -49,8 +52,9 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
     </View>
   );
 
-  function renderEntry({ item: entry }: { item: Entry<Item> }) {
-    const onPress = onOpen && (() => onOpen(entry.item));
+  function renderEntry({ item, index }: { item: Item; index: number }) {
+    const entry = entryAt(item, index);
+    const onPress = onOpen && (() => onOpen(item));
     if (table) return <TableEntry {...table} entry={entry} onPress={onPress} />;
     return (
       <View style={styles.spaced}>
@@ -66,9 +70,9 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
         {table && <TableHead {...table} sort={sort} onSort={onSort} />}
         <LongList
           {...scrollDirection}
-          data={entries}
-          keyExtractor={(entry) => entry.key}
-          getItemType={(entry) => (entry.groupLabel ? 'labelled' : 'plain')}
+          data={items}
+          keyExtractor={keyAt}
+          getItemType={(item, index) => (groupLabelAt(item, index) ? 'labelled' : 'plain')}
           renderItem={renderEntry}
           ListHeaderComponent={isWide ? null : tools}
           ListEmptyComponent={query.data === undefined ? <NotLoaded query={query} /> : <Vacancy {...props} />}
@@ -85,6 +89,7 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
             </View>
           }
           onEndReached={() => loadNextPage(query)}
+          onRowReached={query.onRowReached}
           refreshControl={refreshControl}
           contentContainerStyle={isWide ? undefined : styles.gutters}
         />

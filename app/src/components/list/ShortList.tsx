@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Stack } from '../Stack';
 import { CardEntry } from './CardEntry';
-import { endColumnsOf, entriesOf, type Entry, type ListDeclaration } from './declaration';
+import { endColumnsOf, entryMaker, type Entry, type ListDeclaration } from './declaration';
 import { TableEntry, TableFoot, TableHead, useFitsTable } from './Table';
 
 type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> & { items: readonly Item[] };
@@ -17,7 +17,7 @@ export function ShortList<Item, SortKey extends string>({
 }: Props<Item, SortKey>) {
   const fitsTable = useFitsTable(columns);
   if (items.length === 0) return null;
-  const entries = entriesOf(items, declaration);
+  const entries = items.map(entryMaker(items, declaration).entryAt);
   const propsOf = (entry: Entry<Item>) => ({ entry, onPress: onOpen && (() => onOpen(entry.item)) });
 
   if (!fitsTable || !columns) {
@@ -29,7 +29,7 @@ export function ShortList<Item, SortKey extends string>({
       </Stack>
     );
   }
-  const table = { columns, ...endColumnsOf(entries) };
+  const table = { columns, ...endColumnsOf(entries.map(({ content }) => content)) };
   return (
     <View role="table">
       <TableHead {...table} sort={sort} onSort={onSort} />

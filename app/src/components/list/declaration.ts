@@ -39,21 +39,45 @@ export interface Entry<Item> {
   groupLabel?: string;
 }
 
-export function entriesOf<Item>(
-  items: readonly Item[],
-  { row, groupOf, keyOf }: Pick<ListDeclaration<Item>, 'row' | 'groupOf' | 'keyOf'>,
-): Entry<Item>[] {
-  const groups = items.map((item) => groupOf?.(item));
-  return items.map((item, index) => ({
-    key: keyOf?.(item) ?? (item as { id?: string }).id ?? String(index),
+type Wording<Item> = Pick<ListDeclaration<Item>, 'row' | 'groupOf' | 'keyOf'>;
+
+/** Words an item only when asked, since a long list draws few of them. */
+export function entryMaker<Item>(items: readonly Item[], { row, groupOf, keyOf }: Wording<Item>) {
+  const keyAt = (item: Item, index: number) => keyOf?.(item) ?? (item as { id?: string }).id ?? String(index);
+
+  function groupLabelAt(item: Item, index: number) {
+    const [label, before] = [groupOf?.(item), items[index - 1]];
+    return before !== undefined && groupOf?.(before) === label ? undefined : label;
+  }
+
+  const entryAt = (item: Item, index: number): Entry<Item> => ({
+    key: keyAt(item, index),
     item,
     content: row(item),
-    groupLabel: groups[index] === groups[index - 1] ? undefined : groups[index],
-  }));
+    groupLabel: groupLabelAt(item, index),
+  });
+  return { keyAt, groupLabelAt, entryAt };
 }
 
 /** The columns that a table adds after the declared ones. */
-export const endColumnsOf = (entries: readonly Entry<unknown>[]) => ({
-  hasPills: entries.some(({ content }) => Boolean(content.pill)),
-  hasControls: entries.some(({ content }) => Boolean(content.trailing)),
+export const endColumnsOf = (contents: readonly RowContent[]) => ({
+  hasPills: contents.some(({ pill }) => Boolean(pill)),
+  hasControls: contents.some(({ trailing }) => Boolean(trailing)),
 });
+
+const REWORDED_ROWS = 50;
+
+/** `endColumnsOf` for a list of any length: past its first rows, it words each item once. */
+export function createEndColumns<Item>() {
+  const worded = new WeakMap<object, RowContent>();
+  return (items: readonly Item[], row: Wording<Item>['row']) =>
+    endColumnsOf(
+      items.map((item, index) => {
+        const known = index >= REWORDED_ROWS && worded.get(Object(item) as object);
+        if (known) return known;
+        const content = row(item);
+        worded.set(Object(item) as object, content);
+        return content;
+      }),
+    );
+}

@@ -8,7 +8,8 @@ export interface ListQuery<Item> extends Loadable<
 > {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
-  fetchNextPage?: () => unknown;
+  fetchNextPage?: (how?: { cancelRefetch: boolean }) => unknown;
+  onRowReached?: (index: number) => void;
 }
 
 /** Every item that has been loaded so far. */
@@ -20,5 +21,5 @@ export function itemsOf<Item>(data: ListQuery<Item>['data']): readonly Item[] {
 
 /** For a list's `onEndReached`. After a failure the reader asks again, so that a dead link isn't hammered. */
 export function loadNextPage({ hasNextPage, isFetching, error, fetchNextPage }: ListQuery<unknown>) {
-  if (hasNextPage && !isFetching && !error) void fetchNextPage?.();
+  if (hasNextPage && !isFetching && !error) void fetchNextPage?.({ cancelRefetch: false });
 }

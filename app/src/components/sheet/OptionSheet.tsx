@@ -1,13 +1,13 @@
 import { searchText } from '@keyround/core/values/searchText';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../domain/device';
 import { useTexts } from '../../i18n/useTexts';
 import { space } from '../../theme/measures';
 import { joinMeta } from '../../utils/joinMeta';
 import { Button } from '../Button';
 import { CheckRow } from '../CheckRow';
 import { LoadMore } from '../list/LoadMore';
-import { LongList } from '../list/LongList';
 import { loadNextPage } from '../list/paging';
 import { SearchBox } from '../list/SearchBox';
 import { NotLoaded } from '../states/QueryState';
@@ -39,6 +39,7 @@ export function OptionSheet<Value extends OptionValue>({
   onClose,
 }: OptionSheetProps<Value>) {
   const t = useTexts('common');
+  const { LongList } = useDevice();
   const { search, onSearch, loaded, query } = useSearched(options);
   const isLong = 'query' in options || options.length > MAX_UNSEARCHED_OPTIONS;
 

@@ -12,6 +12,7 @@ import { camera } from './camera';
 import { DateInput } from './DateInput';
 import { files } from './files';
 import { createLocation } from './location';
+import { LongList } from './LongList';
 import { network } from './network';
 import { nfc } from './nfc';
 import { createNotifications } from './notifications';
@@ -51,5 +52,6 @@ export function createPhoneDevice(): Device {
     // Google's view crashes an app that was built without a key.
     Map: buildSettings.hasMapsKey ? withPlanFallback(StreetMap) : Plan,
     DateInput,
+    LongList,
   };
 }

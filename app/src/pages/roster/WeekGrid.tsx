@@ -3,9 +3,9 @@ import { datesIn, sevenDaysFrom } from '@keyround/core/values/dateRange';
 import type { CalendarDate } from '@keyround/core/values/time';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { LongList } from '../../components/list/LongList';
 import { FootRoomContext } from '../../components/screen/chrome';
 import { Text } from '../../components/Text';
+import { useDevice } from '../../domain/device';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollDirection } from '../../hooks/useScrollDirection';
 import { useFormat } from '../../i18n/useFormat';
@@ -23,6 +23,7 @@ type Props = Omit<PersonWeekProps, 'person' | 'isWide'> & {
 /** Seven days across, under a heading that stays in view. */
 export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
   const styles = useStyles();
+  const { LongList } = useDevice();
   const format = useFormat();
   const isWide = useIsWide();
   const footRoom = useContext(FootRoomContext);
@@ -49,7 +50,7 @@ export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
       <LongList
         {...scrollDirection}
         data={people}
-        batchRows={6}
+        batchRows={2}
         keyExtractor={(person) => person.id}
         renderItem={({ item }) => <PersonWeek {...shared} person={item} isWide={isWide} />}
         refreshControl={refreshControl}

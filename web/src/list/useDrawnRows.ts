@@ -1,0 +1,41 @@
+import type { LongListProps } from '@keyround/app/src/domain/longList';
+import { startTransition, useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { createRowHeights } from './rowHeights';
+import { rowsBetween, stepTowards } from './spans';
+
+const BATCH_ROWS = 4;
+/** The next page is asked for this many rows before it is needed. */
+const ROWS_IN_HAND = 25;
+
+type Options = Pick<LongListProps<unknown>, 'batchRows' | 'onEndReached' | 'onRowReached'>;
+
+/** Which rows to draw. They follow the view a few at a time, in renders that give way to the reader's input. */
+export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReached, onRowReached }: Options) {
+  const scrollerRef = useRef<ScrollView>(null);
+  const rowsRef = useRef<HTMLDivElement>(null);
+  const [heights] = useState(createRowHeights);
+  const [drawn, setDrawn] = useState({ from: 0, to: 2 * batchRows });
+
+  function follow() {
+    const scroller = scrollerRef.current?.getScrollableNode() as HTMLElement | undefined;
+    const rows = rowsRef.current;
+    // A covered screen has no size.
+    if (count === 0 || !rows || !scroller?.clientHeight) return;
+    heights.measure(rows);
+    const topPx = scroller.getBoundingClientRect().top - rows.getBoundingClientRect().top;
+    const inView = rowsBetween(topPx, topPx + scroller.clientHeight, count, heights.of);
+    const next = stepTowards(drawn, inView, count, batchRows);
+    if (next !== drawn) startTransition(() => setDrawn(next));
+    onRowReached?.(inView.from);
+    if (scroller.scrollTop > 0 && count - inView.to < ROWS_IN_HAND) onEndReached?.();
+  }
+
+  // In a frame of its own, measuring shares the layout that the browser needs anyway.
+  useEffect(() => {
+    const frame = requestAnimationFrame(follow);
+    return () => cancelAnimationFrame(frame);
+  });
+
+  return { scrollerRef, rowsRef, heights, drawn, follow };
+}
