@@ -1,10 +1,12 @@
 import type { Reply, Sent } from '@keyround/core/api/contract';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { Loadable } from '../components/states/QueryState';
-import { useRead } from '../services/useRead';
+import { useIsShown, useRead } from '../services/useRead';
 import { useSession } from '../session/useSession';
 import { useSignal } from '../utils/signal';
 import type { KeptName, QueuedName } from './offlineFeatures';
+import type { OutboxItem } from './queuedWrite';
 
 type Unstamped<Name extends QueuedName> = Omit<Sent<Name>, 'client_id' | 'at'> & {
   client_id?: string;
@@ -27,14 +29,18 @@ export function useUnsent(id: string | null | undefined) {
   return useSyncExternalStore(items.subscribe, () => items.get().find((item) => item.id === id));
 }
 
+const neverNotified = () => () => {};
+
 /** A kept read, with the writes that are waiting laid over it. */
 export function useKept<Name extends KeptName>(name: Name): Loadable<Reply<Name>> {
   const { data, error, isFetching, isPaused, refetch } = useRead(name, {} as Sent<Name>);
-  const { overlays, me } = useSession();
-  const items = useOutboxItems();
-  const overlaid = useMemo(
-    () => data && overlays.withWaiting(name, data, items, me),
-    [overlays, name, data, items, me],
+  const { outbox, overlays, me } = useSession();
+  const withWaiting = useMemo(
+    () => weakMapMemoize((items: OutboxItem[]) => data && overlays.withWaiting(name, data, items, me)),
+    [overlays, name, data, me],
   );
+  // Drawn again only for a write that shows in this read, and not while the screen is covered.
+  const subscribe = useIsShown() ? outbox.items.subscribe : neverNotified;
+  const overlaid = useSyncExternalStore(subscribe, () => withWaiting(outbox.items.get()));
   return { data: overlaid, error, isFetching, isPaused, refetch };
 }

@@ -4,7 +4,7 @@ import { allowedMs } from '@keyround/core/patrols/judgeRun';
 import { MINUTE_MS, msBetween, SECOND_MS } from '@keyround/core/values/time';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/screen/Screen';
@@ -34,6 +34,8 @@ export function RoundUnderWay({ kept, run }: { kept: MyPatrols; run: StartedRun 
   const elapsedMs = msBetween(run.started_at, useNow(SECOND_MS));
   const [skipping, setSkipping] = useState<Stop>();
   const stops = progressOf(run);
+  // A scan's tick doesn't wait for the list under it.
+  const listed = useDeferredValue(run);
 
   const finish = useAction(async () => {
     const gaps = stops.filter(({ scan }) => !scan);
@@ -65,7 +67,7 @@ export function RoundUnderWay({ kept, run }: { kept: MyPatrols; run: StartedRun 
       <ScanCard kept={kept} run={run} paused={skipping !== undefined} onSkip={setSkipping} />
       {elapsedMs > allowedMs(run.route) && <Banner icon={Timer1} message={t('overTime')} />}
       <ReportFromRound run={run} />
-      <StopRows run={run} onSkip={setSkipping} />
+      <StopRows run={listed} onSkip={setSkipping} />
       {skipping && <SkipSheet runId={run.client_id} stop={skipping} onClose={() => setSkipping(undefined)} />}
     </Screen>
   );
