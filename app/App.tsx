@@ -8,6 +8,7 @@ import type { Connect } from './src/api/api';
 import { DeviceContext, type Device } from './src/domain/device';
 import { FeedbackHost } from './src/feedback/FeedbackHost';
 import { currentLanguage, setLanguage } from './src/i18n/i18n';
+import { LanguageProvider } from './src/i18n/LanguageProvider';
 import { openStore, useDeviceState } from './src/redux/store';
 import { followLinks } from './src/routes/arrivals';
 import { Entrance } from './src/routes/Entrance';
@@ -32,7 +33,9 @@ export function App({ device, connect }: Props) {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <Provider store={store}>
-            <AsChosen device={device} connect={connect} />
+            <LanguageProvider>
+              <AsChosen device={device} connect={connect} />
+            </LanguageProvider>
           </Provider>
         </DeviceContext>
       </SafeAreaProvider>

@@ -3,21 +3,23 @@ import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { parseArgs, promisify } from 'node:util';
+import { brotliCompress, constants, gzipSync } from 'node:zlib';
 import { buildServiceWorker } from './worker/build.mjs';
 
 const served = join(import.meta.dirname, 'dist');
 const sourceMaps = join(import.meta.dirname, 'source-maps');
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** The server sends these as they are. Brotli's top qualities would take longer than the rest of the build. */
-function compressBeside(path) {
+// Brotli's top quality takes longer than the rest of the build, so a build for tests does without it.
+const { smallest } = parseArgs({ options: { smallest: { type: 'boolean' } } }).values;
+const params = { [constants.BROTLI_PARAM_QUALITY]: smallest ? constants.BROTLI_MAX_QUALITY : 4 };
+
+/** The server sends these as they are. */
+async function compressBeside(path) {
   const content = readFileSync(path);
   writeFileSync(`${path}.gz`, gzipSync(content));
-  writeFileSync(
-    `${path}.br`,
-    brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } }),
-  );
+  writeFileSync(`${path}.br`, await promisify(brotliCompress)(content, { params }));
 }
 
 const { status } = spawnSync(
@@ -40,8 +42,10 @@ if (status !== 0) process.exit(status ?? 1);
 rmSync(join(served, 'metadata.json'));
 rmSync(sourceMaps, { recursive: true, force: true });
 mkdirSync(sourceMaps);
-for (const file of readdirSync(served, { recursive: true })) {
-  if (file.endsWith('.map')) renameSync(join(served, file), join(sourceMaps, basename(file)));
-  else if (/\.(js|wasm)$/.test(file)) compressBeside(join(served, file));
-}
+const filesLike = (pattern) =>
+  readdirSync(served, { recursive: true })
+    .filter((file) => pattern.test(file))
+    .map((file) => join(served, file));
+for (const path of filesLike(/\.map$/)) renameSync(path, join(sourceMaps, basename(path)));
 await buildServiceWorker(served);
+await Promise.all(filesLike(/\.(js|wasm|ico)$/).map(compressBeside));

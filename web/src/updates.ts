@@ -1,4 +1,5 @@
 import type { Updates } from '@keyround/app/src/domain/updates';
+import { afterFirstScreen } from '@keyround/app/src/utils/afterFirstScreen';
 import { createSignal } from '@keyround/app/src/utils/signal';
 
 /** A control room's tab stays open for weeks, and browsers look for a new worker only on a load. */
@@ -22,7 +23,7 @@ export function keepAppOffline(): Updates | undefined {
       .register('/service-worker.js')
       .then((worker) => worker.update())
       .catch(() => {});
-  check();
+  void afterFirstScreen.then(check);
   setInterval(check, CHECK_EVERY_MS);
   window.addEventListener('online', check);
   document.addEventListener('visibilitychange', () => document.hidden || check());

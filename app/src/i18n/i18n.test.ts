@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { textsOf } from './i18n';
-import * as namespaces from './resources';
+import * as laterResources from './laterResources';
+import * as resources from './resources';
 
 // "One scan" may leave its count out.
 const blanksOf = (texts) =>
@@ -8,9 +9,12 @@ const blanksOf = (texts) =>
     Object.entries(texts).map(([key, text]) => [key, new Set(text.match(/\{\{(?!count)\w+\}\}/g))]),
   );
 
-it.each(Object.entries(namespaces))('%s has the same blanks in both languages', (_, { en, es }) => {
-  expect(blanksOf(es)).toEqual(blanksOf(en));
-});
+it.each(Object.entries({ ...resources, ...laterResources }))(
+  '%s has the same blanks in both languages',
+  (_, { en, es }) => {
+    expect(blanksOf(es)).toEqual(blanksOf(en));
+  },
+);
 
 it('fills in people’s text as it is', () => {
   const text = '<b>O’Neil & {{x}} $t(save) $&';

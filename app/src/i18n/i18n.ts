@@ -1,11 +1,13 @@
 import { languageOf, languages, type Language } from '@keyround/core/values/language';
 import { createInstance } from 'i18next';
-import * as namespaces from './resources';
+import type * as laterResources from './laterResources';
+import * as resources from './resources';
 
-export type Namespace = keyof typeof namespaces;
+type Namespaces = typeof resources & typeof laterResources;
+export type Namespace = keyof Namespaces;
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
-export type TextKey<Name extends Namespace> = WithoutPlural<keyof (typeof namespaces)[Name]['en']> & string;
+export type TextKey<Name extends Namespace> = WithoutPlural<keyof Namespaces[Name]['en']> & string;
 
 /** Narrower than i18next's own `t`, whose types slow the compiler down on thousands of keys. */
 export type Translate<Name extends Namespace> = (
@@ -21,25 +23,26 @@ function withMillions(texts: Record<string, string>) {
   return { ...texts, ...Object.fromEntries(forMillions) };
 }
 
-const resourcesIn = (language: Language) =>
-  Object.fromEntries(
-    Object.entries(namespaces).map(([name, texts]) => [name, withMillions(texts[language])]),
-  );
-
 export const i18n = createInstance();
 
 // Hermes has no Intl.PluralRules. i18next then tells one from other by itself, which suits both languages.
 void i18n.init({
-  resources: Object.fromEntries(languages.map((language) => [language, resourcesIn(language)])),
+  resources: {},
   lng: 'en',
   fallbackLng: 'en',
-  ns: Object.keys(namespaces),
   defaultNS: 'common',
   keySeparator: false,
   nsSeparator: false,
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+export function addTexts(namespaces: Partial<Namespaces>) {
+  for (const [name, texts] of Object.entries(namespaces))
+    for (const language of languages) i18n.addResourceBundle(language, name, withMillions(texts[language]));
+}
+
+addTexts(resources);
 
 export const currentLanguage = () => languageOf(i18n.language);
 

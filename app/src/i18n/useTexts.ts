@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { currentLanguage, i18n, textsOf, type Namespace } from './i18n';
+import { createContext, useContext, useMemo } from 'react';
+import { currentLanguage, textsOf, type Namespace } from './i18n';
+
+export const LanguageContext = createContext('');
 
 export function useLanguage() {
   // Draws the component again when the language changes.
-  useTranslation('common', { i18n });
+  useContext(LanguageContext);
   return currentLanguage();
 }
 

@@ -4,7 +4,7 @@ import type { PushPayload } from '@keyround/core/push/pushService';
 import { useEffect } from 'react';
 import { useSession } from '../session/useSession';
 import { createSignal, useSignal } from '../utils/signal';
-import { openLiveChannel } from './liveChannel';
+import { whenLoaded } from '../utils/whenLoaded';
 import { createRefresher } from './refresher';
 
 const POLL_MS = 30_000;
@@ -40,18 +40,20 @@ export function useLiveChannel() {
     }
 
     stopFallback = startFallback();
-    const close = openLiveChannel(api, {
-      ready() {
-        stopFallback?.();
-        changed(recordTypes);
-      },
-      change: ({ type }) => changed([type]),
-      notice: (payload) => latestNotice.set(payload),
-      progress: (progress) => latestProgress.set(progress),
-      lost: () => void (stopFallback ??= startFallback()),
-    });
+    const opening = whenLoaded(() => import('./liveChannel')).then(({ openLiveChannel }) =>
+      openLiveChannel(api, {
+        ready() {
+          stopFallback?.();
+          changed(recordTypes);
+        },
+        change: ({ type }) => changed([type]),
+        notice: (payload) => latestNotice.set(payload),
+        progress: (progress) => latestProgress.set(progress),
+        lost: () => void (stopFallback ??= startFallback()),
+      }),
+    );
     return () => {
-      close();
+      void opening.then((close) => close());
       stopFallback?.();
     };
   }, [api, cache]);

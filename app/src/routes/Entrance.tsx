@@ -7,21 +7,23 @@ import { useDevice } from '../domain/device';
 import { LinkScreen } from '../pages/auth/LinkScreen';
 import { ServerScreen } from '../pages/auth/ServerScreen';
 import { SignInScreen } from '../pages/auth/SignInScreen';
-import { NewcomerScreen } from '../pages/organizations/NewcomerScreen';
 import { useLanguageForMail } from '../pages/profile/useLanguageForMail';
-import { WelcomeScreen } from '../pages/profile/WelcomeScreen';
-import { FirstSiteScreen } from '../pages/sites/SiteEditorScreen';
 import { chose } from '../redux/deviceState';
 import { useDeviceState } from '../redux/store';
 import { useRead } from '../services/useRead';
 import { SessionContext, useMe, usePublicApi } from '../session/useSession';
 import { useSignal } from '../utils/signal';
 import { mailedLink } from './arrivals';
+import { later } from './later';
 import { Navigation } from './Navigation';
 import { TopScreens } from './TopScreens';
 
 /** After that, whoever signs in is probably not the one who opened the link. */
 const WANTED_FOR_MS = HOUR_MS;
+
+const NewcomerScreen = later('NewcomerScreen');
+const WelcomeScreen = later('WelcomeScreen');
+const FirstSiteScreen = later('FirstSiteScreen');
 
 /** Chooses what the app opens on. Each standing has its own navigator, so no screen outlives the right to see it. */
 export function Entrance({ connect }: { connect: Connect }) {

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { usePublicApi } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
+import { afterFirstScreen, noteScreenShown } from '../utils/afterFirstScreen';
 import { Chrome } from './Chrome';
+import { loadLaterScreens } from './later';
 import { MemberShell } from './MemberShell';
 import { navigationRef, TOP } from './navigate';
 import { linksFor, reachableScreens, roleOf, type Standing } from './reachable';
@@ -39,6 +41,12 @@ export function Navigation({ standing, first, firstPath, startAt }: Props) {
     setCurrent(name === TOP ? undefined : (name as ScreenName | undefined));
   }
 
+  function onReady() {
+    noteCurrent();
+    noteScreenShown();
+    void afterFirstScreen.then(loadLaterScreens);
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -46,7 +54,7 @@ export function Navigation({ standing, first, firstPath, startAt }: Props) {
       initialState={startAt ? linking.getStateFromPath?.(startAt, linking.config) : undefined}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
-      onReady={noteCurrent}
+      onReady={onReady}
       onStateChange={noteCurrent}
     >
       <Shell>

@@ -1,5 +1,6 @@
 import type { Camera } from '@keyround/app/src/domain/camera';
 import type { Consent } from '@keyround/app/src/domain/consent';
+import { afterFirstScreen } from '@keyround/app/src/utils/afterFirstScreen';
 import { permissionState } from '../permissionState';
 import { CodePreview } from './CodePreview';
 import { preloadDecoder } from './decoder';
@@ -13,7 +14,7 @@ async function hasCamera() {
 }
 
 export function createCamera(): Camera {
-  preloadDecoder();
+  void afterFirstScreen.then(preloadDecoder);
   // Safari and Firefox go on saying "prompt" after an answer that holds for this visit only.
   let answer: Consent = 'unasked';
 

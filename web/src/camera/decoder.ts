@@ -1,56 +1,6 @@
-import { Asset } from 'expo-asset';
-import {
-  prepareZXingModule,
-  purgeZXingModule,
-  readBarcodes,
-  type ReaderOptions,
-  type ReadResult,
-} from 'zxing-wasm/reader';
-import decoderFile from 'zxing-wasm/reader/zxing_reader.wasm';
-
-/** Long enough for the first screen to have the connection to itself. */
-const PRELOAD_DELAY_MS = 1000;
-const PRELOAD_RETRY_MS = 15_000;
-
-const overrides = { locateFile: () => Asset.fromModule(decoderFile).uri };
-const readerOptions: ReaderOptions = {
-  formats: [
-    'QRCode',
-    'DataMatrix',
-    'Aztec',
-    'PDF417',
-    'Code128',
-    'Code39',
-    'Code93',
-    'EAN13',
-    'EAN8',
-    'UPCA',
-  ],
-  maxNumberOfSymbols: 1,
-  textMode: 'Plain',
-};
-
-async function loadDecoder() {
-  try {
-    await prepareZXingModule({ overrides, fireImmediately: true });
-  } catch (error) {
-    // The library would otherwise remember the failure for good.
-    purgeZXingModule();
-    throw error;
-  }
-}
+import { whenLoaded } from '@keyround/app/src/utils/whenLoaded';
 
 /** Fetches the decoder while there is still a signal. */
-export function preloadDecoder(delayMs = PRELOAD_DELAY_MS) {
-  setTimeout(() => void loadDecoder().catch(() => preloadDecoder(PRELOAD_RETRY_MS)), delayMs);
-}
+export const preloadDecoder = () => whenLoaded(async () => (await import('./zxing')).loadDecoder());
 
-/** Phones read a UPC-A code as 12 digits, and this decoder pads it to 13. */
-const textOf = ({ text, symbology }: ReadResult) =>
-  symbology === 'EANUPC' ? text.replace(/^0(?=\d{12}$)/, '') : text;
-
-export async function readCode(frame: ImageData) {
-  await loadDecoder();
-  const [result] = await readBarcodes(frame, readerOptions);
-  return result ? textOf(result) : null;
-}
+export const readCode = async (frame: ImageData) => (await import('./zxing')).readCode(frame);

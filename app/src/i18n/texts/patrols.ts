@@ -62,6 +62,8 @@ export const patrols = defineTexts({
     'flag.route_changed': 'Walked before the phone knew of a route change',
     'flag.label_replaced': 'A label has since been replaced',
     'flag.left_site': 'Guard has since left the site',
+    checkpointCount_one: '{{count}} checkpoint',
+    checkpointCount_other: '{{count}} checkpoints',
   },
   es: {
     title: 'Rondas',
@@ -125,5 +127,7 @@ export const patrols = defineTexts({
     'flag.route_changed': 'El teléfono aún no conocía un cambio de ruta',
     'flag.label_replaced': 'Una etiqueta se sustituyó después',
     'flag.left_site': 'Ya no pertenece a la sede',
+    checkpointCount_one: '{{count}} punto',
+    checkpointCount_other: '{{count}} puntos',
   },
 });

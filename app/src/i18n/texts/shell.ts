@@ -1,6 +1,41 @@
 import { defineTexts } from '../defineTexts';
 
+// Menus are drawn before most features' own words have come.
 export const shell = defineTexts({
-  en: { 'tab.work': 'Work', 'tab.team': 'Team', 'tab.security': 'Security' },
-  es: { 'tab.work': 'Trabajo', 'tab.team': 'Equipo', 'tab.security': 'Seguridad' },
+  en: {
+    'tab.work': 'Work',
+    'tab.team': 'Team',
+    'tab.security': 'Security',
+    'menu.scan': 'Scan',
+    'menu.assets': 'Assets',
+    'menu.audit': 'Audit log',
+    'menu.dashboard': 'Overview',
+    'menu.organizations': 'Organization',
+    'menu.parts': 'Parts',
+    'menu.pmPlans': 'Preventive plans',
+    'menu.profile': 'Profile',
+    'menu.reports': 'Reports',
+    'menu.roster': 'Roster',
+    'menu.sites': 'Sites',
+    'menu.timesheets': 'Timesheets',
+    'menu.users': 'People',
+  },
+  es: {
+    'tab.work': 'Trabajo',
+    'tab.team': 'Equipo',
+    'tab.security': 'Seguridad',
+    'menu.scan': 'Escanear',
+    'menu.assets': 'Activos',
+    'menu.audit': 'Auditoría',
+    'menu.dashboard': 'Resumen',
+    'menu.organizations': 'Organización',
+    'menu.parts': 'Repuestos',
+    'menu.pmPlans': 'Planes preventivos',
+    'menu.profile': 'Perfil',
+    'menu.reports': 'Informes',
+    'menu.roster': 'Cuadrante',
+    'menu.sites': 'Sedes',
+    'menu.timesheets': 'Horas',
+    'menu.users': 'Personas',
+  },
 });

@@ -1,10 +1,8 @@
 import type { Alert } from '@keyround/core/alerts/contract';
 import Alarm from 'iconsax-react-nativejs/dist/esm/Alarm';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { AlertScreen } from './AlertScreen';
-import { AlertsScreen } from './AlertsScreen';
-import { DrillScreen } from './DrillScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -17,10 +15,10 @@ declare module '../../routes/screen' {
 export const alertScreens = {
   Alerts: {
     path: 'alerts',
-    component: AlertsScreen,
+    component: later('AlertsScreen'),
     for: 'alerts.manage',
     menu: { icon: Alarm, label: () => textsOf('alerts')('title') },
   },
-  Drill: { path: 'alerts/drill', component: DrillScreen, for: 'alerts.drill' },
-  Alert: { path: 'alerts/:id', component: AlertScreen, for: 'alerts.manage' },
+  Drill: { path: 'alerts/drill', component: later('DrillScreen'), for: 'alerts.drill' },
+  Alert: { path: 'alerts/:id', component: later('AlertScreen'), for: 'alerts.manage' },
 } satisfies Screens;

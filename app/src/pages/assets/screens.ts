@@ -1,10 +1,8 @@
 import type { AssetStatus } from '@keyround/core/assets/contract';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { AssetEditorScreen, NewAssetScreen } from './AssetEditorScreen';
-import { AssetScreen } from './AssetScreen';
-import { AssetsScreen } from './AssetsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -19,11 +17,11 @@ declare module '../../routes/screen' {
 export const assetScreens = {
   Assets: {
     path: 'equipment',
-    component: AssetsScreen,
+    component: later('AssetsScreen'),
     for: 'assets.read',
-    menu: { icon: Box, label: () => textsOf('assets')('title') },
+    menu: { icon: Box, label: () => textsOf('shell')('menu.assets') },
   },
-  NewAsset: { path: 'equipment/new', component: NewAssetScreen, for: 'assets.manage' },
-  Asset: { path: 'equipment/:id', component: AssetScreen, for: 'assets.read' },
-  AssetEditor: { path: 'equipment/:id/edit', component: AssetEditorScreen, for: 'assets.manage' },
+  NewAsset: { path: 'equipment/new', component: later('NewAssetScreen'), for: 'assets.manage' },
+  Asset: { path: 'equipment/:id', component: later('AssetScreen'), for: 'assets.read' },
+  AssetEditor: { path: 'equipment/:id/edit', component: later('AssetEditorScreen'), for: 'assets.manage' },
 } satisfies Screens;

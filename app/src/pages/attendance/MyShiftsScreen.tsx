@@ -14,7 +14,6 @@ import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryState } from '../../components/states/QueryState';
-import { ShortcutTile } from '../../components/tiles/ShortcutTile';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
@@ -28,16 +27,6 @@ import { ShiftCard } from './ShiftCard';
 import { useStayWords } from './useStayWords';
 
 const SHIFTS_AT_FIRST = 7;
-
-export function MyShiftsTile() {
-  return (
-    <ShortcutTile
-      icon={Calendar1}
-      label={useTexts('attendance')('mine.title')}
-      onPress={() => go('MyShifts')}
-    />
-  );
-}
 
 export function MyShiftsScreen() {
   const t = useTexts('attendance');

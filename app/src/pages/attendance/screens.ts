@@ -1,14 +1,9 @@
 import type { BoardState } from '@keyround/core/attendance/records';
-import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { BoardScreen, type BoardView } from './board/BoardScreen';
-import { CheckInScreen, CheckOutScreen } from './checkIn/CheckInScreen';
-import { ClaimScreen } from './corrections/ClaimScreen';
-import { RecordStayScreen } from './corrections/RecordStayScreen';
-import { MyShiftsScreen } from './MyShiftsScreen';
-import { StayScreen } from './stay/StayScreen';
+import type { BoardView } from './board/BoardScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -24,21 +19,21 @@ declare module '../../routes/screen' {
 }
 
 export const attendanceScreens = {
-  CheckIn: { path: 'check-in', component: CheckInScreen, for: 'attendance.record' },
-  CheckOut: { path: 'check-out', component: CheckOutScreen, for: 'attendance.record' },
+  CheckIn: { path: 'check-in', component: later('CheckInScreen'), for: 'attendance.record' },
+  CheckOut: { path: 'check-out', component: later('CheckOutScreen'), for: 'attendance.record' },
   MyShifts: {
     path: 'my-shifts',
-    component: MyShiftsScreen,
+    component: later('MyShiftsScreen'),
     for: 'attendance.record',
-    menu: { icon: CalendarTick, label: () => textsOf('attendance')('mine.title') },
+    menu: { icon: laterIcon('CalendarTickIcon'), label: () => textsOf('attendance')('mine.title') },
   },
-  Claim: { path: 'my-shifts/claim', component: ClaimScreen, for: 'attendance.record' },
+  Claim: { path: 'my-shifts/claim', component: later('ClaimScreen'), for: 'attendance.record' },
   Attendance: {
     path: 'attendance',
-    component: BoardScreen,
+    component: later('BoardScreen'),
     for: 'attendance.manage',
     menu: { icon: People, label: () => textsOf('attendance')('board.title') },
   },
-  RecordStay: { path: 'attendance/new', component: RecordStayScreen, for: 'attendance.manage' },
-  Stay: { path: 'attendance/:id', component: StayScreen, for: 'attendance.record' },
+  RecordStay: { path: 'attendance/new', component: later('RecordStayScreen'), for: 'attendance.manage' },
+  Stay: { path: 'attendance/:id', component: later('StayScreen'), for: 'attendance.record' },
 } satisfies Screens;

@@ -1,7 +1,8 @@
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { AuditScreen, type AuditedType } from './AuditScreen';
+import type { AuditedType } from './AuditScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -12,8 +13,8 @@ declare module '../../routes/screen' {
 export const auditScreens = {
   Audit: {
     path: 'audit',
-    component: AuditScreen,
+    component: later('AuditScreen'),
     for: 'audit.read',
-    menu: { icon: ClipboardText, label: () => textsOf('audit')('title') },
+    menu: { icon: ClipboardText, label: () => textsOf('shell')('menu.audit') },
   },
 } satisfies Screens;

@@ -1,7 +1,5 @@
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { CheckpointEditorScreen, NewCheckpointScreen } from './CheckpointEditorScreen';
-import { CheckpointScreen } from './CheckpointScreen';
-import { CheckpointsScreen } from './CheckpointsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -13,12 +11,16 @@ declare module '../../routes/screen' {
 }
 
 export const checkpointScreens = {
-  Checkpoints: { path: 'routes/checkpoints', component: CheckpointsScreen, for: 'routes.read' },
-  NewCheckpoint: { path: 'routes/checkpoints/new', component: NewCheckpointScreen, for: 'routes.manage' },
-  Checkpoint: { path: 'routes/checkpoints/:id', component: CheckpointScreen, for: 'routes.read' },
+  Checkpoints: { path: 'routes/checkpoints', component: later('CheckpointsScreen'), for: 'routes.read' },
+  NewCheckpoint: {
+    path: 'routes/checkpoints/new',
+    component: later('NewCheckpointScreen'),
+    for: 'routes.manage',
+  },
+  Checkpoint: { path: 'routes/checkpoints/:id', component: later('CheckpointScreen'), for: 'routes.read' },
   CheckpointEditor: {
     path: 'routes/checkpoints/:id/edit',
-    component: CheckpointEditorScreen,
+    component: later('CheckpointEditorScreen'),
     for: 'routes.manage',
   },
 } satisfies Screens;

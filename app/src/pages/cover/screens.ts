@@ -1,7 +1,6 @@
 import type { ShiftGap } from '@keyround/core/cover/contract';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { GapScreen } from './GapScreen';
-import { GapsScreen } from './GapsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -11,6 +10,6 @@ declare module '../../routes/screen' {
 }
 
 export const coverScreens = {
-  ShiftGaps: { path: 'cover', component: GapsScreen, for: 'roster.manage' },
-  ShiftGap: { path: 'cover/:id', component: GapScreen, for: 'roster.manage' },
+  ShiftGaps: { path: 'cover', component: later('GapsScreen'), for: 'roster.manage' },
+  ShiftGap: { path: 'cover/:id', component: later('GapScreen'), for: 'roster.manage' },
 } satisfies Screens;

@@ -1,9 +1,7 @@
-import Category from 'iconsax-react-nativejs/dist/esm/Category';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { OverviewScreen } from './OverviewScreen';
 import type { PeriodParams } from './periods';
-import { TrendsScreen } from './trends/TrendsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -15,9 +13,9 @@ declare module '../../routes/screen' {
 export const dashboardScreens = {
   Overview: {
     path: 'overview',
-    component: OverviewScreen,
+    component: later('OverviewScreen'),
     for: 'reports.read',
-    menu: { icon: Category, label: () => textsOf('dashboard')('title') },
+    menu: { icon: laterIcon('CategoryIcon'), label: () => textsOf('shell')('menu.dashboard') },
   },
-  Trends: { path: 'overview/trends', component: TrendsScreen, for: 'reports.read' },
+  Trends: { path: 'overview/trends', component: later('TrendsScreen'), for: 'reports.read' },
 } satisfies Screens;

@@ -1,7 +1,7 @@
 import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { SiteNotesScreen } from './SiteNotesScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -12,7 +12,7 @@ declare module '../../routes/screen' {
 export const handoverScreens = {
   SiteNotes: {
     path: 'site-notes',
-    component: SiteNotesScreen,
+    component: later('SiteNotesScreen'),
     for: 'attendance.record',
     menu: { icon: Book1, label: () => textsOf('handover')('title') },
   },

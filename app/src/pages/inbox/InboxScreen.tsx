@@ -15,7 +15,8 @@ import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useAction, useWrite } from '../../services/useWrite';
 import { ConsentBanner } from './ConsentBanner';
-import { iconOfRecord, useOpenRecord } from './records';
+import { iconOfRecord } from './recordIcons';
+import { useOpenRecord } from './records';
 
 export function InboxScreen() {
   const t = useTexts('inbox');

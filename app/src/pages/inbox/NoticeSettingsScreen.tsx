@@ -13,7 +13,7 @@ import { useMyInbox } from '../../services/inbox';
 import { useAction, useWrite } from '../../services/useWrite';
 import { useCan, useMember } from '../../session/useSession';
 import { ConsentBanner } from './ConsentBanner';
-import { iconOfRecord } from './records';
+import { iconOfRecord } from './recordIcons';
 
 export function NoticeSettingsScreen() {
   const t = useTexts('inbox');

@@ -1,9 +1,7 @@
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { InboxScreen } from './InboxScreen';
-import { NoticeLinkScreen } from './NoticeLinkScreen';
-import { NoticeSettingsScreen } from './NoticeSettingsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -16,10 +14,10 @@ declare module '../../routes/screen' {
 export const inboxScreens = {
   Inbox: {
     path: 'inbox',
-    component: InboxScreen,
+    component: later('InboxScreen'),
     for: 'inbox.read',
     menu: { icon: Notification, label: () => textsOf('inbox')('title') },
   },
-  NoticeSettings: { path: 'inbox/settings', component: NoticeSettingsScreen, for: 'inbox.read' },
-  NoticeLink: { path: 'inbox/:type/:id', component: NoticeLinkScreen, for: 'inbox.read' },
+  NoticeSettings: { path: 'inbox/settings', component: later('NoticeSettingsScreen'), for: 'inbox.read' },
+  NoticeLink: { path: 'inbox/:type/:id', component: later('NoticeLinkScreen'), for: 'inbox.read' },
 } satisfies Screens;

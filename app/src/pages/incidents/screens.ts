@@ -1,11 +1,9 @@
 import type { IncidentCategory, IncidentStatus, Severity } from '@keyround/core/incidents/rules';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
 import type { SortParams } from '../../routes/useSort';
-import { IncidentScreen } from './IncidentScreen';
-import { IncidentsScreen } from './IncidentsScreen';
-import { ReportIncidentScreen } from './ReportIncidentScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -33,10 +31,10 @@ declare module '../../routes/screen' {
 export const incidentScreens = {
   Incidents: {
     path: 'incidents',
-    component: IncidentsScreen,
+    component: later('IncidentsScreen'),
     for: 'incidents.report',
     menu: { icon: Danger, label: () => textsOf('incidents')('title') },
   },
-  ReportIncident: { path: 'incidents/new', component: ReportIncidentScreen, for: 'incidents.report' },
-  Incident: { path: 'incidents/:id', component: IncidentScreen, for: 'incidents.report' },
+  ReportIncident: { path: 'incidents/new', component: later('ReportIncidentScreen'), for: 'incidents.report' },
+  Incident: { path: 'incidents/:id', component: later('IncidentScreen'), for: 'incidents.report' },
 } satisfies Screens;

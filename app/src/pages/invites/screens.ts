@@ -1,5 +1,5 @@
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { InvitesScreen } from './InvitesScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -8,5 +8,5 @@ declare module '../../routes/screen' {
 }
 
 export const inviteScreens = {
-  Invites: { path: 'people/invites', component: InvitesScreen, for: 'users.manage' },
+  Invites: { path: 'people/invites', component: later('InvitesScreen'), for: 'users.manage' },
 } satisfies Screens;

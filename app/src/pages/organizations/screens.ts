@@ -1,8 +1,7 @@
 import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { OrganizationEditorScreen } from './OrganizationEditorScreen';
-import { OrganizationScreen } from './OrganizationScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -14,13 +13,13 @@ declare module '../../routes/screen' {
 export const organizationScreens = {
   Organization: {
     path: 'organization',
-    component: OrganizationScreen,
+    component: later('OrganizationScreen'),
     for: 'organization.manage',
-    menu: { icon: Briefcase, label: () => textsOf('organizations')('title') },
+    menu: { icon: Briefcase, label: () => textsOf('shell')('menu.organizations') },
   },
   OrganizationEditor: {
     path: 'organization/edit',
-    component: OrganizationEditorScreen,
+    component: later('OrganizationEditorScreen'),
     for: 'organization.manage',
   },
 } satisfies Screens;

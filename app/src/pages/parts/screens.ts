@@ -1,10 +1,7 @@
 import type { PartSort } from '@keyround/core/parts/contract';
-import Box1 from 'iconsax-react-nativejs/dist/esm/Box1';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { NewPartScreen, PartEditorScreen } from './PartEditorScreen';
-import { PartScreen } from './PartScreen';
-import { PartsScreen } from './PartsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -18,11 +15,11 @@ declare module '../../routes/screen' {
 export const partScreens = {
   Parts: {
     path: 'parts',
-    component: PartsScreen,
+    component: later('PartsScreen'),
     for: 'parts.read',
-    menu: { icon: Box1, label: () => textsOf('parts')('title') },
+    menu: { icon: laterIcon('Box1Icon'), label: () => textsOf('shell')('menu.parts') },
   },
-  NewPart: { path: 'parts/new', component: NewPartScreen, for: 'parts.manage' },
-  Part: { path: 'parts/:id', component: PartScreen, for: 'parts.read' },
-  PartEditor: { path: 'parts/:id/edit', component: PartEditorScreen, for: 'parts.manage' },
+  NewPart: { path: 'parts/new', component: later('NewPartScreen'), for: 'parts.manage' },
+  Part: { path: 'parts/:id', component: later('PartScreen'), for: 'parts.read' },
+  PartEditor: { path: 'parts/:id/edit', component: later('PartEditorScreen'), for: 'parts.manage' },
 } satisfies Screens;

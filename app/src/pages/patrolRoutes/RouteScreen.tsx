@@ -50,6 +50,7 @@ export function RouteScreen() {
 
 function RouteDetail({ route, mayEdit }: { route: PatrolRoute; mayEdit: boolean }) {
   const t = useTexts('patrolRoutes');
+  const patrols = useTexts('patrols');
   const format = useFormat();
   const schedule = useScheduleWords();
   const write = useWrite();
@@ -101,7 +102,10 @@ function RouteDetail({ route, mayEdit }: { route: PatrolRoute; mayEdit: boolean 
       <SummaryCard
         icon={Map1}
         title={route.name}
-        meta={[t('count', { count: stops.length }), t(route.strict_order ? 'strict' : 'anyOrder')]}
+        meta={[
+          patrols('checkpointCount', { count: stops.length }),
+          t(route.strict_order ? 'strict' : 'anyOrder'),
+        ]}
         pill={route.archived && { label: t('isArchived') }}
       >
         <RouteMap stops={route.checkpoints} />

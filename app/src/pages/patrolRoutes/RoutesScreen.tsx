@@ -22,6 +22,7 @@ import { useScheduleWords } from './useScheduleWords';
 
 export function RoutesScreen() {
   const t = useTexts('patrolRoutes');
+  const patrols = useTexts('patrols');
   const common = useTexts('common');
   const format = useFormat();
   const schedule = useScheduleWords();
@@ -67,7 +68,7 @@ export function RoutesScreen() {
           icon: Map1,
           meta: [
             !sites.chosen && sites.nameOf(route.site_id),
-            t('count', { count: route.checkpoint_ids.length }),
+            patrols('checkpointCount', { count: route.checkpoint_ids.length }),
             schedule.summary(route),
           ],
         })}

@@ -1,9 +1,6 @@
-import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { NewRouteScreen, RouteEditorScreen } from './RouteEditorScreen';
-import { RouteScreen } from './RouteScreen';
-import { RoutesScreen } from './RoutesScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -17,11 +14,11 @@ declare module '../../routes/screen' {
 export const patrolRouteScreens = {
   Routes: {
     path: 'routes',
-    component: RoutesScreen,
+    component: later('RoutesScreen'),
     for: 'routes.read',
-    menu: { icon: Map1, label: () => textsOf('patrolRoutes')('title') },
+    menu: { icon: laterIcon('Map1Icon'), label: () => textsOf('patrolRoutes')('title') },
   },
-  NewRoute: { path: 'routes/new', component: NewRouteScreen, for: 'routes.manage' },
-  Route: { path: 'routes/:id', component: RouteScreen, for: 'routes.read' },
-  RouteEditor: { path: 'routes/:id/edit', component: RouteEditorScreen, for: 'routes.manage' },
+  NewRoute: { path: 'routes/new', component: later('NewRouteScreen'), for: 'routes.manage' },
+  Route: { path: 'routes/:id', component: later('RouteScreen'), for: 'routes.read' },
+  RouteEditor: { path: 'routes/:id/edit', component: later('RouteEditorScreen'), for: 'routes.manage' },
 } satisfies Screens;

@@ -1,11 +1,8 @@
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
 import type { SortParams } from '../../routes/useSort';
-import { PatrolsScreen } from './PatrolsScreen';
-import { RunScreen } from './RunScreen';
-import { MyPatrolsScreen } from './walking/MyPatrolsScreen';
-import { WalkScreen } from './walking/WalkScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -29,8 +26,8 @@ declare module '../../routes/screen' {
 const menu = { icon: Routing, label: () => textsOf('patrols')('title') };
 
 export const patrolScreens = {
-  Patrols: { path: 'patrols', component: PatrolsScreen, for: 'routes.read', menu },
-  PatrolRun: { path: 'patrols/:id', component: RunScreen, for: 'routes.read' },
-  MyPatrols: { path: 'rounds', component: MyPatrolsScreen, for: 'patrols.walk', menu },
-  Walk: { path: 'rounds/:id', component: WalkScreen, for: 'patrols.walk' },
+  Patrols: { path: 'patrols', component: later('PatrolsScreen'), for: 'routes.read', menu },
+  PatrolRun: { path: 'patrols/:id', component: later('RunScreen'), for: 'routes.read' },
+  MyPatrols: { path: 'rounds', component: later('MyPatrolsScreen'), for: 'patrols.walk', menu },
+  Walk: { path: 'rounds/:id', component: later('WalkScreen'), for: 'patrols.walk' },
 } satisfies Screens;

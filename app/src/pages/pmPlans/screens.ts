@@ -1,9 +1,8 @@
 import type { PlanSort } from '@keyround/core/pmPlans/contract';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { CopyPlanScreen, NewPlanScreen, PlanEditorScreen } from './PlanEditorScreen';
-import { PlansScreen } from './PlansScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -17,11 +16,11 @@ declare module '../../routes/screen' {
 export const pmPlanScreens = {
   PmPlans: {
     path: 'plans',
-    component: PlansScreen,
+    component: later('PlansScreen'),
     for: 'pm_plans.manage',
-    menu: { icon: Repeat, label: () => textsOf('pmPlans')('title') },
+    menu: { icon: Repeat, label: () => textsOf('shell')('menu.pmPlans') },
   },
-  NewPmPlan: { path: 'plans/new', component: NewPlanScreen, for: 'pm_plans.manage' },
-  PmPlan: { path: 'plans/:id', component: PlanEditorScreen, for: 'pm_plans.manage' },
-  CopyPmPlan: { path: 'plans/:id/copy', component: CopyPlanScreen, for: 'pm_plans.manage' },
+  NewPmPlan: { path: 'plans/new', component: later('NewPlanScreen'), for: 'pm_plans.manage' },
+  PmPlan: { path: 'plans/:id', component: later('PlanEditorScreen'), for: 'pm_plans.manage' },
+  CopyPmPlan: { path: 'plans/:id/copy', component: later('CopyPlanScreen'), for: 'pm_plans.manage' },
 } satisfies Screens;

@@ -1,11 +1,7 @@
 import User from 'iconsax-react-nativejs/dist/esm/User';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { AccountScreen } from './AccountScreen';
-import { PasswordScreen } from './PasswordScreen';
-import { ProfileEditorScreen } from './ProfileEditorScreen';
-import { ProfileScreen } from './ProfileScreen';
-import { RecordedScreen } from './RecordedScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -19,12 +15,12 @@ declare module '../../routes/screen' {
 export const profileScreens = {
   Profile: {
     path: 'profile',
-    component: ProfileScreen,
+    component: later('ProfileScreen'),
     for: 'member',
-    menu: { icon: User, label: () => textsOf('profile')('title') },
+    menu: { icon: User, label: () => textsOf('shell')('menu.profile') },
   },
-  ProfileEditor: { path: 'profile/edit', component: ProfileEditorScreen, for: 'member' },
-  Account: { path: 'profile/account', component: AccountScreen, for: 'member' },
-  Password: { path: 'profile/password', component: PasswordScreen, for: 'member' },
-  Recorded: { path: 'profile/recorded', component: RecordedScreen, for: 'attendance.record' },
+  ProfileEditor: { path: 'profile/edit', component: later('ProfileEditorScreen'), for: 'member' },
+  Account: { path: 'profile/account', component: later('AccountScreen'), for: 'member' },
+  Password: { path: 'profile/password', component: later('PasswordScreen'), for: 'member' },
+  Recorded: { path: 'profile/recorded', component: later('RecordedScreen'), for: 'attendance.record' },
 } satisfies Screens;

@@ -1,9 +1,8 @@
 import type { ReportType } from '@keyround/core/reports/contract';
-import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
 import type { PeriodParams } from '../dashboard/periods';
-import { ReportsScreen } from './ReportsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -14,8 +13,8 @@ declare module '../../routes/screen' {
 export const reportScreens = {
   Reports: {
     path: 'reports',
-    component: ReportsScreen,
+    component: later('ReportsScreen'),
     for: 'reports.read',
-    menu: { icon: DocumentText, label: () => textsOf('reports')('title') },
+    menu: { icon: laterIcon('DocumentTextIcon'), label: () => textsOf('shell')('menu.reports') },
   },
 } satisfies Screens;

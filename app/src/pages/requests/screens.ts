@@ -1,14 +1,9 @@
 import type { RequestStatus } from '@keyround/core/requests/records';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
 import type { SortParams } from '../../routes/useSort';
-import { NewRequestScreen } from './NewRequestScreen';
-import { RequestScreen } from './RequestScreen';
-import { RequestsScreen } from './RequestsScreen';
-import { PosterScreen } from './settings/PosterScreen';
-import { RequestSettingsScreen } from './settings/RequestSettingsScreen';
-import { PrivateLinkScreen } from './visitors/PrivateLinkScreen';
 import { ScannedCodeScreen } from './visitors/ScannedCodeScreen';
 
 declare module '../../routes/screen' {
@@ -35,21 +30,21 @@ declare module '../../routes/screen' {
 export const requestScreens = {
   Requests: {
     path: 'requests',
-    component: RequestsScreen,
+    component: later('RequestsScreen'),
     for: 'requests.submit',
     menu: { icon: MessageQuestion, label: () => textsOf('requests')('title') },
   },
-  NewRequest: { path: 'requests/new', component: NewRequestScreen, for: 'requests.submit' },
+  NewRequest: { path: 'requests/new', component: later('NewRequestScreen'), for: 'requests.submit' },
   RequestSettings: {
     path: 'requests/settings',
-    component: RequestSettingsScreen,
+    component: later('RequestSettingsScreen'),
     for: 'organization.manage',
   },
-  Poster: { path: 'requests/posters/:id', component: PosterScreen, for: 'sites.manage' },
-  Request: { path: 'requests/:id', component: RequestScreen, for: 'requests.submit' },
+  Poster: { path: 'requests/posters/:id', component: later('PosterScreen'), for: 'sites.manage' },
+  Request: { path: 'requests/:id', component: later('RequestScreen'), for: 'requests.submit' },
   ScannedPoster: { path: 'p/:code', component: ScannedCodeScreen, for: 'anyone' },
   // Staff who open a label's address get the asset instead.
   VisitorsLabel: { path: 't/:code', component: ScannedCodeScreen, for: 'visitor' },
   OccupantsLabel: { path: 't/:code', component: ScannedCodeScreen, for: 'requests.rate' },
-  PrivateLink: { path: 'r/:token', component: PrivateLinkScreen, for: 'anyone' },
+  PrivateLink: { path: 'r/:token', component: later('PrivateLinkScreen'), for: 'anyone' },
 } satisfies Screens;

@@ -1,8 +1,7 @@
 import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { EvacuationScreen } from './EvacuationScreen';
-import { RollCallScreen } from './RollCallScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -14,9 +13,9 @@ declare module '../../routes/screen' {
 export const rollCallScreens = {
   RollCall: {
     path: 'roll-call',
-    component: RollCallScreen,
+    component: later('RollCallScreen'),
     for: 'attendance.manage',
     menu: { icon: UserTick, label: () => textsOf('rollCall')('title') },
   },
-  Evacuation: { path: 'evacuations/:id', component: EvacuationScreen, for: 'attendance.manage' },
+  Evacuation: { path: 'evacuations/:id', component: later('EvacuationScreen'), for: 'attendance.manage' },
 } satisfies Screens;

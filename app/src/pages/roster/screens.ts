@@ -1,9 +1,6 @@
-import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { LeaveScreen } from './LeaveScreen';
-import { RosterScreen } from './RosterScreen';
-import { TemplatesScreen } from './TemplatesScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -17,10 +14,10 @@ declare module '../../routes/screen' {
 export const rosterScreens = {
   Roster: {
     path: 'roster',
-    component: RosterScreen,
+    component: later('RosterScreen'),
     for: 'roster.manage',
-    menu: { icon: Calendar, label: () => textsOf('roster')('title') },
+    menu: { icon: laterIcon('CalendarIcon'), label: () => textsOf('shell')('menu.roster') },
   },
-  ShiftTemplates: { path: 'roster/shifts', component: TemplatesScreen, for: 'roster.manage' },
-  Leave: { path: 'roster/leave', component: LeaveScreen, for: 'roster.manage' },
+  ShiftTemplates: { path: 'roster/shifts', component: later('TemplatesScreen'), for: 'roster.manage' },
+  Leave: { path: 'roster/leave', component: later('LeaveScreen'), for: 'roster.manage' },
 } satisfies Screens;

@@ -1,5 +1,5 @@
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { SearchScreen } from './SearchScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -8,5 +8,5 @@ declare module '../../routes/screen' {
 }
 
 export const searchScreens = {
-  Search: { path: 'search', component: SearchScreen, for: 'reports.read' },
+  Search: { path: 'search', component: later('SearchScreen'), for: 'reports.read' },
 } satisfies Screens;

@@ -1,8 +1,7 @@
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { NewSiteScreen, SiteEditorScreen } from './SiteEditorScreen';
-import { SitesScreen } from './SitesScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -15,10 +14,10 @@ declare module '../../routes/screen' {
 export const siteScreens = {
   Sites: {
     path: 'sites',
-    component: SitesScreen,
+    component: later('SitesScreen'),
     for: 'sites.manage',
-    menu: { icon: Buildings, label: () => textsOf('sites')('title') },
+    menu: { icon: Buildings, label: () => textsOf('shell')('menu.sites') },
   },
-  NewSite: { path: 'sites/new', component: NewSiteScreen, for: 'sites.manage' },
-  SiteEditor: { path: 'sites/:id', component: SiteEditorScreen, for: 'sites.manage' },
+  NewSite: { path: 'sites/new', component: later('NewSiteScreen'), for: 'sites.manage' },
+  SiteEditor: { path: 'sites/:id', component: later('SiteEditorScreen'), for: 'sites.manage' },
 } satisfies Screens;

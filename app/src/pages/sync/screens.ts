@@ -1,5 +1,5 @@
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { SyncScreen } from './SyncScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -8,5 +8,5 @@ declare module '../../routes/screen' {
 }
 
 export const syncScreens = {
-  Sync: { path: 'sync', component: SyncScreen, for: 'member' },
+  Sync: { path: 'sync', component: later('SyncScreen'), for: 'member' },
 } satisfies Screens;

@@ -5,9 +5,9 @@ import { useTexts } from '../../i18n/useTexts';
 import { go } from '../../routes/navigate';
 
 export function ScanButton() {
-  return <RoundButton icon={Scan} label={useTexts('tags')('scan')} onPress={() => go('Scanner')} />;
+  return <RoundButton icon={Scan} label={useTexts('shell')('menu.scan')} onPress={() => go('Scanner')} />;
 }
 
 export function ScanTile() {
-  return <ShortcutTile icon={Scan} label={useTexts('tags')('scan')} onPress={() => go('Scanner')} />;
+  return <ShortcutTile icon={Scan} label={useTexts('shell')('menu.scan')} onPress={() => go('Scanner')} />;
 }

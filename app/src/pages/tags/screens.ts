@@ -1,6 +1,5 @@
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { LabelScreen } from './LabelScreen';
-import { ScannerScreen } from './ScannerScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -10,6 +9,6 @@ declare module '../../routes/screen' {
 }
 
 export const tagScreens = {
-  Scanner: { path: 'scan', component: ScannerScreen, for: 'tags.resolve' },
-  Label: { path: 't/:code', component: LabelScreen, for: 'tags.resolve' },
+  Scanner: { path: 'scan', component: later('ScannerScreen'), for: 'tags.resolve' },
+  Label: { path: 't/:code', component: later('LabelScreen'), for: 'tags.resolve' },
 } satisfies Screens;

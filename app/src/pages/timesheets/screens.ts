@@ -1,8 +1,6 @@
-import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { TimesheetScreen } from './TimesheetScreen';
-import { TimesheetsScreen } from './TimesheetsScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -14,9 +12,9 @@ declare module '../../routes/screen' {
 export const timesheetScreens = {
   Timesheets: {
     path: 'timesheets',
-    component: TimesheetsScreen,
+    component: later('TimesheetsScreen'),
     for: 'attendance.manage',
-    menu: { icon: Timer1, label: () => textsOf('timesheets')('title') },
+    menu: { icon: laterIcon('Timer1Icon'), label: () => textsOf('shell')('menu.timesheets') },
   },
-  Timesheet: { path: 'timesheets/:user_id', component: TimesheetScreen, for: 'attendance.record' },
+  Timesheet: { path: 'timesheets/:user_id', component: later('TimesheetScreen'), for: 'attendance.record' },
 } satisfies Screens;

@@ -9,7 +9,7 @@ import { useKept } from '../../outbox/useOutbox';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
 import { dutyAt } from '../attendance/dutyAt';
-import { MyShiftsTile } from '../attendance/MyShiftsScreen';
+import { MyShiftsTile } from '../attendance/MyShiftsTile';
 import { ShiftCard } from '../attendance/ShiftCard';
 import { FromLastShift, SiteNotesTile } from '../handover/OnToday';
 import { ReportTile } from '../incidents/ReportTile';

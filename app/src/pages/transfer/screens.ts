@@ -1,7 +1,6 @@
 import type { ListKind } from '@keyround/core/transfer/fields';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { ImportScreen } from './ImportScreen';
-import { TransferScreen } from './TransferScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -11,6 +10,6 @@ declare module '../../routes/screen' {
 }
 
 export const transferScreens = {
-  Transfer: { path: 'import-export', component: TransferScreen, for: 'organization.manage' },
-  Import: { path: 'import/:kind', component: ImportScreen, for: 'organization.manage' },
+  Transfer: { path: 'import-export', component: later('TransferScreen'), for: 'organization.manage' },
+  Import: { path: 'import/:kind', component: later('ImportScreen'), for: 'organization.manage' },
 } satisfies Screens;

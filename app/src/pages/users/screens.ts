@@ -1,11 +1,7 @@
 import type { Role } from '@keyround/core/access/roles';
-import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import { textsOf } from '../../i18n/i18n';
+import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { DeactivationScreen } from './DeactivationScreen';
-import { PeopleScreen } from './PeopleScreen';
-import { PersonEditorScreen } from './PersonEditorScreen';
-import { PersonScreen } from './PersonScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -19,11 +15,15 @@ declare module '../../routes/screen' {
 export const userScreens = {
   People: {
     path: 'people',
-    component: PeopleScreen,
+    component: later('PeopleScreen'),
     for: 'users.read',
-    menu: { icon: Profile2User, label: () => textsOf('users')('title') },
+    menu: { icon: laterIcon('Profile2UserIcon'), label: () => textsOf('shell')('menu.users') },
   },
-  Person: { path: 'people/:id', component: PersonScreen, for: 'users.read' },
-  PersonEditor: { path: 'people/:id/edit', component: PersonEditorScreen, for: 'users.manage' },
-  Deactivation: { path: 'people/:id/deactivate', component: DeactivationScreen, for: 'users.manage' },
+  Person: { path: 'people/:id', component: later('PersonScreen'), for: 'users.read' },
+  PersonEditor: { path: 'people/:id/edit', component: later('PersonEditorScreen'), for: 'users.manage' },
+  Deactivation: {
+    path: 'people/:id/deactivate',
+    component: later('DeactivationScreen'),
+    for: 'users.manage',
+  },
 } satisfies Screens;

@@ -1,7 +1,7 @@
 import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
 import { ListRow } from '../../components/list/ListRow';
-import { ShortList } from '../../components/list/ShortList';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import { QueryState } from '../../components/states/QueryState';
 import { useTexts } from '../../i18n/useTexts';
 import { go } from '../../routes/navigate';
@@ -30,11 +30,15 @@ export function TodayOrders() {
               meta={t('caughtUp.message')}
             />
           ) : (
-            <ShortList
-              items={orders.slice(0, MAX_SHOWN)}
-              row={(order) => words.row(order)}
-              onOpen={({ id }) => go('WorkOrder', { id })}
-            />
+            <Stack>
+              {orders.slice(0, MAX_SHOWN).map((order) => (
+                <ListRow
+                  key={order.id}
+                  {...words.row(order)}
+                  onPress={() => go('WorkOrder', { id: order.id })}
+                />
+              ))}
+            </Stack>
           )
         }
       </QueryState>

@@ -2,10 +2,8 @@ import type { OrderSort } from '@keyround/core/workOrders/contract';
 import type { OrderSummary } from '@keyround/core/workOrders/records';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import { textsOf } from '../../i18n/i18n';
+import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import { NewWorkOrderScreen, WorkOrderEditorScreen } from './WorkOrderEditorScreen';
-import { WorkOrderScreen } from './WorkOrderScreen';
-import { WorkOrdersScreen } from './WorkOrdersScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
@@ -34,15 +32,15 @@ declare module '../../routes/screen' {
 export const workOrderScreens = {
   WorkOrders: {
     path: 'work-orders',
-    component: WorkOrdersScreen,
+    component: later('WorkOrdersScreen'),
     for: 'work_orders.work',
     menu: { icon: ClipboardText, label: () => textsOf('workOrders')('title') },
   },
-  NewWorkOrder: { path: 'work-orders/new', component: NewWorkOrderScreen, for: 'work_orders.work' },
-  WorkOrder: { path: 'work-orders/:id', component: WorkOrderScreen, for: 'work_orders.work' },
+  NewWorkOrder: { path: 'work-orders/new', component: later('NewWorkOrderScreen'), for: 'work_orders.work' },
+  WorkOrder: { path: 'work-orders/:id', component: later('WorkOrderScreen'), for: 'work_orders.work' },
   WorkOrderEditor: {
     path: 'work-orders/:id/edit',
-    component: WorkOrderEditorScreen,
+    component: later('WorkOrderEditorScreen'),
     for: 'work_orders.manage',
   },
 } satisfies Screens;

@@ -13,7 +13,7 @@ const THIS_SHIFT_MS = 12 * HOUR_MS;
 
 export function useNextPatrolWords(now: Instant) {
   const t = useTexts('walking');
-  const routeTexts = useTexts('patrolRoutes');
+  const patrols = useTexts('patrols');
   const format = useFormat();
   const sites = useSites();
 
@@ -33,7 +33,7 @@ export function useNextPatrolWords(now: Instant) {
     meta: [
       slot &&
         format[msBetween(now, slot) < THIS_SHIFT_MS ? 'time' : 'when'](slot, sites.zoneOf(route.site_id)),
-      routeTexts('count', { count: route.checkpoints.length }),
+      patrols('checkpointCount', { count: route.checkpoints.length }),
       format.duration(route.expected_min * MINUTE_MS),
       sites.active.length > 1 && sites.nameOf(route.site_id),
     ],

@@ -1,6 +1,6 @@
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
-import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CheckRow } from '../../../components/CheckRow';
@@ -19,7 +19,6 @@ import { radius, space } from '../../../theme/measures';
 import { makeStyles, useTheme } from '../../../theme/useTheme';
 import { printPoster } from './printPoster';
 
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
 const QR_PT = 200;
 
 export function PosterScreen() {
@@ -73,15 +72,13 @@ function Preview({ site, url }: { site: string; url: string }) {
         {t('poster.headline')}
       </Text>
       <View role="img" aria-label={t('poster')} style={styles.qr}>
-        <Suspense>
-          <QrCode
-            value={url}
-            size={QR_PT}
-            quietZone={space.inset}
-            color={colors.paperInk}
-            backgroundColor={colors.paper}
-          />
-        </Suspense>
+        <QrCode
+          value={url}
+          size={QR_PT}
+          quietZone={space.inset}
+          color={colors.paperInk}
+          backgroundColor={colors.paper}
+        />
       </View>
       <Text variant="cardTitle" color="onAccent" align="center">
         {site}

@@ -13,9 +13,9 @@ import { TextField } from '../../../components/form/TextField';
 import { useSubmitForm } from '../../../components/form/useSubmitForm';
 import { useDevice } from '../../../domain/device';
 import { useTexts } from '../../../i18n/useTexts';
+import { useLater } from '../../../routes/later';
 import { goInstead } from '../../../routes/navigate';
 import { usePublicApi } from '../../../session/useSession';
-import { PhotoField } from '../../photos/PhotoField';
 import { usePickedPhotos } from '../../photos/usePhotoDraft';
 import { DescriptionField, LocationField } from '../ProblemFields';
 
@@ -23,6 +23,7 @@ export function PublicRequestForm({ code, place }: { code: string; place: Place 
   const t = useTexts('requests');
   const api = usePublicApi();
   const device = useDevice();
+  const { PhotoField } = useLater();
   const photos = usePickedPhotos();
   const [clientId] = useState(device.newId);
   const isAsset = place.kind === 'asset';
@@ -61,7 +62,7 @@ export function PublicRequestForm({ code, place }: { code: string; place: Place 
       <FormCard>
         <DescriptionField form={form} name="description" />
         {!isAsset && <LocationField form={form} name="location" />}
-        <PhotoField draft={photos} />
+        {PhotoField && <PhotoField draft={photos} />}
         <SwitchField form={form} name="urgent" label={t('urgent.switch')} hint={t('urgent.hint')} />
         {urgent && <Banner message={t('urgent.danger')} />}
       </FormCard>

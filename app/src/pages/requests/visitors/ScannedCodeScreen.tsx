@@ -5,9 +5,9 @@ import { isRefusal } from '../../../api/failure';
 import { Screen } from '../../../components/screen/Screen';
 import { NotLoaded } from '../../../components/states/QueryState';
 import { useTexts } from '../../../i18n/useTexts';
+import { NotYetLoaded, useLater } from '../../../routes/later';
 import { useParams } from '../../../routes/navigate';
 import { SessionContext, usePublicApi, useSession } from '../../../session/useSession';
-import { NewRequestScreen } from '../NewRequestScreen';
 import { DeadEnd } from './DeadEnd';
 import { PublicRequestForm } from './PublicRequestForm';
 
@@ -28,6 +28,7 @@ const once = { staleTime: 'static', gcTime: 0, persister: undefined } as const;
 function AsMember({ code }: { code: string }) {
   const t = useTexts('requests');
   const { api } = useSession();
+  const { NewRequestScreen } = useLater();
   const place = useQuery({
     ...once,
     queryKey: ['getOwnPlace', code],
@@ -36,7 +37,8 @@ function AsMember({ code }: { code: string }) {
         .call('getOwnPlace', { code })
         .catch((error: Error) => (isRefusal(error) ? null : Promise.reject(error))),
   });
-  if (place.data) return <NewRequestScreen scanned={{ ...place.data, code }} />;
+  if (place.data)
+    return NewRequestScreen ? <NewRequestScreen scanned={{ ...place.data, code }} /> : <NotYetLoaded />;
   if (place.data === null) return <AsVisitor code={code} />;
   return (
     <Screen title={t('new')}>

@@ -1,0 +1,19 @@
+// The namespaces that only `routes/laterScreens.ts` uses, and that come with it.
+export { dashboard } from './texts/dashboard';
+export { search } from './texts/search';
+export { organizations } from './texts/organizations';
+export { profile } from './texts/profile';
+export { sites } from './texts/sites';
+export { transfer } from './texts/transfer';
+export { roster } from './texts/roster';
+export { timesheets } from './texts/timesheets';
+export { assets } from './texts/assets';
+export { parts } from './texts/parts';
+export { pmPlans } from './texts/pmPlans';
+export { checkpoints } from './texts/checkpoints';
+export { reports } from './texts/reports';
+export { cover } from './texts/cover';
+export { audit } from './texts/audit';
+export { users } from './texts/users';
+export { tags } from './texts/tags';
+export { patrolRoutes } from './texts/patrolRoutes';
