@@ -16,8 +16,8 @@ import { useCallback, useContext, useEffect, useEffectEvent, useState, useSyncEx
 import { useSession } from '../session/useSession';
 import {
   isBackAtPassedOver,
+  pageAt,
   pageOfRow,
-  passOver,
   withoutFarBelow,
   type LoadedPages,
 } from '../session/nearPages';
@@ -78,11 +78,11 @@ export function usePagesAs<Name extends ListName, Data>(
   const query = useInfiniteQuery({
     ...options,
     queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      passOver(loaded(), pageParam, reading ?? 0) ??
-      (api.call(name, { ...input, cursor: pageParam ?? undefined } as unknown as Sent<Name>, {
-        signal,
-      }) as Promise<Page<ItemOf<Name>>>),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      pageAt(cursor, loaded(), reading ?? 0, () => {
+        const sent = { ...input, cursor: cursor ?? undefined } as unknown as Sent<Name>;
+        return api.call(name, sent, { signal }) as Promise<Page<ItemOf<Name>>>;
+      }),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page<ItemOf<Name>>) => page.next_cursor,
     enabled,

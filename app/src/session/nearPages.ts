@@ -4,7 +4,8 @@ import type { InfiniteData, QueryCacheNotifyEvent, QueryKey } from '@tanstack/re
 // A refetch asks for every loaded page in turn. These rules keep that to the few around the page being read.
 
 /** `isPassedOver` marks a page that the last refetch left as it was. */
-export type LoadedPages<Item> = InfiniteData<Page<Item> & { isPassedOver?: boolean }, string | null>;
+type LoadedPage<Item> = Page<Item> & { isPassedOver?: boolean };
+export type LoadedPages<Item> = InfiniteData<LoadedPage<Item>, string | null>;
 
 const PAGES_ABOVE = 1;
 const PAGES_BELOW = 4;
@@ -17,15 +18,19 @@ const firstNear = ({ pages }: LoadedPages<unknown>, reading: number) =>
 export const pageOfRow = (loaded: LoadedPages<unknown> | undefined, row: number) =>
   Math.floor(row / (loaded?.pages[0]?.items.length || Infinity));
 
-/** The loaded page at this cursor, if it lies too far above the reader to be fetched again now. */
-export function passOver<Item>(
-  loaded: LoadedPages<Item> | undefined,
+/** Fetches a page, unless it is loaded and lies far above the reader. */
+export async function pageAt<Item>(
   cursor: string | null,
+  loaded: LoadedPages<Item> | undefined,
   reading: number,
-) {
+  fetchPage: () => Promise<Page<Item>>,
+): Promise<LoadedPage<Item>> {
   const index = loaded?.pageParams.indexOf(cursor) ?? -1;
   const page = loaded?.pages[index];
-  return page && index < firstNear(loaded, reading) ? { ...page, isPassedOver: true } : undefined;
+  if (!page || index >= firstNear(loaded, reading)) return fetchPage();
+  // The first page may carry totals, which stay in sight.
+  const rest = index === 0 ? await fetchPage() : page;
+  return { ...rest, items: page.items, next_cursor: page.next_cursor, isPassedOver: true };
 }
 
 export const isBackAtPassedOver = (loaded: LoadedPages<unknown>, reading: number) =>

@@ -1,5 +1,5 @@
 import type { LongListProps } from '@keyround/app/src/domain/longList';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type CSSProperties, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useDrawnRows } from './useDrawnRows';
 
@@ -33,7 +33,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     const key = keyExtractor(item, index);
     const gapPx = heights.total({ from: index + 1, to: next });
     return [
-      <div key={key} data-row={index} style={column} onFocus={() => setFocusedKey(key)}>
+      <div key={key} data-row={index} style={rowStyle} onFocus={() => setFocusedKey(key)}>
         <Row item={item} index={index} renderItem={renderItem} />
       </div>,
       gapPx > 0 && <div key={`after ${key}`} style={{ ...unanchored, height: gapPx }} />,
@@ -61,5 +61,9 @@ export function LongList<Item>(props: LongListProps<Item>) {
 }
 
 const column = { display: 'flex', flexDirection: 'column' } as const;
+/** Rows out of sight are not painted, where that can be had without clipping the focus ring. */
+const rowStyle: CSSProperties = CSS.supports('overflow-clip-margin', '4px')
+  ? { ...column, contentVisibility: 'auto', containIntrinsicHeight: 'auto 64px', overflowClipMargin: '4px' }
+  : column;
 /** The browser keeps a row still when heights above it change. Holding the foot still would skip each new page. */
 const unanchored = { ...column, overflowAnchor: 'none' } as const;
