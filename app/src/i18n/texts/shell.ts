@@ -19,6 +19,7 @@ export const shell = defineTexts({
     'menu.sites': 'Sites',
     'menu.timesheets': 'Timesheets',
     'menu.users': 'People',
+    'menu.patrolRoutes': 'Routes',
   },
   es: {
     'tab.work': 'Trabajo',
@@ -37,5 +38,6 @@ export const shell = defineTexts({
     'menu.sites': 'Sedes',
     'menu.timesheets': 'Horas',
     'menu.users': 'Personas',
+    'menu.patrolRoutes': 'Rutas',
   },
 });

@@ -35,6 +35,10 @@ export const incidentScreens = {
     for: 'incidents.report',
     menu: { icon: Danger, label: () => textsOf('incidents')('title') },
   },
-  ReportIncident: { path: 'incidents/new', component: later('ReportIncidentScreen'), for: 'incidents.report' },
+  ReportIncident: {
+    path: 'incidents/new',
+    component: later('ReportIncidentScreen'),
+    for: 'incidents.report',
+  },
   Incident: { path: 'incidents/:id', component: later('IncidentScreen'), for: 'incidents.report' },
 } satisfies Screens;

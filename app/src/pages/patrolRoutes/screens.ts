@@ -16,7 +16,7 @@ export const patrolRouteScreens = {
     path: 'routes',
     component: later('RoutesScreen'),
     for: 'routes.read',
-    menu: { icon: laterIcon('Map1Icon'), label: () => textsOf('patrolRoutes')('title') },
+    menu: { icon: laterIcon('Map1Icon'), label: () => textsOf('shell')('menu.patrolRoutes') },
   },
   NewRoute: { path: 'routes/new', component: later('NewRouteScreen'), for: 'routes.manage' },
   Route: { path: 'routes/:id', component: later('RouteScreen'), for: 'routes.read' },
