@@ -119,9 +119,10 @@ export async function visit(page, { name, path }) {
     await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
   }, path);
   await expect(async () => {
+    const before = await screen(page).allTextContents();
     await whenQuiet(page, 50);
     expect(page.url()).toContain(leadsTo[name] ?? path);
-    expect(await screen(page).count()).toBe(1);
+    expect(await screen(page).allTextContents()).toEqual([before[0]]);
     expect(await screen(page).locator('[role=progressbar]:not([aria-valuenow])').count()).toBe(0);
   }, `${name} opens`).toPass({ intervals: [50], timeout: 20_000 });
 }

@@ -1,10 +1,17 @@
+import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { screen } from './screen';
 
 // The app is no ES module package, so Playwright compiles its files only when they are required.
-const catalogues = Object.values(createRequire(import.meta.url)('@keyround/app/src/i18n/resources.ts'));
-const textsIn = (language) => new Set(catalogues.flatMap((texts) => Object.values(texts[language])));
-const [english, spanish] = [textsIn('en'), textsIn('es')];
+const TEXTS = new URL('../../app/src/i18n/texts/', import.meta.url);
+const catalogues = readdirSync(TEXTS).flatMap((file) => Object.values(createRequire(TEXTS)(`./${file}`)));
+// The sample's people have typed some of the fields' examples.
+const textsIn = (language) =>
+  catalogues
+    .flatMap((texts) => Object.entries(texts[language]))
+    .filter(([key]) => !/\.(example|placeholder)$/.test(key))
+    .map(([, text]) => text);
+const [english, spanish] = [new Set(textsIn('en')), new Set(textsIn('es'))];
 // A key that is one plain word can't be told from a text.
 const keys = new Set(
   catalogues.flatMap(({ en }) => Object.keys(en)).filter((key) => /^[a-z].*[.A-Z]/.test(key)),
@@ -12,7 +19,7 @@ const keys = new Set(
 const RAW_VALUE =
   /[\da-f]{8}-[\da-f]{4}-|\b[a-z]+(_[a-z]+)+\b|\d{4}-\d\d-\d\dT|\{\{|\[object |\b(undefined|null|NaN)\b/;
 
-const isRaw = (text) => keys.has(text) || RAW_VALUE.test(text);
+const isRaw = (text) => keys.has(text) || RAW_VALUE.test(text.replace(/https?:\S+/g, ''));
 // Single words are let through, since people name their own records with them.
 const isOnlyEnglish = (text) => text.includes(' ') && english.has(text) && !spanish.has(text);
 
@@ -25,5 +32,7 @@ export async function wordingFaults(page, locale) {
       element.getAttribute('placeholder') ?? '',
     ]),
   );
-  return texts.filter((text) => isRaw(text) || (locale.startsWith('es') && isOnlyEnglish(text)));
+  return texts
+    .flatMap((text) => text.split(' · '))
+    .filter((text) => isRaw(text) || (locale.startsWith('es') && isOnlyEnglish(text)));
 }
