@@ -22,6 +22,7 @@ import { nameOf } from '../../services/users';
 import { useAction } from '../../services/useWrite';
 import { useCan, useMember } from '../../session/useSession';
 import { PersonActions } from './PersonActions';
+import { PersonRecords } from './PersonRecords';
 import { useSiteNames } from './useSiteNames';
 
 export function PersonScreen() {
@@ -29,6 +30,7 @@ export function PersonScreen() {
   const [{ id }] = useParams<'Person'>();
   const query = useRead('getUser', { id });
   const mayManage = useCan('users.manage');
+  const mayReview = useCan('reports.read');
   return (
     <Screen
       title={t('person')}
@@ -52,6 +54,7 @@ export function PersonScreen() {
               />
             ) : null}
             <PersonCard person={person} />
+            {mayReview && <PersonRecords person={person} />}
             {mayManage && <PersonActions person={person} />}
           </>
         )}
