@@ -21,7 +21,7 @@ interface RoleMenu {
 const managerTabs: Tab[] = [
   { screens: ['Overview'] },
   { label: 'tab.work', screens: ['WorkOrders', 'Requests', 'PmPlans', 'Assets', 'Parts'] },
-  { label: 'tab.team', screens: ['Attendance', 'Roster', 'Timesheets', 'SiteNotes', 'MyShifts', 'People'] },
+  { label: 'tab.team', screens: ['Attendance', 'Roster', 'Timesheets', 'People', 'SiteNotes', 'MyShifts'] },
   {
     label: 'tab.security',
     icon: ShieldTick,

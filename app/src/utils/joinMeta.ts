@@ -3,4 +3,8 @@ type MetaPart = string | false | null | undefined;
 /** A line of small facts. Absent ones are left out. */
 export type Meta = MetaPart | readonly MetaPart[];
 
-export const joinMeta = (meta: Meta) => [meta].flat().filter(Boolean).join(' · ');
+export const META_SEPARATOR = ' · ';
+
+export const metaParts = (meta: Meta) => [meta].flat().filter(Boolean);
+
+export const joinMeta = (meta: Meta) => metaParts(meta).join(META_SEPARATOR);

@@ -67,6 +67,6 @@ export function Total({ label, value }: { label: string; value: string }) {
 const styles = StyleSheet.create({
   fact: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.small },
   link: { minHeight: height.touch, marginVertical: -space.gap / 2 },
-  label: { maxWidth: '60%' },
+  label: { maxWidth: '50%' },
   value: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/measures';
 import type { Ink } from '../../theme/palette';
-import { joinMeta } from '../../utils/joinMeta';
 import { Card } from '../Card';
 import { RowSign, type RowContent } from '../list/ListRow';
+import { MetaLine } from '../MetaLine';
 import { Pill } from '../Pill';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -20,7 +20,6 @@ type Props = RowContent & {
 
 /** The card that opens a detail screen, or leads a home screen. */
 export function SummaryCard({ kicker, titleColor, tile, children, ...content }: Props) {
-  const meta = joinMeta(content.meta);
   return (
     <Card tile={tile}>
       <Row>
@@ -33,7 +32,7 @@ export function SummaryCard({ kicker, titleColor, tile, children, ...content }: 
             </Text>
             {content.pill && <Pill {...content.pill} />}
           </View>
-          {meta ? <Text variant="meta">{meta}</Text> : null}
+          <MetaLine meta={content.meta} />
         </View>
         {content.trailing}
       </Row>

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { height, radius, space } from '../../theme/measures';
 import type { Tone } from '../../theme/palette';
 import { makeStyles } from '../../theme/useTheme';
-import { joinMeta, type Meta } from '../../utils/joinMeta';
+import type { Meta } from '../../utils/joinMeta';
 import { Avatar } from '../Avatar';
 import { Icon, type Glyph } from '../Icon';
+import { MetaLine } from '../MetaLine';
 import { Pill, type PillProps } from '../Pill';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -28,7 +29,6 @@ type Props = RowContent & { onPress?: () => void };
 
 export function ListRow({ onPress, trailing, ...content }: Props) {
   const styles = useStyles();
-  const meta = joinMeta(content.meta);
   const body = (
     <>
       <RowSign {...content} size={40} />
@@ -39,11 +39,7 @@ export function ListRow({ onPress, trailing, ...content }: Props) {
           </Text>
           {content.pill && <Pill {...content.pill} />}
         </View>
-        {meta ? (
-          <Text variant="meta" numberOfLines={2}>
-            {meta}
-          </Text>
-        ) : null}
+        <MetaLine meta={content.meta} linesEach={3} />
       </View>
     </>
   );

@@ -79,7 +79,14 @@ export function Screen({
           </View>
         )}
         {footer ? (
-          <View style={[column, styles.footer, { paddingBottom: clearance }]}>
+          <View
+            style={[
+              column,
+              styles.footer,
+              isWide && width === 'full' && styles.underTable,
+              { paddingBottom: clearance },
+            ]}
+          >
             {isWide && width === 'wide' ? <Columns aside={<View />}>{footer}</Columns> : footer}
           </View>
         ) : null}
@@ -97,5 +104,6 @@ const styles = StyleSheet.create({
   airy: { gap: space.section },
   wideGutter: { paddingHorizontal: 24 },
   head: { paddingBottom: space.gap },
+  underTable: { maxWidth: contentWidth.narrow, alignSelf: 'flex-end' },
   footer: { gap: space.small, paddingTop: space.gap },
 });

@@ -21,6 +21,7 @@ export type HeaderProps = {
 };
 
 const TITLE_LETTER_PT = 15;
+const SMALL_PHONE_PT = 360;
 const BUTTON_ROOM_PT = height.touch + space.gap;
 const SOS_ROOM_PT = height.action + space.gap;
 
@@ -39,6 +40,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack, home }: HeaderP
   // Estimated rather than measured, so that the title doesn't change size after it is drawn.
   const buttonsPt = [leading, actions].filter(Boolean).length * BUTTON_ROOM_PT;
   const roomPt = width - 2 * space.gutter - buttonsPt - (chrome.trailing ? SOS_ROOM_PT : 0);
+  const isTight = width < SMALL_PHONE_PT || (title ?? '').length * TITLE_LETTER_PT > roomPt;
   const sentence = joinMeta(subtitle);
 
   return (
@@ -47,7 +49,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack, home }: HeaderP
       <Stack gap="none" fill>
         {title ? (
           <Text
-            variant={title.length * TITLE_LETTER_PT > roomPt ? 'compactTitle' : 'title'}
+            variant={isTight ? 'compactTitle' : 'title'}
             color={home ? 'heading' : 'text'}
             heading={1}
             numberOfLines={2}

@@ -7,7 +7,7 @@ export const search = defineTexts({
     'prompt.message': 'Type a name, an asset’s code or serial, or an order’s title or number.',
   },
   es: {
-    placeholder: 'Busca activos, órdenes y personas',
+    placeholder: 'Activos, órdenes, personas',
     'prompt.title': '¿Qué buscas?',
     'prompt.message':
       'Escribe un nombre, el código o la serie de un activo, o el título o el número de una orden.',

@@ -45,7 +45,7 @@ function PartForm({ part }: { part?: Part }) {
   });
 
   return (
-    <FormScreen form={form} title={part?.name ?? t('new')} submitLabel={t('save')}>
+    <FormScreen form={form} title={t(part ? 'edit' : 'new')} subtitle={part?.name} submitLabel={t('save')}>
       <FormCard>
         <TextField form={form} name="name" label={common('name')} />
         <FieldRow>

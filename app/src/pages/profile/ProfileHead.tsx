@@ -53,6 +53,6 @@ export function ProfileHead() {
 
 const useStyles = makeStyles(({ colors }) => ({
   identity: { alignSelf: 'stretch' },
-  fact: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.small },
+  fact: { flexGrow: 1, minWidth: 60, justifyContent: 'flex-end', paddingHorizontal: space.small },
   ruled: { flexShrink: 1, borderLeftWidth: 1, borderColor: colors.hairline },
 }));

@@ -96,7 +96,9 @@ export function TimesheetsScreen() {
           title: sheet.name,
           avatar: sheet.name,
           meta: [
-            t('workedOf', { worked: time(sheet.worked_min), scheduled: time(sheet.scheduled_min) }),
+            sheet.scheduled_min > 0
+              ? t('workedOf', { worked: time(sheet.worked_min), scheduled: time(sheet.scheduled_min) })
+              : time(sheet.worked_min),
             sheet.late_count > 0 && t('lateCount', { count: sheet.late_count }),
             sheet.absences > 0 && t('absenceCount', { count: sheet.absences }),
           ],
@@ -122,7 +124,7 @@ export function TimesheetsScreen() {
           {
             label: t('outside'),
             sortKey: 'outside_min',
-            flex: 1.1,
+            flex: 1.45,
             cell: (sheet) => (sheet.outside_min ? time(sheet.outside_min) : null),
             align: 'right',
           },
@@ -136,6 +138,7 @@ export function TimesheetsScreen() {
           {
             label: t('late'),
             sortKey: 'late_min',
+            flex: 1.45,
             cell: (sheet) =>
               sheet.late_count
                 ? joinMeta([t('times', { count: sheet.late_count }), time(sheet.late_min)])

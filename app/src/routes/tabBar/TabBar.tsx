@@ -119,6 +119,14 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   lit: { backgroundColor: colors.onMainWash },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.round },
-  tightLabel: { fontSize: 10, fontWeight: '600', letterSpacing: -0.3 },
+  // A long word may reach into its neighbours' spare room.
+  tightLabel: {
+    maxWidth: TIGHT_TAB_PT,
+    width: TIGHT_TAB_PT,
+    textAlign: 'center',
+    fontSize: 10,
+    fontWeight: '600',
+    letterSpacing: -0.3,
+  },
   badge: { position: 'absolute', top: 0, left: '54%' },
 }));

@@ -58,7 +58,7 @@ export function useAttendanceLayout(): ReportLayout<'attendance'> {
       { label: common('name'), cell: (line) => line.user_name, flex: 1.7 },
       { label: common('date'), cell: (line) => format.date(line.date), flex: 1.1 },
       ...siteColumn,
-      { label: t('shift'), cell: shift, flex: 2 },
+      { label: t('shift'), cell: shift, flex: 2.4 },
       { label: t('in'), cell: (line) => time(line, line.in_at), flex: 0.7 },
       { label: t('out'), cell: (line) => time(line, line.out_at), flex: 0.6 },
       {
