@@ -4,6 +4,7 @@ import type { OrderEvent, Origin } from '@keyround/core/workOrders/records';
 import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
+import { builtOnce } from '../platform/database/builtOnce';
 import { notFound } from '../platform/database/conditions';
 import { instantAsText } from '../platform/database/lookUp';
 import { inOrganization } from '../platform/scope';
@@ -14,8 +15,7 @@ import { threadOf } from './faultThread';
 const MAX_KEPT_ORDERS = 1000;
 const KEPT_AFTER_CLOSING_MS = DAY_MS;
 
-/** Not yet limited to what the caller may see. */
-export const orderSummaries = ({ db, now }: MemberContext) =>
+const ordersWithAssets = builtOnce((db) =>
   db
     .selectFrom('work_orders')
     .leftJoin('assets', (join) =>
@@ -46,8 +46,12 @@ export const orderSummaries = ({ db, now }: MemberContext) =>
       'assets.name as asset_name',
       sql<string | null>`(select name from users where id = assignee_id)`.as('assignee_name'),
       rateOfOrder.as('labour_rate'),
-      isOverdueOrder(now).as('overdue'),
-    ]);
+    ]),
+);
+
+/** Not yet limited to what the caller may see. */
+export const orderSummaries = ({ db, now }: MemberContext) =>
+  ordersWithAssets(db).select(isOverdueOrder(now).as('overdue'));
 
 const eventsOfOrder = sql<OrderEvent[]>`(
   select coalesce(json_agg(json_build_object(

@@ -59,7 +59,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
   let namesGiven = 0;
   // With pg's own promises, every result stays in memory until the next full collection.
-  const send = promisify<pg.QueryConfig, pg.QueryResult>(client.query.bind(client));
+  const send = promisify<pg.QueryConfig, pg.QueryResult>((statement, done) => client.query(statement, done));
 
   function onFailure(error: unknown) {
     if (!isOutdatedStatement(error)) return markIfAway(error);
