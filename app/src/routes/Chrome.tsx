@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScreenChromeContext } from '../components/screen/chrome';
 import { Segments } from '../components/screen/Segments';
 import { Avatar } from '../components/Avatar';
@@ -16,6 +16,16 @@ import { useMenu } from './useMenu';
 
 type Props = { name: string; children: ReactNode };
 
+const siblingsOf = (name: string, tabs: ReturnType<typeof useMenu>['tabs']) =>
+  tabs.find(({ members }) => members.some(({ key }) => key === name))?.members ?? [];
+
+function Siblings({ name }: { name: string }) {
+  const siblings = siblingsOf(name, useMenu().tabs);
+  return (
+    <Segments items={siblings} selected={siblings.find(({ key }) => key === name)?.key} onSelect={goTo} />
+  );
+}
+
 /** What stands around every screen of a member's: the way back, sibling screens, and the app-wide controls. */
 export function Chrome({ name, children }: Props) {
   const me = useMember();
@@ -23,32 +33,37 @@ export function Chrome({ name, children }: Props) {
   const isWide = useIsWide();
   const { tabs, profile } = useMenu();
   const isTop = useNavigation().getState()?.type === 'tab';
-  const siblings = tabs.find(({ members }) => members.some(({ key }) => key === name))?.members ?? [];
+  const siblings = siblingsOf(name, tabs);
   const hasTabBar = !isWide && (siblings.length > 0 || name === profile.key);
   const hasSos = useHasSosButton();
   const hasBell = (isWide || hasTabBar) && name !== 'Inbox' && !tabs.some(({ key }) => key === 'Inbox');
   const hasSearch = useCan('reports.read') && isWide && name !== 'Search';
 
-  const chrome = {
-    hasTabBar,
-    onBack: hasTabBar || (isWide && isTop) ? undefined : goBack,
-    leading: !isWide && name === tabs[0]?.key && <Avatar name={me.name} />,
-    trailing: (hasSearch || hasBell || hasSos) && (
-      <>
-        {hasSearch && <SearchButton />}
-        {hasBell && <InboxBell />}
-        {hasSos && <ForemostControl />}
-      </>
-    ),
-    banner: isFocused && (
-      <>
-        <AlertPins screen={name} />
-        {name !== 'Sync' && <ConnectionBanner />}
-      </>
-    ),
-    subNavigation: !isWide && siblings.length > 1 && (
-      <Segments items={siblings} selected={siblings.find(({ key }) => key === name)?.key} onSelect={goTo} />
-    ),
-  };
+  const isHome = name === tabs[0]?.key;
+  const hasSiblings = !isWide && siblings.length > 1;
+
+  // Every open screen would otherwise be drawn again on each move.
+  const chrome = useMemo(
+    () => ({
+      hasTabBar,
+      onBack: hasTabBar || (isWide && isTop) ? undefined : goBack,
+      leading: !isWide && isHome && <Avatar name={me.name} />,
+      trailing: (hasSearch || hasBell || hasSos) && (
+        <>
+          {hasSearch && <SearchButton />}
+          {hasBell && <InboxBell />}
+          {hasSos && <ForemostControl />}
+        </>
+      ),
+      banner: isFocused && (
+        <>
+          <AlertPins screen={name} />
+          {name !== 'Sync' && <ConnectionBanner />}
+        </>
+      ),
+      subNavigation: hasSiblings && <Siblings name={name} />,
+    }),
+    [name, me.name, isFocused, isWide, isTop, isHome, hasTabBar, hasSearch, hasBell, hasSos, hasSiblings],
+  );
   return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
 }

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useState, type ComponentType } from 'react';
+import { Fragment, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePublicApi } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
@@ -11,7 +11,7 @@ import { loadLaterScreens } from './later';
 import { MemberShell } from './MemberShell';
 import { navigationRef, TOP } from './navigate';
 import { linksFor, reachableScreens, roleOf, type Standing } from './reachable';
-import { RoleSideBar } from './RoleSideBar';
+import { noteCurrent, RoleSideBar } from './RoleSideBar';
 import type { ScreenName } from './screen';
 import { screens } from './screens';
 
@@ -30,16 +30,10 @@ export function Navigation({ standing, first, firstPath, startAt }: Props) {
   const { serverUrl } = usePublicApi();
   const { scheme, colors } = useTheme();
   const isWide = useIsWide();
-  const [current, setCurrent] = useState<ScreenName>();
   const isMember = roleOf(standing) !== null;
   const Shell = isMember ? MemberShell : Fragment;
   const linking = linksFor(standing, serverUrl, firstPath);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-
-  function noteCurrent() {
-    const name = navigationRef.getCurrentRoute()?.name;
-    setCurrent(name === TOP ? undefined : (name as ScreenName | undefined));
-  }
 
   function onReady() {
     noteCurrent();
@@ -59,7 +53,7 @@ export function Navigation({ standing, first, firstPath, startAt }: Props) {
     >
       <Shell>
         <View style={[styles.row, { backgroundColor: colors.page }]}>
-          {isMember && isWide && <RoleSideBar current={current} />}
+          {isMember && isWide && <RoleSideBar />}
           <View style={styles.stack}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name={TOP} component={first} />

@@ -33,11 +33,13 @@ export function TopScreens() {
   );
 }
 
-/** In a browser a covered tab stays in the page, where the keyboard would still reach it. */
+const unpainted: object = { contentVisibility: 'hidden' };
+
+/** In a browser a covered tab stays in the page, where it would still be painted and reached by the keyboard. */
 function InertWhenCovered({ children }: { children: ReactNode }) {
   const browserOnly = { inert: !useIsFocused() };
   return (
-    <View {...browserOnly} style={StyleSheet.absoluteFill}>
+    <View {...browserOnly} style={[StyleSheet.absoluteFill, browserOnly.inert && unpainted]}>
       {children}
     </View>
   );

@@ -10,6 +10,8 @@ const ROWS_IN_HAND = 25;
 
 type Options = Pick<LongListProps<unknown>, 'batchRows' | 'onEndReached' | 'onRowReached'>;
 
+const isCovered = (list: HTMLElement) => list.closest('[inert]') !== null || list.clientHeight === 0;
+
 /** Which rows to draw. They follow the view a few at a time, in renders that give way to the reader's input. */
 export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReached, onRowReached }: Options) {
   const scrollerRef = useRef<ScrollView>(null);
@@ -20,8 +22,7 @@ export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReach
   function follow() {
     const scroller = scrollerRef.current?.getScrollableNode() as HTMLElement | undefined;
     const rows = rowsRef.current;
-    // A covered screen has no size.
-    if (count === 0 || !rows || !scroller?.clientHeight) return;
+    if (count === 0 || !rows || !scroller || isCovered(scroller)) return;
     heights.measure(rows);
     const topPx = scroller.getBoundingClientRect().top - rows.getBoundingClientRect().top;
     const inView = rowsBetween(topPx, topPx + scroller.clientHeight, count, heights.of);
