@@ -180,6 +180,14 @@ test('managers decide on their own hours only when they are the only one', async
   expect(await supervisor.outcome('approveClaim', { id: second.id })).toBe('200');
 });
 
+test('a manager who is deactivated or at another site does not count as a second one', async () => {
+  const { admin, site, add, addSite } = await guardedSite(server);
+  await add('supervisor', { sites: [await addSite()] });
+  await admin.call('editUser', { id: (await add('supervisor')).id, active: false });
+  const { id } = await claim(admin, site, '01-11 08:00', '01-11 16:00');
+  expect(await admin.outcome('approveClaim', { id })).toBe('200');
+});
+
 test('times that cannot be true are refused', async () => {
   const { admin, guard, site } = await guardedSite(server);
   const stay = await work(guard, site, '01-11 08:00', '01-11 16:00');

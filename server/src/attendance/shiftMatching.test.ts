@@ -41,6 +41,21 @@ test('a shift starts on its own date, and takes check-ins from two hours before 
   );
 });
 
+test('a 16-hour shift explains a stay of two hours more, and not a second beyond', () => {
+  const template = {
+    site_id: 'site',
+    start_time: '06:00',
+    end_time: '22:00',
+    grace_min: 10,
+    timezone: 'UTC',
+  };
+  const shift = { ...shiftOn(template, '2027-01-12'), id: 'double' };
+  const begun = beginStay([], { id: 'stay', site_id: 'site', in_at: shift.starts_at, in_source: 'device' });
+  const problemAfter = (ms) =>
+    judgeStay(withTimes(begun, { out_at: plusMs(shift.ends_at, ms) }, 'device'), [shift]).verdict.problem;
+  expect([problemAfter(2 * HOUR_MS), problemAfter(2 * HOUR_MS + 1000)]).toEqual([null, 'too_long']);
+});
+
 test('whatever the roster, a stay’s every minute is counted exactly once', () => {
   const MINUTE = 60_000;
   fc.assert(

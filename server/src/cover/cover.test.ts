@@ -101,6 +101,14 @@ test('candidates have the role, no leave and no clash, and come by site and then
   expect((await admin.call('listRosterEntries', { user_id: onLeave.id })).items).toEqual([]);
 });
 
+test('an urgent order is at risk, however far off its due date', async () => {
+  const place = await rostered('technician');
+  const flood = { title: 'Flood', priority: 'urgent', due_date: '2027-01-20' };
+  await addOrder(place, { ...flood, assignee_id: place.absent.id });
+  await sweepAt('01-12 10:30');
+  expect((await noticesOf(place.supervisor))[0].body).toMatch(/Work at risk: #1001 Flood\.$/);
+});
+
 test('one step rosters the cover from the agreed time, moves the orders at risk and tells them', async () => {
   const place = await rostered('technician');
   const { admin, supervisor, absent, relief, site, id, cover } = place;

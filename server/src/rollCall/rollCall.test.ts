@@ -112,6 +112,16 @@ test('of two managers’ marks the later one stands, by the server’s clock', a
   });
 });
 
+test('a manager can take back their own tick, even if their clock has since gone back', async () => {
+  const { admin, guard, site } = await morning();
+  const { id } = await admin.call('startEvacuation', { site_id: site.id });
+  server.clock.set(at('09:10'));
+  const mark = (accounted_for, time) =>
+    admin.call('markEvacuee', { id, user_id: guard.id, accounted_for, at: at(time) });
+  await mark(true, '09:05');
+  expect((await mark(false, '09:04')).people[0]).toMatchObject({ accounted_for: false });
+});
+
 test('the result is kept as it ended, but for ticks that were still on a phone', async () => {
   const place = await morning();
   const { admin, supervisor, guard, technician, site } = place;
