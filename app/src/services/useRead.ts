@@ -2,7 +2,6 @@ import type { Contract, EndpointName, Reply, Sent } from '@keyround/core/api/con
 import type { Page } from '@keyround/core/api/replies';
 import { NavigationContext } from '@react-navigation/native';
 import {
-  infiniteQueryOptions,
   keepPreviousData,
   onlineManager,
   useInfiniteQuery,
