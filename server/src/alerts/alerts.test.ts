@@ -81,6 +81,8 @@ test('nobody acknowledges their own, or resolves it unseen while there is someon
   expect(await pushedTo({ id })).toEqual([admin.id]);
   expect(await supervisor.outcome('acknowledgeAlert', { id })).toBe('422 own_alert');
   expect(await supervisor.outcome('resolveAlert', { id })).toBe('422 own_alert');
+  await admin.call('acknowledgeAlert', { id });
+  expect(await supervisor.outcome('resolveAlert', { id })).toBe('200');
 });
 
 test('a sole manager is told that their SOS reaches nobody, and can resolve it', async () => {

@@ -36,6 +36,14 @@ describe('by mail', () => {
     expect(await visitor.outcome('verifySignIn', { email, code })).toBe('401 code_not_valid');
   });
 
+  test('only the codes of the three newest mails count', async () => {
+    const email = newEmail();
+    const codes = [];
+    while (codes.length < 4) codes.push((await mailedTo(email)).code);
+    expect(await visitor.outcome('verifySignIn', { email, code: codes[0] })).toBe('401 code_not_valid');
+    expect(await visitor.outcome('verifySignIn', { email, code: codes[1] })).toBe('200');
+  });
+
   test('a link and its code are stored hashed, and last 15 minutes', async () => {
     const email = newEmail();
     const { token, code } = await mailedTo(email);

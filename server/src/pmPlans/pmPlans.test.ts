@@ -171,3 +171,11 @@ test('when a site’s time zone is corrected, its open orders fall due at the en
   await finishOrder(org.admin, planned);
   expect(await ordersOf(org, { compliance: 'on_time' })).toHaveLength(1);
 });
+
+test('once its asset has left the site of the supervisor who had it, a plan makes unassigned orders', async () => {
+  const org = await server.organization();
+  const plan = await addPlan(org, { assignee_id: (await org.add('supervisor')).id });
+  await org.admin.call('editAsset', { id: plan.asset_id, site_id: (await org.addSite()).id });
+  await org.admin.call('runPmPlans');
+  expect(await ordersOf(org)).toMatchObject([{ status: 'open', assignee_id: null }]);
+});

@@ -23,6 +23,13 @@ test('work that syncs late keeps its own time, and is flagged', async () => {
   });
 });
 
+test('a manager cannot work on a cancelled order, whatever time they give', async () => {
+  const { id } = await addOrder(org, { assignee_id: admin.id });
+  await admin.call('setWorkOrderStatus', { id, status: 'cancelled' });
+  const start = { id, status: 'in_progress', ...server.stamp() };
+  expect(await admin.outcome('setWorkOrderStatus', start)).toBe('409 invalid_transition');
+});
+
 test('work done offline on an order that was cancelled meanwhile stays on its timeline', async () => {
   const { id } = await addOrder(org, { assignee_id: technician.id });
   const part = await addPart(org);
