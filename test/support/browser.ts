@@ -1,6 +1,6 @@
 import { linkIn } from '@keyround/dev/server/mailbox';
 import { test as base, expect } from '@playwright/test';
-import { findChromium } from './chromium';
+import { findChromium, LAUNCH_ARGS } from './chromium';
 import { createFakeCamera } from './fakeCamera';
 import { button } from './screen';
 import { watchTraffic } from './signal';
@@ -25,7 +25,7 @@ export const test = base.extend({
 
   launchOptions: [
     ({ camera }, use) =>
-      use({ executablePath: findChromium(), args: ['--disable-gpu', ...camera.launchArgs] }),
+      use({ executablePath: findChromium(), args: [...LAUNCH_ARGS, ...camera.launchArgs] }),
     { scope: 'worker' },
   ],
 

@@ -11,3 +11,22 @@ export function findChromium() {
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its program.');
   return found;
 }
+
+// Each new window would otherwise spend a second or two drawing address-bar pop-ups. Chromium reads only the last list,
+// so the rest repeat those of Playwright's own that affect a page.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export const LAUNCH_ARGS = ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`];
