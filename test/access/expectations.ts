@@ -4,7 +4,7 @@ export const MANAGERS = ['admin', 'supervisor'];
 export const ADMIN = ['admin'];
 
 /**
- * What one endpoint should allow, written by hand and apart from the permission table.
+ * What one endpoint should allow, written apart from the permission table.
  * A file in `cases/` maps each endpoint's name to one of these, or to several.
  */
 export interface Expectation {

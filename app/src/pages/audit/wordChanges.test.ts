@@ -1,9 +1,12 @@
 import { systemClock } from '@keyround/core/values/time';
 import { expect, test } from 'vitest';
-import { textsOf } from '../../i18n/i18n';
+import { addTexts, textsOf } from '../../i18n/i18n';
 import { numberFormats } from '../../i18n/numberFormats';
+import { audit } from '../../i18n/texts/audit';
 import { timeFormats } from '../../i18n/timeFormats';
 import { wordChanges } from './wordChanges';
+
+addTexts({ audit });
 
 const reader = {
   t: textsOf('audit', 'en'),
