@@ -1,8 +1,12 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { DeviceContext } from '../../domain/device';
+import { addTexts } from '../../i18n/i18n';
+import { tags } from '../../i18n/texts/tags';
 import { ScannerView } from './ScannerView';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
+addTexts({ tags });
 
 async function openScanner({ nfcState = 'ready', showsSheet = false, consent = 'granted' }) {
   const onScan = jest.fn();
