@@ -19,3 +19,14 @@ test('an alert is fetched at once, even while another refetch hangs', () => {
   changed(['alert']);
   expect(refresh).toHaveBeenLastCalledWith(['alert']);
 });
+
+test('refetches give way to a backlog that is being sent, but an alert does not', async () => {
+  const refresh = vi.fn(async () => {});
+  const changed = createRefresher(refresh, () => true);
+  changed(['patrol_run']);
+  changed(['patrol_run', 'alert']);
+  await vi.advanceTimersByTimeAsync(4999);
+  expect(refresh.mock.calls).toEqual([[['patrol_run']], [['alert']]]);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(refresh).toHaveBeenLastCalledWith(['patrol_run']);
+});

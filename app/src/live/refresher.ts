@@ -1,9 +1,14 @@
 import type { RecordType } from '@keyround/core/api/recordTypes';
 
 const REST_MS = 500;
+/** Each write of a backlog comes back as a change, and each refetch lays the whole backlog over its data again. */
+const BACKLOG_REST_MS = 5000;
 
 /** Turns a stream of changes into refetches, one lot at a time, so that a busy site never floods a slow phone. */
-export function createRefresher(refresh: (types: RecordType[]) => Promise<unknown>) {
+export function createRefresher(
+  refresh: (types: RecordType[]) => Promise<unknown>,
+  hasBacklog = () => false,
+) {
   const changed = new Set<RecordType>();
   let busy = false;
 
@@ -13,7 +18,7 @@ export function createRefresher(refresh: (types: RecordType[]) => Promise<unknow
       const types = [...changed];
       changed.clear();
       await refresh(types);
-      await new Promise((resolve) => setTimeout(resolve, REST_MS));
+      await new Promise((resolve) => setTimeout(resolve, hasBacklog() ? BACKLOG_REST_MS : REST_MS));
     }
     busy = false;
   }

@@ -10,6 +10,7 @@ import { createRefresher } from './refresher';
 const POLL_MS = 30_000;
 /** Opening the app or renewing a token takes a moment, which is not worth a word. */
 const GRACE_MS = 4000;
+const BACKLOG_ITEMS = 50;
 
 const isDown = createSignal(false);
 
@@ -23,9 +24,10 @@ export const useIsLiveDown = () => useSignal(isDown);
 
 /** Keeps what is on screen current: by the socket's events, and by polling while it is down. */
 export function useLiveChannel() {
-  const { api, cache } = useSession();
+  const { api, cache, outbox } = useSession();
   useEffect(() => {
-    const changed = createRefresher((types) => cache.refresh(types));
+    const hasBacklog = () => outbox.items.get().length >= BACKLOG_ITEMS;
+    const changed = createRefresher((types) => cache.refresh(types), hasBacklog);
     let stopFallback: (() => void) | undefined;
 
     function startFallback() {
@@ -56,5 +58,5 @@ export function useLiveChannel() {
       void opening.then((close) => close());
       stopFallback?.();
     };
-  }, [api, cache]);
+  }, [api, cache, outbox]);
 }
