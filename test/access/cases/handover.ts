@@ -4,6 +4,13 @@ const noteAt = ({ site }) => ({ site_id: site.id, text: 'The dock key is with th
 const handoverNote = (place) =>
   place.guard.call('leaveHandoverNote', { ...noteAt(place), ...place.server.stamp() });
 
+/** A site holds only so many, and the benchmark makes this call again and again. */
+async function roomForAStandingNote(place) {
+  const { items } = await place.admin.call('listSiteNotes', { site_id: place.site.id, kind: 'standing' });
+  for (const { id } of items) await place.admin.call('editSiteNote', { id, archived: true });
+  return { input: noteAt(place) };
+}
+
 export default {
   getMyHandover: [
     {
@@ -30,7 +37,7 @@ export default {
       shows: (await handoverNote(place)).id,
     }),
   },
-  createStandingNote: { roles: MANAGERS, arrange: async (place) => ({ input: noteAt(place) }) },
+  createStandingNote: { roles: MANAGERS, arrange: roomForAStandingNote },
   editSiteNote: {
     roles: MANAGERS,
     arrange: async (place) => ({ input: { id: (await handoverNote(place)).id, archived: true } }),
