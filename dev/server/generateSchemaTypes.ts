@@ -1,4 +1,5 @@
-import { createDatabase, createPool } from '@keyround/server/platform/database/connect';
+import { createDatabase } from '@keyround/server/platform/database/connect';
+import { createPool } from '@keyround/server/platform/database/pool';
 import { columnTypes } from '@keyround/server/platform/database/columnParsers';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { exitOnSetupError, scratchDatabase } from './databases';

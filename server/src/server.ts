@@ -1,7 +1,8 @@
 import { identify } from './auth/identify';
 import { createFeatures } from './features';
 import type { Adapters, Context } from './platform/context';
-import { createDatabase, createPool } from './platform/database/connect';
+import { createDatabase } from './platform/database/connect';
+import { createPool } from './platform/database/pool';
 import { prepareToDrain } from './platform/http/drain';
 import { createHttpServer, serveApi } from './platform/http/httpServer';
 import { startWorker, sweepsOf } from './platform/jobs/worker';

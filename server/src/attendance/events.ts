@@ -1,11 +1,11 @@
-import type { Correction, Stay } from '@keyround/core/attendance/records';
+import type { Correction } from '@keyround/core/attendance/records';
 import { emit, type Context, type MemberContext } from '../platform/context';
 import type { StoredStay } from './storedStays';
 
 declare module '../platform/events' {
   interface Events {
-    /** A check-in, check-out or correction changed a stay. `attendedEntryIds` are the shifts that it proves attended. */
-    'stay.changed': { orgId: string; stay: Stay; attendedEntryIds: string[] };
+    /** A stay, recorded or only claimed, covers these shifts. */
+    'shifts.held': { orgId: string; entryIds: string[] };
     /** It waits for the site's managers, other than its own person. */
     'correction.claimed': { orgId: string; correction: Correction };
     /** A manager decided a claim, or recorded, approved or cancelled a time themselves. Its person should be told. */

@@ -1,7 +1,8 @@
 import { positionProblem, type Position } from '@keyround/core/attendance/geofence';
 import type { Site } from '@keyround/core/sites/contract';
 import { msBetween, plusMs, type Instant } from '@keyround/core/values/time';
-import type { Context, RequestContext } from '../platform/context';
+import type { Context, MemberContext, RequestContext } from '../platform/context';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
 import { notFound } from '../platform/database/conditions';
 import type { Events } from '../platform/events';
 
@@ -17,33 +18,30 @@ export async function rememberFence({ db, now }: Context, { before, after }: Eve
     .execute();
 }
 
-/** The fence that was in force at `at`, and each one since. */
-async function fencesSince(
-  { db, now, deviceTime }: RequestContext,
-  site: Site,
-  at: Instant,
-): Promise<SiteFence[]> {
-  // A record from a clock that runs ahead was made that much earlier than it says.
-  const madeAt = plusMs(at, Math.min(0, msBetween(deviceTime ?? now, now)));
-  const past = await db
+const readPastFences = compiledOnce((db, given: Blanks<{ orgId: string; siteId: string; since: Instant }>) =>
+  db
     .selectFrom('past_fences')
     .select(FENCE_FIELDS)
-    .where('org_id', '=', site.org_id)
-    .where('site_id', '=', site.id)
-    .where('replaced_at', '>', madeAt)
-    .orderBy('id')
-    .execute();
-  return [...past, site];
+    .where('org_id', '=', given.orgId)
+    .where('site_id', '=', given.siteId)
+    .where('replaced_at', '>', given.since)
+    .orderBy('id'),
+);
+
+/** The fence that was in force when the record was made, and each one since, short of the present one. */
+export function fencesReplacedSince(ctx: MemberContext, { site_id, at }: { site_id: string; at: Instant }) {
+  // A record from a clock that runs ahead was made that much earlier than it says.
+  const since = plusMs(at, Math.min(0, msBetween(ctx.deviceTime ?? ctx.now, ctx.now)));
+  return readPastFences(ctx, { orgId: ctx.caller.orgId, siteId: site_id, since });
 }
 
 /** Finds a fence that admits the record, so that no edit made since can refuse it. Throws if none does. */
-export async function admittingFence(
+export function admittingFence(
   ctx: RequestContext,
-  site: Site,
-  record: Position & { type: 'in' | 'out'; at: Instant },
+  all: SiteFence[],
+  record: Position & { type: 'in' | 'out' },
 ) {
   const isCheckIn = record.type === 'in';
-  const all = await fencesSince(ctx, site, record.at);
   const inUse = all.filter((fence) => !(isCheckIn && fence.archived));
   const around = inUse.filter((fence) => !positionProblem(record, fence));
   if (!around[0]) throw (inUse[0] && positionProblem(record, inUse[0])) ?? notFound();

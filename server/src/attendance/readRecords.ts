@@ -1,18 +1,20 @@
 import type { Received } from '@keyround/core/api/contract';
-import type { AttendanceFlag } from '@keyround/core/attendance/records';
+import type { AttendanceFlag, AttendanceRecord } from '@keyround/core/attendance/records';
 import type { Photo } from '@keyround/core/photos/contract';
 import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
-import { matching, notFound } from '../platform/database/conditions';
+import { compiledPerRole, type Blanks } from '../platform/database/compiledOnce';
+import { found, matching } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
+import type { Viewing } from '../platform/scope';
 import { listedFor, readableBy } from '../roster/scope';
 
 const selfie = sql<
   Photo[]
 >`case when selfie_path is null then '[]' else ${photosOf('attendance', 'attendance')} end`;
 
-export const deviceRecords = ({ db, caller }: MemberContext, scope = readableBy) =>
+export const deviceRecords = ({ db, caller }: Viewing, scope = readableBy) =>
   db
     .selectFrom('attendance')
     .selectAll()
@@ -20,8 +22,14 @@ export const deviceRecords = ({ db, caller }: MemberContext, scope = readableBy)
     .$narrowType<{ flags: AttendanceFlag[] }>()
     .where(scope(caller, 'attendance'));
 
-export const getAttendance = (ctx: MemberContext, { id }: { id: string }) =>
-  deviceRecords(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+const readRecord = compiledPerRole((ctx, { id }: Blanks<{ id: string }>) =>
+  deviceRecords(ctx).where('id', '=', id),
+);
+
+export const getAttendance = (
+  ctx: MemberContext,
+  { id }: { id: string },
+): Promise<AttendanceRecord & { org_id: string }> => readRecord(ctx, { id }).then(found);
 
 export function listAttendance(ctx: MemberContext, input: Received<'listAttendance'>) {
   const { user_id, site_id, type, status } = input;

@@ -6,11 +6,14 @@ import type { Site } from '@keyround/core/sites/contract';
 import { metresBetween } from '@keyround/core/values/geo';
 import { msBetween } from '@keyround/core/values/time';
 import type { MemberContext } from '../platform/context';
+import { insertRows } from '../platform/database/manyRows';
+import { together } from '../platform/database/together';
+import { JustStored } from '../platform/http/handler';
 import { timingFlags } from '../platform/timingFlags';
-import { getSiteAsOf } from '../sites/readSites';
-import { admittingFence } from './fences';
+import { checkBelongedAt, getPresentOrPastSite } from '../sites/readSites';
+import { admittingFence, fencesReplacedSince } from './fences';
 import { matchRecord } from './matchRecords';
-import { saveInLedger } from './saveStays';
+import { judgeInLedger, storeJudged } from './saveStays';
 import { storeSelfie } from './selfies';
 import { newStay, openLedger, type StoredStay } from './storedStays';
 
@@ -35,12 +38,15 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
   const { client_id: id, type, at, lat, lng, accuracy_m, check_in_id } = input;
   const { orgId, id: userId } = ctx.caller;
   const closes = check_in_id ? { id: check_in_id } : 'unended';
-  const ledger = await openLedger(ctx, { orgId, userId, at, stay: type === 'out' ? closes : undefined });
+  const [ledger, site, pastFences] = await together([
+    openLedger(ctx, { orgId, userId, at, stay: type === 'out' ? closes : undefined }),
+    getPresentOrPastSite(ctx, input.site_id),
+    fencesReplacedSince(ctx, input),
+  ]);
   // Someone who was moved off a site in mid-shift can still check out of it.
-  const memberAt = (type === 'out' && stayToClose(ledger, input)?.in_at) || at;
-  const site = await getSiteAsOf(ctx, input.site_id, memberAt);
+  checkBelongedAt(site, (type === 'out' && stayToClose(ledger, input)?.in_at) || at);
 
-  const { fence, lacksSelfie, isInDoubt } = await admittingFence(ctx, site, input);
+  const { fence, lacksSelfie, isInDoubt } = admittingFence(ctx, [...pastFences, site], input);
   if (msBetween(ctx.now, at) > MAX_AHEAD_MS) throw new Problem('clock_ahead');
   const stay = stayAfter(input, userId, site, ledger);
   if (lacksSelfie) throw new Problem('selfie_required');
@@ -48,31 +54,34 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
   const flags: AttendanceFlag[] = timingFlags(ctx, at);
   if (ctx.fromBrowser) flags.push('browser');
   if (isInDoubt) flags.push('site_changed');
-  if (site.leftSince) flags.push('left_site');
+  if (site.left_at) flags.push('left_site');
 
-  const shifts = await saveInLedger(ctx, ledger, { ...stay, flags: [...new Set([...stay.flags, ...flags])] });
-  await ctx.db
-    .insertInto('attendance')
-    .values({
-      org_id: orgId,
-      id,
-      stay_id: stay.id,
-      user_id: userId,
-      site_id: site.id,
-      type,
-      at,
-      received_at: ctx.now,
-      lat,
-      lng,
-      accuracy_m,
-      distance_m: metresBetween(input, fence),
-      fence_lat: fence.lat,
-      fence_lng: fence.lng,
-      fence_radius_m: fence.radius_m,
-      flags,
-      ...matchRecord(input, stay, shifts),
-    })
-    .execute();
-  if (type === 'in' && ctx.upload) await storeSelfie(ctx, { org_id: orgId, id }, ctx.upload);
+  const judged = await judgeInLedger(ctx, ledger, {
+    ...stay,
+    flags: [...new Set([...stay.flags, ...flags])],
+  });
+  const record = {
+    org_id: orgId,
+    id,
+    stay_id: stay.id,
+    user_id: userId,
+    site_id: site.id,
+    type,
+    at,
+    received_at: ctx.now,
+    lat,
+    lng,
+    accuracy_m,
+    distance_m: metresBetween(input, fence),
+    fence_lat: fence.lat,
+    fence_lng: fence.lng,
+    fence_radius_m: fence.radius_m,
+    flags,
+    ...matchRecord(input, stay, judged[0]?.shifts ?? []),
+  };
+  await together([storeJudged(ctx, orgId, judged), insertRows(ctx, 'attendance', [record])]);
+  if (type === 'out' || !ctx.upload)
+    return new JustStored({ client_id: id, selfie_path: null, photos: [], ...record });
+  await storeSelfie(ctx, { org_id: orgId, id }, ctx.upload);
   return id;
 }

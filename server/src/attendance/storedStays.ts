@@ -4,7 +4,9 @@ import type { Site } from '@keyround/core/sites/contract';
 import { isBefore, plusMs, type Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
 import { lookUp } from '../platform/database/lookUp';
+import { together } from '../platform/database/together';
 import { lockPeople } from '../roster/lockPeople';
 
 export type StoredStay = StayFacts & {
@@ -17,7 +19,7 @@ export type StoredStay = StayFacts & {
 /** The last moment of the `stays` row, as `stays_by_person` indexes it. */
 export const lastMoment = sql<Instant>`(case when stays.open then 'infinity' else coalesce(stays.out_at, stays.in_at) end)`;
 
-export const storedStays = ({ db }: Context) =>
+export const storedStays = ({ db }: Pick<Context, 'db'>) =>
   db
     .selectFrom('stays')
     .selectAll('stays')
@@ -35,23 +37,42 @@ interface Change {
   stay?: { id: string } | 'unended';
 }
 
-function startOf({ orgId, userId, at, stay }: Change) {
-  if (!stay) return sql`null`;
-  return stay === 'unended'
-    ? sql`(select max(in_at) from stays where user_id = ${userId} and out_at is null and not cancelled and in_at <= ${at})`
-    : sql`(select in_at from stays where org_id = ${orgId} and id = ${stay.id})`;
-}
+type Reach = Pick<Change, 'orgId' | 'userId'> & {
+  since: Instant;
+  stayId: string | null;
+  unendedBy: Instant | null;
+};
+
+// The subqueries hide which values are null, or PostgreSQL would plan again for each call.
+const readLedger = compiledOnce((db, { orgId, userId, since, stayId, unendedBy }: Blanks<Reach>) =>
+  storedStays({ db })
+    .where('user_id', '=', userId)
+    .where(
+      lastMoment,
+      '>=',
+      sql<Instant>`least(
+      ${since}::timestamptz,
+      (select in_at from stays where org_id = ${orgId} and id = (select ${stayId}::uuid)),
+      (select max(in_at) from stays where user_id = ${userId} and out_at is null and not cancelled and in_at <= (select ${unendedBy}::timestamptz))
+    )`,
+    ),
+);
 
 /** Locks a person, and reads every stay of theirs that a change could bear on, earliest first. */
 export async function openLedger(ctx: Context, change: Change): Promise<StoredStay[]> {
-  await lockPeople(ctx, [change.userId]);
-  const since = sql<Instant>`least(${plusMs(change.at, -SAME_ARRIVAL_MS)}::timestamptz, ${startOf(change)})`;
-  const ledger = await storedStays(ctx)
-    .where('user_id', '=', change.userId)
-    .where(lastMoment, '>=', since)
-    .execute();
+  const { orgId, userId, at, stay } = change;
+  const [, ledger] = await together([
+    lockPeople(ctx, [userId]),
+    readLedger(ctx, {
+      orgId,
+      userId,
+      since: plusMs(at, -SAME_ARRIVAL_MS),
+      stayId: typeof stay === 'object' ? stay.id : null,
+      unendedBy: stay === 'unended' ? at : null,
+    }),
+  ]);
   // Whether a stay still overlaps another depends on all that lies within it.
-  const reachingBack = ledger.find((stay) => stay.overlapping && isBefore(stay.in_at, change.at));
+  const reachingBack = ledger.find((stay) => stay.overlapping && isBefore(stay.in_at, at));
   return reachingBack ? openLedger(ctx, { ...change, at: reachingBack.in_at }) : ledger;
 }
 

@@ -1,8 +1,9 @@
 import { isBefore } from '@keyround/core/values/time';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import { withdrawNotices } from '../inbox/withdrawNotices';
 import type { Context } from '../platform/context';
-import { isAnyOf, matching } from '../platform/database/conditions';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
+import { idList, isAnyOf, matching } from '../platform/database/conditions';
 import { transact } from '../platform/database/transact';
 import type { Events } from '../platform/events';
 import { announceGaps } from './announceGaps';
@@ -26,9 +27,8 @@ async function askForCover(ctx: Context, person: { org_id: string; user_id: stri
   await announceGaps(ctx, gaps);
 }
 
-/** Whoever was rostered as cover stays so: they may be on their way, and a manager decides. */
-async function stopAsking(ctx: Context, orgId: string, held: Expression<boolean>) {
-  const entries = await ctx.db
+const forgetAsking = compiledOnce((db, { orgId, entryIds }: Blanks<Events['shifts.held']>) =>
+  db
     .updateTable('roster_entries')
     .set({
       cover_asked: false,
@@ -37,9 +37,13 @@ async function stopAsking(ctx: Context, orgId: string, held: Expression<boolean>
       cover_settled_at: sql`case when cover_entry_id is not null then cover_settled_at end`,
     })
     .where(matching({ org_id: orgId, cover_asked: true }))
-    .where(held)
-    .returningAll()
-    .execute();
+    .where(isAnyOf('id', idList(entryIds)))
+    .returningAll(),
+);
+
+/** Whoever was rostered as cover stays so: they may be on their way, and a manager decides. */
+export async function stopAsking(ctx: Context, { orgId, entryIds }: Events['shifts.held']) {
+  const entries = await forgetAsking(ctx, { orgId, entryIds });
   await withdrawAsking(ctx, orgId, entries);
   await tellOfSpareCover(
     ctx,
@@ -60,17 +64,15 @@ export async function noticeGaps(ctx: Context) {
   for (const person of absent) await transact(ctx, (tx) => askForCover(tx, person));
 }
 
-export const followStay = (ctx: Context, { orgId, stay }: Events['stay.changed']) =>
-  stay.roster_entry_id &&
-  stopAsking(
-    ctx,
-    orgId,
-    sql`id = any(array(select roster_entry_id from stay_parts where org_id = ${orgId} and stay_id = ${stay.id}))`,
-  );
-
-export function followLeave(ctx: Context, { orgId, change, leave, entries }: Events['leave.changed']) {
+export async function followLeave(ctx: Context, { orgId, change, leave, entries }: Events['leave.changed']) {
   if (change === 'recorded') return askForCover(ctx, { org_id: orgId, user_id: leave.user_id });
-  return stopAsking(ctx, orgId, sql`${isAnyOf('id', idsOf(entries))} and not ${lacksItsPerson(ctx.now)}`);
+  const held = await ctx.db
+    .selectFrom('roster_entries')
+    .select('id')
+    .where(matching({ org_id: orgId, id: idsOf(entries) }))
+    .where(({ not }) => not(lacksItsPerson(ctx.now)))
+    .execute();
+  await stopAsking(ctx, { orgId, entryIds: idsOf(held) });
 }
 
 /** A removed shift needs no cover. If it was cover itself, its gap is open again and the next sweep tells of it. */

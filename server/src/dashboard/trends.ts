@@ -5,7 +5,7 @@ import { plusDays } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
-import { PLAN_EACH_TIME } from '../platform/database/connect';
+import { PLAN_EACH_TIME } from '../platform/database/connection';
 import { startOfDay } from '../platform/wallClock';
 import { filteredRequests } from '../requests/visibleRequests';
 import { countAll, ordersIn, scheduledRuns, shiftsByState } from './figures';

@@ -1,8 +1,10 @@
 import { kindOfNotice, type NoticeKind } from '@keyround/core/inbox/kinds';
 import { wordNotice, type DetailsOf } from '@keyround/core/inbox/wording';
 import { languages, type Language } from '@keyround/core/values/language';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { emit, type Context } from '../platform/context';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
+import { idList, isAnyOf } from '../platform/database/conditions';
 import { queueMail } from '../platform/mail/queue';
 import { mustStaySilent, queuePush } from '../push/sendPush';
 
@@ -34,29 +36,37 @@ export const managesSite = (siteId: unknown) => sql<boolean>`(users.role = 'admi
   and exists (select from site_members where user_id = users.id and site_id = ${siteId} and left_at is null)
 ))`;
 
-function addressed({ to, siteId }: News<NoticeKind>) {
-  if (to !== 'managers') return sql`users.id = any(${to})`;
-  return siteId ? managesSite(siteId) : sql`users.role in ('admin', 'supervisor')`;
-}
+type Notice = Required<Pick<News<NoticeKind>, 'orgId' | 'siteId' | 'recordId' | 'except'>> &
+  Record<'kind' | 'details' | 'now', string> &
+  Record<'roles' | 'userIds', readonly (string | null)[]>;
 
 /** A muted notice is stored as read, so that it can be found but draws no attention. */
-async function store({ db, now }: Context, kind: NoticeKind, news: News<NoticeKind>) {
-  const { orgId, siteId, recordId, except = null, details } = news;
-  const { rows } = await sql<Reader>`
-    with readers as (
-      select id, email, language, ${mustStaySilent} as silent,
-        exists (select from notice_mutes where user_id = users.id and kind = ${kind}) as muted
-      from users
-      where org_id = ${orgId} and active and role = any(${kindOfNotice(kind).for})
-        and id is distinct from ${except} and ${addressed(news)}
-    ), stored as (
-      insert into notices (org_id, user_id, site_id, kind, record_id, details, created_at, read_at)
-      select ${orgId}, id, ${siteId}, ${kind}, ${recordId}, ${JSON.stringify(details)}, ${now},
-        case when muted then ${now}::timestamptz end
-      from readers
-    )
-    select * from readers`.execute(db);
-  return rows;
+const storingFor = (addressed: (notice: Blanks<Notice>) => Expression<unknown>) =>
+  compiledOnce((_db, notice: Blanks<Notice>) => {
+    const { orgId, siteId, recordId, except, kind, details, now, roles } = notice;
+    return sql<Reader>`
+      with readers as (
+        select id, email, language, ${mustStaySilent} as silent,
+          exists (select from notice_mutes where user_id = users.id and kind = ${kind}) as muted
+        from users
+        where org_id = ${orgId} and active and role = any(${roles}) and id is distinct from ${except} and ${addressed(notice)}
+      ), stored as (
+        insert into notices (org_id, user_id, site_id, kind, record_id, details, created_at, read_at)
+        select ${orgId}, id, ${siteId}, ${kind}, ${recordId}, ${details}, ${now}, case when muted then ${now}::timestamptz end
+        from readers
+      )
+      select * from readers`;
+  });
+const storeForPeople = storingFor(({ userIds }) => isAnyOf('users.id', idList(userIds)));
+const storeForSite = storingFor(({ siteId }) => managesSite(siteId));
+const storeForAllManagers = storingFor(() => sql`users.role in ('admin', 'supervisor')`);
+
+function store(ctx: Context, kind: NoticeKind, news: News<NoticeKind>) {
+  const { orgId, siteId, recordId, to, except = null } = news;
+  const forManagers = siteId ? storeForSite : storeForAllManagers;
+  const [statement, userIds] = to === 'managers' ? [forManagers, []] : [storeForPeople, to];
+  const [details, roles] = [JSON.stringify(news.details), kindOfNotice(kind).for];
+  return statement(ctx, { orgId, siteId, recordId, except, kind, details, now: ctx.now, roles, userIds });
 }
 
 /** Puts a notice in people's inboxes, pushes it, and mails it if its kind is mailed. */
@@ -70,6 +80,7 @@ export async function notify<Kind extends NoticeKind>(ctx: Context, kind: Kind, 
 
   for (const language of languages) {
     const listening = readers.filter((each) => each.language === language && !each.muted);
+    if (listening.length === 0) continue;
     const words = wordNotice(kind, news.details, language);
     const pushedTo = listening.filter((each) => !each.silent).map((each) => each.id);
     if (pushedTo.length > 0) {

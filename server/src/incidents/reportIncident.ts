@@ -64,7 +64,7 @@ export async function reportIncident(ctx: MemberContext, input: Report) {
     flags: [
       ...timingFlags(ctx, report.at),
       ...(mocked ? ['mock_location'] : []),
-      ...(site.leftSince ? ['left_site'] : []),
+      ...(site.left_at ? ['left_site'] : []),
     ],
     status: 'open' as const,
   };

@@ -36,7 +36,7 @@ async function withEvidence(ctx: MemberContext, query: ReturnType<typeof runs>) 
   const found = await query.select(routeOfRun).execute();
   const ids = found.map(({ id }) => id);
   if (ids.length === 0) return [];
-  const scans = await readScans(ctx, ctx.caller.orgId, ids);
+  const scans = await readScans(ctx, { orgId: ctx.caller.orgId, runIds: ids });
   const skipped = await skips(ctx)
     .where(inOrganization(ctx.caller, 'patrol_skips'))
     .where(isAnyOf('run_id', ids))

@@ -2,6 +2,8 @@ import type { Received } from '@keyround/core/api/contract';
 import type { PatrolScan, RunFlag } from '@keyround/core/patrols/contract';
 import { Problem } from '@keyround/core/problems/problem';
 import type { MemberContext } from '../platform/context';
+import { insertRows } from '../platform/database/manyRows';
+import { together } from '../platform/database/together';
 import { AlreadyStored } from '../platform/http/handler';
 import { timingFlags } from '../platform/timingFlags';
 import { findLabelAsOf } from '../tags/labels';
@@ -10,8 +12,7 @@ import { lockOwnRun, refuseIfFinishedBefore, rejudge } from './evidence';
 /** Gives the scan that counts for the checkpoint, as judged now. */
 export async function scanCheckpoint(ctx: MemberContext, input: Received<'scanCheckpoint'>) {
   const { client_id, at, method, lat = null, lng = null, accuracy_m = null, mocked = false } = input;
-  const run = await lockOwnRun(ctx, input);
-  const label = await findLabelAsOf(ctx, input, at);
+  const [run, label] = await together([lockOwnRun(ctx, input), findLabelAsOf(ctx, input, at)]);
   if (label?.owner_kind !== 'checkpoint' || !run.route.checkpoints.some(({ id }) => id === label.owner_id)) {
     throw new Problem('not_on_route');
   }
@@ -33,8 +34,7 @@ export async function scanCheckpoint(ctx: MemberContext, input: Received<'scanCh
     mocked,
     flags,
   };
-  await ctx.db.insertInto('patrol_scans').values(scan).execute();
-  const counted = await rejudge(ctx, run, { flags });
+  const [, counted] = await together([insertRows(ctx, 'patrol_scans', [scan]), rejudge(ctx, run, { flags })]);
   const first = counted.find(({ checkpoint_id }) => checkpoint_id === scan.checkpoint_id) as PatrolScan;
   return first.id === scan.id ? first : new AlreadyStored(first);
 }

@@ -68,7 +68,7 @@ async function storeStart(ctx: MemberContext, route: RouteRow, input: Start, clo
   const { version, isStale } = await versionFor(ctx, route, input);
   const flags: RunFlag[] = timingFlags(ctx, input.at);
   if (checkArchived(route, input) || isStale) flags.push('route_changed');
-  if (site.leftSince) flags.push('left_site');
+  if (site.left_at) flags.push('left_site');
 
   const evidence = { route: version, started_at: input.at, finished_at: null, closed_at, scans: [] };
   const { status, ended_at } = judgeRun(evidence);

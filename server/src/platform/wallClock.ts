@@ -1,4 +1,11 @@
-import { plusDays, plusMs, type CalendarDate, type Instant, type WallTime } from '@keyround/core/values/time';
+import {
+  plusDays,
+  plusMs,
+  SECOND_MS,
+  type CalendarDate,
+  type Instant,
+  type WallTime,
+} from '@keyround/core/values/time';
 import { Temporal } from 'temporal-polyfill';
 import { remembered } from './remembered';
 
@@ -10,8 +17,15 @@ export const instantAt = remembered((date: CalendarDate, time: WallTime, timeZon
   return new Date(zoned.epochMilliseconds).toISOString();
 });
 
+const dateInSecond = remembered((second: string, timeZone: string) =>
+  Temporal.Instant.fromEpochMilliseconds(Number(second) * SECOND_MS)
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toString(),
+);
+
 export const dateAt = (instant: Instant, timeZone: string): CalendarDate =>
-  Temporal.Instant.from(instant).toZonedDateTimeISO(timeZone).toPlainDate().toString();
+  dateInSecond(String(Math.floor(Date.parse(instant) / SECOND_MS)), timeZone);
 
 export const startOfDay = (date: CalendarDate, timeZone: string) => instantAt(date, '00:00', timeZone);
 

@@ -6,7 +6,7 @@ import { leftEarly, shiftState } from '../attendance/conditions';
 import { countAll } from '../dashboard/figures';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
-import { PLAN_EACH_TIME } from '../platform/database/connect';
+import { PLAN_EACH_TIME } from '../platform/database/connection';
 import { lookUp } from '../platform/database/lookUp';
 import { atOwnSites, inOrganization } from '../platform/scope';
 import { datedWithin } from '../roster/scope';

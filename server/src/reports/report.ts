@@ -10,7 +10,7 @@ import { csvDownload, type CsvColumn } from '../platform/csv/csvDownload';
 import { wallTextIn } from '../platform/csv/wallText';
 import { everyRow } from '../platform/database/batches';
 import { notFound } from '../platform/database/conditions';
-import { PLAN_EACH_TIME } from '../platform/database/connect';
+import { PLAN_EACH_TIME } from '../platform/database/connection';
 import { readPage } from '../platform/database/paging';
 
 export interface ReportScope extends Scope {

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
+
+const lock = compiledOnce(
+  (_db, { ids }: Blanks<{ ids: string[] }>) =>
+    sql`select pg_advisory_xact_lock(hashtextextended('hours:' || id, 0)) from unnest(${ids}::text[]) as id`,
+);
 
 /** One transaction at a time may change a person's shifts, leave or stays, since each is judged by the others. */
-export async function lockPeople({ db }: Context, userIds: string[]) {
-  const inOrder = [...new Set(userIds)].sort();
-  await sql`select pg_advisory_xact_lock(hashtextextended('hours:' || id, 0)) from unnest(${inOrder}::text[]) as id`.execute(
-    db,
-  );
-}
+export const lockPeople = (ctx: Context, userIds: string[]) =>
+  lock(ctx, { ids: [...new Set(userIds)].sort() });

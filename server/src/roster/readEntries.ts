@@ -1,8 +1,10 @@
 import type { Received } from '@keyround/core/api/contract';
+import type { DateRange } from '@keyround/core/values/dateRange';
 import { plusDays, type CalendarDate } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import type { Context, MemberContext } from '../platform/context';
-import { isAnyOf, matching, notFound } from '../platform/database/conditions';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
+import { idList, isAnyOf, matching, notFound } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
 import { groupBy } from '@keyround/core/values/groupBy';
 import { datedWithin, listedFor } from './scope';
@@ -31,33 +33,22 @@ export function listRosterEntries(ctx: MemberContext, input: Received<'listRoste
 /** A shift lasts up to a day, and sites may be a day apart. */
 const MARGIN_DAYS = 2;
 
+const readShifts = compiledOnce((db, { userIds, ...dates }: Blanks<DateRange & { userIds: string[] }>) =>
+  db
+    .selectFrom('roster_entries')
+    .select(['id', 'user_id', 'site_id', 'template_id', 'date', 'name'])
+    .select(['starts_at', 'ends_at', 'grace_min', 'on_leave'])
+    .where(isAnyOf('user_id', idList(userIds)))
+    .where(datedWithin('date', dates))
+    .orderBy('starts_at')
+    .orderBy('id'),
+);
+
 /** Each person’s shifts, at any site, that could touch these dates or any between them. */
-export async function shiftsAround({ db }: Context, userIds: string[], dates: CalendarDate[]) {
+export async function shiftsAround(ctx: Context, userIds: string[], dates: CalendarDate[]) {
   const inOrder = dates.toSorted();
   const [first, last] = [inOrder[0], inOrder.at(-1)];
-  const shifts =
-    first && last
-      ? await db
-          .selectFrom('roster_entries')
-          .select([
-            'id',
-            'user_id',
-            'site_id',
-            'template_id',
-            'date',
-            'name',
-            'starts_at',
-            'ends_at',
-            'grace_min',
-            'on_leave',
-          ])
-          .where(isAnyOf('user_id', [...new Set(userIds)]))
-          .where(
-            datedWithin('date', { from: plusDays(first, -MARGIN_DAYS), to: plusDays(last, MARGIN_DAYS) }),
-          )
-          .orderBy('starts_at')
-          .orderBy('id')
-          .execute()
-      : [];
+  const around = first && last && { from: plusDays(first, -MARGIN_DAYS), to: plusDays(last, MARGIN_DAYS) };
+  const shifts = around ? await readShifts(ctx, { userIds: [...new Set(userIds)], ...around }) : [];
   return groupBy(shifts, (shift) => shift.user_id);
 }

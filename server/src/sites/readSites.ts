@@ -1,19 +1,23 @@
 import type { Received } from '@keyround/core/api/contract';
-import type { Instant } from '@keyround/core/values/time';
+import { isBefore, type Instant } from '@keyround/core/values/time';
 import type { MemberContext } from '../platform/context';
-import { holdsText, isAnyOf, notFound } from '../platform/database/conditions';
+import { compiledPerRole, type Blanks } from '../platform/database/compiledOnce';
+import { found, holdsText, isAnyOf, notFound } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
-import { atOwnSites, reachesSite } from '../platform/scope';
+import { atOwnSites, reachesSite, type Viewing } from '../platform/scope';
 
-export const visibleSites = ({ db, caller }: MemberContext) =>
+export const visibleSites = ({ db, caller }: Viewing) =>
   db
     .selectFrom('sites')
     .selectAll()
     .where(atOwnSites(caller, 'sites', 'id'));
 
+const readSite = compiledPerRole((ctx, { id }: Blanks<{ id: string }>) =>
+  visibleSites(ctx).where('id', '=', id),
+);
+
 /** Also how other features check a `site_id` that they were handed. */
-export const getSite = (ctx: MemberContext, { id }: { id: string }) =>
-  visibleSites(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+export const getSite = (ctx: MemberContext, { id }: { id: string }) => readSite(ctx, { id }).then(found);
 
 /** Refuses a list that holds any site beyond the caller's. */
 export async function checkSites(ctx: MemberContext, ids: string[]) {
@@ -21,20 +25,31 @@ export async function checkSites(ctx: MemberContext, ids: string[]) {
   if (found.length < ids.length) throw notFound();
 }
 
-/** The site of a record made at `at`, which counts even if the caller has been moved off it since. */
-export async function getSiteAsOf(ctx: MemberContext, id: string, at: Instant) {
-  if (reachesSite(ctx.caller, id)) return { ...(await getSite(ctx, { id })), leftSince: false };
-  const site = await ctx.db
+/** One of the caller's sites, or one that they were moved off at `left_at`. */
+export async function getPresentOrPastSite(ctx: MemberContext, id: string) {
+  if (reachesSite(ctx.caller, id)) return { left_at: null, ...(await getSite(ctx, { id })) };
+  return ctx.db
     .selectFrom('site_members as member')
     .innerJoin('sites', (join) =>
       join.onRef('sites.org_id', '=', 'member.org_id').onRef('sites.id', '=', 'member.site_id'),
     )
     .selectAll('sites')
+    .select('left_at')
     .where('member.user_id', '=', ctx.caller.id)
     .where('member.site_id', '=', id)
-    .where('member.left_at', '>', at)
+    .where('left_at', 'is not', null)
     .executeTakeFirstOrThrow(notFound);
-  return { ...site, leftSince: true };
+}
+
+export function checkBelongedAt({ left_at }: { left_at: Instant | null }, at: Instant) {
+  if (left_at && !isBefore(at, left_at)) throw notFound();
+}
+
+/** The site of a record made at `at`, which counts even if the caller has been moved off it since. */
+export async function getSiteAsOf(ctx: MemberContext, id: string, at: Instant) {
+  const site = await getPresentOrPastSite(ctx, id);
+  checkBelongedAt(site, at);
+  return site;
 }
 
 const sortKeys = { name: [], timezone: ['timezone'], radius_m: ['radius_m'] } as const;

@@ -2,7 +2,8 @@ import type { Role } from '@keyround/core/access/roles';
 import { Problem } from '@keyround/core/problems/problem';
 import type { NotNull } from 'kysely';
 import type { MemberContext } from '../platform/context';
-import { notFound } from '../platform/database/conditions';
+import { compiledPerRole, type Blanks } from '../platform/database/compiledOnce';
+import { found } from '../platform/database/conditions';
 import { siteIdsOfUser } from '../sites/memberships';
 import { visibleUsers } from './visibleUsers';
 
@@ -14,17 +15,20 @@ interface Wanted {
   field?: string;
 }
 
+const holdPerson = compiledPerRole((ctx, { id }: Blanks<{ id: string }>) =>
+  visibleUsers(ctx)
+    .select(['id', 'name', 'role', 'active', 'labour_rate', siteIdsOfUser.as('site_ids')])
+    .$narrowType<{ role: NotNull }>()
+    .where('id', '=', id)
+    .forShare('users'),
+);
+
 /**
  * Checks a person that an input names: 404 unless the caller may see them, 422 unless they are active and as wanted.
  * They cannot be deactivated until the transaction ends, so nothing given to them misses the handover.
  */
 export async function getPerson(ctx: MemberContext, id: string, { roles, siteId, field }: Wanted) {
-  const person = await visibleUsers(ctx)
-    .select(['id', 'name', 'role', 'active', 'labour_rate', siteIdsOfUser.as('site_ids')])
-    .$narrowType<{ role: NotNull }>()
-    .where('id', '=', id)
-    .forShare('users')
-    .executeTakeFirstOrThrow(notFound);
+  const person = found(await holdPerson(ctx, { id }));
   const refuse = (code: Problem['code']) =>
     new Problem(code, {}, field ? { [field]: new Problem(code) } : undefined);
   if (!person.active) throw refuse('person_deactivated');

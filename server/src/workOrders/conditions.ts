@@ -1,11 +1,11 @@
 import type { Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
-import type { Member } from '../platform/context';
-import { atOwnSites, inOrganization } from '../platform/scope';
+import type { Given } from '../platform/database/conditions';
+import { atOwnSites, inOrganization, type Viewer } from '../platform/scope';
 
 // Conditions on `work_orders`. The lists and the figures that open them share these, and so always agree.
 
-export const visibleTo = (caller: Member) =>
+export const visibleTo = (caller: Viewer) =>
   caller.role === 'technician'
     ? sql<boolean>`(${inOrganization(caller, 'work_orders')} and work_orders.assignee_id = ${caller.id})`
     : atOwnSites(caller, 'work_orders');
@@ -15,7 +15,7 @@ export const isOpenOrder = sql<boolean>`(work_orders.closed_at is null)`;
 
 export const isUnassignedOrder = sql<boolean>`(${isOpenOrder} and work_orders.assignee_id is null)`;
 
-export const isOverdueOrder = (now: Instant) =>
+export const isOverdueOrder = (now: Given<Instant>) =>
   sql<boolean>`(${isOpenOrder} and work_orders.due_at is not null and work_orders.due_at < ${now})`;
 
 /** PM compliance's denominator: preventive orders that are done or whose original due time has passed. */

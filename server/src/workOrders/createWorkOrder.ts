@@ -3,6 +3,7 @@ import { Problem } from '@keyround/core/problems/problem';
 import { withStep } from '@keyround/core/workOrders/checklist';
 import type { Origin } from '@keyround/core/workOrders/records';
 import type { MemberContext } from '../platform/context';
+import { together } from '../platform/database/together';
 import { madeAt } from '../platform/deviceClock';
 import { newRecordId } from '../platform/http/handler';
 import { getSite, getSiteAsOf } from '../sites/readSites';
@@ -14,11 +15,12 @@ import { assetAt, checklistFrom, dueColumns, getAssignee } from './references';
 type Input = Received<'createWorkOrder'>;
 
 async function placeForManager(ctx: MemberContext, { site_id, asset_id, assignee_id }: Input) {
-  return {
-    site: await getSite(ctx, { id: site_id }),
-    assignee: assignee_id ? await getAssignee(ctx, assignee_id, [site_id]) : null,
-    asset_id: asset_id && (await assetAt(ctx, asset_id, site_id)),
-  };
+  const [site, assignee, asset] = await together([
+    getSite(ctx, { id: site_id }),
+    assignee_id ? getAssignee(ctx, assignee_id, [site_id]) : null,
+    asset_id && assetAt(ctx, asset_id, site_id),
+  ]);
+  return { site, assignee, asset_id: asset };
 }
 
 const siteOf = ({ db }: MemberContext, { org_id, site_id }: OrderRow) =>

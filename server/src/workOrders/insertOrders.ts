@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
+import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
 import { announceOrder } from './events';
 import type { OrderRow } from './orderRow';
 import { addToTimelines, type Entry } from './timeline';
@@ -21,6 +22,13 @@ export type NewOrder = Pick<
 const columns = sql`org_id, id, site_id, asset_id, source, source_id, title, description, priority, status, assignee_id,
   due_at, due_date, plan_date, plan_due_at, skipped_dates, checklist, origins, created_by, created_at`;
 
+const insertNumbered = compiledOnce(
+  (_db, { orders }: Blanks<{ orders: string }>) => sql<OrderRow>`insert into work_orders (number, ${columns})
+    select next_order_number(org_id), ${columns} from jsonb_populate_recordset(null::work_orders, ${orders})
+    on conflict (org_id, source_id, plan_date) where source_id is not null do nothing
+    returning *`,
+);
+
 /** Numbers and stores orders, and opens their timelines. One for a plan and date that have an order already is left out. */
 export async function insertOrders(ctx: Context, actorId: string | null, orders: NewOrder[]) {
   const given = orders.map(({ assignee, ...order }) => ({
@@ -31,10 +39,7 @@ export async function insertOrders(ctx: Context, actorId: string | null, orders:
     assignee_id: assignee?.id,
     status: assignee ? 'assigned' : 'open',
   }));
-  const { rows } = await sql<OrderRow>`insert into work_orders (number, ${columns})
-    select next_order_number(org_id), ${columns} from jsonb_populate_recordset(null::work_orders, ${JSON.stringify(given)})
-    on conflict (org_id, source_id, plan_date) where source_id is not null do nothing
-    returning *`.execute(ctx.db);
+  const rows = await insertNumbered(ctx, { orders: JSON.stringify(given) });
 
   const assignees = new Map(orders.map(({ id, assignee }) => [id, assignee]));
   const entries: [OrderRow, Entry][] = [];

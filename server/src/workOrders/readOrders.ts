@@ -5,9 +5,10 @@ import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { builtOnce } from '../platform/database/builtOnce';
-import { notFound } from '../platform/database/conditions';
+import { compiledPerRole, type Blanks } from '../platform/database/compiledOnce';
+import { found, notFound } from '../platform/database/conditions';
 import { instantAsText } from '../platform/database/lookUp';
-import { inOrganization } from '../platform/scope';
+import { inOrganization, type Viewing } from '../platform/scope';
 import { isOpenOrder, isOverdueOrder, visibleTo } from './conditions';
 import { partsOfOrder, rateOfOrder } from './costing';
 import { threadOf } from './faultThread';
@@ -50,7 +51,7 @@ const ordersWithAssets = builtOnce((db) =>
 );
 
 /** Not yet limited to what the caller may see. */
-export const orderSummaries = ({ db, now }: MemberContext) =>
+export const orderSummaries = ({ db, now }: Viewing) =>
   ordersWithAssets(db).select(isOverdueOrder(now).as('overdue'));
 
 const eventsOfOrder = sql<OrderEvent[]>`(
@@ -63,7 +64,7 @@ const eventsOfOrder = sql<OrderEvent[]>`(
   from work_order_events event where event.org_id = work_orders.org_id and event.work_order_id = work_orders.id
 )`;
 
-const wholeOrders = (ctx: MemberContext) =>
+const wholeOrders = (ctx: Viewing) =>
   orderSummaries(ctx)
     .innerJoin('sites', (join) =>
       join.onRef('sites.org_id', '=', 'work_orders.org_id').onRef('sites.id', '=', 'work_orders.site_id'),
@@ -80,11 +81,18 @@ const wholeOrders = (ctx: MemberContext) =>
       photosOf('work_order', 'work_orders').as('photos'),
     ]);
 
-export const getWorkOrder = (ctx: MemberContext, { id }: { id: string }) =>
+const readOrder = compiledPerRole((ctx, { id }: Blanks<{ id: string }>) =>
   wholeOrders(ctx)
-    .where(visibleTo(ctx.caller))
-    .where('work_orders.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+    .select(visibleTo(ctx.caller).as('visible'))
+    .where(inOrganization(ctx.caller, 'work_orders'))
+    .where('work_orders.id', '=', id),
+);
+
+export async function getWorkOrder(ctx: MemberContext, { id }: { id: string }) {
+  const [order] = await readOrder(ctx, { id });
+  if (!order?.visible) throw notFound();
+  return order;
+}
 
 const withheld = {
   description: '',
@@ -100,11 +108,7 @@ const withheld = {
 
 /** The reply to a write. Someone whose work arrives after the order has changed hands learns only that it has. */
 export async function getOrderWrittenTo(ctx: MemberContext, { id }: { id: string }) {
-  const order = await wholeOrders(ctx)
-    .select(visibleTo(ctx.caller).as('visible'))
-    .where(inOrganization(ctx.caller, 'work_orders'))
-    .where('work_orders.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const order = found(await readOrder(ctx, { id }));
   return order.visible ? order : { ...order, ...withheld };
 }
 

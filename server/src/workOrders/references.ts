@@ -6,7 +6,8 @@ import { assignableRoles } from '@keyround/core/workOrders/records';
 import type { Role } from '@keyround/core/access/roles';
 import { randomBytes } from 'node:crypto';
 import type { MemberContext } from '../platform/context';
-import { notFound } from '../platform/database/conditions';
+import { compiledPerRole, type Blanks } from '../platform/database/compiledOnce';
+import { found, notFound } from '../platform/database/conditions';
 import { inOrganization, reachesSite } from '../platform/scope';
 import { endOfDay, instantAt } from '../platform/wallClock';
 import { getPerson } from '../users/getPerson';
@@ -23,19 +24,22 @@ export async function getAssignee(ctx: MemberContext, id: string, siteIds: strin
   throw new Problem('person_at_other_site', {}, { assignee_id: new Problem('person_at_other_site') });
 }
 
+const readAsset = compiledPerRole(({ db, caller }, { id }: Blanks<{ id: string }>) =>
+  db
+    .selectFrom('assets')
+    .select(['site_id', 'created_at', 'labelled_at as edited_at'])
+    .where(inOrganization(caller, 'assets'))
+    .where('id', '=', id),
+);
+
 /**
  * The asset for an order at this site. Work logged at `madeAt` is not refused because the asset may have been moved
  * since, though it loses the asset if that is now out of reach.
  */
-export async function assetAt({ db, caller }: MemberContext, id: string, siteId: string, madeAt?: Instant) {
-  const asset = await db
-    .selectFrom('assets')
-    .select(['site_id', 'created_at', 'labelled_at as edited_at'])
-    .where(inOrganization(caller, 'assets'))
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+export async function assetAt(ctx: MemberContext, id: string, siteId: string, madeAt?: Instant) {
+  const asset = found(await readAsset(ctx, { id }));
   if (asset.site_id === siteId) return id;
-  const isInReach = reachesSite(caller, asset.site_id);
+  const isInReach = reachesSite(ctx.caller, asset.site_id);
   if (madeAt && isBefore(madeAt, asset.edited_at) && isBefore(asset.created_at, asset.edited_at))
     return isInReach ? id : null;
   throw isInReach ? new Problem('asset_at_other_site') : notFound();

@@ -1,14 +1,26 @@
 import { Problem } from '@keyround/core/problems/problem';
-import { sql } from 'kysely';
-import { PLAN_EACH_TIME } from './connect';
+import { sql, type Expression } from 'kysely';
+import { PLAN_EACH_TIME } from './connection';
 
 /** For `executeTakeFirstOrThrow`: a record that is missing and one that is out of scope look alike. */
 export const notFound = () => new Problem('not_found');
 
+export function found<Row>([row]: Row[]) {
+  if (!row) throw notFound();
+  return row;
+}
+
+/** A value, or a blank for it in a statement that is compiled once. */
+export type Given<Value> = Value | Expression<Value>;
+
+/** The subquery hides their number, or PostgreSQL would plan again for every short list. */
+export const idList = (ids: Given<readonly (string | null)[]>) =>
+  sql<string[]>`(select ${ids}::uuid[])::uuid[]`;
+
 /** Like `in`, but one statement serves lists of any length, the empty one too. */
-export const isAnyOf = (column: string, values: readonly unknown[]) =>
+export const isAnyOf = (column: string, values: Given<readonly unknown[]>) =>
   // Only a plain equality lets an index hand over its rows already sorted.
-  values.length === 1
+  Array.isArray(values) && values.length === 1
     ? sql<boolean>`${sql.ref(column)} = ${values[0]}`
     : sql<boolean>`${sql.ref(column)} = any(${values})`;
 

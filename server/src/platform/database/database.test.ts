@@ -1,10 +1,12 @@
 import { runSql, scratchDatabase } from '@keyround/dev/server/databases';
 import { sql } from 'kysely';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { describeError } from '../logging';
-import { createDatabase, createPool } from './connect';
+import { createDatabase } from './connect';
+import { createPool } from './pool';
 import { DatabaseAway } from './failures';
 import { migrate } from './migrate';
+import { together } from './together';
 
 const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
 afterAll(() => database.drop());
@@ -47,4 +49,58 @@ test('a logged error names its code and constraint, and none of the values', asy
 test('a database that a newer version has migrated is refused', async () => {
   await runSql(database.url, "insert into kysely_migration values ('999_future', '2099-01-01')");
   await expect(migrate(database.url)).rejects.toThrow('upgraded by a newer Keyround (999_future)');
+});
+
+describe('a pipelined transaction', () => {
+  function open(connections = 1) {
+    const db = createDatabase(createPool(database.url, connections, () => {}));
+    onTestFinished(() => db.destroy());
+    return db;
+  }
+  async function newTable(db, name) {
+    const table = sql.table(name);
+    await sql`create table ${table} (n integer constraint positive check (n > 0))`.execute(db);
+    return {
+      add: (on, n) => sql`insert into ${table} values (${n})`.execute(on),
+      all: async (on) =>
+        (await sql`select n from ${table} where n > ${0}`.execute(on)).rows.map(({ n }) => n),
+    };
+  }
+
+  test('reads only once the lock that was asked for first is held', async () => {
+    const db = open(8);
+    const numbers = await newTable(db, 'counted');
+    const addNext = () =>
+      db.pipelinedTransaction(async (tx) => {
+        const [, stored] = await together([
+          sql`select pg_advisory_xact_lock(${7})`.execute(tx),
+          numbers.all(tx),
+        ]);
+        await numbers.add(tx, stored.length + 1);
+      });
+    await Promise.all(Array.from({ length: 40 }, addNext));
+    expect(new Set(await numbers.all(db)).size).toBe(40);
+  });
+
+  test('fails with the first cause, keeps nothing, and leaves its connection usable', async () => {
+    const db = open();
+    const numbers = await newTable(db, 'refused');
+    const outcomes = [];
+    const attempt = db.pipelinedTransaction(async (tx) =>
+      outcomes.push(
+        ...(await Promise.allSettled([numbers.add(tx, 1), numbers.add(tx, -1), numbers.all(tx)])),
+      ),
+    );
+    await expect(attempt).rejects.toMatchObject({ constraint: 'positive' });
+    expect(outcomes.map(({ reason }) => reason?.constraint)).toEqual([undefined, 'positive', 'positive']);
+    expect(await numbers.all(db)).toEqual([]);
+  });
+
+  test('takes no statement once it is over', async () => {
+    const db = open();
+    const numbers = await newTable(db, 'late');
+    const ended = await db.pipelinedTransaction(async (tx) => tx);
+    await expect(numbers.add(ended, 1)).rejects.toThrow('over');
+    expect(await numbers.all(db)).toEqual([]);
+  });
 });

@@ -10,6 +10,7 @@ const LOST_A_RACE = /^40(001|P01)/;
 const BAD_DATA = /^(22|54000)/;
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
+const IN_FAILED_TRANSACTION = '25P02';
 
 const sqlState = (error: unknown) => (error instanceof pg.DatabaseError ? (error.code ?? '') : '');
 
@@ -21,6 +22,7 @@ export const isConnectionFailure = (error: unknown) =>
 export const isOutdatedStatement = (error: unknown) =>
   error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
 
+export const followsAFailure = (error: unknown) => sqlState(error) === IN_FAILED_TRANSACTION;
 export const lostARace = (error: unknown) => LOST_A_RACE.test(sqlState(error));
 export const isBadData = (error: unknown) => BAD_DATA.test(sqlState(error));
 

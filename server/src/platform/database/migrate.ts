@@ -4,7 +4,8 @@ import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { MIGRATIONS_DIR } from '../paths';
 import { SetupError } from '../settings';
-import { createDatabase, createPool, type Database } from './connect';
+import { createDatabase, type Database } from './connect';
+import { createPool } from './pool';
 
 async function getMigrations() {
   const migrations: Record<string, Migration> = {};

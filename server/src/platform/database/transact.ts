@@ -10,7 +10,7 @@ export class CountedRefusal extends Problem {}
 async function attempt<C extends Context, T>(ctx: C, work: (ctx: C) => Promise<T>) {
   const callbacks: (() => void)[] = [];
   const afterCommit = (callback: () => void) => callbacks.push(callback);
-  const outcome = await ctx.db.transaction().execute(async (db) => {
+  const outcome = await ctx.db.pipelinedTransaction(async (db) => {
     try {
       return await work({ ...ctx, db, afterCommit });
     } catch (error) {

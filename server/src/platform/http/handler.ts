@@ -20,14 +20,27 @@ export class AlreadyStored<Result = string> {
   }
 }
 
+/** A write's result when it has the whole of its new record at hand, which spares reading it back. */
+export class JustStored<Answer> {
+  readonly record: Answer & { id: string };
+
+  constructor(record: Answer & { id: string }) {
+    this.record = record;
+  }
+}
+
 /**
  * A write to one record. `run` returns the record's id, in a transaction and at most once per `client_id`;
  * `read` gives the reply, to replays too.
  */
 export const writeRecord = <Ctx, Input, Answer>(
-  run: (ctx: Ctx, input: Input) => Promise<string | AlreadyStored>,
+  run: (ctx: Ctx, input: Input) => Promise<string | AlreadyStored | JustStored<NoInfer<Answer>>>,
   read: (ctx: NoInfer<Ctx>, record: { id: string }) => Promise<Answer>,
-): Write<Ctx, Input, Answer> => ({ run, reply: (ctx, id: string) => read(ctx, { id }) });
+): Write<Ctx, Input, Answer> => ({
+  run,
+  reply: (ctx, result: string | JustStored<Answer>) =>
+    result instanceof JustStored ? result.record : read(ctx, { id: result }),
+});
 
 /** Any other write. What it returns, such as a count, is the reply and is kept for replays. */
 export const write = <Ctx, Input, Answer>(

@@ -2,8 +2,9 @@ import { Problem } from '@keyround/core/problems/problem';
 import { DAY_MS, plusMs } from '@keyround/core/values/time';
 import { createHash } from 'node:crypto';
 import type { Account, Context } from '../context';
+import { compiledOnce, type Blanks } from '../database/compiledOnce';
 import { DAILY, type Feature } from '../feature';
-import { AlreadyStored } from './handler';
+import { AlreadyStored, JustStored } from './handler';
 
 export interface Receipt {
   user_id: string;
@@ -24,33 +25,45 @@ export function receiptFor(
   return { user_id: caller.id, client_id: input.client_id, content_hash: content.digest() };
 }
 
+type Key = Pick<Receipt, 'user_id' | 'client_id'>;
+
+const claim = compiledOnce((db, receipt: Blanks<Receipt & { received_at: string }>) =>
+  db
+    .insertInto('receipts')
+    .values(receipt)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('client_id'),
+);
+
+const keepResult = compiledOnce((db, { result, ...key }: Blanks<Key & { result: string }>) =>
+  db
+    .updateTable('receipts')
+    .set({ result })
+    .where((eb) => eb.and(key)),
+);
+
+async function firstResult({ db }: Context, { content_hash, ...key }: Receipt) {
+  const first = await db
+    .selectFrom('receipts')
+    .select(['content_hash', 'result'])
+    .where((eb) => eb.and(key))
+    .executeTakeFirstOrThrow();
+  if (!first.content_hash.equals(content_hash)) throw new Problem('client_id_reused');
+  return first.result ?? key.client_id;
+}
+
 /** Runs a write unless its receipt is there already. A twin that arrives meanwhile waits on the receipt's key. */
-export async function runOnce({ db, now }: Context, receipt: Receipt | null, run: () => Promise<unknown>) {
-  const key = receipt && { user_id: receipt.user_id, client_id: receipt.client_id };
-  if (key) {
-    const claim = await db
-      .insertInto('receipts')
-      .values({ ...receipt, received_at: now })
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirst();
-    if (!claim.numInsertedOrUpdatedRows) {
-      const first = await db
-        .selectFrom('receipts')
-        .select(['content_hash', 'result'])
-        .where((eb) => eb.and(key))
-        .executeTakeFirstOrThrow();
-      if (!first.content_hash.equals(receipt.content_hash)) throw new Problem('client_id_reused');
-      return { result: first.result ?? key.client_id, isNew: false };
-    }
+export async function runOnce(ctx: Context, receipt: Receipt | null, run: () => Promise<unknown>) {
+  if (receipt) {
+    const [claimed] = await claim(ctx, { received_at: ctx.now, ...receipt });
+    if (!claimed) return { result: await firstResult(ctx, receipt), isNew: false };
   }
   const outcome = await run();
   const result: unknown = outcome instanceof AlreadyStored ? outcome.result : outcome;
-  if (key && result !== key.client_id) {
-    await db
-      .updateTable('receipts')
-      .set({ result: JSON.stringify(result) })
-      .where((eb) => eb.and(key))
-      .execute();
+  const kept = result instanceof JustStored ? (result as JustStored<object>).record.id : result;
+  if (receipt && kept !== receipt.client_id) {
+    const { user_id, client_id } = receipt;
+    await keepResult(ctx, { user_id, client_id, result: JSON.stringify(kept) });
   }
   return { result, isNew: !(outcome instanceof AlreadyStored) };
 }

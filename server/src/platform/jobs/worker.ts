@@ -2,7 +2,7 @@ import { SECOND_MS } from '@keyround/core/values/time';
 import { parseCronItems, type Task, type TaskList } from 'graphile-worker';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
-import { createPool } from '../database/connect';
+import { createPool } from '../database/pool';
 import { DAILY, type Feature, type Sweep } from '../feature';
 import { keepRunning } from './runner';
 import { tendQueue } from './tendQueue';
