@@ -14,19 +14,18 @@ export const isTodaysShift = (now: Instant) => sql<boolean>`(
   and roster_entries.today_from <= ${now}
 )`;
 
-const grace = sql`roster_entries.grace_min * interval '1 minute'`;
-const lateFrom = sql`roster_entries.starts_at + ${grace} + interval '1 second'`;
+const seenFrom = (now: Instant) => sql`${now}, ${plusMs(now, MAX_AHEAD_MS)}`;
 
-/** Of the `roster_entries` row. Someone who stays on for a further shift arrives for it when it starts. */
-export const shiftState = (now: Instant) => sql<Exclude<BoardState, 'unscheduled'>>`(case
-  when roster_entries.arrived_at >= ${lateFrom} then 'late'
-  when roster_entries.arrived_at <= ${plusMs(now, MAX_AHEAD_MS)} then 'present'
-  when roster_entries.on_leave then 'on_leave'
-  when ${now} >= ${lateFrom} then 'absent'
-  else 'due'
-end)`;
+// These three are of the `roster_entries` row. They are functions in the database, since its tallies use them too.
 
-export const leftEarly = sql<boolean>`roster_entries.left_at < roster_entries.ends_at - ${grace}`;
+export const shiftState = (now: Instant) => sql<Exclude<BoardState, 'unscheduled'>>`shift_state(
+  roster_entries.starts_at, roster_entries.grace_min, roster_entries.arrived_at, roster_entries.on_leave, ${seenFrom(now)}
+)`;
+
+export const leftEarly = sql<boolean>`left_early(roster_entries.ends_at, roster_entries.grace_min, roster_entries.left_at)`;
+
+export const talliesOfShift = (now: Instant) =>
+  sql<{ status: string; count: number }>`shift_tallies(roster_entries, ${seenFrom(now)})`;
 
 /** Of the `stays` row. */
 export const stayProblem = (now: Instant) =>

@@ -1,4 +1,6 @@
 import { settledStatuses } from '@keyround/core/patrols/contract';
+import { HOUR_MS, plusMs } from '@keyround/core/values/time';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { addAsset } from '@keyround/test/support/assets';
 import { addShift, checkIn, putOnShift, siteTime } from '@keyround/test/support/attendance';
@@ -53,6 +55,34 @@ describe('each figure equals its list', () => {
       expect(items, which).toHaveLength(figure);
     }
   });
+});
+
+test('each figure still equals its list as its records age into the tallies', async () => {
+  const period = { from: '2027-01-09', to: '2027-01-16' };
+  for (let hours = 0; hours < 5 * 24; hours += 11) {
+    server.clock.set(plusMs(siteTime('01-12 09:00'), hours * HOUR_MS));
+    const { admin } = busy;
+    const figures = figuresAndLists(await admin.call('getDashboard', period), await admin.call('getNeeds'));
+    const { by_status } = (await admin.call('getAttendanceReport', period)).totals;
+    const states = Object.entries(by_status).map(([state, count]) => [
+      count,
+      'listBoard',
+      { state, ...period },
+    ]);
+    for (const [figure = 0, list, filters] of [...figures, ...states])
+      expect((await admin.call(list, filters)).items, `${list} after ${hours} h`).toHaveLength(figure);
+  }
+});
+
+test('a recount finds what the changes add up to', async () => {
+  async function totals() {
+    await server.sweep('foldTallies');
+    return (await sql`select * from site_tallies order by site_tallies`.execute(server.db)).rows;
+  }
+  const kept = await totals();
+  await sql`call recount_tallies()`.execute(server.db);
+  expect(new Set(kept.map(({ subject }) => subject)).size).toBeGreaterThan(5);
+  expect(await totals()).toEqual(kept);
 });
 
 test('a supervisor’s figures are those of their own site, and the comparison repeats them', async () => {

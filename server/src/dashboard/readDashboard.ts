@@ -4,21 +4,23 @@ import { sql, type Expression } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import {
   assetsByStatus,
+  longestOverdue,
   lowStock,
   openIncidents,
   openWork,
   plannedWork,
   scheduledRuns,
-  shiftsByState,
+  todaysShifts,
 } from './figures';
 import { groupedBy, readTogether } from './readTogether';
 import { scopeOf, sitesIn, type Scope } from './scope';
 
 const queriesOf = (ctx: MemberContext, scope: Scope) => ({
   work: openWork(ctx, scope),
+  overdue: longestOverdue(ctx, scope),
   planned: plannedWork(ctx, scope),
   assets: assetsByStatus(ctx, scope),
-  shifts: shiftsByState(ctx, { site_id: scope.site_id }),
+  shifts: todaysShifts(ctx, scope),
   runs: scheduledRuns(ctx, scope),
   incidents: openIncidents(ctx, scope),
 });
@@ -27,7 +29,8 @@ type Counts = { [Name in keyof Queries]?: Queries[Name] extends Expression<infer
 
 /** A site with no such records has no row. */
 const figuresFrom = ({
-  work = { open: 0, overdue: 0, unassigned: 0, first_due_at: null },
+  work = { open: 0, overdue: 0, unassigned: 0 },
+  overdue,
   planned = { on_time: 0, due: 0 },
   assets = { operational: 0, needs_attention: 0, down: 0, retired: 0 },
   shifts = { present: 0, late: 0, absent: 0, due: 0 },
@@ -36,7 +39,7 @@ const figuresFrom = ({
 }: Counts): Figures => ({
   work_orders: { open: work.open, overdue: work.overdue },
   unassigned_work_orders: work.unassigned,
-  overdue_since: work.overdue > 0 && work.first_due_at ? new Date(work.first_due_at).toISOString() : null,
+  overdue_since: overdue?.since ? new Date(overdue.since).toISOString() : null,
   pm_compliance: percentage(planned.on_time, planned.due),
   pm_orders: planned,
   assets,
@@ -47,24 +50,21 @@ const figuresFrom = ({
   serious_incidents: incidents.serious,
 });
 
+type Query = Parameters<typeof groupedBy>[1];
+
+const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To) =>
+  Object.fromEntries(Object.entries(record).map(([name, value]) => [name, change(value)]));
+
 const rowOf = <Row>(query: Expression<Row>) => sql<Row>`(select to_json(counted) from ${query} as counted)`;
 
 export async function getDashboard(ctx: MemberContext, filters: DashboardFilters) {
   const scope = await scopeOf(ctx, filters);
-  const { work, planned, assets, shifts, runs, incidents } = queriesOf(ctx, scope);
   const { stock, ...counts } = await readTogether(ctx, {
-    work: rowOf(work),
-    planned: rowOf(planned),
-    assets: rowOf(assets),
-    shifts: rowOf(shifts),
-    runs: rowOf(runs),
-    incidents: rowOf(incidents),
     stock: rowOf(lowStock(ctx)),
+    ...mapValues<Query, unknown>(queriesOf(ctx, scope), rowOf),
   });
   return { from: scope.from, to: scope.to, ...figuresFrom(counts), ...stock };
 }
-
-const bySite = <Row>(query: Parameters<typeof groupedBy<Row>>[1]) => groupedBy(sql`site_id`, query);
 
 export async function compareSites(ctx: MemberContext, filters: DashboardFilters) {
   const queries = queriesOf(ctx, { ...(await scopeOf(ctx, filters)), bySite: true });
@@ -73,22 +73,10 @@ export async function compareSites(ctx: MemberContext, filters: DashboardFilters
     .where('archived', '=', false)
     .orderBy('sort_name')
     .execute();
-  const { work, planned, assets, shifts, runs, incidents } = await readTogether(ctx, {
-    work: bySite(queries.work),
-    planned: bySite(queries.planned),
-    assets: bySite(queries.assets),
-    shifts: bySite(queries.shifts),
-    runs: bySite(queries.runs),
-    incidents: bySite(queries.incidents),
-  });
-  const figuresAt = (id: string) =>
-    figuresFrom({
-      work: work[id],
-      planned: planned[id],
-      assets: assets[id],
-      shifts: shifts[id],
-      runs: runs[id],
-      incidents: incidents[id],
-    });
+  const bySite = await readTogether(
+    ctx,
+    mapValues(queries, (query: Query) => groupedBy(sql`site_id`, query)),
+  );
+  const figuresAt = (id: string) => figuresFrom(mapValues(bySite, (counts) => counts[id]));
   return { sites: sites.map((site) => ({ ...site, ...figuresAt(site.id) })) };
 }

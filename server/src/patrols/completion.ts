@@ -15,7 +15,7 @@ export function runsBetween({ from, to }: { from?: CalendarDate; to?: CalendarDa
 }
 
 /** Scheduled runs that have a result. As a list: `extra=false` with the `settledStatuses`. */
-export const countsForCompletion = sql<boolean>`(
+const countsForCompletion = sql<boolean>`(
   patrol_runs.scheduled_at is not null and patrol_runs.status not in ('scheduled', 'in_progress')
 )`;
 

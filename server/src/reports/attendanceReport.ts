@@ -1,14 +1,14 @@
 import { boardStates, type BoardState } from '@keyround/core/attendance/records';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import { sql } from 'kysely';
-import { boardShifts } from '../attendance/board';
 import { leftEarly, shiftState } from '../attendance/conditions';
-import { countAll } from '../dashboard/figures';
+import { shiftsInPeriod } from '../dashboard/figures';
+import { groupedBy, readTogether } from '../dashboard/readTogether';
+import { talliesInPeriod } from '../dashboard/tallies';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
-import { PLAN_EACH_TIME } from '../platform/database/connection';
 import { lookUp } from '../platform/database/lookUp';
-import { atOwnSites, inOrganization } from '../platform/scope';
+import { atOwnSites } from '../platform/scope';
 import { datedWithin } from '../roster/scope';
 import { asHours, flagsOfPart } from '../timesheets/lines';
 import { countIn, countsBy } from './counting';
@@ -31,7 +31,11 @@ const shiftsAndUnscheduledStays = sql<Line>`(
 type Worked = Record<'in_at' | 'out_at', string | null> &
   Record<'worked_hours' | 'unsettled_hours', string> & { stays: number };
 
-function rows({ db, caller, now }: MemberContext, scope: ReportScope) {
+const inScope = ({ caller }: MemberContext, scope: ReportScope, table: string) =>
+  sql<boolean>`${atOwnSites(caller, table)} and ${matching({ site_id: scope.site_id })} and ${datedWithin('date', scope)}`;
+
+function rows(ctx: MemberContext, scope: ReportScope) {
+  const { db, now } = ctx;
   const worked = sql<Worked>`(
     select count(*) as stays, min(in_at) as in_at, case when count(out_at) = count(*) then max(out_at) end as out_at,
       ${asHours(sql`coalesce(sum(inside_ms + outside_ms), 0)`)} as worked_hours,
@@ -67,50 +71,34 @@ function rows({ db, caller, now }: MemberContext, scope: ReportScope) {
       flags.as('flags'),
     ])
     .where(sql<boolean>`listed`)
-    .where(atOwnSites(caller, 'roster_entries'))
-    .where(matching({ site_id: scope.site_id }))
-    .where(datedWithin('date', scope));
+    .where(inScope(ctx, scope, 'roster_entries'));
   return inOrder(lines, { by: ['date', 'roster_entries.starts_at', 'id'] });
 }
 
 export const inMinutes = (ms: number) => Math.round(ms / MINUTE_MS);
 
-/** In milliseconds. */
-export const lengthOfShifts = sql<number>`date_part('epoch', sum(ends_at - starts_at)) * 1000`;
-
-const inScope = ({ caller }: MemberContext, scope: ReportScope, table: string) =>
-  sql<boolean>`${inOrganization(caller, table)} and ${matching({ site_id: scope.sites.map(({ id }) => id) })} and ${datedWithin('date', scope)}`;
-
-export const stayParts = (ctx: MemberContext, scope: ReportScope) =>
-  ctx.db.selectFrom('stay_parts').where(inScope(ctx, scope, 'stay_parts'));
-
 async function totals(ctx: MemberContext, scope: ReportScope) {
-  const unscheduled = sql<number>`(
-    select count(*) from stays where ${inScope(ctx, scope, 'stays')} and roster_entry_id is null and not cancelled
-  )`;
-  const [shifts, time] = await Promise.all([
-    boardShifts(ctx, scope)
-      .modifyFront(sql.raw(PLAN_EACH_TIME))
-      .select([shiftState(ctx.now).as('state'), leftEarly.as('left_early')])
-      .select([countAll.as('count'), lengthOfShifts.as('length_ms')])
-      .groupBy(['state', 'left_early'])
-      .execute(),
-    stayParts(ctx, scope)
-      .select([
-        sql<number>`coalesce(sum(inside_ms + outside_ms), 0)::bigint`.as('worked_ms'),
-        sql<number>`coalesce(sum(unsettled_ms), 0)::bigint`.as('unsettled_ms'),
-        unscheduled.as('unscheduled'),
-      ])
-      .executeTakeFirstOrThrow(),
-  ]);
-  const scheduledMs = shifts.reduce((sum, each) => sum + (each.state === 'on_leave' ? 0 : each.length_ms), 0);
+  const byStatus = (tallied: ReturnType<typeof shiftsInPeriod>) =>
+    groupedBy(sql`status`, tallied.select(sql<number>`sum(count)`.as('count')));
+  const { shifts, time, unscheduled } = await readTogether(ctx, {
+    shifts: byStatus(shiftsInPeriod(ctx, scope)),
+    time: byStatus(talliesInPeriod(ctx, 'time_on_site', scope)),
+    unscheduled: sql<number>`(
+      select count(*) from stays where ${inScope(ctx, scope, 'stays')} and roster_entry_id is null and not cancelled
+    )`,
+  });
+  const total = (status: string) => (shifts[status] ?? time[status])?.count ?? 0;
+  const states = boardStates.map((state) => ({
+    state,
+    count: state === 'unscheduled' ? unscheduled : total(state),
+  }));
   return {
-    rows: countIn(shifts) + time.unscheduled,
-    by_status: { ...countsBy(shifts, 'state', boardStates), unscheduled: time.unscheduled },
-    early_leaves: countIn(shifts, (each) => each.left_early),
-    scheduled_min: inMinutes(scheduledMs),
-    worked_min: inMinutes(time.worked_ms),
-    unsettled_min: inMinutes(time.unsettled_ms),
+    rows: countIn(states),
+    by_status: countsBy(states, 'state', boardStates),
+    early_leaves: total('left_early'),
+    scheduled_min: inMinutes(total('scheduled_ms')),
+    worked_min: inMinutes(total('worked_ms')),
+    unsettled_min: inMinutes(total('unsettled_ms')),
   };
 }
 

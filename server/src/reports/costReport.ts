@@ -41,7 +41,7 @@ function totals(ctx: MemberContext, scope: ReportScope) {
     .select([
       countAll.as('rows'),
       sumOf(sql`labour_hours`).as('labour_hours'),
-      sumOf(labourCost).as('labour_cost'),
+      sql<string>`${sumOf(sql`cost`)} - ${sumOf(partsCost)}`.as('labour_cost'),
       sumOf(partsCost).as('parts_cost'),
       sumOf(sql`cost`).as('cost'),
       sql<string>`${cancelled}`.as('cancelled_cost'),

@@ -1,7 +1,7 @@
 import { settledStatuses } from '@keyround/core/patrols/contract';
 import { sql } from 'kysely';
-import { countAll } from '../dashboard/figures';
-import { countsForCompletion, runsBetween } from '../patrols/completion';
+import { talliesInPeriod } from '../dashboard/tallies';
+import { runsBetween } from '../patrols/completion';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
@@ -33,19 +33,20 @@ function rows(ctx: MemberContext, scope: ReportScope) {
 }
 
 export async function patrolTotals(ctx: MemberContext, scope: ReportScope) {
-  const runs = await runsIn(ctx, scope)
-    .select(['status', 'suspect', 'unverified', countAll.as('count')])
-    .select([countsForCompletion.as('due'), sql<boolean>`scheduled_at is null`.as('extra')])
-    .groupBy(['status', 'suspect', 'unverified', 'due', 'extra'])
+  const tallied = await talliesInPeriod(ctx, ['scheduled_run', 'extra_run', 'doubted_run'], scope)
+    .select(['subject', 'status', sql<number>`sum(count)::bigint`.as('count')])
+    .where('status', '<>', 'scheduled')
+    .groupBy(['subject', 'status'])
     .execute();
-  const due = runs.filter((each) => each.due);
+  const due = tallied.filter(
+    ({ subject, status }) => subject === 'scheduled_run' && status !== 'in_progress',
+  );
   return {
-    rows: countIn(runs),
+    rows: countIn(tallied, ({ subject }) => subject !== 'doubted_run'),
     due: countIn(due),
     by_status: countsBy(due, 'status', settledStatuses),
-    extra: countIn(runs, (each) => each.extra),
-    suspect: countIn(runs, (each) => each.suspect),
-    unverified: countIn(runs, (each) => each.unverified),
+    extra: countIn(tallied, ({ subject }) => subject === 'extra_run'),
+    ...countsBy(tallied, 'status', ['suspect', 'unverified']),
   };
 }
 

@@ -2,13 +2,16 @@ import { spansOf, unitFor } from '@keyround/core/dashboard/spans';
 import type { DateRange } from '@keyround/core/values/dateRange';
 import { sql } from 'kysely';
 import { boardShifts } from '../attendance/board';
-import { shiftState } from '../attendance/conditions';
-import { countAll, scheduledRuns } from '../dashboard/figures';
+import { countAll, recentShifts, scheduledRuns } from '../dashboard/figures';
 import { getDashboard } from '../dashboard/readDashboard';
 import { groupedBy, readTogether } from '../dashboard/readTogether';
+import { talliedAs, talliesOnceSettled } from '../dashboard/tallies';
 import type { MemberContext } from '../platform/context';
+import { matching } from '../platform/database/conditions';
+import { inOrganization } from '../platform/scope';
 import { filteredRequests } from '../requests/visibleRequests';
-import { inMinutes, lengthOfShifts, stayParts } from './attendanceReport';
+import { datedWithin } from '../roster/scope';
+import { inMinutes } from './attendanceReport';
 import { ordersDoneIn } from './costReport';
 import { countIn } from './counting';
 import { incidentTotals } from './incidentReport';
@@ -23,10 +26,9 @@ const minutesUntil = (column: string) =>
 // Only shifts that have ended count: one that is still to come, or under way, is no shortfall.
 
 const rosteredTime = (ctx: MemberContext, scope: ReportScope) =>
-  boardShifts(ctx, scope)
-    .where('ends_at', '<=', ctx.now)
-    .where(shiftState(ctx.now), '<>', 'on_leave')
-    .select(lengthOfShifts.as('ms'));
+  talliesOnceSettled(ctx, 'shift', scope, (settled) =>
+    recentShifts(ctx, scope, settled).where('ends_at', '<=', ctx.now),
+  ).select(talliedAs('scheduled_ms').as('ms'));
 
 function coveredTime(ctx: MemberContext, scope: ReportScope) {
   const unended = boardShifts(ctx, scope)
@@ -34,10 +36,17 @@ function coveredTime(ctx: MemberContext, scope: ReportScope) {
     // Implied by the next, and for an index.
     .where('today_until', '>', ctx.now)
     .where('ends_at', '>', ctx.now);
-  return stayParts(ctx, scope)
-    .where('roster_entry_id', 'is not', null)
-    .where('roster_entry_id', 'not in', unended)
-    .select(sql<number>`sum(inside_ms)`.as('ms'));
+  return talliesOnceSettled(ctx, 'time_on_shift', scope, (settled) =>
+    ctx.db
+      .selectFrom('stay_parts')
+      .select(['site_id', 'date', sql`'covered_ms'`.as('status'), 'inside_ms'])
+      .where(inOrganization(ctx.caller, 'stay_parts'))
+      .where(matching({ site_id: scope.sites.map(({ id }) => id) }))
+      .where(datedWithin('date', scope))
+      .where('date', '>', settled)
+      .where('roster_entry_id', 'is not', null)
+      .where('roster_entry_id', 'not in', unended),
+  ).select(talliedAs('covered_ms').as('ms'));
 }
 
 const minutesIn = (...spans: ({ ms: number } | undefined)[]) =>
@@ -90,21 +99,29 @@ async function ratings(ctx: MemberContext, scope: ReportScope) {
 }
 
 export async function serviceFigures(ctx: MemberContext, scope: ReportScope) {
-  const { patrol_completion, pm_compliance, pm_orders } = await getDashboard(ctx, scope);
   const unit = unitFor(scope);
-  const work = await ordersDoneIn(ctx, scope)
-    .select([countAll.as('rows'), minutesUntil('completed_at').as('minutes_to_complete')])
-    .executeTakeFirstOrThrow();
+  const [dashboard, work, time, patrols, incidents, requests, rated] = await Promise.all([
+    getDashboard(ctx, scope),
+    ordersDoneIn(ctx, scope)
+      .select([countAll.as('rows'), minutesUntil('completed_at').as('minutes_to_complete')])
+      .executeTakeFirstOrThrow(),
+    overTime(ctx, scope, spansOf(scope, unit)),
+    patrolTotals(ctx, scope),
+    incidentTotals(ctx, scope),
+    responses(ctx, scope),
+    ratings(ctx, scope),
+  ]);
+  const { patrol_completion, pm_compliance, pm_orders } = dashboard;
   return {
     ...work,
-    ...(await overTime(ctx, scope, spansOf(scope, unit))),
+    ...time,
     unit,
     patrol_completion,
     pm_compliance,
     pm_orders,
-    patrols: await patrolTotals(ctx, scope),
-    incidents: await incidentTotals(ctx, scope),
-    requests: await responses(ctx, scope),
-    ratings: await ratings(ctx, scope),
+    patrols,
+    incidents,
+    requests,
+    ratings: rated,
   };
 }

@@ -15,8 +15,11 @@ export const isOpenOrder = sql<boolean>`(work_orders.closed_at is null)`;
 
 export const isUnassignedOrder = sql<boolean>`(${isOpenOrder} and work_orders.assignee_id is null)`;
 
+/** As the indexes by due time have it. */
+export const dueOrNever = sql<Instant>`coalesce(work_orders.due_at, 'infinity')`;
+
 export const isOverdueOrder = (now: Given<Instant>) =>
-  sql<boolean>`(${isOpenOrder} and work_orders.due_at is not null and work_orders.due_at < ${now})`;
+  sql<boolean>`(${isOpenOrder} and ${dueOrNever} < ${now})`;
 
 /** PM compliance's denominator: preventive orders that are done or whose original due time has passed. */
 export const countsForCompliance = (now: Instant) =>
