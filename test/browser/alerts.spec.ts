@@ -118,6 +118,31 @@ test('with no signal an SOS says so, offers calls, and keeps them through a forc
   expect((await admin.call('listAlerts')).items).toMatchObject([{ user_id: guard.id, lat: null }]);
 
   await button(sheet(page), 'Back').click();
+  async function holdWhileTheSheetCloses() {
+    await button(page, /^Language/).click();
+    await sosButton(sheet(page)).hover();
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+    await page.mouse.down();
+    await page.clock.runFor(1500);
+    await button(sheet(page), 'Close').dispatchEvent('click');
+    await page.clock.runFor(1400);
+    await expect(heading(page, 'Sending SOS in 1…')).toBeVisible();
+  }
+  await holdWhileTheSheetCloses();
+  await page.mouse.up();
+  await page.clock.runFor(500);
+  await page.clock.resume();
+  await expect(sheet(page)).toBeHidden();
+  await holdWhileTheSheetCloses();
+  await page.clock.resume();
+  await expect(heading(page, /^Sent$/)).toBeVisible();
+  await page.mouse.up();
+  const [{ id }] = (await admin.call('listAlerts')).items;
+  const holds = async () =>
+    (await admin.call('getAlert', { id })).timeline.filter(({ kind }) => kind.startsWith('raised'));
+  await expect.poll(holds).toHaveLength(2);
+
+  await button(sheet(page), 'Back').click();
   await expect(button(page, 'Your SOS · Sent')).toBeVisible();
   await expect(button(page, 'Call supervisor')).toBeVisible();
 

@@ -72,13 +72,28 @@ test('a fault goes from a patrol to a work order, with its text and photo', asyn
     photos: [{}],
     origins: [{ location: 'Loading dock' }],
   });
+
+  await button(supervisor, 'Back').click();
+  await loseSignal(supervisor);
+  await button(supervisor, 'Report incident').click();
+  await radio(supervisor, 'Hazard').click();
+  await field(supervisor, 'What did you find?').fill('Glass by the shutter');
+  await button(supervisor, 'Send report').click();
+  await expect(screen(supervisor).getByRole('row')).toHaveText([
+    /Severity/,
+    /Glass by the shutter.*Saved on this phone/,
+    /The shutter/,
+  ]);
 });
 
 test('an incident and its photo are reported from a cold start, with no signal and no position', async ({
   server,
   openApp,
+  camera,
 }) => {
-  const { admin, guard, site } = await staffedWith(server, 'guard');
+  const place = await staffedWith(server, 'guard');
+  const { admin, guard, site } = place;
+  const door = await addAsset(place, { name: 'Fire door' });
   await reportIncident(server, admin, site, { category: 'hazard', description: 'Ice on the ramp' });
   const page = await openApp(guard, { permissions: ['camera'] });
   await loseSignal(page);
@@ -88,6 +103,10 @@ test('an incident and its photo are reported from a cold start, with no signal a
   await button(page, 'Report incident').click();
   await radio(page, 'Incident').click();
   await field(page, 'What did you find?').fill('Forced door on B2');
+  await button(page, /^Asset: /).click();
+  await camera.show(door.qr_value);
+  await expect(button(page, 'Asset: Fire door')).toBeVisible();
+  camera.clear();
   await takePhoto(page);
   await button(page, 'Send report').click();
   await expect(record(page, 'Forced door on B2')).toContainText('Saved on this phone');
@@ -97,6 +116,7 @@ test('an incident and its photo are reported from a cold start, with no signal a
   await inspect(page, 'guard-incidents');
   await record(page, 'Forced door on B2').click();
   await expect(button(page, /^Photo 1 of 1, /)).toBeVisible();
+  await expect(screen(page)).toContainText('Fire door');
   await regainSignal(page);
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   expect((await admin.call('listIncidents', { reporter_id: guard.id })).items).toMatchObject([

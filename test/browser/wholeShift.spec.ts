@@ -69,6 +69,17 @@ async function reconnect(page) {
   await regainSignal(page);
 }
 
+/** Each upload of a check-in hangs until the function that this gives is called. */
+async function stallSelfies(page) {
+  let letThrough;
+  const stall = new Promise((resolve) => (letThrough = resolve));
+  await page.route(/\/attendance$/, async (route, request) => {
+    if (request.headers()['content-type']?.startsWith('multipart/')) await stall;
+    await route.fallback();
+  });
+  return letThrough;
+}
+
 async function expectCommonRecords({ admin }) {
   const itemsOf = (list) => async () => (await admin.call(list)).items;
   await expect.poll(itemsOf('listAttendance'), { timeout: 60_000 }).toMatchObject([
@@ -135,14 +146,18 @@ test('a guard works a whole shift with no signal, and the missed run becomes com
   await server.sweep('sweepRuns');
   const { items: missed } = await admin.call('listRuns', { status: 'missed' });
   expect(missed).toMatchObject([{ scheduled_at: onTheDay('11:00') }]);
+  const letSelfieThrough = await stallSelfies(page);
   await reconnect(page);
-  await expectCommonRecords(shift);
-  expect(await admin.call('getRun', { id: missed[0].id })).toMatchObject({
+  await expect.poll(() => admin.call('getRun', { id: missed[0].id }), { timeout: 60_000 }).toMatchObject({
     status: 'completed',
     started_at: within('11:05'),
     ended_at: within('11:31'),
     scans: [{ at: within('11:10') }, { at: within('11:20') }],
   });
+  expect((await admin.call('listIncidents')).items).toHaveLength(1);
+  expect((await admin.call('listAttendance')).items).toEqual([]);
+  letSelfieThrough();
+  await expectCommonRecords(shift);
   expect(await server.db.selectFrom('patrol_scans').select('id').execute()).toHaveLength(2);
   await expectNothingLeft(page);
 });

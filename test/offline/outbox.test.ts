@@ -1,5 +1,6 @@
+import { accountKey } from '@keyround/app/src/session/accountStorage';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { answering, fates, pass, replyAfter, scanOf, startShift, useFakeTime } from './shift';
+import { answering, fates, pass, replyAfter, scanOf, stalls, startShift, useFakeTime } from './shift';
 
 useFakeTime();
 
@@ -88,6 +89,59 @@ describe('sending', () => {
       'No. 3',
     ]);
     expect([app.unsent(), otherTab.unsent()]).toEqual([[], []]);
+  });
+});
+
+describe('a check-in with a selfie', () => {
+  const arrived = () =>
+    link.answered.flatMap(({ input, reply }) => (reply && (input?.type ?? input?.description)) || []);
+  const uploadsAre = (fate) => (link.fateOf = (_, __, { file } = {}) => (file ? fate : fates.arrives));
+  const checkIn = () => app.queue('recordAttendance', shift.attendance('in'), PHOTO);
+
+  test('keeps its place in a backlog when its upload is quick', async () => {
+    link.fateOf = () => fates.lost;
+    const check_in_id = await checkIn();
+    await report('Leak');
+    await app.queue('recordAttendance', shift.attendance('out', { check_in_id }));
+    await checkIn();
+    await report('Smoke');
+    await pass(600_000);
+    uploadsAre(fates.slow);
+    void app.outbox.send();
+    await pass(2000);
+    expect(arrived()).toEqual(['in', 'Leak', 'out', 'in', 'Smoke']);
+  });
+
+  test('is overtaken once its upload stalls, by all but later attendance', async () => {
+    uploadsAre(stalls.arrivesAtLast);
+    const check_in_id = await checkIn();
+    await report('Leak');
+    await app.queue('recordAttendance', shift.attendance('out', { check_in_id }));
+    await app.queue('recordAttendance', shift.attendance('in'));
+    await pass(3000);
+    expect(arrived()).toEqual(['Leak']);
+    await report('Smoke');
+    await pass();
+    expect(arrived()).toEqual(['Leak', 'Smoke']);
+    await pass(100_000);
+    expect([arrived(), app.unsent()]).toEqual([['Leak', 'Smoke', 'in', 'out', 'in'], []]);
+  });
+
+  test('is overtaken at once when its upload fails', async () => {
+    uploadsAre(fates.unavailable);
+    await checkIn();
+    await report('Leak');
+    await pass();
+    expect(arrived()).toEqual(['Leak']);
+  });
+
+  test('holds up nothing while a frozen tab has its lane', async () => {
+    const account = accountKey(shift.server.api.serverUrl, shift.guard.user.id);
+    void app.device.exclusively(`${account} outbox selfie`, () => new Promise(() => {}));
+    await checkIn();
+    await report('Leak');
+    await pass(3000);
+    expect(arrived()).toEqual(['Leak']);
   });
 });
 

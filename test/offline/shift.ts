@@ -12,7 +12,7 @@ import { createMemoryPhone } from './memoryPhone';
 const kinds = [
   ...patrolsOffline.writes,
   { endpoint: 'reportIncident', describe: ({ description }) => description },
-  { endpoint: 'recordAttendance', describe: ({ type }) => `Check ${type}` },
+  { endpoint: 'recordAttendance', keepsItsTurn: true, describe: ({ type }) => `Check ${type}` },
   { endpoint: 'raiseAlert', lane: 'urgent', describe: () => 'SOS' },
   queuedPhoto('addIncidentPhoto'),
 ];
@@ -49,6 +49,12 @@ export const fates = {
   unavailable: answering('unavailable'),
   throttled: answering('too_many_requests'),
 };
+/** An upload that hangs until its time-out, with or without having reached the server by then. */
+export const stalls = {
+  neverArrives: () => sleep(120_000).then(noAnswer),
+  arrivesAtLast: (deliver) => sleep(100_000).then(deliver),
+  neverAnswered: (deliver) => deliver().then(stalls.neverArrives, stalls.neverArrives),
+};
 export const replyAfter = (ms) => (deliver) => deliver().finally(() => sleep(ms));
 
 /** A guard's phone, the fake server, and the link between them. `link.fateOf` decides each request. */
@@ -64,6 +70,7 @@ export function startShift({ names } = {}) {
     return link.fateOf(
       name,
       input,
+      options,
     )(() =>
       server.api[method](name, input, options).then(
         (reply) => (link.answered.push({ ...request, reply }), reply),

@@ -7,6 +7,8 @@ export interface CallOptions {
   accessToken?: string;
   file?: FilePart;
   signal?: AbortSignal;
+  /** For an SOS, which does not wait for a token refresh that another call began. */
+  urgent?: boolean;
 }
 
 /** A read's data, with the server's name for that state of it. */

@@ -28,11 +28,14 @@ export interface DeliveryNeeds {
 
 /** A backlog is written off in batches: the disk and the screen would otherwise set its pace. */
 const WRITE_OFF_EVERY_MS = 3000;
+/** How long the records behind a selfie wait for it, on each try. */
+const SELFIE_HEAD_START_MS = 3000;
 
 /** Gives the function that sends what is stored. That resolves when each lane has had its turn. */
 export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
   const { device, api, kindOf, language, onConfirmed, onAnswered, closed } = needs;
   const confirmedIds = new Set<string>();
+  let isSelfieSlow = false;
 
   const nextIn = (lane: Lane) =>
     closed.aborted
@@ -41,6 +44,7 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
           stored.items.get().filter(({ id }) => !confirmedIds.has(id)),
           lane,
           kindOf,
+          isSelfieSlow,
         );
 
   const photoOf = ({ id }: OutboxItem) =>
@@ -50,12 +54,12 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
     );
 
   /** Rejects if there was no definite answer. */
-  async function ask(item: OutboxItem): Promise<{ reply: unknown } | { refusal: ErrorBody }> {
+  async function ask(item: OutboxItem, urgent: boolean): Promise<{ reply: unknown } | { refusal: ErrorBody }> {
     if (!kindOf(item.endpoint)) return { refusal: new Problem('other_version').body(language()) };
     const file = item.hasPhoto ? await photoOf(item) : undefined;
     if (file === null) return { refusal: new Problem('photo_lost').body(language()) };
     try {
-      return { reply: await api.call(item.endpoint, item.input, { file, signal: closed }) };
+      return { reply: await api.call(item.endpoint, item.input, { file, urgent, signal: closed }) };
     } catch (error) {
       if (isRefusal(error)) return { refusal: error.body };
       throw error;
@@ -89,8 +93,7 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
 
     try {
       for (let item = nextIn(lane); item; item = nextIn(lane)) {
-        const attempt = ask.bind(null, item);
-        const answer = await (lane === 'urgent' ? insist(attempt) : attempt());
+        const answer = await (lane === 'urgent' ? insist(ask.bind(null, item, true)) : ask(item, false));
         answered.push(item);
         if ('refusal' in answer) await park(item, answer.refusal);
         else {
@@ -108,7 +111,7 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
       if (answered.length > 0) {
         onAnswered(answered);
         // Items in other lanes may have waited for these.
-        for (const other of senders) if (other.lane !== lane) void other.wake();
+        void wake(lanes.filter((other) => other !== lane));
       }
     }
   }
@@ -122,6 +125,35 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
     });
   }
 
-  const senders = lanes.map((lane) => ({ lane, wake: createSender(lane, () => drainInTurn(lane), closed) }));
-  return async () => void (await Promise.all(senders.map(({ wake }) => wake())));
+  function letRecordsPass() {
+    isSelfieSlow = true;
+    void wake(['record']);
+  }
+
+  /** The head start includes the wait for the lane, which another tab may hold with a stalled upload of its own. */
+  async function drainSelfies() {
+    isSelfieSlow = false;
+    const headStart = setTimeout(letRecordsPass, SELFIE_HEAD_START_MS);
+    try {
+      await drainInTurn('selfie');
+    } catch (error) {
+      letRecordsPass();
+      throw error;
+    } finally {
+      clearTimeout(headStart);
+    }
+  }
+
+  const senders = new Map(
+    lanes.map((lane) => [
+      lane,
+      createSender(lane, lane === 'selfie' ? drainSelfies : () => drainInTurn(lane), closed),
+    ]),
+  );
+
+  async function wake(chosen: readonly Lane[]): Promise<void> {
+    await Promise.all(chosen.map(async (lane) => senders.get(lane)?.()));
+  }
+
+  return () => wake(lanes);
 }

@@ -86,7 +86,7 @@ export async function openOutbox(needs: Needs) {
       };
       const work = () => append({ endpoint, input }, photoUri);
       // One at a time, or a write would overtake the one before it while that one's photo is copied.
-      if (laneOf({ endpoint }, kindOf) === 'urgent') await device.exclusively('outbox urgent intake', work);
+      if (kindOf(endpoint)?.lane === 'urgent') await device.exclusively('outbox urgent intake', work);
       else await inTurn(work);
       void send();
       return input.client_id;

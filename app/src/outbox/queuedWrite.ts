@@ -25,7 +25,7 @@ export interface OutboxItem {
 }
 
 /** Lanes are sent side by side, so that nothing holds up an SOS and no photo holds up a record. */
-export const lanes = ['urgent', 'record', 'photo'] as const;
+export const lanes = ['urgent', 'selfie', 'record', 'photo'] as const;
 export type Lane = (typeof lanes)[number];
 
 /** Gives any kept read as the server last confirmed it, with nothing laid over it. */
@@ -48,8 +48,10 @@ interface Remedy {
 /** How one kind of write waits in the outbox. */
 export interface QueuedWrite<Name extends EndpointName, Kept extends EndpointName> {
   endpoint: Name;
-  /** `record` unless given. */
+  /** Unless given it is `record`, or `selfie` for a record that travels in one request with its photo. */
   lane?: Lane;
+  /** The server judges it by the check-ins that came before, so it never overtakes a slow selfie. */
+  keepsItsTurn?: boolean;
   /** What the sync screen calls it. `kept` is the read that it shows in, with earlier writes laid over it. */
   describe(input: Stamped<Name>, kept: Reply<Kept> | undefined, others: LookUpKept): string;
   /** Whether it must wait until that earlier item has gone. Unless given, it waits for those whose id it names. */
@@ -71,6 +73,7 @@ interface AnyOverlay {
 export interface AnyQueuedWrite {
   endpoint: EndpointName;
   lane?: Lane;
+  keepsItsTurn?: boolean;
   describe(input: OutboxItem['input'], kept: unknown, others: LookUpKept): string;
   waitsFor?(input: OutboxItem['input'], earlier: OutboxItem): boolean;
   shows?: AnyOverlay;

@@ -75,3 +75,11 @@ export function useAsset(id: string): Loadable<AssetSummary & Partial<Asset>> {
     refetch,
   };
 }
+
+/** For a record that is still only on the phone, and so knows its asset by id alone. */
+export function useAssetName(id: string | null) {
+  const kept = useKeptAssets();
+  const readsFromServer = useAssetRegister() === undefined;
+  const fromServer = useRead('getAsset', id && readsFromServer ? { id } : null).data;
+  return id ? (kept?.find((asset) => asset.id === id) ?? fromServer)?.name : undefined;
+}

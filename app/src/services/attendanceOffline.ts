@@ -19,6 +19,7 @@ export const attendanceOffline = {
   writes: [
     queuedWrite({
       endpoint: 'recordAttendance',
+      keepsItsTurn: true,
       shows: { in: 'getMyAttendance', waiting: withRecordWaiting },
       describe: ({ type, site_id }, _data, kept) =>
         joinMeta([textsOf('attendance')(`record.${type}`), keptSite(kept, site_id)?.name]),
@@ -26,6 +27,7 @@ export const attendanceOffline = {
     }),
     queuedWrite({
       endpoint: 'claimTime',
+      keepsItsTurn: true,
       shows: { in: 'getMyAttendance', waiting: withClaimWaiting },
       describe({ site_id, in_at, out_at }, _data, kept) {
         const t = textsOf('attendance');

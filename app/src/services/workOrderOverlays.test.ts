@@ -66,9 +66,10 @@ test('waiting work does not reopen an order that turns out to be cancelled', () 
   ]);
 });
 
-test('the kept stock follows a usage, and never goes under zero', () => {
-  expect(shown.withStockMoved(reads.getMyParts, 'bearing', '-2').parts).toMatchObject([
-    { qty: '3', low_stock: true },
-  ]);
-  expect(shown.withStockMoved(reads.getMyParts, 'bearing', '-6').parts).toEqual([bearing]);
+test('the kept stock follows a usage once, and never goes under zero', () => {
+  const usage = { client_id: 'usage', part_id: 'bearing' };
+  const moved = shown.withStockMoved(reads.getMyParts, usage, '-2');
+  expect(moved.parts).toMatchObject([{ qty: '3', low_stock: true, own_move_ids: ['usage'] }]);
+  expect(shown.withStockMoved(moved, usage, '-2')).toEqual(moved);
+  expect(shown.withStockMoved(reads.getMyParts, usage, '-6').parts).toEqual([bearing]);
 });

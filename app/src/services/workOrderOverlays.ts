@@ -30,7 +30,7 @@ const eventOf = ({ client_id, at }: Stamp, me: Me, entry: Entry): OrderEvent => 
   ...entry,
 });
 
-export const holdsWrite = (order: WorkOrder, { client_id }: Stamp) =>
+const holdsWrite = (order: WorkOrder, { client_id }: Stamp) =>
   order.events.some(({ id }) => id === client_id);
 
 /** Makes an overlay of one step on an order: its timeline entry, and the fields that it changes. */
@@ -148,9 +148,16 @@ export const withReply = (mine: Mine, reply: WorkOrder): Mine => ({
   orders: [...mine.orders.filter(({ id }) => id !== reply.id), reply],
 });
 
-export const withStockMoved = ({ parts }: Reply<'getMyParts'>, partId: string, delta: string) => ({
+export const withStockMoved = (
+  { parts }: Reply<'getMyParts'>,
+  { client_id, part_id }: { client_id: string; part_id: string },
+  delta: string,
+) => ({
   parts: parts.map((part) => {
-    const qty = part.id === partId && stockAfter(part, delta);
-    return typeof qty === 'string' ? { ...part, qty, low_stock: Number(qty) < Number(part.min_qty) } : part;
+    const counted = part.own_move_ids ?? [];
+    const qty = part.id === part_id && !counted.includes(client_id) && stockAfter(part, delta);
+    if (typeof qty !== 'string') return part;
+    const low_stock = Number(qty) < Number(part.min_qty);
+    return { ...part, qty, low_stock, own_move_ids: [...counted, client_id] };
   }),
 });

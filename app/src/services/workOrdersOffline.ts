@@ -25,12 +25,7 @@ function partAndAmount(kept: LookUpKept, { part_id, qty }: { part_id: string; qt
 const inStock = (deltaOf: (qty: string) => string) =>
   overlay<'takePart', 'getMyParts'>({
     in: 'getMyParts',
-    waiting: (parts, input, _me, kept) =>
-      kept('getMyWorkOrders')?.orders.some((order) => shown.holdsWrite(order, input))
-        ? parts
-        : shown.withStockMoved(parts, input.part_id, deltaOf(String(input.qty))),
-    confirmed: (parts, _reply, input) =>
-      shown.withStockMoved(parts, input.part_id, deltaOf(String(input.qty))),
+    waiting: (parts, input) => shown.withStockMoved(parts, input, deltaOf(String(input.qty))),
   });
 
 export const workOrdersOffline = {

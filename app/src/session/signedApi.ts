@@ -27,6 +27,7 @@ export function signApi(api: Api, { store, exclusively, closed, onRefused }: Nee
   let tokens: Tokens | null = null;
   /** The refresh token last seen on disk. It lags behind `tokens` while the disk is full. */
   let onDisk: string | undefined;
+  const issuedHere = new Set<string>();
   let renewing: Promise<string> | undefined;
 
   function requireOpen() {
@@ -54,13 +55,17 @@ export function signApi(api: Api, { store, exclusively, closed, onRefused }: Nee
     return access_token;
   }
 
+  async function exchange(refresh_token: string) {
+    const issued = await api.call('refreshTokens', { refresh_token }, { signal: closed });
+    issuedHere.add(issued.access_token);
+    return issued;
+  }
+
   async function refresh(refused: string) {
     const { access_token, refresh_token } = await latestTokens();
     requireOpen();
     if (access_token !== refused) return access_token;
-    const renewed = await api
-      .call('refreshTokens', { refresh_token }, { signal: closed })
-      .catch((error: unknown) => {
+    const renewed = await exchange(refresh_token).catch((error: unknown) => {
         if (isUnauthorized(error)) refuse();
         throw error;
       });
@@ -77,14 +82,34 @@ export function signApi(api: Api, { store, exclusively, closed, onRefused }: Nee
   const renew = (refused: string) =>
     (renewing ??= exclusively('refresh', () => refresh(refused)).finally(() => (renewing = undefined)));
 
+  /**
+   * Goes beside the shared refresh, which may hang here or in another tab. Being outside the lock, it stores nothing and
+   * ends no session: the stored token goes on working, since its successor from here is never used.
+   */
+  async function renewAtOnce(refused: string) {
+    const { access_token, refresh_token } = await latestTokens();
+    requireOpen();
+    if (access_token !== refused) return access_token;
+    try {
+      tokens = await exchange(refresh_token);
+      return tokens.access_token;
+    } catch (error) {
+      if (isUnauthorized(error)) return renew(refused);
+      throw error;
+    }
+  }
+
   return {
     ...wrapApi(api, async (send, options) => {
-      const first = await accessToken();
-      try {
-        return await send({ ...options, accessToken: first });
-      } catch (error) {
-        if (!isUnauthorized(error)) throw error;
-        return send({ ...options, accessToken: await renew(first) });
+      let token = await accessToken();
+      for (let isRetry = false; ; isRetry = true) {
+        try {
+          return await send({ ...options, accessToken: token });
+        } catch (error) {
+          // A token taken from another tab may have expired too, and so earns one more try.
+          if (!isUnauthorized(error) || (isRetry && issuedHere.has(token))) throw error;
+          token = await (options.urgent ? renewAtOnce : renew)(token);
+        }
       }
     }),
     accessToken,

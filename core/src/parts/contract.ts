@@ -30,7 +30,10 @@ export const part = z.object({
 });
 export type Part = z.output<typeof part>;
 
-const keptPart = part.omit({ org_id: true });
+const keptPart = part.omit({ org_id: true }).extend({
+  /** Those of the caller's latest moves that `qty` counts. A phone that lost a reply still holds such a move as unsent. */
+  own_move_ids: z.array(reply.id).optional(),
+});
 export type KeptPart = z.output<typeof keptPart>;
 
 const stockMove = z.object({

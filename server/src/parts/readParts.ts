@@ -33,11 +33,28 @@ export const countParts = (ctx: MemberContext) =>
     .where('archived', '=', false)
     .executeTakeFirstOrThrow();
 
-export const getMyParts = async (ctx: MemberContext) => ({
-  parts: await visibleParts(ctx)
+/** More than a phone sends between two write-offs of its outbox. */
+const OWN_MOVES_NAMED = 200;
+
+export async function getMyParts(ctx: MemberContext) {
+  const { db, caller } = ctx;
+  const latestMoves = db
+    .selectFrom('stock_moves')
+    .select(['id', 'part_id'])
+    .where(matching({ org_id: caller.orgId, user_id: caller.id }))
+    .orderBy('position', 'desc')
+    .limit(sql.lit(OWN_MOVES_NAMED));
+  const movesByPart = db
+    .selectFrom(latestMoves.as('move'))
+    .select(['part_id', sql<string[]>`json_agg(id order by id)`.as('own_move_ids')])
+    .groupBy('part_id');
+  const parts = await visibleParts(ctx)
+    .leftJoin(movesByPart.as('moved'), 'moved.part_id', 'parts.id')
     .select(['id', 'name', 'sku', 'unit', 'qty', 'min_qty', 'unit_cost', 'low_stock', 'archived'])
+    .select('own_move_ids')
     .where('archived', '=', false)
     .orderBy('sort_name')
     .orderBy('id')
-    .execute(),
-});
+    .execute();
+  return { parts: parts.map((part) => ({ ...part, own_move_ids: part.own_move_ids ?? undefined })) };
+}

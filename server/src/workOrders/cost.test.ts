@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@keyround/core/values/time';
 import { addAsset } from '@keyround/test/support/assets';
 import { addOrder, addPart, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
 import { serverForFile } from '@keyround/test/support/serverForFile';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 const server = await serverForFile();
@@ -25,6 +26,17 @@ test('a usage keeps its cost when the part is repriced, and a return gives that 
     delta: '1',
     qty_after: '4',
   });
+});
+
+test('a phone is told which of its own moves the stock already counts', async () => {
+  const [mine, other] = [await org.add('technician'), await org.add('technician')];
+  const [part, { id }] = [await addPart(org), await addStartedOrder(org, mine)];
+  const [taken, returned] = [randomUUID(), randomUUID()];
+  await mine.call('takePart', { id, client_id: taken, part_id: part.id, qty: 2 });
+  await mine.call('returnPart', { id, client_id: returned, part_id: part.id, qty: 1 });
+  const keptBy = async (person) => (await person.call('getMyParts')).parts.find(({ id }) => id === part.id);
+  expect(await keptBy(mine)).toMatchObject({ qty: '4', own_move_ids: [taken, returned].sort() });
+  expect(await keptBy(other)).not.toHaveProperty('own_move_ids');
 });
 
 test('the rate is the assignee’s, else the organization’s, as it was when hours were first logged', async () => {

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { ForemostProvider } from '../../components/sheet/foremost';
 import { ConfirmHost } from '../../feedback/confirm';
 import { SystemNotices } from '../inbox/SystemNotices';
+import { CountdownCover } from './sos/CountdownCover';
 import { OwnSosCover } from './sos/OwnSosCover';
 import { SosButton } from './sos/SosButton';
 import { useOwnSos, type OwnSosControl } from './sos/useOwnSos';
@@ -17,8 +18,9 @@ const EmergenciesContext = createContext<{ own: OwnSosControl; takeover: Takeove
 export function Emergencies({ children }: { children: ReactNode }) {
   const own = useOwnSos();
   const takeover = useTakeover();
+  const { sinceMs, carryOn, callOff } = own.interrupted;
   const cover =
-    own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
+    sinceMs !== null ? <CountdownCover sinceMs={sinceMs} onCancel={callOff} /> : own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
       <OwnSosCover sos={own.sos} control={own} />
     ) : (
       takeover.current && <Takeover alert={takeover.current} control={takeover} />
@@ -26,7 +28,7 @@ export function Emergencies({ children }: { children: ReactNode }) {
 
   return (
     <EmergenciesContext value={{ own, takeover }}>
-      <ForemostProvider control={own.hasButton && <SosButton onSend={own.send} />} cover={cover}>
+      <ForemostProvider control={own.hasButton && <SosButton onSend={own.send} onInterrupted={carryOn} />} cover={cover}>
         <HasButtonContext value={own.hasButton}>{children}</HasButtonContext>
         {/* The app's own host stands outside, where a question would hide the button. */}
         <ConfirmHost />

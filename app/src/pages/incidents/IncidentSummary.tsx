@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go } from '../../routes/navigate';
+import { useAssetName } from '../../services/assets';
 import { useSites } from '../../services/sites';
 import { useCan } from '../../session/useSession';
 import { joinMeta } from '../../utils/joinMeta';
@@ -24,6 +25,7 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
   const zone = useSites().zoneOf(incident.site_id);
   const manages = useCan('incidents.manage');
   const { asset_id, run_id, work_order_id, work_order_status } = incident;
+  const assetName = useAssetName(incident.asset_name ? null : asset_id) ?? incident.asset_name;
   const opens = (screen: 'Asset' | 'PatrolRun' | 'WorkOrder', id: string | null) =>
     manages && id ? () => go(screen, { id }) : undefined;
   const status = t(`status.${incident.status}`);
@@ -43,7 +45,7 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
       <PhotoGrid photos={incident.photos} ownerId={incident.id} />
       <Fact icon={User} label={t('reporter')} value={incident.reporter_name} />
       <Fact icon={Location} label={t('location')} value={words.place(incident)} />
-      <Fact icon={Box} label={t('asset')} value={incident.asset_name} onPress={opens('Asset', asset_id)} />
+      <Fact icon={Box} label={t('asset')} value={assetName} onPress={opens('Asset', asset_id)} />
       <Fact
         icon={Routing}
         label={t('patrol')}

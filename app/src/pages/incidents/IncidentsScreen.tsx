@@ -10,7 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { useKept } from '../../outbox/useOutbox';
+import { useKept, useOutboxItems } from '../../outbox/useOutbox';
 import { go, useParams } from '../../routes/navigate';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
@@ -38,6 +38,15 @@ function useListFrame() {
   };
 }
 
+/** A manager's own reports lead the list, whatever its filters, until the server has them. */
+function useUnsentFirst<Query extends { data?: ListedIncident[] }>(query: Query) {
+  const outbox = useOutboxItems();
+  const isUnsent = ({ id }: ListedIncident) => outbox.some((item) => item.id === id);
+  const unsent = useKept('getMyIncidents').data?.items.filter(isUnsent) ?? [];
+  if (unsent.length === 0) return query;
+  return { ...query, data: [...unsent, ...(query.data ?? []).filter((incident) => !isUnsent(incident))] };
+}
+
 function AllIncidents() {
   const t = useTexts('incidents');
   const common = useTexts('common');
@@ -47,7 +56,7 @@ function AllIncidents() {
   const { chosen, nameOf, zoneOf } = useSites();
   const [{ sort, direction, ...filters }, setFilters] = useParams<'Incidents'>();
   const { order, sortable } = useSort(incidentSorts, 'desc');
-  const incidents = usePages('listIncidents', { ...filters, ...order, site_id: chosen?.id });
+  const incidents = useUnsentFirst(usePages('listIncidents', { ...filters, ...order, site_id: chosen?.id }));
   const counts = useRead('countIncidents', { site_id: chosen?.id }).data;
 
   return (

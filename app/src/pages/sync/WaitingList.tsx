@@ -17,6 +17,7 @@ const ROWS_AT_A_TIME = 30;
 
 const signs = {
   urgent: { icon: Danger, tone: 'danger' },
+  selfie: { icon: Clock, tone: 'accent' },
   record: { icon: Clock, tone: 'accent' },
   photo: { icon: Gallery, tone: 'neutral' },
 } as const;

@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
@@ -8,18 +8,20 @@ import { DeviceContext } from '../../../domain/device';
 import { confirm } from '../../../feedback/confirm';
 import { Cover } from '../Cover';
 import { SosButton } from './SosButton';
+import { useInterruptedHold } from './useInterruptedHold';
 
 jest.mock('../../../feedback/confirm', () => ({ confirm: jest.fn() }));
 jest.useFakeTimers();
 
 const onSend = jest.fn();
+const onInterrupted = jest.fn();
 const vibrate = jest.fn();
 
 const withModalOpen = (cover = null) =>
   render(
     <DeviceContext value={{ vibrate }}>
       <GestureHandlerRootView>
-        <ForemostProvider control={<SosButton onSend={onSend} />} cover={cover}>
+        <ForemostProvider control={<SosButton onSend={onSend} onInterrupted={onInterrupted} />} cover={cover}>
           <View testID="modal">
             <ModalRoot>
               <ForemostControl />
@@ -37,6 +39,27 @@ it('sends, with a thud, when the system reports a press of 3 seconds', () => {
   act(() => fireGestureHandler(gesture));
   expect(onSend).toHaveBeenCalledTimes(1);
   expect(vibrate).toHaveBeenCalledWith('thud');
+  screen.unmount();
+  expect(onInterrupted).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['is sent when its 3 seconds are up', () => {}, 1],
+  ['can be called off', (hold) => hold.callOff(), 0],
+])('a hold whose screen closes %s', (_, meanwhile, sends) => {
+  withModalOpen();
+  act(() => screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers.onBegin());
+  act(() => jest.advanceTimersByTime(1000));
+  screen.unmount();
+
+  const wrapper = ({ children }) => <DeviceContext value={{ vibrate }}>{children}</DeviceContext>;
+  const { result } = renderHook(() => useInterruptedHold(onSend), { wrapper });
+  act(() => result.current.carryOn(...onInterrupted.mock.lastCall));
+  act(() => jest.advanceTimersByTime(1900));
+  expect(onSend).not.toHaveBeenCalled();
+  act(() => meanwhile(result.current));
+  act(() => jest.advanceTimersByTime(100));
+  expect(onSend).toHaveBeenCalledTimes(sends);
 });
 
 it.each([true, false])(

@@ -1,5 +1,3 @@
-import { SOS_HOLD_MS } from '@keyround/core/alerts/rules';
-import { SECOND_MS } from '@keyround/core/values/time';
 import { useEffect, useState, type KeyboardEvent, type MouseEvent } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,6 +8,9 @@ import { useTexts } from '../../../i18n/useTexts';
 import { height, radius, space } from '../../../theme/measures';
 import { makeStyles, useTheme } from '../../../theme/useTheme';
 import { useHold } from './useHold';
+import { useHoldProgress } from './useHoldProgress';
+
+type Props = { onSend: () => void; onInterrupted: (sinceMs: number) => void };
 
 const HINT_MS = 2500;
 /** Wide enough to be seen around a thumb. */
@@ -38,13 +39,14 @@ const activation = (ask: () => void): object =>
         onAccessibilityTap: ask,
       };
 
-export function SosButton({ onSend }: { onSend: () => void }) {
+export function SosButton({ onSend, onInterrupted }: Props) {
   const styles = useStyles();
   const t = useTexts('alerts');
   const [earlyReleases, setEarlyReleases] = useState(0);
-  const { gesture, isHeld, share } = useHold({
+  const { gesture, sinceMs } = useHold({
     onComplete: onSend,
     onLetGo: () => setEarlyReleases((count) => count + 1),
+    onInterrupted,
   });
   useEffect(() => {
     const timer = setTimeout(() => setEarlyReleases(0), HINT_MS);
@@ -56,17 +58,13 @@ export function SosButton({ onSend }: { onSend: () => void }) {
     if (await confirm({ ...question, destructive: true })) onSend();
   }
 
-  const seconds = Math.max(1, Math.ceil(((1 - share) * SOS_HOLD_MS) / SECOND_MS));
   return (
     <View>
-      {(isHeld || earlyReleases > 0) && (
-        <View style={styles.hintRoom}>
-          <Text variant="value" color="onMain" evenDigits maxFontSizeMultiplier={1.3} style={styles.hint}>
-            {isHeld ? t('hold.keep', { seconds }) : t('hold.notSent')}
-          </Text>
-        </View>
+      {sinceMs === null ? (
+        earlyReleases > 0 && <Hint text={t('hold.notSent')} />
+      ) : (
+        <HoldProgress sinceMs={sinceMs} />
       )}
-      {isHeld && <FillingRing share={share} />}
       <GestureDetector gesture={gesture}>
         <View
           role="button"
@@ -83,6 +81,28 @@ export function SosButton({ onSend }: { onSend: () => void }) {
           </View>
         </View>
       </GestureDetector>
+    </View>
+  );
+}
+
+function HoldProgress({ sinceMs }: { sinceMs: number }) {
+  const t = useTexts('alerts');
+  const { share, seconds } = useHoldProgress(sinceMs);
+  return (
+    <>
+      <Hint text={t('hold.keep', { seconds })} />
+      <FillingRing share={share} />
+    </>
+  );
+}
+
+function Hint({ text }: { text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.hintRoom}>
+      <Text variant="value" color="onMain" evenDigits maxFontSizeMultiplier={1.3} style={styles.hint}>
+        {text}
+      </Text>
     </View>
   );
 }

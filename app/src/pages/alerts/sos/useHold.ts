@@ -1,49 +1,51 @@
 import { SOS_HOLD_MS } from '@keyround/core/alerts/rules';
-import { useEffect, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { useDevice } from '../../../domain/device';
+import { createSignal, useSignal } from '../../../utils/signal';
 
 /** A thumb slides a long way on someone who is running. */
 const DRIFT_PT = 160;
-const PULSE_MS = 500;
 
-/** The gesture alone decides when the hold is complete. `share` only shows how far it has come. */
-export function useHold({ onComplete, onLetGo }: { onComplete: () => void; onLetGo: () => void }) {
+interface Outcomes {
+  onComplete: () => void;
+  onLetGo: () => void;
+  /** The button went from under a finger that was still down, because its screen closed or was covered. */
+  onInterrupted: (sinceMs: number) => void;
+}
+
+/** The gesture alone decides when the hold is complete. `sinceMs` is when it began, by `performance.now`. */
+export function useHold({ onComplete, onLetGo, onInterrupted }: Outcomes) {
   const { vibrate } = useDevice();
-  const [isHeld, setIsHeld] = useState(false);
-  const [share, setShare] = useState(0);
+  const navigation = useContext(NavigationContext);
+  // Not state, which would still say "held" to a button that its own completion removes.
+  const [since] = useState(() => createSignal<number | null>(null));
 
-  useEffect(() => {
-    if (!isHeld) return;
-    const startedMs = performance.now();
-    let frame = requestAnimationFrame(function draw() {
-      setShare(Math.min(1, (performance.now() - startedMs) / SOS_HOLD_MS));
-      frame = requestAnimationFrame(draw);
-    });
-    vibrate('tick');
-    const pulse = setInterval(() => vibrate('tick'), PULSE_MS);
-    return () => {
-      cancelAnimationFrame(frame);
-      clearInterval(pulse);
-      setShare(0);
-    };
-  }, [isHeld, vibrate]);
+  function interrupt() {
+    const sinceMs = since.get();
+    since.set(null);
+    if (sinceMs !== null) onInterrupted(sinceMs);
+  }
+  const onRemoved = useEffectEvent(interrupt);
+  useLayoutEffect(() => () => onRemoved(), []);
 
   const gesture = Gesture.LongPress()
     .runOnJS(true)
     .minDuration(SOS_HOLD_MS)
     .maxDistance(DRIFT_PT)
     .shouldCancelWhenOutside(false)
-    .onBegin(() => setIsHeld(true))
+    .onBegin(() => since.set(performance.now()))
     .onStart(() => {
+      since.set(null);
       onComplete();
-      setIsHeld(false);
       vibrate('thud');
     })
-    .onFinalize((_event, completed) => {
-      setIsHeld(false);
+    .onFinalize(({ state }, completed) => {
+      if (state === State.CANCELLED && navigation?.isFocused() === false) return interrupt();
+      since.set(null);
       if (!completed) onLetGo();
     });
 
-  return { gesture, isHeld, share };
+  return { gesture, sinceMs: useSignal(since) };
 }

@@ -8,6 +8,7 @@ import { useMember, useSession } from '../../../session/useSession';
 import { useKeepLifeline } from './lifeline';
 import { contactsFor, ownSosOf } from './ownSos';
 import { sendSos } from './sendSos';
+import { useInterruptedHold } from './useInterruptedHold';
 
 /** Where this device believes its person to be, counting what it has not been able to send. */
 function useWhereabouts() {
@@ -44,6 +45,13 @@ export function useOwnSos() {
   };
   useKeepLifeline(data && { ...numbers, hasUnsentSos: sos?.stage === 'not_sent' });
 
+  function send() {
+    setFinishedId(latest?.stage === 'resolved' ? latest.id : null);
+    setIsShown(true);
+    void sendSos(location, queue, whereabouts.siteId());
+  }
+  const interrupted = useInterruptedHold(send);
+
   return {
     sos,
     numbers,
@@ -52,11 +60,8 @@ export function useOwnSos() {
     hasResponders: data?.has_responders ?? true,
     /** They may be hiding. */
     mustStaySilent: isOpen && sos.safe === 'unsaid',
-    send: () => {
-      setFinishedId(latest?.stage === 'resolved' ? latest.id : null);
-      setIsShown(true);
-      void sendSos(location, queue, whereabouts.siteId());
-    },
+    send,
+    interrupted,
     saySafe: () => void queue('reportSafe', {}),
     show: () => setIsShown(true),
     hide: () => {
