@@ -12,7 +12,7 @@ const MORE_THAN_THE_POOL = 12;
 
 const server = await serverForFile();
 
-test('stalled downloads hold no connection, and one that resumes still gets each row once', async () => {
+test('stalled downloads hold no connection, and one that resumes gets each row once, as it was at the start', async () => {
   const organization = await server.organization();
   const { admin } = organization;
   // Far more than the sockets' buffers take.
@@ -35,6 +35,7 @@ test('stalled downloads hold no connection, and one that resumes still gets each
   await expect.poll(async () => (await busy.execute(server.db)).rows, { timeout: 20_000 }).toEqual([]);
   expect((await admin.call('getDashboard')).open_incidents).toBe(ROWS);
 
+  await server.db.updateTable('incidents').set({ description: 'Reworded' }).execute();
   for (const response of abandoned) response.destroy();
   const cases = (await text(resumed)).match(/Case \d+/g);
   expect([cases.length, new Set(cases).size]).toEqual([ROWS, ROWS]);

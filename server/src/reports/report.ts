@@ -7,6 +7,7 @@ import { sql, type Compilable, type SelectQueryBuilder } from 'kysely';
 import { sitesIn, type Scope } from '../dashboard/scope';
 import type { MemberContext } from '../platform/context';
 import { csvDownload, type CsvColumn } from '../platform/csv/csvDownload';
+import { fromSnapshot } from '../platform/csv/fromSnapshot';
 import { wallTextIn } from '../platform/csv/wallText';
 import { everyRow } from '../platform/database/batches';
 import { notFound } from '../platform/database/conditions';
@@ -90,8 +91,10 @@ export const serveReport =
   <Row extends AtSite, Totals>(report: Report<Row, Totals>) =>
   async (ctx: MemberContext, query: ReportQuery) => {
     const scope = await reportScope(ctx, query);
-    const rows = report.rows(ctx, scope);
-    return query.format === 'csv'
-      ? csvDownload(csvName(report.type, scope), report.columns(siteCells(scope)), rows.all())
-      : reportPage(scope, query, rows, () => report.totals(ctx, scope));
+    if (query.format !== 'csv')
+      return reportPage(scope, query, report.rows(ctx, scope), () => report.totals(ctx, scope));
+    const columns = report.columns(siteCells(scope));
+    return fromSnapshot(ctx, (snapshot) =>
+      csvDownload(csvName(report.type, scope), columns, report.rows(snapshot, scope).all()),
+    );
   };

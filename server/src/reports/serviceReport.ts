@@ -1,6 +1,7 @@
 import type { ReportQuery } from '@keyround/core/reports/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
+import { fromSnapshot } from '../platform/csv/fromSnapshot';
 import { getRequestCategories } from '../requests/categories';
 import { listedOrders } from './costReport';
 import { inOrder, reportPage, reportScope, type ReportScope } from './report';
@@ -26,8 +27,9 @@ async function finishedWork(ctx: MemberContext, scope: ReportScope) {
 
 export async function getServiceReport(ctx: MemberContext, query: ReportQuery) {
   const scope = await reportScope(ctx, query);
-  const orders = await finishedWork(ctx, scope);
-  return query.format === 'csv'
-    ? serviceFile(scope, await serviceFigures(ctx, scope), orders.all())
-    : reportPage(scope, query, orders, () => serviceFigures(ctx, scope));
+  if (query.format !== 'csv')
+    return reportPage(scope, query, await finishedWork(ctx, scope), () => serviceFigures(ctx, scope));
+  return fromSnapshot(ctx, async (snapshot) =>
+    serviceFile(scope, await serviceFigures(snapshot, scope), (await finishedWork(snapshot, scope)).all()),
+  );
 }

@@ -3,6 +3,7 @@ import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { csvDownload } from '../platform/csv/csvDownload';
+import { fromSnapshot } from '../platform/csv/fromSnapshot';
 import { inTurn } from '../platform/database/batches';
 import { isAnyOf } from '../platform/database/conditions';
 import { asHours, linesOfPerson, peopleIn, type Period } from './lines';
@@ -46,7 +47,7 @@ async function* everyDay(ctx: MemberContext, period: Period, userIds: string[]) 
 const flagList = (flags: string) => [...new Set(flags.split(' ').filter(Boolean))].sort().join(' ');
 
 // Headings and codes are the same in every language, because payroll programs are set up to import by them.
-export async function downloadPayroll(ctx: MemberContext, period: Period) {
+async function payrollFile(ctx: MemberContext, period: Period) {
   const people = await peopleIn(ctx, period)
     .select('id')
     .orderBy(sql`sort_name, id`)
@@ -70,3 +71,6 @@ export async function downloadPayroll(ctx: MemberContext, period: Period) {
     everyDay(ctx, period, userIds),
   );
 }
+
+export const downloadPayroll = (ctx: MemberContext, period: Period) =>
+  fromSnapshot(ctx, (snapshot) => payrollFile(snapshot, period));

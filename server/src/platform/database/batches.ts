@@ -20,9 +20,13 @@ export async function* everyRow<DB, Table extends keyof DB, Row>(
   while (batch.next_cursor) {
     // PostgreSQL works on the next batch while this one is written out.
     const next = batchAfter(batch.next_cursor);
-    // If the reader leaves, nobody awaits it.
-    next.catch(() => undefined);
-    yield* batch.items;
+    const settled = next.catch(() => undefined);
+    try {
+      yield* batch.items;
+    } finally {
+      // Even if the reader leaves, or it could outlive its transaction.
+      await settled;
+    }
     batch = await next;
   }
   yield* batch.items;
