@@ -42,7 +42,14 @@ async function morningWith(role, checkInArrives) {
   const alert = await person.call('raiseAlert', { ...stamp('08:40'), site_id });
   if (checkInArrives === 'last') await checkIn();
 
-  const forManager = ['listAttendance', 'listStays', 'listRuns', 'listIncidents', 'listWorkOrders', 'getDashboard'];
+  const forManager = [
+    'listAttendance',
+    'listStays',
+    'listRuns',
+    'listIncidents',
+    'listWorkOrders',
+    'getDashboard',
+  ];
   return withoutIds({
     sosIsAtTheSite: alert.site_id === site_id,
     onSite: await admin.call('listOnSite', site),

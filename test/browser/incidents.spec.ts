@@ -111,6 +111,7 @@ test('an incident and its photo are reported from a cold start, with no signal a
   await button(page, 'Send report').click();
   await expect(record(page, 'Forced door on B2')).toContainText('Saved on this phone');
 
+  await expect(page).toHaveURL('/incidents');
   await page.reload();
   await expect(record(page, 'Forced door on B2')).toBeVisible();
   await inspect(page, 'guard-incidents');

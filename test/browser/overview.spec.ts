@@ -63,7 +63,7 @@ test('each tile opens a list of that many records, for both manager roles, and f
 
   for (const direction of ['asc', 'desc']) {
     await button(page, 'Open orders').click();
-    await expect(page).toHaveURL(`/overview?sort=open&direction=${direction}`);
+    await expect(page).toHaveURL(`/overview?site=all&sort=open&direction=${direction}`);
   }
   await expect(rows(page)).toHaveText([/^Mill Yard6/, /^Harbour Tower5/]);
   await record(page, 'Mill Yard').click();
@@ -80,6 +80,25 @@ test('each tile opens a list of that many records, for both manager roles, and f
   await inspect(page, 'trends');
   await button(page, 'Figures').first().click();
   await expect(screen(page)).toContainText('11 Jan – 12 Jan 2027Opened 7 · Closed 1');
+
+  await tab(page, 'Patrols').click();
+  await button(page, 'History').click();
+  await button(screen(page).getByRole('table'), 'Status').click();
+  const byStatus = ['Completed', 'Completed', 'Missed', 'Missed', 'Missed', 'Missed'].map(
+    (status) => new RegExp(`Mill Yard.*${status}`),
+  );
+  await expect(rows(page)).toHaveText(byStatus);
+
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+  await expect(rows(secondTab)).toHaveText(byStatus);
+  await tab(secondTab, 'Incidents').click();
+  await button(secondTab, /^Site/).click();
+  await radio(secondTab, 'Harbour Tower').click();
+  await expect(secondTab).toHaveURL(`/incidents?site=${busy.site.id}`);
+  await secondTab.goBack();
+  await expect(rows(secondTab)).toHaveText(byStatus);
+  await expect(rows(page)).toHaveText(byStatus);
 });
 
 test('one search finds assets, orders and people, and a table keeps its order in the URL', async ({

@@ -63,7 +63,7 @@ test('Acceptance check 8: a strict route scanned A, C, B is out of order. Accept
   await button(page, 'Finish patrol').click();
   await expect(screen(page).getByText('Late', { exact: true })).toBeVisible();
 
-  const walked = async () => (await admin.call('listRuns', { guard_id: guard.id, order: 'asc' })).items;
+  const walked = async () => (await admin.call('listRuns', { guard_id: guard.id, direction: 'asc' })).items;
   await expect.poll(walked).toMatchObject([
     { scheduled_at: at('09:08'), status: 'out_of_order', suspect: false },
     { scheduled_at: at('10:00'), status: 'late', suspect: false },

@@ -148,12 +148,14 @@ test('a guard works a whole shift with no signal, and the missed run becomes com
   expect(missed).toMatchObject([{ scheduled_at: onTheDay('11:00') }]);
   const letSelfieThrough = await stallSelfies(page);
   await reconnect(page);
-  await expect.poll(() => admin.call('getRun', { id: missed[0].id }), { timeout: 60_000 }).toMatchObject({
-    status: 'completed',
-    started_at: within('11:05'),
-    ended_at: within('11:31'),
-    scans: [{ at: within('11:10') }, { at: within('11:20') }],
-  });
+  await expect
+    .poll(() => admin.call('getRun', { id: missed[0].id }), { timeout: 60_000 })
+    .toMatchObject({
+      status: 'completed',
+      started_at: within('11:05'),
+      ended_at: within('11:31'),
+      scans: [{ at: within('11:10') }, { at: within('11:20') }],
+    });
   expect((await admin.call('listIncidents')).items).toHaveLength(1);
   expect((await admin.call('listAttendance')).items).toEqual([]);
   letSelfieThrough();

@@ -24,7 +24,10 @@ const schedule = fc.record({
     size: 'max',
   }),
   /** Of the first uploads. Half of the schedules have none that stalls. */
-  uploadStalls: fc.oneof(fc.constant([]), fc.array(fc.constantFrom(...Object.keys(stalls)), { minLength: 1, maxLength: 4 })),
+  uploadStalls: fc.oneof(
+    fc.constant([]),
+    fc.array(fc.constantFrom(...Object.keys(stalls)), { minLength: 1, maxLength: 4 }),
+  ),
   events: fc.array(
     fc.oneof(
       event(3, 'punch', { withSelfie: fc.nat(3).map(Boolean) }),
@@ -207,8 +210,13 @@ test('through 1,000 schedules of failures, nothing is lost, doubled or sent out 
     const records = made.filter((write) => !IN_OTHER_LANES.includes(write.name) && !wasHeldUp(write, made));
     const mayBeOvertaken = ({ name }, index) =>
       name === 'recordAttendance' && records.slice(0, index + 1).some(({ id }) => delayed.has(id));
-    expect(cameInOrder(records.filter((write, index) => !mayBeOvertaken(write, index))), 'records in order').toBe(true);
-    expect(cameInOrder(records.filter(({ name }) => name === 'recordAttendance')), 'punches in order').toBe(true);
+    expect(
+      cameInOrder(records.filter((write, index) => !mayBeOvertaken(write, index))),
+      'records in order',
+    ).toBe(true);
+    expect(cameInOrder(records.filter(({ name }) => name === 'recordAttendance')), 'punches in order').toBe(
+      true,
+    );
     if (!cameInOrder(records)) overtakes += 1;
   });
   await fc.assert(property, { numRuns: 1000 });

@@ -50,23 +50,26 @@ describe('an expired token', () => {
     },
   );
 
-  test.each(['this tab', 'another tab'])('an SOS does not wait for a refresh that hangs in %s', async (where) => {
-    const sender = where === 'this tab' ? app : await shift.open();
-    refreshIs(replyAfter(19_000));
-    const calls = tenCalls(app);
-    await pass();
-    refreshIs(fates.arrives);
-    await sender.queue('raiseAlert', {});
-    await pass();
-    expect(link.answered.filter(({ reply }) => reply?.status === 'active')).toHaveLength(1);
+  test.each(['this tab', 'another tab'])(
+    'an SOS does not wait for a refresh that hangs in %s',
+    async (where) => {
+      const sender = where === 'this tab' ? app : await shift.open();
+      refreshIs(replyAfter(19_000));
+      const calls = tenCalls(app);
+      await pass();
+      refreshIs(fates.arrives);
+      await sender.queue('raiseAlert', {});
+      await pass();
+      expect(link.answered.filter(({ reply }) => reply?.status === 'active')).toHaveLength(1);
 
-    await pass(19_000);
-    expect(await statusesOf(calls)).toEqual(['fulfilled']);
-    for (const next of [sender, app, await shift.open()]) {
-      shift.server.expireAccessTokens();
-      expect(await statusesOf(tenCalls(next))).toEqual(['fulfilled']);
-    }
-  });
+      await pass(19_000);
+      expect(await statusesOf(calls)).toEqual(['fulfilled']);
+      for (const next of [sender, app, await shift.open()]) {
+        shift.server.expireAccessTokens();
+        expect(await statusesOf(tenCalls(next))).toEqual(['fulfilled']);
+      }
+    },
+  );
 
   test('hours on a full disk and a restart sign nobody out', async () => {
     disk.isFull = () => true;

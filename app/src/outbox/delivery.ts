@@ -54,7 +54,10 @@ export function createDelivery(stored: ItemStore, needs: DeliveryNeeds) {
     );
 
   /** Rejects if there was no definite answer. */
-  async function ask(item: OutboxItem, urgent: boolean): Promise<{ reply: unknown } | { refusal: ErrorBody }> {
+  async function ask(
+    item: OutboxItem,
+    urgent: boolean,
+  ): Promise<{ reply: unknown } | { refusal: ErrorBody }> {
     if (!kindOf(item.endpoint)) return { refusal: new Problem('other_version').body(language()) };
     const file = item.hasPhoto ? await photoOf(item) : undefined;
     if (file === null) return { refusal: new Problem('photo_lost').body(language()) };

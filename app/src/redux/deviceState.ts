@@ -12,7 +12,7 @@ interface Choices {
   theme: ThemePreference;
   /** Typed in once, on a phone that was built without one. */
   serverUrl: string | null;
-  /** The site switcher. Null is all of one's sites. */
+  /** Where the site switcher was last put. Null is all of one's sites. */
   siteId: string | null;
   /** The organization whose first-day steps are over, or hidden. */
   pastFirstDay: string | null;

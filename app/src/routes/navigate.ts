@@ -7,7 +7,8 @@ import {
   type NavigatorScreenParams,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { ScreenName, ScreenParams } from './screen';
+import { useMemo } from 'react';
+import type { ScreenName, ScreenParams, SharedParams } from './screen';
 
 /** The stack's first screen, which holds those under the bar. */
 export const TOP = 'Top';
@@ -17,28 +18,34 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 
 type Target = {
   [Name in ScreenName]: object extends ScreenParams[Name]
-    ? [Name, ScreenParams[Name]?]
+    ? [Name, (ScreenParams[Name] & SharedParams)?]
     : undefined extends ScreenParams[Name]
       ? [Name]
       : [Name, ScreenParams[Name]];
 }[ScreenName];
 
 const isPushed = (name: ScreenName) => navigationRef.getRootState()?.routeNames.includes(name);
-const showTop = (...[screen, params]: Target) =>
-  navigationRef.dispatch(StackActions.popTo(TOP, { screen, params: params ?? {} }));
+const showTop = (screen: ScreenName, params: object = {}) =>
+  navigationRef.dispatch(StackActions.popTo(TOP, { screen, params }));
+
+/** The site switcher's choice goes along from screen to screen. */
+function atSameSite(params: object | undefined) {
+  const { site }: SharedParams = navigationRef.getCurrentRoute()?.params ?? {};
+  return site ? { site, ...params } : params;
+}
 
 /** Opens a screen, wherever it stands for this role. */
-export function go(...target: Target) {
-  const [name, params] = target;
+export function go(...[name, given]: Target) {
+  const params = atSameSite(given);
   if (isPushed(name)) navigationRef.dispatch(CommonActions.navigate(name, params));
-  else showTop(...target);
+  else showTop(name, params);
 }
 
 /** Opens a screen in place of this one, as after a create or a scan. */
-export function goInstead(...target: Target) {
-  const [name, params] = target;
+export function goInstead(...[name, given]: Target) {
+  const params = atSameSite(given);
   if (isPushed(name)) navigationRef.dispatch(StackActions.replace(name, params));
-  else showTop(...target);
+  else showTop(name, params);
 }
 
 export function goBack() {
@@ -50,7 +57,11 @@ export function goBack() {
 
 /** The screen's parameters and the way to change some. A list keeps its filters here, and so in its URL. */
 export function useParams<Name extends ScreenName>() {
-  const { params = {} } = useRoute();
+  const { params: all } = useRoute();
+  const params = useMemo(() => {
+    const { site, sort, direction, ...own }: SharedParams = all ?? {};
+    return own;
+  }, [all]);
   const navigation = useNavigation();
   const change = (changes: Partial<ScreenParams[Name]>) =>
     navigation.dispatch(CommonActions.setParams(changes));

@@ -10,6 +10,14 @@ export interface ScreenParams {
   Profile: undefined;
 }
 
+/** Parameters that any screen may have. It reads them with `useSites` and `useSort`, and never among its own. */
+export interface SharedParams {
+  /** A site's id, or `all`. */
+  site?: string;
+  sort?: string;
+  direction?: string;
+}
+
 export type ScreenName = keyof ScreenParams;
 
 export interface ScreenEntry {

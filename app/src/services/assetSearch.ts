@@ -3,6 +3,7 @@ import type { AssetStatus, AssetSummary, KeptAsset } from '@keyround/core/assets
 import { labelHash, type Scan } from '@keyround/core/tags/labelValue';
 import { searchText } from '@keyround/core/values/searchText';
 import { cachedWeakly } from '../utils/cached';
+import { inTextOrder } from '../utils/sortedBy';
 
 export interface AssetFilters {
   q?: string;
@@ -20,14 +21,11 @@ interface Entry {
 export const summaryOf = ({ id, site_id, name, facts }: KeptAsset) =>
   facts && { id, site_id, name, ...facts };
 
-/** The twin of the database's `natural_order`. */
-const naturalOrder = (text: string) => text.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-
 const entryOf = cachedWeakly((kept: KeptAsset): Entry[] => {
   const asset = summaryOf(kept);
   if (!asset) return [];
   const text = searchText([asset.name, asset.code, asset.serial, asset.location].join('\n'));
-  return [{ asset, text, sortName: naturalOrder(searchText(asset.name)) }];
+  return [{ asset, text, sortName: inTextOrder(asset.name) }];
 });
 
 const byName = cachedWeakly((kept: readonly KeptAsset[]) =>

@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
-import { chose } from '../redux/deviceState';
-import { useDeviceState } from '../redux/store';
+import { useSiteChoice } from '../routes/useSiteChoice';
 import { useMember } from '../session/useSession';
 import { useRead } from './useRead';
 
@@ -9,7 +7,7 @@ import { useRead } from './useRead';
 export function useSites() {
   const { data } = useRead('getMySites', {});
   const { timezone } = useMember().organization;
-  const chosenId = useDeviceState((state) => state.siteId);
+  const chosenId = useSiteChoice();
   return useMemo(() => {
     const all = new Map(data?.sites.map((site) => [site.id, site]));
     const active = data?.sites.filter((site) => !site.archived) ?? [];
@@ -27,10 +25,4 @@ export function useSites() {
       zoneOf: (id: string | null | undefined) => byId(id)?.timezone ?? timezone,
     };
   }, [data, chosenId, timezone]);
-}
-
-/** Moves the switcher to a site, or with none to all of them. */
-export function useChooseSite() {
-  const dispatch = useDispatch();
-  return (siteId: string | undefined) => void dispatch(chose({ siteId: siteId ?? null }));
 }

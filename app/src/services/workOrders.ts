@@ -1,8 +1,10 @@
 import type { Sent } from '@keyround/core/api/contract';
-import { priorities, type OrderSummary } from '@keyround/core/workOrders/records';
-import { isClosed } from '@keyround/core/workOrders/transitions';
+import type { OrderSort } from '@keyround/core/workOrders/contract';
+import { type WorkOrder, priorities } from '@keyround/core/workOrders/records';
+import { orderStatuses, isClosed } from '@keyround/core/workOrders/transitions';
 import { useKept, useQueue } from '../outbox/useOutbox';
 import { useMe } from '../session/useSession';
+import { sortedBy } from '../utils/sortedBy';
 import { useSendPhoto, type NewPhoto } from './photos';
 import { useWrite } from './useWrite';
 
@@ -18,23 +20,25 @@ export function useProgress() {
   return send as <Name extends ProgressName>(name: Name, input: Sent<Name>) => Promise<unknown>;
 }
 
-const dueMs = ({ due_at }: OrderSummary) => (due_at ? Date.parse(due_at) : Number.MAX_SAFE_INTEGER);
-
-export const orderComparers = {
-  number: (a, b) => a.number - b.number,
-  title: (a, b) => a.title.localeCompare(b.title),
-  priority: (a, b) => priorities.indexOf(a.priority) - priorities.indexOf(b.priority),
-  due: (a, b) => dueMs(a) - dueMs(b),
-  cost: (a, b) => Number(a.cost) - Number(b.cost),
-} satisfies Record<string, (a: OrderSummary, b: OrderSummary) => number>;
+export const orderRanks = {
+  number: (order) => order.number,
+  title: (order) => order.title,
+  asset: (order) => order.asset_code ?? '',
+  site: (order) => order.site_name,
+  assignee: (order) => order.assignee_name ?? '',
+  priority: (order) => priorities.indexOf(order.priority),
+  due: ({ due_at }) => (due_at ? Date.parse(due_at) : Infinity),
+  cost: (order) => Number(order.cost),
+  status: (order) => orderStatuses.indexOf(order.status),
+} satisfies Record<OrderSort, (order: WorkOrder) => string | number>;
 
 /** A technician's open orders, urgent first and then by when they are due. */
 export function useMyOpenOrders() {
   const mine = useKept('getMyWorkOrders');
   const me = useMe();
-  const { priority, due, number } = orderComparers;
+  const { priority, due, number } = orderRanks;
   const open = mine.data?.orders.filter((order) => order.assignee_id === me.id && !isClosed(order.status));
-  return { ...mine, data: open?.sort((a, b) => priority(b, a) || due(a, b) || number(a, b)) };
+  return { ...mine, data: open && sortedBy(sortedBy(sortedBy(open, number), due), priority, 'desc') };
 }
 
 /** Gives the way to save a photo of an order or of one of its timeline's entries. */

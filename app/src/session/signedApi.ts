@@ -66,9 +66,9 @@ export function signApi(api: Api, { store, exclusively, closed, onRefused }: Nee
     requireOpen();
     if (access_token !== refused) return access_token;
     const renewed = await exchange(refresh_token).catch((error: unknown) => {
-        if (isUnauthorized(error)) refuse();
-        throw error;
-      });
+      if (isUnauthorized(error)) refuse();
+      throw error;
+    });
     requireOpen();
     // A full disk must not stop the sending that would empty it.
     await store.write(renewed).then(

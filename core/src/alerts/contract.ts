@@ -83,6 +83,8 @@ const mySos = z.object({
 });
 export type MySos = z.output<typeof mySos>;
 
+export const alertSorts = ['time', 'sender', 'site', 'acknowledger', 'answered_in', 'status'] as const;
+
 export const alertEndpoints = {
   raiseAlert: {
     summary: 'Send an SOS. With one open already, this updates it, and makes it active again',
@@ -128,7 +130,7 @@ export const alertEndpoints = {
     input: z
       .object({ status: input.anyOf(alertStatuses), site_id: input.id })
       .partial()
-      .extend({ ...input.sorting(['time'], 'desc'), ...input.paging }),
+      .extend({ ...input.sorting(alertSorts, 'desc'), ...input.paging }),
     reply: reply.pageOf(alert),
     records: ['alert'],
   },

@@ -59,7 +59,7 @@ const chunkStamp = z.object({ chunk: z.number(), stamp: z.number() });
 
 const photos = photoEndpoints('asset', { read: 'assets.read', write: 'assets.manage', records: ['asset'] });
 
-export const assetSorts = ['name', 'code', 'category', 'location', 'site'] as const;
+export const assetSorts = ['name', 'code', 'category', 'location', 'site', 'status'] as const;
 
 export const assetEndpoints = {
   listAssets: {

@@ -21,7 +21,8 @@ import {
 const boardFilters = z.object({ site_id: input.id, from: input.date, to: input.date }).partial();
 const shiftsAndStays = ['attendance', 'correction', 'roster_entry', 'leave'] as const;
 
-export const boardSorts = ['state', 'name', 'shift', 'arrival'] as const;
+export const boardSorts = ['state', 'name', 'shift', 'site', 'arrival', 'departure'] as const;
+export const staySorts = ['time', 'name', 'site', 'length', 'status'] as const;
 
 export const attendanceEndpoints = {
   recordAttendance: {
@@ -86,7 +87,7 @@ export const attendanceEndpoints = {
     input: boardFilters
       .extend({ user_id: input.id, q: input.text(), open: input.flag, to_settle: input.flag })
       .partial()
-      .extend({ ...input.sorting(['time'], 'desc'), ...input.paging }),
+      .extend({ ...input.sorting(staySorts, 'desc'), ...input.paging }),
     reply: reply.pageOf(namedStay),
     records: ['attendance', 'correction'],
   },

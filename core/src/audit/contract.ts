@@ -30,6 +30,8 @@ const auditEntry = z.object({
 });
 export type AuditEntry = z.output<typeof auditEntry>;
 
+export const auditSorts = ['time', 'record_type', 'actor', 'action'] as const;
+
 export const auditEndpoints = {
   listAuditEntries: {
     summary: 'List who changed what, newest first',
@@ -39,7 +41,7 @@ export const auditEndpoints = {
     input: z
       .object({ record_type: input.anyOf(recordTypes), record_id: input.id, actor_id: input.id })
       .partial()
-      .extend({ ...input.sorting(['time'], 'desc'), ...input.paging }),
+      .extend({ ...input.sorting(auditSorts, 'desc'), ...input.paging }),
     reply: reply.pageOf(auditEntry),
     records: recordTypes,
   },

@@ -60,6 +60,8 @@ export const coverInput = z.object({
 
 const gaps = ['shift_gap', 'roster_entry', 'attendance', 'leave'] as const;
 
+export const gapSorts = ['time', 'name', 'role', 'site', 'reason'] as const;
+
 export const coverEndpoints = {
   listShiftGaps: {
     summary: 'List the shifts that wait for cover, earliest first',
@@ -69,7 +71,7 @@ export const coverEndpoints = {
     input: z
       .object({ site_id: input.id, user_id: input.id, reason: z.enum(gapReasons) })
       .partial()
-      .extend(input.paging),
+      .extend({ ...input.sorting(gapSorts), ...input.paging }),
     reply: reply.pageOf(shiftGap),
     records: gaps,
   },

@@ -35,6 +35,7 @@ export const needKinds = [
   'alerts',
   'no_shows',
   'urgent_orders',
+  'failed_repairs',
   'missed_rounds',
   'leave_gaps',
   'requests',
@@ -88,7 +89,7 @@ export const dashboardEndpoints = {
     path: '/dashboard/needs',
     input: bySite,
     reply: z.object({ needs: z.array(need), missed_within: period }),
-    records: ['alert', 'shift_gap', 'work_order', 'patrol_run', 'request', ...shifts],
+    records: ['alert', 'shift_gap', 'work_order', 'incident', 'patrol_run', 'request', ...shifts],
   },
   getWorkTrend: {
     ...read,

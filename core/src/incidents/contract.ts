@@ -89,6 +89,8 @@ const incidentFilters = z
     severity: input.anyOf(severities),
     /** Not closed. */
     open: input.flag,
+    /** Still open after its latest repair was checked. */
+    not_fixed: input.flag,
     /** Site-local dates, both included. */
     from: input.date,
     to: input.date,
@@ -98,7 +100,7 @@ export type IncidentFilters = z.output<typeof incidentFilters>;
 
 const photos = photoEndpoints('incident', { read: 'incidents.report', records: ['incident'] });
 
-export const incidentSorts = ['time', 'severity'] as const;
+export const incidentSorts = ['time', 'severity', 'site', 'reporter', 'status'] as const;
 
 export const incidentEndpoints = {
   listIncidents: {

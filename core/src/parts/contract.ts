@@ -52,8 +52,7 @@ const stockMove = z.object({
 });
 export type StockMove = z.output<typeof stockMove>;
 
-const partSorts = ['name', 'sku', 'qty', 'min_qty', 'unit_cost'] as const;
-export type PartSort = (typeof partSorts)[number];
+export const partSorts = ['name', 'sku', 'qty', 'min_qty', 'unit_cost', 'status'] as const;
 
 export const partEndpoints = {
   listParts: {
@@ -65,8 +64,7 @@ export const partEndpoints = {
       q: input.text().optional(),
       low_stock: input.flag.optional(),
       archived: input.flag.default(false),
-      sort: z.enum(partSorts).default('name'),
-      direction: z.enum(['asc', 'desc']).default('asc'),
+      ...input.sorting(partSorts),
       ...input.paging,
     }),
     reply: reply.pageOf(part),

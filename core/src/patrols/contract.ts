@@ -102,9 +102,11 @@ const skipPhotos = photoEndpoints('patrol_skip', {
   records: ['patrol_run'],
 });
 
+export const runSorts = ['time', 'route', 'site', 'guard', 'status'] as const;
+
 export const patrolEndpoints = {
   listRuns: {
-    summary: 'List runs by their scheduled time, or their start if they have none',
+    summary: 'List runs. A run’s time is its scheduled one, or its start if it has none',
     method: 'GET',
     path: '/patrol-runs',
     permission: 'routes.read',
@@ -112,7 +114,7 @@ export const patrolEndpoints = {
       ...runFilters,
       status: input.anyOf(runStatuses).optional(),
       suspect: input.flag.optional(),
-      order: z.enum(['asc', 'desc']).default('desc'),
+      ...input.sorting(runSorts, 'desc'),
       ...input.paging,
     }),
     reply: reply.pageOf(listedRun),

@@ -41,8 +41,7 @@ const pmPlan = z.object({
 });
 export type PmPlan = z.output<typeof pmPlan>;
 
-const planSorts = ['next_due', 'task', 'asset'] as const;
-export type PlanSort = (typeof planSorts)[number];
+export const planSorts = ['next_due', 'task', 'asset', 'interval', 'assignee', 'status'] as const;
 
 const ofPlans = { permission: 'pm_plans.manage', records: ['pm_plan'] } as const;
 
@@ -63,8 +62,7 @@ export const pmPlanEndpoints = {
       })
       .partial()
       .extend({
-        sort: z.enum(planSorts).default('next_due'),
-        direction: z.enum(['asc', 'desc']).default('asc'),
+        ...input.sorting(planSorts),
         ...input.paging,
       }),
     reply: reply.pageOf(pmPlan),

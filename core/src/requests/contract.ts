@@ -30,6 +30,8 @@ const categories = z.object({ names: z.array(z.string()) });
 const triage = { method: 'POST', permission: 'requests.triage', reply: serviceRequest } as const;
 const photos = photoEndpoints('request', { read: 'requests.submit', records: ['request'] });
 
+export const requestSorts = ['triage', 'newest', 'place', 'rating', 'status'] as const;
+
 export const requestEndpoints = {
   listRequests: {
     summary:
@@ -38,7 +40,9 @@ export const requestEndpoints = {
     path: '/requests',
     permission: 'requests.submit',
     input: requestFilters.extend({
-      sort: z.enum(['triage', 'newest', 'oldest']).optional(),
+      ...input.sorting(requestSorts),
+      /** Unless given, `triage` for a manager and `newest` for anyone else. */
+      sort: z.enum(requestSorts).optional(),
       ...input.paging,
     }),
     reply: reply.pageOf(listedRequest),

@@ -11,6 +11,8 @@ const evacuationWrite = {
   records: ['evacuation'],
 } as const;
 
+export const evacuationSorts = ['time', 'started_by', 'length', 'missing'] as const;
+
 export const rollCallEndpoints = {
   listOnSite: {
     summary: 'List everyone who is checked in at a site now, by name, on one page',
@@ -69,7 +71,11 @@ export const rollCallEndpoints = {
     method: 'GET',
     path: '/evacuations',
     permission: 'attendance.manage',
-    input: z.object({ site_id: input.id.optional(), ...input.paging }),
+    input: z.object({
+      site_id: input.id.optional(),
+      ...input.sorting(evacuationSorts, 'desc'),
+      ...input.paging,
+    }),
     reply: reply.pageOf(evacuationResult),
     records: ['evacuation'],
   },

@@ -41,6 +41,7 @@ export const timesheetSorts = [
   'late_min',
   'absences',
   'leave_days',
+  'to_settle',
 ] as const;
 
 export const timesheetEndpoints = {

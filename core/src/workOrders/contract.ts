@@ -48,7 +48,17 @@ const reason = input.text(1000).optional();
 const partAndQuantity = z.object({ part_id: input.id, qty: someQuantity, reason });
 const stepKey = input.text(40);
 
-const orderSorts = ['number', 'title', 'priority', 'due', 'cost'] as const;
+export const orderSorts = [
+  'number',
+  'title',
+  'asset',
+  'site',
+  'assignee',
+  'priority',
+  'due',
+  'cost',
+  'status',
+] as const;
 export type OrderSort = (typeof orderSorts)[number];
 
 const orderFilters = z

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context, Member, MemberContext } from '../platform/context';
 import { matching, notFound } from '../platform/database/conditions';
 import { instantAsText } from '../platform/database/lookUp';
+import { byKeys, byNameOf } from '../platform/database/orders';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites, inOrganization } from '../platform/scope';
 
@@ -67,9 +68,19 @@ export const getAlert = (ctx: MemberContext, { id }: { id: string }) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 
+const byTime = [sql.ref('received_at'), sql.ref('alerts.id')];
+const orders = {
+  time: byKeys(byTime),
+  sender: byNameOf('users', 'alerts.user_id', byTime),
+  site: byNameOf('sites', 'alerts.site_id', byTime),
+  acknowledger: byNameOf('users', 'alerts.ack_by', byTime),
+  answered_in: byKeys([sql`coalesce(ack_at - received_at, interval '100 years')`, sql.ref('alerts.id')]),
+  status: byKeys([sql.ref('status'), ...byTime]),
+};
+
 export function listAlerts(ctx: MemberContext, input: Received<'listAlerts'>) {
   const { status, site_id } = input;
   let alerts = visibleAlerts(ctx).where(matching({ status, site_id }));
   if (status && !status.includes('resolved')) alerts = alerts.where(isOpen);
-  return readPage(alerts, input, { by: ['received_at', 'id'], direction: input.direction });
+  return readPage(alerts, input, orders[input.sort](ctx, input));
 }

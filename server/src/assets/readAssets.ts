@@ -53,6 +53,7 @@ const sortKeys = {
   category: [sql.ref('category')],
   location: [inTextOrder('location')],
   site: [inSiteOrder('assets')],
+  status: [sql.ref('status')],
 };
 
 export function listAssets(ctx: MemberContext, input: Received<'listAssets'>) {

@@ -101,7 +101,11 @@ export async function listBoard(ctx: MemberContext, input: Received<'listBoard'>
     state: [urgency, start],
     name: [],
     shift: [start],
+    site: [
+      sql`(select sites.sort_name from sites where sites.org_id = users.org_id and sites.id = board.site_id)`,
+    ],
     arrival: [sql`coalesce(arrived_at, 'infinity')`],
+    departure: [sql`coalesce(left_at, 'infinity')`],
   };
   return readPage(rows, input, {
     by: [...sortKeys[input.sort], 'sort_name', 'board.id'],

@@ -13,6 +13,7 @@ import { needsSettling, stayProblem } from './conditions';
 import { mayDecide } from './mayDecide';
 import { namedCorrections } from './readCorrections';
 import { deviceRecords } from './readRecords';
+import { stayOrders } from './stayOrders';
 import { lastMoment, storedStays } from './storedStays';
 
 const KEPT_DAYS_BACK = 14;
@@ -43,10 +44,7 @@ export function listStays(ctx: MemberContext, input: Received<'listStays'>) {
   if (open !== undefined) stays = stays.where('open', '=', sql.lit(open));
   if (to_settle !== undefined) stays = stays.where(needsSettling(ctx.now), '=', sql.lit(to_settle));
   if (q) stays = stays.where(holdsText('users.sort_name', q));
-  return readPage(stays, input, {
-    by: ['stays.date', 'stays.in_at', 'stays.id'],
-    direction: input.direction,
-  });
+  return readPage(stays, input, stayOrders[input.sort](ctx, input));
 }
 
 export async function getStay(ctx: MemberContext, { id }: { id: string }) {

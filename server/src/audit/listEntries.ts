@@ -4,6 +4,7 @@ import type { Change } from '@keyround/core/audit/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
+import { byKeys, byNameOf } from '../platform/database/orders';
 import { readPage } from '../platform/database/paging';
 import type { DB } from '../platform/database/schema.generated';
 import { inOrganization } from '../platform/scope';
@@ -22,6 +23,14 @@ async function readNames({ db, caller }: MemberContext, ids: string[]) {
   );
   return (await sql<{ id: string; name: string }>`${sql.join(selects, sql` union all `)}`.execute(db)).rows;
 }
+
+const byTime = [sql.ref('written_order')];
+const orders = {
+  time: byKeys(byTime),
+  record_type: byKeys([sql.ref('entry.record_type'), ...byTime]),
+  actor: byNameOf('users', 'entry.actor_id', byTime),
+  action: byKeys([sql.ref('action'), ...byTime]),
+};
 
 export async function listAuditEntries(ctx: MemberContext, input: Received<'listAuditEntries'>) {
   const { record_type, record_id, actor_id } = input;
@@ -42,7 +51,7 @@ export async function listAuditEntries(ctx: MemberContext, input: Received<'list
     ])
     .where(inOrganization(ctx.caller, 'entry'))
     .where(matching({ record_type, record_id, actor_id }));
-  const page = await readPage(entries, input, { by: ['written_order'], direction: input.direction });
+  const page = await readPage(entries, input, orders[input.sort](ctx, input));
   const named = await readNames(ctx, [...new Set(page.items.flatMap(({ changes }) => idsIn(changes)))]);
 
   const items = page.items.map(({ changes, contact_details, ...entry }) => {

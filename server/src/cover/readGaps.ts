@@ -5,7 +5,7 @@ import { nameOf } from '../inbox/details';
 import type { MemberContext } from '../platform/context';
 import { matching, notFound } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
-import { readPage } from '../platform/database/paging';
+import { inSiteOrder, readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 import { orderSummaries } from '../workOrders/readOrders';
 import { awaitsCover, gapStatus } from './conditions';
@@ -13,7 +13,7 @@ import { isOrderAtRisk, roundsAtRisk, type Entry } from './risks';
 
 type Filters = Pick<Received<'listShiftGaps'>, 'site_id' | 'user_id' | 'reason'>;
 
-const ofItsPerson = <Column extends 'name' | 'role' | 'phone'>(column: Column) =>
+const ofItsPerson = <Column extends 'name' | 'sort_name' | 'role' | 'phone'>(column: Column) =>
   lookUp('users', column, 'roster_entries.user_id').$notNull();
 
 const managedEntries = ({ db, caller }: MemberContext) =>
@@ -39,8 +39,19 @@ const described = ({ now }: MemberContext, entries: ReturnType<typeof managedEnt
 export const findGap = (ctx: MemberContext, id: string) =>
   described(ctx, managedEntries(ctx)).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const sortKeys = {
+  time: [],
+  name: [ofItsPerson('sort_name')],
+  role: [ofItsPerson('role')],
+  site: [inSiteOrder('roster_entries')],
+  reason: [sql.ref('on_leave')],
+};
+
 export const listShiftGaps = (ctx: MemberContext, input: Received<'listShiftGaps'>) =>
-  readPage(described(ctx, openGaps(ctx, input)), input, { by: ['starts_at', 'id'] });
+  readPage(described(ctx, openGaps(ctx, input)), input, {
+    by: [...sortKeys[input.sort], 'starts_at', 'id'],
+    direction: input.direction,
+  });
 
 export const ordersAtRisk = (ctx: MemberContext, gap: Entry) =>
   orderSummaries(ctx).where(isOrderAtRisk(ctx.now, gap)).orderBy('due_at').orderBy('number').execute();

@@ -6,6 +6,7 @@ import { sql, type Expression } from 'kysely';
 import { isOpen, isVisibleTo } from '../alerts/readAlerts';
 import { needsSettling } from '../attendance/conditions';
 import { openGaps } from '../cover/readGaps';
+import { filteredIncidents, repairCheckedAt } from '../incidents/visibleIncidents';
 import { runsBetween } from '../patrols/completion';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
@@ -49,6 +50,13 @@ const waiting: Record<NeedKind, Waiting> = {
       .select(['id', 'site_id', 'title', 'created_at as since'])
       .where(isUnassignedOrder)
       .where('priority', '=', sql.lit('urgent')),
+  failed_repairs: (ctx, { site_id }) =>
+    filteredIncidents(ctx, { site_id, not_fixed: true }).select([
+      'id',
+      'site_id',
+      'description as title',
+      repairCheckedAt.as('since'),
+    ]),
   missed_rounds: ({ db, caller }, scope) =>
     db
       .selectFrom('patrol_runs')

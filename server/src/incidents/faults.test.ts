@@ -127,3 +127,19 @@ test('a late yes about the first repair does not close a fault whose follow-up i
   expect(await answer(nextGuard, true, { work_order_id: first.id })).toBe('200');
   expect(await read()).toMatchObject({ status: 'in_review', work_order_id: second.id });
 });
+
+test('a failed repair needs a manager until it has a follow-up order', async () => {
+  const place = await faultyBuilding();
+  const { fault, supervisor, nextGuard, answer } = place;
+  async function expectWaiting(faults) {
+    const { needs } = await supervisor.call('getNeeds');
+    expect(needs.filter(({ kind }) => kind === 'failed_repairs')).toMatchObject(faults);
+    expect((await supervisor.call('listIncidents', { not_fixed: true })).items).toMatchObject(faults);
+  }
+  await repair(place, fault);
+  await expectWaiting([]);
+  await answer(nextGuard, false);
+  await expectWaiting([{ id: fault.id }]);
+  await supervisor.call('orderIncidentRepair', { id: fault.id });
+  await expectWaiting([]);
+});

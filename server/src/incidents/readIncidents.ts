@@ -7,6 +7,7 @@ import { photoPathsOf, photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { isAnyOf, notFound } from '../platform/database/conditions';
 import { instantAsText, lookUp } from '../platform/database/lookUp';
+import { byKeys, byNameOf } from '../platform/database/orders';
 import { readPage } from '../platform/database/paging';
 import { getSite } from '../sites/readSites';
 import { threadOf } from '../workOrders/faultThread';
@@ -51,13 +52,17 @@ export const getOwnReport = (ctx: MemberContext, { id }: { id: string }) =>
 export const getIncident = (ctx: MemberContext, { id }: { id: string }) =>
   inFull(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-const sortKeys = { time: [], severity: [sql.ref('severity')] };
+const byTime = [sql.ref('at'), sql.ref('incidents.id')];
+const orders = {
+  time: byKeys(byTime),
+  severity: byKeys([sql.ref('severity'), ...byTime]),
+  site: byNameOf('sites', 'incidents.site_id', byTime),
+  reporter: byNameOf('users', 'incidents.reporter_id', byTime),
+  status: byKeys([sql.ref('status'), ...byTime]),
+};
 
 export const listIncidents = (ctx: MemberContext, input: Received<'listIncidents'>) =>
-  readPage(filteredIncidents(ctx, input).selectAll().select(names), input, {
-    by: [...sortKeys[input.sort], 'at', 'id'],
-    direction: input.direction,
-  });
+  readPage(filteredIncidents(ctx, input).selectAll().select(names), input, orders[input.sort](ctx, input));
 
 export async function countIncidents(ctx: MemberContext, { site_id }: Received<'countIncidents'>) {
   if (site_id) await getSite(ctx, { id: site_id });

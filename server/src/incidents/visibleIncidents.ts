@@ -12,6 +12,16 @@ export const isOpenIncident = sql<boolean>`incidents.status <> 'closed'`;
 export const isOpenDanger = (caller: Member) =>
   sql<boolean>`(${atOwnSites(caller, 'incidents')} and ${isOpenIncident} and incidents.category <> 'incident')`;
 
+const checksOfRepair = sql`from incident_reviews review
+  where review.org_id = incidents.org_id and review.incident_id = incidents.id
+    and review.work_order_id = incidents.work_order_id and review.fixed is not null`;
+
+/** When the latest repair of the `incidents` row was last checked, if it has been. */
+export const repairCheckedAt = sql<string | null>`(select max(review.at) ${checksOfRepair})`;
+
+/** As `faultStage` has it: checked, and open all the same. It waits for a follow-up order, or to be closed. */
+const isNotFixed = sql<boolean>`(${isOpenIncident} and exists(select ${checksOfRepair}))`;
+
 const isOwnReport = (caller: Member) =>
   sql<boolean>`(${inOrganization(caller, 'incidents')} and incidents.reporter_id = ${caller.id})`;
 
@@ -36,6 +46,8 @@ export function filteredIncidents(ctx: MemberContext, filters: IncidentFilters) 
   );
   if (open !== undefined)
     incidents = incidents.where((eb) => (open ? isOpenIncident : eb.not(isOpenIncident)));
+  if (filters.not_fixed !== undefined)
+    incidents = incidents.where((eb) => (filters.not_fixed ? isNotFixed : eb.not(isNotFixed)));
   if (from) incidents = incidents.where('date', '>=', from);
   if (to) incidents = incidents.where('date', '<=', to);
   return q ? incidents.where(holdsText('search', q)) : incidents;

@@ -16,12 +16,21 @@ export const getPart = (ctx: MemberContext, { id }: { id: string }) =>
 export const lockPart = (ctx: MemberContext, id: string) =>
   onePart(ctx, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
 
+const sortKeys = {
+  name: sql.ref('sort_name'),
+  sku: sql.ref('sku'),
+  qty: sql.ref('qty'),
+  min_qty: sql.ref('min_qty'),
+  unit_cost: sql.ref('unit_cost'),
+  status: sql`(not low_stock)`,
+};
+
 export function listParts(ctx: MemberContext, input: Received<'listParts'>) {
   const { q, archived, low_stock, sort, direction } = input;
   let parts = visibleParts(ctx).selectAll().where(matching({ archived }));
   if (low_stock !== undefined) parts = parts.where('low_stock', '=', sql.lit(low_stock));
   if (q) parts = parts.where(holdsText('search', q));
-  return readPage(parts, input, { by: [sort === 'name' ? 'sort_name' : sort, 'id'], direction });
+  return readPage(parts, input, { by: [sortKeys[sort], 'id'], direction });
 }
 
 export const countParts = (ctx: MemberContext) =>

@@ -6,6 +6,7 @@ import { photosOf } from '../photos/readPhotos';
 import type { Context, MemberContext } from '../platform/context';
 import { isAnyOf, matching, notFound } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
+import { byKeys, byNameOf } from '../platform/database/orders';
 import { atOwnSites, inOrganization } from '../platform/scope';
 import { runsBetween } from './completion';
 import { guardOfRun, isNamed, readScans, routeOfRun } from './evidence';
@@ -78,6 +79,15 @@ export const latestOwnRuns = (ctx: MemberContext, count: number) =>
 export const findRun = (ctx: MemberContext, id: string) =>
   visibleRuns(ctx).where(isNamed(id)).where('started_at', 'is not', null).executeTakeFirstOrThrow(notFound);
 
+const byTime = [sql.ref('listed_at'), sql.ref('patrol_runs.id')];
+const orders = {
+  time: byKeys(byTime),
+  route: byNameOf('routes', 'patrol_runs.route_id', byTime),
+  site: byNameOf('sites', 'patrol_runs.site_id', byTime),
+  guard: byNameOf('users', 'patrol_runs.guard_id', byTime),
+  status: byKeys([sql.ref('status'), ...byTime]),
+};
+
 export function listRuns(ctx: MemberContext, input: Received<'listRuns'>) {
   const { site_id, route_id, guard_id, status, suspect, extra } = input;
   let listed = visibleRuns(ctx)
@@ -86,5 +96,5 @@ export function listRuns(ctx: MemberContext, input: Received<'listRuns'>) {
   // As a literal, so that a prepared plan can use the index of suspect runs.
   if (suspect !== undefined) listed = listed.where('suspect', '=', sql.lit(suspect));
   if (extra !== undefined) listed = listed.where('scheduled_at', extra ? 'is' : 'is not', null);
-  return readPage(listed, input, { by: ['listed_at', 'id'], direction: input.order });
+  return readPage(listed, input, orders[input.sort](ctx, input));
 }

@@ -23,7 +23,7 @@ async function setUp(fields = {}) {
   const place = await server.organization();
   const [guard, { route, checkpoints }] = await Promise.all([place.add('guard'), addRoute(place, fields)]);
   const runs = async (filters = {}) =>
-    (await place.admin.call('listRuns', { order: 'asc', ...filters })).items;
+    (await place.admin.call('listRuns', { direction: 'asc', ...filters })).items;
   const walk = (time, walker = guard) => startWalk(walker, route, at(time));
   return {
     ...place,

@@ -15,7 +15,6 @@ import { getSite } from '../sites/readSites';
 const FORECAST_WEEKS = 8;
 
 const scheduleColumns = ['next_due', 'interval_unit', 'interval_count', 'anchor_day'] as const;
-const sortColumns = { next_due: 'next_due', task: 'sort_task', asset: 'assets.code' } as const;
 
 /** A plan is at whichever site its asset is. */
 export const plansWithAssets = ({ db }: Context) =>
@@ -64,6 +63,18 @@ const schedulesDueBy = (ctx: MemberContext, date: CalendarDate, siteId?: string)
     .groupBy(scheduleColumns)
     .execute();
 
+const sortKeys = {
+  next_due: [sql.ref('next_due')],
+  task: [sql.ref('sort_task')],
+  asset: [sql.ref('assets.code')],
+  interval: [sql`interval_count * case interval_unit when 'day' then 1 when 'week' then 7 else 30.4 end`],
+  assignee: [
+    sql`(assignee_id is null)`,
+    sql`coalesce(${lookUp('users', 'sort_name', 'pm_plans.assignee_id')}, '')`,
+  ],
+  status: [sql.ref('pm_plans.active'), sql`(not ${assetIsRetired})`, sql.ref('next_due')],
+};
+
 export async function listPmPlans(ctx: MemberContext, input: Received<'listPmPlans'>) {
   const { q, site_id, asset_id, active, week } = input;
   let plans = wholePlans(ctx).where(
@@ -81,7 +92,7 @@ export async function listPmPlans(ctx: MemberContext, input: Received<'listPmPla
         sql<boolean>`(${schedule}) in (select ${schedule} from jsonb_populate_recordset(null::pm_plans, ${JSON.stringify(due)}))`,
       );
   }
-  return readPage(plans, input, { by: [sortColumns[input.sort], 'pm_plans.id'], direction: input.direction });
+  return readPage(plans, input, { by: [...sortKeys[input.sort], 'pm_plans.id'], direction: input.direction });
 }
 
 export async function getPmForecast(ctx: MemberContext, { site_id }: Received<'getPmForecast'>) {

@@ -6,7 +6,7 @@ import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
-import { readPage } from '../platform/database/paging';
+import { inTextOrder, readPage } from '../platform/database/paging';
 import { getSite } from '../sites/readSites';
 import { similarToRequest } from './similarRequests';
 import { progressOfRequest, stepsOfRequest } from './timeline';
@@ -68,17 +68,26 @@ export function getRequest(ctx: MemberContext, { id }: { id: string }) {
     .executeTakeFirstOrThrow(notFound);
 }
 
+const sortKeys = {
+  triage: [sql.ref('triage_rank')],
+  newest: [],
+  place: [inTextOrder('location')],
+  // So that the worst ratings lead, and not the many requests with none.
+  rating: [sql`coalesce(rating, 6)`],
+  status: [sql.ref('status')],
+};
+const reverseOf = { asc: 'desc', desc: 'asc' } as const;
+
 export function listRequests(ctx: MemberContext, input: Received<'listRequests'>) {
-  const { sort = isManager(ctx.caller.role) ? 'triage' : 'newest', status } = input;
+  const { sort = isManager(ctx.caller.role) ? 'triage' : 'newest', direction, status } = input;
   let requests = filteredRequests(ctx, input).select(listedColumns(ctx));
-  if (sort !== 'triage')
-    return readPage(requests, input, {
-      by: ['created_at', 'id'],
-      direction: sort === 'newest' ? 'desc' : 'asc',
-    });
   // The same filter in the index's terms, so that a short queue ends the scan before the history begins.
-  if (status?.join() === 'submitted') requests = requests.where('triage_rank', '<', sql.lit(2));
-  return readPage(requests, input, { by: ['triage_rank', 'created_at', 'id'] });
+  if (sort === 'triage' && status?.join() === 'submitted')
+    requests = requests.where('triage_rank', '<', sql.lit(2));
+  return readPage(requests, input, {
+    by: [...sortKeys[sort], 'created_at', 'id'],
+    direction: sort === 'newest' ? reverseOf[direction] : direction,
+  });
 }
 
 export async function countRequests(ctx: MemberContext, { site_id }: Received<'countRequests'>) {

@@ -58,5 +58,14 @@ export function listEvacuations(ctx: MemberContext, input: Received<'listEvacuat
     .where('ended_at', 'is not', null)
     .$narrowType<{ ended_at: NotNull }>()
     .where(matching({ site_id: input.site_id }));
-  return readPage(ended, input, { by: ['started_at', 'id'], direction: 'desc' });
+  const sortKeys = {
+    time: [],
+    started_by: [lookUp('users', 'sort_name', 'evacuations.started_by')],
+    length: [sql`ended_at - started_at`],
+    missing: [sql`(select count(*) ${itsPeople} and not accounted_for)`],
+  };
+  return readPage(ended, input, {
+    by: [...sortKeys[input.sort], 'started_at', 'id'],
+    direction: input.direction,
+  });
 }

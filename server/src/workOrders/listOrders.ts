@@ -3,6 +3,7 @@ import type { OrderFilters } from '@keyround/core/workOrders/contract';
 import { sql, type Expression } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { holdsText, isAnyOf, matching } from '../platform/database/conditions';
+import { byKeys, byNameOf } from '../platform/database/orders';
 import { readPage } from '../platform/database/paging';
 import { inOrganization } from '../platform/scope';
 import { onSiteDates } from '../sites/onSiteDates';
@@ -25,12 +26,17 @@ const dateColumns = {
 } as const;
 const datedBy = ({ dated, compliance }: OrderFilters) => dated ?? (compliance ? 'planned' : 'created');
 
-const sortKeys = {
-  number: [],
-  title: [sql.ref('sort_title')],
-  priority: [sql.ref('priority')],
-  due: [sql`coalesce(due_at, 'infinity')`],
-  cost: [sql.ref('cost')],
+const number = sql.ref('number');
+const sorts = {
+  number: byKeys([number]),
+  title: byKeys([sql.ref('sort_title'), number]),
+  asset: byNameOf('assets', 'work_orders.asset_id', [number]),
+  site: byNameOf('sites', 'work_orders.site_id', [number]),
+  assignee: byNameOf('users', 'work_orders.assignee_id', [number]),
+  priority: byKeys([sql.ref('priority'), number]),
+  due: byKeys([sql`coalesce(due_at, 'infinity')`, number]),
+  cost: byKeys([sql.ref('cost'), number]),
+  status: byKeys([sql.ref('work_orders.status'), number]),
 };
 
 /** The orders of a few matching assets are found by index. With many, walking the list fills a page sooner. */
@@ -98,8 +104,8 @@ export async function listWorkOrders(ctx: MemberContext, input: Received<'listWo
   const conditions = await conditionsOf(ctx, input);
   const orders = orderSummaries(ctx).where((eb) => eb.and(conditions));
   const usualKeys = (input.from ?? input.to) ? [sql.ref(dateColumns[datedBy(input)])] : [];
-  const keys = input.sort ? sortKeys[input.sort] : usualKeys;
-  return readPage(orders, input, { by: [...keys, 'number'], direction: input.direction });
+  const sort = input.sort ? sorts[input.sort] : byKeys([...usualKeys, number]);
+  return readPage(orders, input, sort(ctx, input));
 }
 
 export const countWorkOrders = (

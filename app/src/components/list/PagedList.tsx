@@ -32,7 +32,7 @@ type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> &
 
 /** The body of a `<Screen scroll={false}>`: cards on a phone, a table when wide, loaded page by page. */
 export function PagedList<Item, SortKey extends string>(props: Props<Item, SortKey>) {
-  const { query, header, columns, onOpen, sort, onSort } = props;
+  const { query, header, columns, onOpen, sort, onSort, statusSortKey } = props;
   const { LongList } = useDevice();
   const [endColumnsOf] = useState(createEndColumns<Item>);
   const isWide = useIsWide();
@@ -67,7 +67,7 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
     <View style={[styles.fill, { marginBottom: -footRoom }]}>
       {isWide && tools}
       <View role={table && 'table'} style={[styles.fill, !isWide && styles.edgeToEdge]}>
-        {table && <TableHead {...table} sort={sort} onSort={onSort} />}
+        {table && <TableHead {...table} sort={sort} onSort={onSort} statusSortKey={statusSortKey} />}
         <LongList
           {...scrollDirection}
           data={items}

@@ -13,6 +13,7 @@ export function ShortList<Item, SortKey extends string>({
   onOpen,
   sort,
   onSort,
+  statusSortKey,
   ...declaration
 }: Props<Item, SortKey>) {
   const fitsTable = useFitsTable(columns);
@@ -32,7 +33,7 @@ export function ShortList<Item, SortKey extends string>({
   const table = { columns, ...endColumnsOf(entries.map(({ content }) => content)) };
   return (
     <View role="table">
-      <TableHead {...table} sort={sort} onSort={onSort} />
+      <TableHead {...table} sort={sort} onSort={onSort} statusSortKey={statusSortKey} />
       {entries.map((entry) => (
         <TableEntry key={entry.key} {...table} {...propsOf(entry)} />
       ))}

@@ -17,7 +17,7 @@ type Layout<Item, SortKey extends string = string> = ReturnType<typeof endColumn
   columns: readonly Column<Item, SortKey>[];
 };
 type HeadProps<Item, SortKey extends string> = Layout<Item, SortKey> &
-  Pick<ListDeclaration<Item, SortKey>, 'sort' | 'onSort'>;
+  Pick<ListDeclaration<Item, SortKey>, 'sort' | 'onSort' | 'statusSortKey'>;
 type EntryProps<Item> = Layout<Item> & { entry: Entry<Item>; onPress?: () => void };
 
 const directions = {
@@ -47,45 +47,45 @@ export function TableHead<Item, SortKey extends string>({
   hasControls,
   sort,
   onSort,
+  statusSortKey,
 }: HeadProps<Item, SortKey>) {
   const styles = useStyles();
   const t = useTexts('common');
+
+  function heading(label: string, sortKey: SortKey | undefined, style: ViewStyle, key?: number) {
+    const direction = sort && sort.key === sortKey ? sort.direction : 'none';
+    const ink = direction === 'none' ? 'secondary' : 'text';
+    const name = (
+      <Text variant="label" color={ink}>
+        {label}
+      </Text>
+    );
+    return (
+      <View
+        key={key}
+        role="columnheader"
+        aria-sort={directions[direction].spoken}
+        style={[styles.cell, style]}
+      >
+        {sortKey && onSort ? (
+          <Tappable
+            onPress={() => onSort({ key: sortKey, direction: direction === 'asc' ? 'desc' : 'asc' })}
+            style={styles.sorter}
+          >
+            {name}
+            <Icon icon={directions[direction].icon} color={ink} size={13} />
+          </Tappable>
+        ) : (
+          name
+        )}
+      </View>
+    );
+  }
+
   return (
     <View role="row" style={[styles.line, styles.head]}>
-      {columns.map(({ label, sortKey, ...column }, index) => {
-        const direction = sort && sort.key === sortKey ? sort.direction : 'none';
-        const ink = direction === 'none' ? 'secondary' : 'text';
-        const name = (
-          <Text variant="label" color={ink}>
-            {label}
-          </Text>
-        );
-        return (
-          <View
-            key={index}
-            role="columnheader"
-            aria-sort={directions[direction].spoken}
-            style={[styles.cell, shareOf(column, index)]}
-          >
-            {sortKey && onSort ? (
-              <Tappable
-                onPress={() => onSort({ key: sortKey, direction: direction === 'asc' ? 'desc' : 'asc' })}
-                style={styles.sorter}
-              >
-                {name}
-                <Icon icon={directions[direction].icon} color={ink} size={13} />
-              </Tappable>
-            ) : (
-              name
-            )}
-          </View>
-        );
-      })}
-      {hasPills && (
-        <View role="columnheader" style={styles.pills}>
-          <Text variant="label">{t('status')}</Text>
-        </View>
-      )}
+      {columns.map((column, index) => heading(column.label, column.sortKey, shareOf(column, index), index))}
+      {hasPills && heading(t('status'), statusSortKey, styles.pills)}
       {hasControls && (
         <View role="columnheader" style={styles.controls}>
           <Text variant="label">{t('actions')}</Text>

@@ -27,6 +27,8 @@ export interface ListDeclaration<Item, SortKey extends string = string> {
   groupOf?: (item: Item) => string;
   /** For items that have no `id`. */
   keyOf?: (item: Item) => string;
+  /** For the column of pills that a table adds. */
+  statusSortKey?: SortKey;
   sort?: Sort<SortKey>;
   onSort?: (sort: Sort<SortKey>) => void;
 }

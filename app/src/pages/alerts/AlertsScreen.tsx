@@ -1,4 +1,4 @@
-import { alertStatuses, type Alert } from '@keyround/core/alerts/contract';
+import { alertSorts, alertStatuses, type Alert } from '@keyround/core/alerts/contract';
 import { msBetween } from '@keyround/core/values/time';
 import Alarm from 'iconsax-react-nativejs/dist/esm/Alarm';
 import Radar from 'iconsax-react-nativejs/dist/esm/Radar';
@@ -10,6 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useClearable } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
@@ -24,7 +25,8 @@ export function AlertsScreen() {
   const format = useFormat();
   const { nameOf, zoneOf } = useSites();
   const [{ status }, setFilters] = useParams<'Alerts'>();
-  const { order, sortable } = useSort(['time'], 'desc');
+  const clearable = useClearable();
+  const { order, sortable } = useSort(alertSorts, 'desc');
   const alerts = usePages('listAlerts', {
     ...order,
     status: status === 'open' ? ['active', 'acknowledged'] : status,
@@ -65,15 +67,14 @@ export function AlertsScreen() {
         })}
         {...sortable}
         columns={[
-          { label: t('alert'), cell: (alert) => alertTitle(t, alert) },
-          { label: common('site'), cell: (alert) => nameOf(alert.site_id) },
+          { label: t('alert'), sortKey: 'sender', cell: (alert) => alertTitle(t, alert) },
+          { label: common('site'), sortKey: 'site', cell: (alert) => nameOf(alert.site_id) },
           { label: t('event.raised'), sortKey: 'time', cell: when },
-          { label: t('acknowledgedBy'), cell: (alert) => alert.acknowledger?.name },
-          { label: t('answeredIn'), cell: answeredIn, align: 'right' },
+          { label: t('acknowledgedBy'), sortKey: 'acknowledger', cell: (alert) => alert.acknowledger?.name },
+          { label: t('answeredIn'), sortKey: 'answered_in', cell: answeredIn, align: 'right' },
         ]}
         onOpen={({ id }) => go('Alert', { id })}
-        filtered={Boolean(status)}
-        onClearFilters={() => setFilters({ status: undefined })}
+        {...clearable}
         empty={{ icon: Alarm, title: t('empty.title'), message: t('empty.message'), action: drill }}
       />
     </Screen>

@@ -20,7 +20,9 @@ export function Emergencies({ children }: { children: ReactNode }) {
   const takeover = useTakeover();
   const { sinceMs, carryOn, callOff } = own.interrupted;
   const cover =
-    sinceMs !== null ? <CountdownCover sinceMs={sinceMs} onCancel={callOff} /> : own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
+    sinceMs !== null ? (
+      <CountdownCover sinceMs={sinceMs} onCancel={callOff} />
+    ) : own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
       <OwnSosCover sos={own.sos} control={own} />
     ) : (
       takeover.current && <Takeover alert={takeover.current} control={takeover} />
@@ -28,7 +30,10 @@ export function Emergencies({ children }: { children: ReactNode }) {
 
   return (
     <EmergenciesContext value={{ own, takeover }}>
-      <ForemostProvider control={own.hasButton && <SosButton onSend={own.send} onInterrupted={carryOn} />} cover={cover}>
+      <ForemostProvider
+        control={own.hasButton && <SosButton onSend={own.send} onInterrupted={carryOn} />}
+        cover={cover}
+      >
         <HasButtonContext value={own.hasButton}>{children}</HasButtonContext>
         {/* The app's own host stands outside, where a question would hide the button. */}
         <ConfirmHost />

@@ -15,6 +15,7 @@ import { optionsOf } from '../../components/sheet/options';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useClearable, useSearch } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useAssetCounts, useAssets } from '../../services/assets';
 import { useAssetRegister } from '../../services/assetsOffline';
@@ -38,6 +39,8 @@ export function AssetsScreen() {
   const { chosen, nameOf } = useSites();
   const { rowOf, labelOf } = useAssetLooks();
   const [{ q, category, status }, setFilters] = useParams<'Assets'>();
+  const clearable = useClearable();
+  const search = useSearch(t('search'));
   const [printing, setPrinting] = useState(false);
 
   const filters = { q, category, status, site_id: chosen?.id };
@@ -49,7 +52,6 @@ export function AssetsScreen() {
   const { categories, countOf } = useAssetCounts(chosen?.id);
   const counted = (key: 'count' | 'downCount', count = 0) =>
     count > 0 && t(key, { count, number: format.number(count) });
-  const filtered = Boolean(q ?? category ?? status);
   const print = mayManage &&
     itemsOf(assets.data).length > 0 && { label: tags('printLabels'), onPress: () => setPrinting(true) };
   const importAction = useImportAction('assets');
@@ -57,13 +59,7 @@ export function AssetsScreen() {
 
   const header = (
     <>
-      <FilterBar
-        search={{
-          placeholder: t('search'),
-          value: q,
-          onChange: (text) => setFilters({ q: text || undefined }),
-        }}
-      >
+      <FilterBar search={search}>
         <SiteChip />
         {categories.length > 0 && (
           <ChoiceChip
@@ -84,7 +80,7 @@ export function AssetsScreen() {
         ))}
         <TransferChip kind="assets" />
       </FilterBar>
-      {print && !isWide && <Section title={t(filtered ? 'matching' : 'all')} action={print} />}
+      {print && !isWide && <Section title={t(clearable.filtered ? 'matching' : 'all')} action={print} />}
     </>
   );
 
@@ -128,8 +124,7 @@ export function AssetsScreen() {
               ]),
         ]}
         onOpen={({ id }) => go('Asset', { id })}
-        filtered={filtered}
-        onClearFilters={() => setFilters({ q: undefined, category: undefined, status: undefined })}
+        {...clearable}
         empty={{
           icon: Box,
           title: t('empty.title'),

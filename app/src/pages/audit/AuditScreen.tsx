@@ -1,5 +1,5 @@
 import type { RecordType } from '@keyround/core/api/recordTypes';
-import type { AuditEntry } from '@keyround/core/audit/contract';
+import { auditSorts, type AuditEntry } from '@keyround/core/audit/contract';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Briefcase from 'iconsax-react-nativejs/dist/esm/Briefcase';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
@@ -23,6 +23,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useParams } from '../../routes/navigate';
+import { useClearable } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
@@ -55,10 +56,13 @@ export function AuditScreen() {
   const { timezone, currency } = useMember().organization;
   const { zoneOf } = useSites();
   const [{ record_type, record_id, actor_id }, setFilters] = useParams<'Audit'>();
-  const { order, sortable } = useSort(['time'], 'desc');
+  const clearable = useClearable();
+  const { order, sortable } = useSort(auditSorts, 'desc');
   const entries = usePages('listAuditEntries', { record_type, record_id, actor_id, ...order });
   const [opened, setOpened] = useState<AuditEntry>();
 
+  const isByTime = order.sort === 'time';
+  const when = (entry: AuditEntry) => format[isByTime ? 'time' : 'when'](entry.at, timezone);
   const typeOf = (entry: AuditEntry) => auditedTypes.find((type) => type === entry.record_type);
   const kindOf = (entry: AuditEntry) => t(`type.${typeOf(entry) ?? 'other'}`);
   const titleOf = (entry: AuditEntry) => entry.label || kindOf(entry);
@@ -94,35 +98,33 @@ export function AuditScreen() {
             <PersonChip label={t('by')} value={actor_id} onChange={(id) => setFilters({ actor_id: id })} />
           </FilterBar>
         }
-        groupOf={(entry) => format.dayOf(entry.at, timezone)}
+        groupOf={isByTime ? (entry) => format.dayOf(entry.at, timezone) : undefined}
         row={(entry) => ({
           title: titleOf(entry),
           icon: icons[typeOf(entry) ?? 'organization'],
           meta: [
-            format.time(entry.at, timezone),
+            when(entry),
             entry.actor_name,
             entry.action === 'changed' ? summaryOf(entry) : kindOf(entry),
           ],
           pill: { label: t(`action.${entry.action}`), tone: tones[entry.action] },
         })}
         {...sortable}
+        statusSortKey="action"
         columns={[
           { label: t('type.other'), cell: titleOf },
-          { label: t('kind'), cell: kindOf },
+          { label: t('kind'), sortKey: 'record_type', cell: kindOf },
           { label: t('changes'), cell: summaryOf, flex: 3.5 },
-          { label: t('by'), cell: (entry) => entry.actor_name, flex: 1.2 },
+          { label: t('by'), sortKey: 'actor', cell: (entry) => entry.actor_name, flex: 1.2 },
           {
             label: common('time'),
             sortKey: 'time',
-            cell: (entry) => format.time(entry.at, timezone),
-            flex: 0.6,
+            cell: when,
+            flex: 1.1,
           },
         ]}
         onOpen={setOpened}
-        filtered={Boolean(record_type ?? record_id ?? actor_id)}
-        onClearFilters={() =>
-          setFilters({ record_type: undefined, record_id: undefined, actor_id: undefined })
-        }
+        {...clearable}
         empty={{ icon: ClipboardText, title: t('empty.title'), message: t('empty.message') }}
       />
       {opened && (

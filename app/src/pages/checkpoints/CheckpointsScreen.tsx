@@ -1,25 +1,22 @@
 import { can } from '@keyround/core/access/permissions';
 import { isManager } from '@keyround/core/access/roles';
 import { checkpointSorts } from '@keyround/core/checkpoints/contract';
-import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
 import { useState } from 'react';
 import { Chip } from '../../components/Chip';
-import { FilterBar } from '../../components/list/FilterBar';
-import { PagedList } from '../../components/list/PagedList';
 import { RoundButton } from '../../components/RoundButton';
-import { Screen } from '../../components/screen/Screen';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useToggle } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
+import { CatalogueScreen } from '../CatalogueScreen';
 import { SiteChip } from '../sites/SiteChip';
 import { PrintLabelsSheet } from '../tags/PrintLabelsSheet';
 import { useListedLabels } from '../tags/useListedLabels';
-import { TransferChip, useImportAction } from '../transfer/offers';
 import { printedLabel } from './printedLabel';
 
 export function CheckpointsScreen() {
@@ -28,7 +25,8 @@ export function CheckpointsScreen() {
   const printLabel = useTexts('tags')('printLabels');
   const sites = useSites();
   const { role } = useMember();
-  const [{ q, archived }, setFilters] = useParams<'Checkpoints'>();
+  const [{ q, archived }] = useParams<'Checkpoints'>();
+  const onlyArchived = useToggle('archived');
   const [printing, setPrinting] = useState(false);
   const filters = { q, archived, site_id: sites.chosen?.id };
   const { order, sortable } = useSort(checkpointSorts);
@@ -38,39 +36,24 @@ export function CheckpointsScreen() {
   );
   const mayCreate = can(role, 'routes.manage');
   const mayPrint = isManager(role) && Boolean(checkpoints.data?.length);
-  const importAction = useImportAction('checkpoints');
-  const create = () => go('NewCheckpoint');
 
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('subtitle')}
-      scroll={false}
-      actions={
-        <>
-          {mayPrint && <RoundButton icon={Printer} label={printLabel} onPress={() => setPrinting(true)} />}
-          {mayCreate && <RoundButton icon={Add} label={t('new')} variant="accent" onPress={create} />}
-        </>
-      }
-    >
-      <PagedList
+    <>
+      <CatalogueScreen
+        texts="checkpoints"
+        subtitle={t('subtitle')}
+        icon={Location}
         query={checkpoints}
-        header={
-          <FilterBar
-            search={{
-              placeholder: t('search'),
-              value: q,
-              onChange: (text) => setFilters({ q: text || undefined }),
-            }}
-          >
+        onCreate={mayCreate && (() => go('NewCheckpoint'))}
+        importedAs="checkpoints"
+        actions={
+          mayPrint && <RoundButton icon={Printer} label={printLabel} onPress={() => setPrinting(true)} />
+        }
+        chips={
+          <>
             <SiteChip />
-            <Chip
-              label={t('archived')}
-              selected={Boolean(archived)}
-              onPress={() => setFilters({ archived: archived ? undefined : 'true' })}
-            />
-            <TransferChip kind="checkpoints" />
-          </FilterBar>
+            <Chip label={t('archived')} {...onlyArchived} />
+          </>
         }
         row={({ name, site_id, instruction, nfc_uid }) => ({
           title: name,
@@ -85,15 +68,6 @@ export function CheckpointsScreen() {
           { label: t('nfc'), cell: ({ nfc_uid }) => nfc_uid },
         ]}
         onOpen={({ id }) => go('Checkpoint', { id })}
-        filtered={Boolean(q ?? archived)}
-        onClearFilters={() => setFilters({ q: undefined, archived: undefined })}
-        empty={{
-          icon: Location,
-          title: t('empty.title'),
-          message: t('empty.message'),
-          action: mayCreate && { label: t('empty.action'), onPress: create },
-          otherAction: importAction,
-        }}
       />
       {printing && (
         <PrintLabelsSheet
@@ -102,6 +76,6 @@ export function CheckpointsScreen() {
           onClose={() => setPrinting(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }

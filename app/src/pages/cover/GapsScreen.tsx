@@ -1,5 +1,5 @@
 import { staffRoles } from '@keyround/core/access/roles';
-import { gapReasons } from '@keyround/core/cover/contract';
+import { gapSorts, gapReasons } from '@keyround/core/cover/contract';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { Button } from '../../components/Button';
 import { ChoiceChip } from '../../components/list/ChoiceChip';
@@ -9,6 +9,8 @@ import { Screen } from '../../components/screen/Screen';
 import { optionsOf } from '../../components/sheet/options';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useClearable } from '../../routes/useFilters';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { SiteChip } from '../sites/SiteChip';
@@ -22,7 +24,9 @@ export function GapsScreen() {
   const words = useGapWords();
   const { chosen, nameOf } = useSites();
   const [{ reason, user_id }, setFilters] = useParams<'ShiftGaps'>();
-  const gaps = usePages('listShiftGaps', { site_id: chosen?.id, reason, user_id });
+  const clearable = useClearable();
+  const { order, sortable } = useSort(gapSorts);
+  const gaps = usePages('listShiftGaps', { site_id: chosen?.id, reason, user_id, ...order });
   const listedIds = (!gaps.isPlaceholderData && gaps.data?.map(({ id }) => id)) || [];
   const dismiss = useDismiss(listedIds);
 
@@ -58,16 +62,17 @@ export function GapsScreen() {
           meta: [words.when(gap), gap.shift_name, !chosen && nameOf(gap.site_id)],
           pill: words.pill(gap),
         })}
+        {...sortable}
+        statusSortKey="reason"
         columns={[
-          { label: common('name'), cell: (gap) => gap.user_name },
-          { label: common('role'), cell: (gap) => common(`role.${gap.role}`) },
-          { label: t('when'), cell: words.when, flex: 2 },
+          { label: common('name'), sortKey: 'name', cell: (gap) => gap.user_name },
+          { label: common('role'), sortKey: 'role', cell: (gap) => common(`role.${gap.role}`) },
+          { label: t('when'), sortKey: 'time', cell: words.when, flex: 2 },
           { label: t('shift'), cell: (gap) => gap.shift_name, flex: 1.5 },
-          { label: common('site'), cell: (gap) => nameOf(gap.site_id), flex: 1.5 },
+          { label: common('site'), sortKey: 'site', cell: (gap) => nameOf(gap.site_id), flex: 1.5 },
         ]}
         onOpen={({ id }) => go('ShiftGap', { id })}
-        filtered={Boolean(reason ?? user_id)}
-        onClearFilters={() => setFilters({ reason: undefined, user_id: undefined })}
+        {...clearable}
         empty={{ icon: TickCircle, tone: 'good', title: t('empty.title'), message: t('empty.message') }}
       />
     </Screen>

@@ -9,6 +9,7 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import { Card } from '../../components/Card';
@@ -45,6 +46,11 @@ const kinds: Record<
     tone: 'danger',
     open: ({ count, id }) =>
       count === 1 ? go('WorkOrder', { id }) : go('WorkOrders', { unassigned: 'true', priority: 'urgent' }),
+  },
+  failed_repairs: {
+    icon: Setting2,
+    tone: 'danger',
+    open: ({ count, id }) => (count === 1 ? go('Incident', { id }) : go('Incidents', { not_fixed: 'true' })),
   },
   missed_rounds: {
     icon: Routing,

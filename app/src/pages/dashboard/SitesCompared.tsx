@@ -5,16 +5,17 @@ import { Section } from '../../components/Section';
 import { QueryState } from '../../components/states/QueryState';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
+import { useChooseSite } from '../../routes/useSiteChoice';
 import { useSort } from '../../routes/useSort';
-import { useChooseSite, useSites } from '../../services/sites';
+import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
+import { sortedBy } from '../../utils/sortedBy';
 import { everyMinute, type Scope } from './usePeriod';
 
 const NOTHING_DUE = -1;
 
 const ranks = {
-  // They arrive by name.
-  name: (_: SiteFigures, position: number) => position,
+  name: (site: SiteFigures) => site.name,
   open: (site: SiteFigures) => site.work_orders.open,
   overdue: (site: SiteFigures) => site.work_orders.overdue,
   down: (site: SiteFigures) => site.assets.down,
@@ -35,18 +36,14 @@ export function SitesCompared({ scope }: { scope: Scope }) {
   const comparison = useRead('compareSites', isShown ? scope : null, everyMinute);
   if (!isShown) return null;
 
-  const sorted = (sites: SiteFigures[]) =>
-    sites
-      .map((site, position) => ({ ...site, rank: ranks[order.sort](site, position) }))
-      .sort((a, b) => (order.direction === 'asc' ? a.rank - b.rank : b.rank - a.rank));
   const share = (part: number, whole: number) =>
     whole === 0
       ? t('nothingDue')
       : `${percent(part / whole)} (${common('partOfWhole', { part: number(part), whole: number(whole) })})`;
   const column = (
-    sortKey: Rank,
+    sortKey: Exclude<Rank, 'name'>,
     label: string,
-    cell = (site: SiteFigures) => number(ranks[sortKey](site, 0)),
+    cell = (site: SiteFigures) => number(ranks[sortKey](site)),
   ) => ({
     sortKey,
     label,
@@ -62,7 +59,7 @@ export function SitesCompared({ scope }: { scope: Scope }) {
         {({ sites }) => (
           <ShortList<SiteFigures, Rank>
             {...sortable}
-            items={sorted(sites)}
+            items={sortedBy(sites, ranks[order.sort], order.direction)}
             row={({ name, work_orders: { open, overdue }, patrol_completion, pm_compliance }) => ({
               title: name,
               icon: Buildings,

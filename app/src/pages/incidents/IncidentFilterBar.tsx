@@ -6,6 +6,7 @@ import { FilterBar } from '../../components/list/FilterBar';
 import { optionsOf } from '../../components/sheet/options';
 import { useTexts } from '../../i18n/useTexts';
 import { useParams } from '../../routes/navigate';
+import { useToggle, useSearch } from '../../routes/useFilters';
 import { useSites } from '../../services/sites';
 import { SiteChip } from '../sites/SiteChip';
 import { PersonChip } from '../users/PersonPickers';
@@ -14,18 +15,20 @@ import { DatesChip } from '../../components/list/DatesChip';
 export function IncidentFilterBar({ openCount }: { openCount?: number }) {
   const t = useTexts('incidents');
   const common = useTexts('common');
+  const faults = useTexts('faults');
   const siteId = useSites().chosen?.id;
   const [filters, set] = useParams<'Incidents'>();
+  const search = useSearch(t('search'));
+  const notFixed = useToggle('not_fixed');
   return (
-    <FilterBar
-      search={{ placeholder: t('search'), value: filters.q, onChange: (q) => set({ q: q || undefined }) }}
-    >
+    <FilterBar search={search}>
       <Chip
         label={t('notClosed')}
         count={openCount}
         selected={Boolean(filters.open)}
         onPress={() => set({ open: filters.open ? undefined : 'true', status: undefined })}
       />
+      <Chip label={faults('stage.not_fixed')} {...notFixed} />
       <SiteChip />
       <ChoiceChip
         label={t('severity')}

@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useKept, useOutboxItems } from '../../outbox/useOutbox';
 import { go, useParams } from '../../routes/navigate';
+import { useClearable } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
@@ -54,7 +55,8 @@ function AllIncidents() {
   const frame = useListFrame();
   const words = useIncidentWords();
   const { chosen, nameOf, zoneOf } = useSites();
-  const [{ sort, direction, ...filters }, setFilters] = useParams<'Incidents'>();
+  const [filters] = useParams<'Incidents'>();
+  const clearable = useClearable();
   const { order, sortable } = useSort(incidentSorts, 'desc');
   const incidents = useUnsentFirst(usePages('listIncidents', { ...filters, ...order, site_id: chosen?.id }));
   const counts = useRead('countIncidents', { site_id: chosen?.id }).data;
@@ -86,8 +88,8 @@ function AllIncidents() {
           },
           chosen
             ? { label: t('location'), cell: words.place }
-            : { label: common('site'), cell: ({ site_id }) => nameOf(site_id) },
-          { label: t('reporter'), cell: (incident) => incident.reporter_name },
+            : { label: common('site'), sortKey: 'site', cell: ({ site_id }) => nameOf(site_id) },
+          { label: t('reporter'), sortKey: 'reporter', cell: (incident) => incident.reporter_name },
           {
             label: t('when'),
             sortKey: 'time',
@@ -95,10 +97,7 @@ function AllIncidents() {
             flex: 1.2,
           },
         ]}
-        filtered={Object.values(filters).some(Boolean)}
-        onClearFilters={() =>
-          setFilters(Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])))
-        }
+        {...clearable}
       />
     </Screen>
   );

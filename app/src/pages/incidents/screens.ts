@@ -3,13 +3,13 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import { textsOf } from '../../i18n/i18n';
 import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import type { SortParams } from '../../routes/useSort';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    Incidents: SortParams & {
+    Incidents: {
       q?: string;
       open?: 'true';
+      not_fixed?: 'true';
       status?: IncidentStatus;
       category?: IncidentCategory;
       severity?: Severity;

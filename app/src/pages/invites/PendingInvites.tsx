@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { QueryState } from '../../components/states/QueryState';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/useTexts';
+import { useSearch } from '../../routes/useFilters';
 import { usePages } from '../../services/useRead';
 import { useSiteNames } from '../users/useSiteNames';
 import { InviteSheet } from './InviteSheet';
@@ -19,14 +20,15 @@ export function PendingInvites() {
   const t = useTexts('invites');
   const common = useTexts('common');
   const sitesOf = useSiteNames();
-  const [q, setQ] = useState<string>();
+  const search = useSearch(t('search'));
+  const q = search.value;
   const [opened, setOpened] = useState<Invite>();
   const invites = usePages('listInvites', { q });
   const isSearchable = q !== undefined || (invites.data?.length ?? 0) >= SEARCH_FROM_COUNT;
 
   return (
     <Section title={t('pending')}>
-      {isSearchable && <SearchBox placeholder={t('search')} value={q} onChange={setQ} />}
+      {isSearchable && <SearchBox {...search} />}
       <QueryState query={invites}>
         {(items) =>
           items.length === 0 ? (

@@ -3,7 +3,7 @@ import type { Screens } from '../../routes/screen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    Invites: undefined;
+    Invites: { q?: string };
   }
 }
 

@@ -1,11 +1,10 @@
-import type { PartSort } from '@keyround/core/parts/contract';
 import { textsOf } from '../../i18n/i18n';
 import { later, laterIcon } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    Parts: { q?: string; low_stock?: 'true'; archived?: 'true'; sort?: PartSort; direction?: 'asc' | 'desc' };
+    Parts: { q?: string; low_stock?: 'true'; archived?: 'true' };
     NewPart: undefined;
     Part: { id: string };
     PartEditor: { id: string };

@@ -1,5 +1,5 @@
 import { can } from '@keyround/core/access/permissions';
-import { runStatuses, type RunStatus } from '@keyround/core/patrols/contract';
+import { runSorts, runStatuses, type RunStatus } from '@keyround/core/patrols/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import { PagedList } from '../../components/list/PagedList';
@@ -28,7 +28,7 @@ export function PatrolsScreen() {
   const words = useRunWords();
   const sites = useSites();
   const { role } = useMember();
-  const [{ view: chosenView, sort, direction, ...filters }, setFilters] = useParams<'Patrols'>();
+  const [{ view: chosenView, ...filters }, setFilters] = useParams<'Patrols'>();
   const filtered = Object.values(filters).some(Boolean);
   const view = chosenView ?? (filtered ? 'history' : 'today');
   const today = wallClock(useNow(MINUTE_MS), sites.zoneOf(sites.chosen?.id)).date;
@@ -40,8 +40,10 @@ export function PatrolsScreen() {
     view
   ];
   const status = (filters.status?.split(',') as RunStatus[] | undefined) ?? statusesInView;
-  const { order, sortable } = useSort(['time'], view === 'history' ? 'desc' : 'asc');
-  const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, order: order.direction });
+  const { order, sortable } = useSort(runSorts, view === 'history' ? 'desc' : 'asc');
+  const runs = usePages('listRuns', { ...scope, guard_id, suspect, extra, status, ...order });
+  const isByTime = order.sort === 'time';
+  const when = isByTime ? words.time : words.when;
   const routes = useRead('listRoutes', runs.data?.length === 0 ? { site_id: scope.site_id, limit: 1 } : null);
   const createLabel = routes.data?.items.length === 0 ? routeTexts('empty.action') : t('empty.action');
   // A missed run has no guard, so no guard has a figure of their own.
@@ -55,11 +57,11 @@ export function PatrolsScreen() {
       <PagedList
         query={runs}
         header={<RunFilters view={view} />}
-        groupOf={words.day}
+        groupOf={isByTime ? words.day : undefined}
         row={(run) => ({
           ...words.sign(run),
           meta: [
-            words.time(run),
+            when(run),
             ...words.remarks(run),
             run.guard_name,
             words.progress(run),
@@ -68,10 +70,10 @@ export function PatrolsScreen() {
         })}
         {...sortable}
         columns={[
-          { label: routeTexts('route'), cell: (run) => run.route_name },
-          { label: common('time'), sortKey: 'time', cell: words.time, flex: 0.6 },
-          { label: common('site'), cell: (run) => sites.nameOf(run.site_id) },
-          { label: t('guard'), cell: (run) => run.guard_name },
+          { label: routeTexts('route'), sortKey: 'route', cell: (run) => run.route_name },
+          { label: common('time'), sortKey: 'time', cell: when },
+          { label: common('site'), sortKey: 'site', cell: (run) => sites.nameOf(run.site_id) },
+          { label: t('guard'), sortKey: 'guard', cell: (run) => run.guard_name },
           { label: t('scanned'), cell: words.progress, flex: 0.7 },
           {
             label: common('note'),

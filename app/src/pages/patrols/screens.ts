@@ -2,12 +2,11 @@ import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import { textsOf } from '../../i18n/i18n';
 import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import type { SortParams } from '../../routes/useSort';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
     /** With no parameter, today's runs. `status` may hold several, separated by commas. */
-    Patrols: SortParams & {
+    Patrols: {
       view?: 'today' | 'history' | 'coming';
       from?: string;
       to?: string;

@@ -1,4 +1,3 @@
-import type { PlanSort } from '@keyround/core/pmPlans/contract';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import { textsOf } from '../../i18n/i18n';
 import { later } from '../../routes/later';
@@ -6,7 +5,7 @@ import type { Screens } from '../../routes/screen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    PmPlans: { q?: string; week?: string; active?: 'false'; sort?: PlanSort; direction?: 'asc' | 'desc' };
+    PmPlans: { q?: string; week?: string; active?: 'false' };
     NewPmPlan: undefined;
     PmPlan: { id: string };
     CopyPmPlan: { id: string };

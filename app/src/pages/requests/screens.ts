@@ -3,13 +3,12 @@ import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import { textsOf } from '../../i18n/i18n';
 import { later } from '../../routes/later';
 import type { Screens } from '../../routes/screen';
-import type { SortParams } from '../../routes/useSort';
 import { ScannedCodeScreen } from './visitors/ScannedCodeScreen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
     /** With no status, a manager gets those that wait for triage. */
-    Requests: SortParams & {
+    Requests: {
       q?: string;
       status?: RequestStatus | 'all';
       category?: string;

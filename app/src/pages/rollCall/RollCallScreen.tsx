@@ -1,3 +1,4 @@
+import { roles } from '@keyround/core/access/roles';
 import type { PersonOnSite } from '@keyround/core/rollCall/records';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import { Chip } from '../../components/Chip';
@@ -7,8 +8,11 @@ import { Screen } from '../../components/screen/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useTexts } from '../../i18n/useTexts';
 import { useParams } from '../../routes/navigate';
+import { useSearch } from '../../routes/useFilters';
+import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
+import { sortedBy } from '../../utils/sortedBy';
 import { SiteChip } from '../sites/SiteChip';
 import { CallButton } from './CallButton';
 import { EvacuateButton } from './EvacuateButton';
@@ -16,11 +20,21 @@ import { PastEvacuations } from './PastEvacuations';
 import { namedLike } from './people';
 import { useRollWords } from './useRollWords';
 
+const ranks = {
+  name: (person: PersonOnSite) => person.name,
+  role: (person: PersonOnSite) => roles.indexOf(person.role),
+  last_seen: ({ last_seen }: PersonOnSite) => (last_seen ? Date.parse(last_seen.at) : 0),
+  since: (person: PersonOnSite) => Date.parse(person.since),
+  status: ({ overdue, claimed }: PersonOnSite) => [overdue, claimed, true].indexOf(true),
+};
+
 export function RollCallScreen() {
   const t = useTexts('rollCall');
   const common = useTexts('common');
   const { current: site, loaded } = useSites();
   const [{ view, q }, setParams] = useParams<'RollCall'>();
+  const search = useSearch(t('search'));
+  const { order, sortable } = useSort(Object.keys(ranks) as [keyof typeof ranks]);
   const words = useRollWords(site?.id);
   const onSite = useRead('listOnSite', site ? { id: site.id } : null);
   const people = onSite.data?.items;
@@ -34,11 +48,6 @@ export function RollCallScreen() {
   }
 
   const roleOf = ({ role }: PersonOnSite) => common(`role.${role}`);
-  const search = {
-    placeholder: t('search'),
-    value: q,
-    onChange: (text: string) => setParams({ q: text || undefined }),
-  };
   const filters = (
     <FilterBar search={view ? undefined : search}>
       <SiteChip required />
@@ -67,7 +76,10 @@ export function RollCallScreen() {
         <PastEvacuations siteId={site?.id} header={filters} />
       ) : (
         <PagedList
-          query={{ ...onSite, data: people && namedLike(people, q) }}
+          query={{
+            ...onSite,
+            data: people && sortedBy(namedLike(people, q), ranks[order.sort], order.direction),
+          }}
           header={filters}
           keyOf={(person) => person.user_id}
           row={(person) => ({
@@ -77,11 +89,12 @@ export function RollCallScreen() {
             pill: words.doubt(person),
             trailing: <CallButton name={person.name} phone={person.phone} />,
           })}
+          {...sortable}
           columns={[
-            { label: common('name'), cell: (person) => person.name },
-            { label: common('role'), cell: roleOf },
-            { label: t('lastSeen'), cell: words.lastSeen, flex: 3.5 },
-            { label: t('checkedIn'), cell: (person) => words.when(person.since) },
+            { label: common('name'), sortKey: 'name', cell: (person) => person.name },
+            { label: common('role'), sortKey: 'role', cell: roleOf },
+            { label: t('lastSeen'), sortKey: 'last_seen', cell: words.lastSeen, flex: 3.5 },
+            { label: t('checkedIn'), sortKey: 'since', cell: (person) => words.when(person.since) },
             { label: common('phone'), cell: (person) => person.phone, flex: 1.4 },
           ]}
           filtered={Boolean(q)}

@@ -9,8 +9,10 @@ import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NotLoaded } from '../../components/states/QueryState';
 import { useTexts } from '../../i18n/useTexts';
-import { go, useParams } from '../../routes/navigate';
-import { useChooseSite, useSites } from '../../services/sites';
+import { go } from '../../routes/navigate';
+import { useSearch } from '../../routes/useFilters';
+import { ALL_SITES } from '../../routes/useSiteChoice';
+import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { nameOf } from '../../services/users';
 import { useAssetLooks } from '../assets/assetLooks';
@@ -24,17 +26,12 @@ const whileTyping = { placeholderData: keepPreviousData };
 export function SearchScreen() {
   const t = useTexts('search');
   const common = useTexts('common');
-  const [{ q }, setParams] = useParams<'Search'>();
+  const search = useSearch(t('placeholder'));
   return (
     <Screen title={common('search')} subtitle={common('allSites')}>
-      <SearchBox
-        autoFocus
-        placeholder={t('placeholder')}
-        value={q}
-        onChange={(text) => setParams({ q: text || undefined })}
-      />
-      {q ? (
-        <Findings q={q} />
+      <SearchBox autoFocus {...search} />
+      {search.value ? (
+        <Findings q={search.value} />
       ) : (
         <EmptyState icon={SearchNormal1} title={t('prompt.title')} message={t('prompt.message')} />
       )}
@@ -102,12 +99,8 @@ type FoundProps<Item> = ListDeclaration<Item> & {
 function Found<Item>({ list, q, page, ...declaration }: FoundProps<Item>) {
   const t = useTexts(textsOfList[list]);
   const common = useTexts('common');
-  const chooseSite = useChooseSite();
   if (!page?.items.length) return null;
-  function seeAll() {
-    chooseSite(undefined);
-    go(list, { q });
-  }
+  const seeAll = () => go(list, { q, site: ALL_SITES });
   return (
     <Section
       title={t('title')}

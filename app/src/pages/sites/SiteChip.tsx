@@ -1,6 +1,7 @@
 import { ChoiceChip } from '../../components/list/ChoiceChip';
 import { useTexts } from '../../i18n/useTexts';
-import { useChooseSite, useSites } from '../../services/sites';
+import { useChooseSite, useSiteNamedInUrl } from '../../routes/useSiteChoice';
+import { useSites } from '../../services/sites';
 
 type Props = { required?: boolean };
 
@@ -9,6 +10,7 @@ export function SiteChip({ required }: Props) {
   const t = useTexts('common');
   const onChange = useChooseSite();
   const { active, chosen, current } = useSites();
+  useSiteNamedInUrl(active.length > 1);
   if (active.length < 2) return null;
   const shared = {
     label: t('site'),

@@ -10,7 +10,8 @@ import { Screen } from '../../components/screen/Screen';
 import { confirm } from '../../feedback/confirm';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { go, useParams } from '../../routes/navigate';
+import { go } from '../../routes/navigate';
+import { useSearch } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { useDownload } from '../../services/useDownload';
@@ -29,12 +30,12 @@ export function TimesheetsScreen() {
   const { api } = useSession();
   const download = useDownload();
   const isWide = useIsWide();
-  const [{ q }, setParams] = useParams<'Timesheets'>();
+  const search = useSearch(t('search'));
   const period = usePayPeriod();
   const { chosen } = useSites();
   const filters = { ...period.range, site_id: chosen?.id };
   const { order, sortable } = useSort(timesheetSorts);
-  const sheets = usePages('listTimesheets', { ...filters, ...order, q });
+  const sheets = usePages('listTimesheets', { ...filters, ...order, q: search.value });
   const time = (minutes: number) => format.duration(minutes * MINUTE_MS);
 
   const payroll = useAction(async () => {
@@ -80,14 +81,7 @@ export function TimesheetsScreen() {
         query={sheets}
         keyOf={(sheet) => sheet.user_id}
         header={
-          <PeriodBar
-            {...period}
-            search={{
-              placeholder: t('search'),
-              value: q,
-              onChange: (text) => setParams({ q: text || undefined }),
-            }}
-          >
+          <PeriodBar {...period} search={search}>
             <SiteChip />
             <PayPeriodChips {...period} />
           </PeriodBar>
@@ -105,6 +99,7 @@ export function TimesheetsScreen() {
           pill: sheet.to_settle > 0 && { label: t('toSettle', { total: sheet.to_settle }), tone: 'danger' },
         })}
         {...sortable}
+        statusSortKey="to_settle"
         columns={[
           { label: common('name'), sortKey: 'name', flex: 1.7, cell: (sheet) => sheet.name },
           {
@@ -161,8 +156,8 @@ export function TimesheetsScreen() {
           },
         ]}
         onOpen={({ user_id }) => go('Timesheet', { user_id, ...filters })}
-        filtered={Boolean(q)}
-        onClearFilters={() => setParams({ q: undefined })}
+        filtered={Boolean(search.value)}
+        onClearFilters={() => search.onChange('')}
         empty={{
           icon: Timer1,
           title: t('empty.title'),

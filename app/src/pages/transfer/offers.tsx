@@ -10,10 +10,11 @@ import { TransferSheet } from './TransferSheet';
 
 // How a list offers its import and export, to those who may.
 
-export function useImportAction(kind: ListKind) {
+export function useImportAction(kind: ListKind | undefined) {
   const label = useTexts('transfer')('fromSpreadsheet');
   return (
-    useCan('organization.manage') && { label, icon: DocumentUpload, onPress: () => go('Import', { kind }) }
+    useCan('organization.manage') &&
+    kind !== undefined && { label, icon: DocumentUpload, onPress: () => go('Import', { kind }) }
   );
 }
 

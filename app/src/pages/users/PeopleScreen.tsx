@@ -14,6 +14,7 @@ import { Screen } from '../../components/screen/Screen';
 import { optionsOf } from '../../components/sheet/options';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useToggle, useClearable, useSearch } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
@@ -31,11 +32,13 @@ export function PeopleScreen() {
   const { chosen, active: sites } = useSites();
   const sitesOf = useSiteNames();
   const [{ q, role, deactivated }, setFilters] = useParams<'People'>();
+  const clearable = useClearable();
+  const search = useSearch(t(isManager(me.role) ? 'search.all' : 'search.names'));
   // With one site there is no switcher, and someone who is at no site must still be found.
   const site_id = sites.length > 1 ? chosen?.id : undefined;
   const { order, sortable } = useSort(userSorts);
   const people = usePages('listUsers', { q, role, site_id, active: !deactivated, ...order });
-  const filtered = Boolean(q ?? role ?? deactivated);
+  const onlyDeactivated = useToggle('deactivated');
   const importAction = useImportAction('users');
   const invite = { label: t('invite'), onPress: () => go('Invites') };
 
@@ -50,13 +53,7 @@ export function PeopleScreen() {
         query={people}
         header={
           <>
-            <FilterBar
-              search={{
-                placeholder: t(isManager(me.role) ? 'search.all' : 'search.names'),
-                value: q,
-                onChange: (text) => setFilters({ q: text || undefined }),
-              }}
-            >
+            <FilterBar search={search}>
               <SiteChip />
               <ChoiceChip
                 label={common('role')}
@@ -66,16 +63,10 @@ export function PeopleScreen() {
                 value={role}
                 onChange={(next) => setFilters({ role: next })}
               />
-              {isManager(me.role) && (
-                <Chip
-                  label={t('deactivated.filter')}
-                  selected={Boolean(deactivated)}
-                  onPress={() => setFilters({ deactivated: deactivated ? undefined : 'true' })}
-                />
-              )}
+              {isManager(me.role) && <Chip label={t('deactivated.filter')} {...onlyDeactivated} />}
               <TransferChip kind="users" />
             </FilterBar>
-            {mayManage && !filtered && people.data?.length === 1 && (
+            {mayManage && !clearable.filtered && people.data?.length === 1 && (
               <>
                 <Banner
                   tone="accent"
@@ -105,8 +96,7 @@ export function PeopleScreen() {
           { label: common('phone'), cell: (person) => person.phone, flex: 1.2 },
         ]}
         onOpen={({ id }) => go('Person', { id })}
-        filtered={filtered}
-        onClearFilters={() => setFilters({ q: undefined, role: undefined, deactivated: undefined })}
+        {...clearable}
         empty={{ icon: Profile2User, title: t('empty'), action: mayManage && invite }}
       />
     </Screen>

@@ -1,4 +1,3 @@
-import type { OrderSort } from '@keyround/core/workOrders/contract';
 import type { OrderSummary } from '@keyround/core/workOrders/records';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import { textsOf } from '../../i18n/i18n';
@@ -14,8 +13,6 @@ declare module '../../routes/screen' {
         Record<'all' | 'open' | 'overdue' | 'unassigned', 'true'> & {
           compliance: 'counted' | 'on_time' | 'missed';
           dated: 'created' | 'completed' | 'planned';
-          sort: OrderSort;
-          direction: 'asc' | 'desc';
         }
     >;
     NewWorkOrder: Partial<

@@ -16,9 +16,19 @@ export function useOrderColumns({ withAssignee }: { withAssignee: boolean }) {
   const columns: (Column<OrderSummary, OrderSort> | false)[] = [
     { label: t('field.title'), cell: (order) => order.title, flex: 2.6, sortKey: 'title' },
     { label: t('number'), cell: (order) => order.number || '', flex: 0.6, sortKey: 'number' },
-    { label: t('asset'), cell: (order) => order.asset_code, flex: 0.9 },
-    !sites.chosen && { label: common('site'), cell: (order) => sites.nameOf(order.site_id), flex: 1.2 },
-    withAssignee && { label: t('assignee'), cell: (order) => order.assignee_name, flex: 1.2 },
+    { label: t('asset'), sortKey: 'asset', cell: (order) => order.asset_code, flex: 0.9 },
+    !sites.chosen && {
+      label: common('site'),
+      sortKey: 'site',
+      cell: (order) => sites.nameOf(order.site_id),
+      flex: 1.2,
+    },
+    withAssignee && {
+      label: t('assignee'),
+      sortKey: 'assignee',
+      cell: (order) => order.assignee_name,
+      flex: 1.2,
+    },
     {
       label: t('priority'),
       cell: ({ priority }) => (

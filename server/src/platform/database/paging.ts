@@ -5,10 +5,17 @@ import { z } from 'zod';
 import { isBadData } from './failures';
 import { lookUp } from './lookUp';
 
+type Direction = 'asc' | 'desc';
+/** A row's sort keys. */
+type Position = z.output<typeof position>;
+export type Stretch = { direction: Direction; size: number; after?: Position };
+
 interface Order<DB, Table extends keyof DB> {
   /** None may be null, and together they are unique. An index on them makes every page equally quick. */
   by: (StringReference<DB, Table> | Expression<unknown>)[];
-  direction?: 'asc' | 'desc';
+  direction?: Direction;
+  /** For an order that no one index gives: narrows the list to a few rows, among which the page is sure to be. */
+  shortlist?: <Row>(query: SelectQueryBuilder<DB, Table, Row>, wanted: Stretch) => Expression<boolean>;
 }
 
 /** A sort key for typed text, where "Lift 2" comes before "lift 10". It is cut short so that it fits a cursor. */
@@ -26,23 +33,33 @@ function readCursor(cursor: string, keyCount: number) {
   }
 }
 
+export const comesAfter = (keys: Expression<unknown>[], after: Position | undefined, direction: Direction) =>
+  after
+    ? sql<boolean>`(${sql.join(keys)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(after)})`
+    : sql<boolean>`true`;
+
+export function rowsAfter<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  keys: Expression<unknown>[],
+  { direction, size, after }: Stretch,
+) {
+  let rows = after ? query.where(comesAfter(keys, after, direction)) : query;
+  for (const key of keys) rows = rows.orderBy(key, direction);
+  return rows.limit(sql.lit(size));
+}
+
 /** One page of a list. The cursor is the last row's sort key, so rows added meanwhile shift nothing. */
 export async function readPage<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { limit, cursor }: { limit: number; cursor?: string },
-  { by, direction = 'asc' }: Order<DB, Table>,
+  { by, direction = 'asc', shortlist }: Order<DB, Table>,
 ): Promise<Page<Row>> {
   const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
-  let page = query
-    .select(sql<string>`json_build_array(${sql.join(keys)})::text`.as('sort_key'))
-    .limit(sql.lit(limit + 1));
-  for (const key of keys) page = page.orderBy(key, direction);
-  if (cursor) {
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    page = page.where(
-      sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(readCursor(cursor, keys.length))})`,
-    );
-  }
+  const wanted = { direction, size: limit + 1, after: cursor ? readCursor(cursor, keys.length) : undefined };
+  const listed = shortlist ? query.where(shortlist(query, wanted)) : query;
+  const page = rowsAfter(listed, keys, wanted).select(
+    sql<string>`json_build_array(${sql.join(keys)})::text`.as('sort_key'),
+  );
   const rows = (await page.execute().catch((error: unknown) => {
     throw cursor && isBadData(error) ? new Problem('bad_cursor') : error;
   })) as (Row & { sort_key: string })[];

@@ -60,7 +60,12 @@ export function OwnSosCover({ sos, control }: Props) {
 
   return (
     <Cover label={title} onClose={control.hide}>
-      <ScreenChromeContext value={{ onBack: control.hide, trailing: <SosButton onSend={control.send} onInterrupted={control.interrupted.carryOn} /> }}>
+      <ScreenChromeContext
+        value={{
+          onBack: control.hide,
+          trailing: <SosButton onSend={control.send} onInterrupted={control.interrupted.carryOn} />,
+        }}
+      >
         <Screen
           title={t('own.title')}
           subtitle={[common('ago', { span: format.stopwatch(elapsedMs) }), nameOf(sos.siteId)]}

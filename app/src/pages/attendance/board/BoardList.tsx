@@ -64,6 +64,7 @@ export function BoardList({ filters, ...list }: Props) {
               : { label: t(`state.${row.state}`), tone: stateTones[row.state] },
         })}
         {...sortable}
+        statusSortKey="state"
         columns={[
           { label: common('name'), sortKey: 'name', cell: (row) => row.name },
           {
@@ -72,9 +73,9 @@ export function BoardList({ filters, ...list }: Props) {
             cell: (row) => joinMeta([row.shift_name, shiftOf(row)]),
             flex: 2.5,
           },
-          { label: common('site'), cell: (row) => nameOf(row.site_id), flex: 1.5 },
+          { label: common('site'), sortKey: 'site', cell: (row) => nameOf(row.site_id), flex: 1.5 },
           { label: t('record.in'), sortKey: 'arrival', cell: (row) => timeOf(row, row.arrived_at) },
-          { label: t('record.out'), cell: (row) => timeOf(row, row.left_at) },
+          { label: t('record.out'), sortKey: 'departure', cell: (row) => timeOf(row, row.left_at) },
         ]}
         onOpen={(row) => (row.stay_id ? go('Stay', { id: row.stay_id }) : setAwaited(row))}
         filtered={Boolean(filters.q ?? filters.state)}

@@ -11,6 +11,7 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Screen } from '../../../components/screen/Screen';
 import { useTexts } from '../../../i18n/useTexts';
 import { go, goTo, useParams } from '../../../routes/navigate';
+import { useSearch } from '../../../routes/useFilters';
 import { useOpenStay } from '../../../services/attendance';
 import { useSites } from '../../../services/sites';
 import { useRead } from '../../../services/useRead';
@@ -29,6 +30,7 @@ export function BoardScreen() {
   const common = useTexts('common');
   const { cache } = useSession();
   const [{ view, state, q, from, to }, setParams] = useParams<'Attendance'>();
+  const search = useSearch(t('board.search'));
   const site_id = useSites().chosen?.id;
   const isCheckedIn = useOpenStay() !== undefined;
   const today = useSiteToday();
@@ -48,13 +50,7 @@ export function BoardScreen() {
   const show = (next?: BoardView) =>
     setParams({ view: next, state: undefined, from: undefined, to: undefined });
   const filters = (
-    <FilterBar
-      search={{
-        placeholder: t('board.search'),
-        value: q,
-        onChange: (text) => setParams({ q: text || undefined }),
-      }}
-    >
+    <FilterBar search={search}>
       <SiteChip />
       <Chip label={common('today')} selected={!view && !period} onPress={() => show()} />
       {views.map((each) => (

@@ -3,6 +3,7 @@ import { ChoiceChip } from '../../../components/list/ChoiceChip';
 import { FilterBar } from '../../../components/list/FilterBar';
 import { useTexts } from '../../../i18n/useTexts';
 import { useParams } from '../../../routes/navigate';
+import { useSearch } from '../../../routes/useFilters';
 import { useRead } from '../../../services/useRead';
 import { SiteChip } from '../../sites/SiteChip';
 import { useRequestWords } from '../useRequestWords';
@@ -13,12 +14,11 @@ const views = ['submitted', 'accepted', 'resolved', 'rejected', 'all'] as const;
 export function TriageFilters({ counts }: { counts?: Partial<Record<(typeof views)[number], number>> }) {
   const t = useTexts('requests');
   const words = useRequestWords();
-  const [{ q, status = 'submitted', category, from, to }, set] = useParams<'Requests'>();
+  const [{ status = 'submitted', category, from, to }, set] = useParams<'Requests'>();
+  const search = useSearch(t('search'));
   const categories = useRead('getRequestCategories', {}).data?.names ?? [];
   return (
-    <FilterBar
-      search={{ placeholder: t('search'), value: q, onChange: (text) => set({ q: text || undefined }) }}
-    >
+    <FilterBar search={search}>
       {views.map((view) => (
         <Chip
           key={view}

@@ -1,3 +1,4 @@
+import { requestSorts } from '@keyround/core/requests/contract';
 import type { ListedRequest } from '@keyround/core/requests/records';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
@@ -25,7 +26,7 @@ import { useRequestWords } from '../useRequestWords';
 import { ConvertSheet } from './ConvertSheet';
 import { TriageFilters } from './TriageFilters';
 
-const byAge = { asc: 'newest', desc: 'oldest' } as const;
+type SortKey = (typeof requestSorts)[number];
 
 export function TriageScreen() {
   const t = useTexts('requests');
@@ -38,12 +39,12 @@ export function TriageScreen() {
   const [{ status = 'submitted', ...filters }, setFilters] = useParams<'Requests'>();
   const isQueue = status === 'submitted';
   const counts = useRead('countRequests', { site_id: chosen?.id }).data;
-  const { order, sortable } = useSort([isQueue ? 'triage' : 'age', 'age']);
+  const { order, sortable } = useSort<SortKey>([isQueue ? 'triage' : 'newest', ...requestSorts]);
   const requests = usePages('listRequests', {
     ...filters,
     site_id: chosen?.id,
     status: status === 'all' ? undefined : status,
-    sort: order.sort === 'triage' ? 'triage' : byAge[order.direction],
+    ...order,
   });
   const anyEver = useRead(
     'listRequests',
@@ -54,13 +55,17 @@ export function TriageScreen() {
   const enter = { label: t('enter'), onPress: () => go('NewRequest') };
   const place = (request: ListedRequest) => joinMeta([request.location, !chosen && nameOf(request.site_id)]);
   const age = (request: ListedRequest) => format.ago(request.created_at, now);
-  const lastColumn: Column<ListedRequest, never> = isQueue
+  const lastColumn: Column<ListedRequest, SortKey> = isQueue
     ? {
         label: t('similar'),
         cell: ({ similar }) => joinMeta(similar.map((other) => other.description)),
         flex: 1.8,
       }
-    : { label: t('rating'), cell: ({ rating }) => rating !== null && <Stars rating={rating} size={16} /> };
+    : {
+        label: t('rating'),
+        sortKey: 'rating',
+        cell: ({ rating }) => rating !== null && <Stars rating={rating} size={16} />,
+      };
 
   function row(request: ListedRequest) {
     const { similar, rating, urgent } = request;
@@ -114,15 +119,16 @@ export function TriageScreen() {
         header={<TriageFilters counts={counts} />}
         row={row}
         {...sortable}
+        statusSortKey={isQueue ? 'triage' : 'status'}
         columns={[
           { label: t('request'), cell: (request) => words.row(request).title, flex: 2.6 },
-          { label: t('place'), cell: place, flex: 1.4 },
+          { label: t('place'), sortKey: 'place', cell: place, flex: 1.4 },
           {
             label: t('from'),
             cell: (request) => request.contact_name || t(`channel.${request.channel}`),
             flex: 1.2,
           },
-          { label: t('age'), sortKey: 'age', cell: age, flex: 0.9 },
+          { label: t('age'), sortKey: 'newest', cell: age, flex: 0.9 },
           lastColumn,
         ]}
         onOpen={({ id }) => go('Request', { id })}

@@ -1,4 +1,5 @@
 import { MAX_PAGE_ITEMS } from '@keyround/core/api/inputs';
+import { orderSorts } from '@keyround/core/workOrders/contract';
 import type { OrderSummary } from '@keyround/core/workOrders/records';
 import { isClosed } from '@keyround/core/workOrders/transitions';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
@@ -12,6 +13,8 @@ import { Screen } from '../../../components/screen/Screen';
 import { Row } from '../../../components/Stack';
 import { useTexts } from '../../../i18n/useTexts';
 import { go, useParams } from '../../../routes/navigate';
+import { useClearable } from '../../../routes/useFilters';
+import { useSort } from '../../../routes/useSort';
 import { useSites } from '../../../services/sites';
 import { usePages, useRead } from '../../../services/useRead';
 import { AssignSheet } from '../AssignSheet';
@@ -26,14 +29,16 @@ export function ManagedOrders() {
   const words = useOrderWords();
   const columns = useOrderColumns({ withAssignee: true });
   const site_id = useSites().chosen?.id;
-  const [{ sort, direction = 'desc', ...filters }, setFilters] = useParams<'WorkOrders'>();
+  const [filters] = useParams<'WorkOrders'>();
+  const { onClearFilters } = useClearable();
+  const { asked, sortable } = useSort(orderSorts, 'desc');
   const { all, open, ...narrowing } = filters;
   const filtered = Object.values(narrowing).some(Boolean);
   const orders = usePages('listWorkOrders', {
     ...narrowing,
     site_id,
-    sort,
-    direction,
+    sort: asked,
+    direction: sortable.sort.direction,
     open: viewOf(filters) === 'open' || undefined,
   });
   const counts = useRead('countWorkOrders', { site_id }).data;
@@ -103,13 +108,11 @@ export function ManagedOrders() {
           ),
         })}
         columns={columns}
-        sort={sort && { key: sort, direction }}
-        onSort={(next) => setFilters({ sort: next.key, direction: next.direction })}
+        {...sortable}
+        sort={asked && sortable.sort}
         onOpen={chosen ? toggle : ({ id }) => go('WorkOrder', { id })}
         filtered={filtered}
-        onClearFilters={() =>
-          setFilters(Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])))
-        }
+        onClearFilters={onClearFilters}
         empty={{
           icon: ClipboardText,
           title: t(hasHistory ? 'caughtUp.title' : 'empty.title'),

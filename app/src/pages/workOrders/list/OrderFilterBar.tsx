@@ -13,6 +13,7 @@ import { Row } from '../../../components/Stack';
 import { useTexts } from '../../../i18n/useTexts';
 import { useParams } from '../../../routes/navigate';
 import type { ScreenParams } from '../../../routes/screen';
+import { useSearch } from '../../../routes/useFilters';
 import { useIsWide } from '../../../theme/useIsWide';
 import { joinMeta } from '../../../utils/joinMeta';
 import { SiteChip } from '../../sites/SiteChip';
@@ -44,18 +45,13 @@ export function OrderFilterBar({ counts, action }: Props) {
   const common = useTexts('common');
   const isWide = useIsWide();
   const [filters, setFilters] = useParams<'WorkOrders'>();
+  const search = useSearch(t('search'));
   const { compliance, source_id, from, to } = filters;
   const fromLink = joinMeta([compliance && t(`compliance.${compliance}`), source_id && t('ofOnePlan')]);
 
   return (
     <>
-      <FilterBar
-        search={{
-          placeholder: t('search'),
-          value: filters.q,
-          onChange: (text) => setFilters({ q: text || undefined }),
-        }}
-      >
+      <FilterBar search={search}>
         {fromLink ? (
           <Chip
             label={fromLink}

@@ -1,5 +1,6 @@
 import { searchText } from '@keyround/core/values/searchText';
 import { daysBetween } from '@keyround/core/values/time';
+import { orderSorts } from '@keyround/core/workOrders/contract';
 import type { OrderSummary, WorkOrder } from '@keyround/core/workOrders/records';
 import { isOverdue } from '@keyround/core/workOrders/transitions';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
@@ -11,9 +12,12 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Screen } from '../../../components/screen/Screen';
 import { useTexts } from '../../../i18n/useTexts';
 import { go, useParams } from '../../../routes/navigate';
+import { useClearable, useSearch } from '../../../routes/useFilters';
+import { useSort } from '../../../routes/useSort';
 import { usePages } from '../../../services/useRead';
-import { orderComparers, useMyOpenOrders } from '../../../services/workOrders';
+import { orderRanks, useMyOpenOrders } from '../../../services/workOrders';
 import { joinMeta } from '../../../utils/joinMeta';
+import { sortedBy } from '../../../utils/sortedBy';
 import { wallClock } from '../../../utils/wallClock';
 import { PriorityChip } from '../fields';
 import { useOrderColumns } from '../useOrderColumns';
@@ -35,10 +39,11 @@ export function OwnOrders() {
   const t = useTexts('workOrders');
   const words = useOrderWords();
   const columns = useOrderColumns({ withAssignee: false });
-  const [{ q, priority, overdue, all, sort: askedSort, direction = 'desc' }, setFilters] =
-    useParams<'WorkOrders'>();
-  // It comes from a URL, where anything may have been typed.
-  const sort = askedSort && askedSort in orderComparers ? askedSort : undefined;
+  const [{ q, priority, overdue, all }, setFilters] = useParams<'WorkOrders'>();
+  const clearable = useClearable();
+  const search = useSearch(t('search'));
+  const { asked: sort, sortable } = useSort(orderSorts, 'desc');
+  const { direction } = sortable.sort;
   const open = useMyOpenOrders();
   const closed = usePages('listWorkOrders', all ? { q, priority, sort, direction, open: false } : null);
 
@@ -52,11 +57,11 @@ export function OwnOrders() {
   );
   const horizonById = new Map(matches?.map((order) => [order.id, horizonOf(order, words.now)] as const));
   const horizon = ({ id }: OrderSummary) => horizonById.get(id) ?? 'undated';
-  const listed: OrderSummary[] | undefined = matches?.sort((a, b) =>
-    sort
-      ? orderComparers[sort](a, b) * (direction === 'asc' ? 1 : -1)
-      : horizons.indexOf(horizon(a)) - horizons.indexOf(horizon(b)),
-  );
+  const listed: OrderSummary[] | undefined =
+    matches &&
+    (sort
+      ? sortedBy(matches, orderRanks[sort], direction)
+      : sortedBy(matches, (order) => horizons.indexOf(horizon(order))));
   const create = { label: t('logWork'), onPress: () => go('NewWorkOrder') };
 
   return (
@@ -74,13 +79,7 @@ export function OwnOrders() {
       <PagedList
         query={all ? closed : { ...open, data: listed }}
         header={
-          <FilterBar
-            search={{
-              placeholder: t('search'),
-              value: q,
-              onChange: (text) => setFilters({ q: text || undefined }),
-            }}
-          >
+          <FilterBar search={search}>
             <Chip
               label={t('view.mine')}
               count={open.data?.length}
@@ -104,11 +103,10 @@ export function OwnOrders() {
         row={(order) => words.row(order)}
         columns={columns}
         groupOf={(all ?? sort) ? undefined : (order) => t(`horizon.${horizon(order)}`)}
-        sort={sort && { key: sort, direction }}
-        onSort={(chosen) => setFilters({ sort: chosen.key, direction: chosen.direction })}
+        {...sortable}
+        sort={sort && sortable.sort}
         onOpen={({ id }) => go('WorkOrder', { id })}
-        filtered={Boolean(q ?? priority ?? overdue ?? all)}
-        onClearFilters={() => setFilters({ ...noView, q: undefined, priority: undefined })}
+        {...clearable}
         empty={{
           icon: ClipboardTick,
           tone: 'good',
