@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
@@ -18,18 +19,14 @@ export async function fromSnapshot<C extends Context>(
 ) {
   const spool = await openSpool();
   return new Promise<Download>((resolve, reject) => {
-    async function write(db: C['db']) {
+    async function write(db: Context['db']) {
+      await sql`set transaction isolation level repeatable read, read only`.execute(db);
       const { content, headers } = await make({ ...ctx, db });
-      const rows = content as Readable;
-      // If the reader leaves, a query may still be under way on this connection.
-      const stopped = new Promise((done) => rows.once('close', done));
       resolve(new Download(spool, headers));
-      await pipeline(rows, spool).finally(() => stopped);
+      await pipeline(content as Readable, spool);
     }
 
     spool.on('error', reject);
-    inTurn(() => ctx.db.transaction().setIsolationLevel('repeatable read').execute(write)).catch(
-      (error: Error) => spool.destroy(error),
-    );
+    inTurn(() => ctx.db.pipelinedTransaction(write)).catch((error: Error) => spool.destroy(error));
   });
 }

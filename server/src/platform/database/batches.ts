@@ -20,13 +20,9 @@ export async function* everyRow<DB, Table extends keyof DB, Row>(
   while (batch.next_cursor) {
     // PostgreSQL works on the next batch while this one is written out.
     const next = batchAfter(batch.next_cursor);
-    const settled = next.catch(() => undefined);
-    try {
-      yield* batch.items;
-    } finally {
-      // Even if the reader leaves, or it could outlive its transaction.
-      await settled;
-    }
+    // If the reader leaves, nobody awaits it.
+    next.catch(() => undefined);
+    yield* batch.items;
     batch = await next;
   }
   yield* batch.items;

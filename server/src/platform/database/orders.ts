@@ -1,6 +1,6 @@
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../context';
-import { PLAN_EACH_TIME } from './connect';
+import { PLAN_EACH_TIME } from './connection';
 import { comesAfter, inTextOrder, rowsAfter, type Stretch } from './paging';
 
 type Sorted = Pick<Stretch, 'direction'>;
