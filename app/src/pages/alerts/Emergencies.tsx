@@ -19,10 +19,9 @@ export function Emergencies({ children }: { children: ReactNode }) {
   const own = useOwnSos();
   const takeover = useTakeover();
   const { sinceMs, carryOn, callOff } = own.interrupted;
+  const countdown = sinceMs !== null && <CountdownCover sinceMs={sinceMs} onCancel={callOff} />;
   const cover =
-    sinceMs !== null ? (
-      <CountdownCover sinceMs={sinceMs} onCancel={callOff} />
-    ) : own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
+    own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
       <OwnSosCover sos={own.sos} control={own} />
     ) : (
       takeover.current && <Takeover alert={takeover.current} control={takeover} />
@@ -32,7 +31,7 @@ export function Emergencies({ children }: { children: ReactNode }) {
     <EmergenciesContext value={{ own, takeover }}>
       <ForemostProvider
         control={own.hasButton && <SosButton onSend={own.send} onInterrupted={carryOn} />}
-        cover={cover}
+        cover={countdown || cover}
       >
         <HasButtonContext value={own.hasButton}>{children}</HasButtonContext>
         {/* The app's own host stands outside, where a question would hide the button. */}

@@ -15,12 +15,17 @@ interface Outcomes {
   onInterrupted: (sinceMs: number) => void;
 }
 
+function createHoldStart() {
+  const since = createSignal<number | null>(null);
+  return { ...since, mark: () => since.set(performance.now()) };
+}
+
 /** The gesture alone decides when the hold is complete. `sinceMs` is when it began, by `performance.now`. */
 export function useHold({ onComplete, onLetGo, onInterrupted }: Outcomes) {
   const { vibrate } = useDevice();
   const navigation = useContext(NavigationContext);
   // Not state, which would still say "held" to a button that its own completion removes.
-  const [since] = useState(() => createSignal<number | null>(null));
+  const [since] = useState(createHoldStart);
 
   function interrupt() {
     const sinceMs = since.get();
@@ -35,7 +40,7 @@ export function useHold({ onComplete, onLetGo, onInterrupted }: Outcomes) {
     .minDuration(SOS_HOLD_MS)
     .maxDistance(DRIFT_PT)
     .shouldCancelWhenOutside(false)
-    .onBegin(() => since.set(performance.now()))
+    .onBegin(since.mark)
     .onStart(() => {
       since.set(null);
       onComplete();
