@@ -1,4 +1,6 @@
 import { contract } from '@keyround/core/api/contract';
+import { SORTED_WHOLE_UNDER } from '@keyround/server/platform/database/orders';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { addAsset } from './support/assets';
@@ -89,4 +91,27 @@ test('text sorts without regard to case or accents, and its numbers by size', as
   await Promise.all(locations.map((location) => addAsset(organization, { location })));
   const { items } = await organization.admin.call('listAssets', { sort: 'location' });
   expect(items.map(({ location }) => location)).toEqual(locations);
+});
+
+test('a list too long to sort whole pages by name all the same, with the nameless last', async () => {
+  const organization = await server.organization();
+  const names = ['Ángel', 'bea', 'bea', 'Never answers', 'Zoe'];
+  const managers = await Promise.all(names.map((name) => organization.add('supervisor', { name })));
+  const [angel, bea, namesake, , zoe] = managers.map(({ id }) => id);
+  const answerers = [zoe, null, angel, zoe, null, namesake, angel];
+  const alerts = Array.from({ length: SORTED_WHOLE_UNDER + 10 }, (_, n) => {
+    const at = `2027-01-1${n % 3}T08:00:00.000Z`;
+    const ack_by = n < 3 ? bea : answerers[n % answerers.length];
+    const times = { at, last_held_at: at, raised_at: at, received_at: at, ack_at: ack_by && at };
+    return { org_id: organization.id, id: randomUUID(), user_id: zoe, status: 'resolved', ack_by, ...times };
+  });
+  await server.db.insertInto('alerts').values(alerts).execute();
+
+  const turns = [angel, ...[bea, namesake].sort(), zoe, null];
+  const keyOf = ({ ack_by, received_at, id }) => `${turns.indexOf(ack_by)} ${received_at} ${id}`;
+  const expected = alerts.map(keyOf).sort();
+  const read = async (direction) =>
+    (await readAll('listAlerts', { sort: 'acknowledger', direction, limit: 200 }, organization.admin)).map(keyOf);
+  expect(await read('asc')).toEqual(expected);
+  expect(await read('desc')).toEqual(expected.toReversed());
 });

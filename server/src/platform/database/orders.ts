@@ -1,17 +1,20 @@
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../context';
 import { PLAN_EACH_TIME } from './connection';
-import { comesAfter, inTextOrder, rowsAfter, type Stretch } from './paging';
+import { comesAfter, rowsAfter, type Stretch } from './paging';
 
 type Sorted = Pick<Stretch, 'direction'>;
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
+/** A list that its filters leave this short is sorted whole: most names have no row in it, so a walk would be long. */
+export const SORTED_WHOLE_UNDER = 2000;
+
 const shownNames = {
   users: sql.ref('named.sort_name'),
   sites: sql.ref('named.sort_name'),
   routes: sql.ref('named.sort_name'),
-  assets: inTextOrder('named.code'),
+  assets: sql`lower(named.code)`,
 };
 
 export const idsOf = <DB, Table extends keyof DB, Row>(
@@ -68,9 +71,13 @@ export const byNameOf =
       const parts =
         direction === 'asc' ? [isAtNone ? [] : named, unnamed] : [isAtAName ? [] : unnamed, named];
       // PostgreSQL runs these in turn, and leaves out those that the limit makes needless.
+      const walked = sql`select id from (${sql.join(parts.flat(), sql` union all `)}) as parts limit ${sql.lit(size)}`;
+      const isShort = sql`(select count(*) from probe) < ${sql.lit(SORTED_WHOLE_UNDER)}`;
       return isAmong(
         table,
-        sql`select id from (${sql.join(parts.flat(), sql` union all `)}) as parts limit ${sql.lit(size)}`,
+        sql`with probe as ${idsOf(query, table).limit(sql.lit(SORTED_WHOLE_UNDER))}
+          select id from probe where ${isShort}
+          union all select id from (${walked}) as walked where not ${isShort}`,
       );
     }
 
