@@ -11,13 +11,13 @@ export function useSearch(placeholder: string) {
   return { placeholder, value: q, onChange: (text: string) => setParams({ q: text || undefined }) };
 }
 
-/** For a `PagedList`, which offers to clear its filters when nothing matches. */
-export function useClearable() {
+/** For a `PagedList`, which offers to clear its filters when nothing matches. `kept` is what they become. */
+export function useClearable(kept: object = {}) {
   const [filters, setParams] = useAnyParams();
   return {
     filtered: Object.values(filters).some(Boolean),
     onClearFilters: () =>
-      setParams(Object.fromEntries(Object.keys(filters).map((name) => [name, undefined]))),
+      setParams({ ...Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])), ...kept }),
   };
 }
 

@@ -4,3 +4,5 @@ export const searchText = (text: string) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+
+export const holdsText = (text: string, typed = '') => searchText(text).includes(searchText(typed.trim()));

@@ -1,4 +1,4 @@
-import { searchText } from '@keyround/core/values/searchText';
+import { holdsText } from '@keyround/core/values/searchText';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../domain/device';
@@ -119,10 +119,7 @@ export function OptionSheet<Value extends OptionValue>({
 function useSearched<Value extends OptionValue>(options: OptionSource<Value>) {
   const [search, onSearch] = useState('');
   if ('query' in options) return options;
-  const wanted = searchText(search);
-  const loaded = options.filter(({ label, meta }) =>
-    searchText(`${label} ${joinMeta(meta)}`).includes(wanted),
-  );
+  const loaded = options.filter(({ label, meta }) => holdsText(`${label} ${joinMeta(meta)}`, search));
   return { search, onSearch, loaded, query: undefined };
 }
 

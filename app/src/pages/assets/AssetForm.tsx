@@ -1,6 +1,6 @@
 import type { Sent } from '@keyround/core/api/contract';
 import { assetEndpoints, assetStatuses } from '@keyround/core/assets/contract';
-import { searchText } from '@keyround/core/values/searchText';
+import { holdsText } from '@keyround/core/values/searchText';
 import { useWatch } from 'react-hook-form';
 import { Chip } from '../../components/Chip';
 import { ChipsField } from '../../components/form/ChipsField';
@@ -109,7 +109,7 @@ function CategoryField({ form }: { form: FormFor<typeof schema> }) {
   const t = useTexts('assets');
   const typed = useWatch({ control: form.control, name: 'category' }) ?? '';
   const suggestions = useAssetCounts()
-    .categories.filter((category) => searchText(category).includes(searchText(typed.trim())))
+    .categories.filter((category) => holdsText(category, typed))
     .slice(0, MAX_SUGGESTIONS);
   return (
     <Stack gap="small">

@@ -1,6 +1,4 @@
-import { can } from '@keyround/core/access/permissions';
 import type { Checkpoint } from '@keyround/core/checkpoints/contract';
-import Archive from 'iconsax-react-nativejs/dist/esm/Archive';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
@@ -15,13 +13,13 @@ import { Screen } from '../../components/screen/Screen';
 import { QueryState } from '../../components/states/QueryState';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../domain/device';
-import { confirm } from '../../feedback/confirm';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
-import { useAction, useWrite } from '../../services/useWrite';
-import { useMember } from '../../session/useSession';
+import { useWrite } from '../../services/useWrite';
+import { useCan } from '../../session/useSession';
+import { ArchiveItem } from '../ArchiveItem';
 import { LabelCard } from '../tags/LabelCard';
 import { LabelMenu } from '../tags/LabelMenu';
 import { printedLabel } from './printedLabel';
@@ -35,7 +33,7 @@ export function CheckpointScreen() {
   const [{ id }] = useParams<'Checkpoint'>();
   const query = useRead('getCheckpoint', { id });
   const siteName = useSites().nameOf(query.data?.site_id);
-  const mayEdit = can(useMember().role, 'routes.manage');
+  const mayEdit = useCan('routes.manage');
   const edit = () => go('CheckpointEditor', { id });
   return (
     <Screen
@@ -97,15 +95,9 @@ function ItsRoutes({ checkpoint }: Props) {
 }
 
 function AdminActions({ checkpoint }: Props) {
-  const { id, archived } = checkpoint;
+  const { id } = checkpoint;
   const t = useTexts('checkpoints');
   const write = useWrite();
-  const toggleArchived = useAction(async () => {
-    const question = { title: t('archive.title'), message: t('archive.message'), confirmLabel: t('archive') };
-    if (archived || (await confirm({ ...question, destructive: true }))) {
-      await write('editCheckpoint', { id, archived: !archived });
-    }
-  });
   return (
     <>
       <LabelMenu
@@ -114,12 +106,10 @@ function AdminActions({ checkpoint }: Props) {
         onReplace={() => write('replaceCheckpointLabel', { id })}
       />
       <Menu>
-        <MenuItem
-          icon={Archive}
-          label={t(archived ? 'restore' : 'archive')}
-          tone={archived ? 'accent' : 'danger'}
-          disabled={toggleArchived.busy}
-          onPress={toggleArchived.run}
+        <ArchiveItem
+          texts="checkpoints"
+          record={checkpoint}
+          save={(archived) => write('editCheckpoint', { id, archived })}
         />
       </Menu>
     </>

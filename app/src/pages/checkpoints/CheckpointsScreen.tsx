@@ -1,4 +1,3 @@
-import { can } from '@keyround/core/access/permissions';
 import { isManager } from '@keyround/core/access/roles';
 import { checkpointSorts } from '@keyround/core/checkpoints/contract';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
@@ -12,7 +11,7 @@ import { useToggle } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
-import { useMember } from '../../session/useSession';
+import { useCan, useMember } from '../../session/useSession';
 import { CatalogueScreen } from '../CatalogueScreen';
 import { SiteChip } from '../sites/SiteChip';
 import { PrintLabelsSheet } from '../tags/PrintLabelsSheet';
@@ -34,7 +33,7 @@ export function CheckpointsScreen() {
   const loadLabels = useListedLabels('listCheckpoints', filters, (checkpoint) =>
     printedLabel(checkpoint, sites.nameOf(checkpoint.site_id)),
   );
-  const mayCreate = can(role, 'routes.manage');
+  const mayCreate = useCan('routes.manage');
   const mayPrint = isManager(role) && Boolean(checkpoints.data?.length);
 
   return (

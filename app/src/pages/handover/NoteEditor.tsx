@@ -1,7 +1,5 @@
 import { noteForm } from '@keyround/core/handover/contract';
-import { FormSheet } from '../../components/form/FormSheet';
-import { TextField } from '../../components/form/TextField';
-import { useSubmitForm } from '../../components/form/useSubmitForm';
+import { NoteSheet } from '../../components/form/NoteSheet';
 import { toast } from '../../feedback/toast';
 import { useTexts } from '../../i18n/useTexts';
 
@@ -15,28 +13,17 @@ type Props = {
   onClose: () => void;
 };
 
-export function NoteEditor({ text = '', placeholder, save, ...sheet }: Props) {
+export function NoteEditor({ text, save, ...sheet }: Props) {
   const t = useTexts('handover');
   const common = useTexts('common');
-  const form = useSubmitForm({
-    schema: noteForm,
-    defaults: { text },
-    async onSubmit(note) {
-      await save(note.text);
-      toast.success(t('saved'));
-      sheet.onClose();
-    },
-  });
   return (
-    <FormSheet {...sheet} form={form}>
-      <TextField
-        form={form}
-        name="text"
-        kind="multiline"
-        label={common('note')}
-        placeholder={placeholder}
-        autoFocus
-      />
-    </FormSheet>
+    <NoteSheet
+      {...sheet}
+      name="text"
+      label={common('note')}
+      rule={noteForm.shape.text}
+      startWith={text}
+      onSubmit={(typed) => save(typed).then(() => toast.success(t('saved')))}
+    />
   );
 }

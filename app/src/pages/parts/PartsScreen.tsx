@@ -1,6 +1,6 @@
 import type { Reply } from '@keyround/core/api/contract';
 import { partSorts, type KeptPart } from '@keyround/core/parts/contract';
-import { searchText } from '@keyround/core/values/searchText';
+import { holdsText } from '@keyround/core/values/searchText';
 import Box1 from 'iconsax-react-nativejs/dist/esm/Box1';
 import { Chip } from '../../components/Chip';
 import type { ListQuery } from '../../components/list/paging';
@@ -44,9 +44,7 @@ function KeptParts() {
   const kept = useKept('getMyParts');
   const all = kept.data?.parts;
   const low = all?.filter((part) => part.low_stock);
-  const listed = (low_stock ? low : all)?.filter(({ name, sku }) =>
-    searchText(`${name} ${sku}`).includes(searchText(q)),
-  );
+  const listed = (low_stock ? low : all)?.filter(({ name, sku }) => holdsText(`${name} ${sku}`, q));
   return (
     <PartList
       parts={{ ...kept, data: listed && sortedBy(listed, ranks[sort], direction) }}

@@ -1,7 +1,5 @@
-import { can } from '@keyround/core/access/permissions';
 import type { PatrolRoute } from '@keyround/core/patrolRoutes/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
-import Archive from 'iconsax-react-nativejs/dist/esm/Archive';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
@@ -17,14 +15,14 @@ import { ListRow } from '../../components/list/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
 import { QueryState } from '../../components/states/QueryState';
-import { confirm } from '../../feedback/confirm';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
-import { useAction, useWrite } from '../../services/useWrite';
-import { useMember } from '../../session/useSession';
+import { useWrite } from '../../services/useWrite';
+import { useCan } from '../../session/useSession';
+import { ArchiveItem } from '../ArchiveItem';
 import { RouteMap } from './RouteMap';
 import { useScheduleWords } from './useScheduleWords';
 
@@ -32,7 +30,7 @@ export function RouteScreen() {
   const t = useTexts('patrolRoutes');
   const [{ id }] = useParams<'Route'>();
   const route = useRead('getRoute', { id });
-  const mayEdit = can(useMember().role, 'routes.manage');
+  const mayEdit = useCan('routes.manage');
   return (
     <Screen
       title={t('route')}
@@ -54,12 +52,6 @@ function RouteDetail({ route, mayEdit }: { route: PatrolRoute; mayEdit: boolean 
   const format = useFormat();
   const schedule = useScheduleWords();
   const write = useWrite();
-  const toggleArchived = useAction(async () => {
-    const question = { title: t('archive.title'), message: t('archive.message'), confirmLabel: t('archive') };
-    if (route.archived || (await confirm({ ...question, destructive: true }))) {
-      await write('editRoute', { id: route.id, archived: !route.archived });
-    }
-  });
   const duration = [route.expected_min, route.tolerance_min].map((min) => format.duration(min * MINUTE_MS));
 
   const stops = route.checkpoints.map(({ id, name, instruction }, index) => (
@@ -79,12 +71,10 @@ function RouteDetail({ route, mayEdit }: { route: PatrolRoute; mayEdit: boolean 
         <MenuItem icon={Routing} label={t('walk')} onPress={() => go('MyPatrols', { route_id: route.id })} />
       )}
       {mayEdit && (
-        <MenuItem
-          icon={Archive}
-          label={t(route.archived ? 'restore' : 'archive')}
-          tone={route.archived ? 'accent' : 'danger'}
-          disabled={toggleArchived.busy}
-          onPress={toggleArchived.run}
+        <ArchiveItem
+          texts="patrolRoutes"
+          record={route}
+          save={(archived) => write('editRoute', { id: route.id, archived })}
         />
       )}
     </Menu>

@@ -1,4 +1,3 @@
-import { can } from '@keyround/core/access/permissions';
 import { runSorts, runStatuses, type RunStatus } from '@keyround/core/patrols/contract';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
@@ -10,10 +9,11 @@ import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
+import { useClearable } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
-import { useMember } from '../../session/useSession';
+import { useCan } from '../../session/useSession';
 import { wallClock } from '../../utils/wallClock';
 import { RunFilters } from './RunFilters';
 import { useRunWords } from './useRunWords';
@@ -27,10 +27,11 @@ export function PatrolsScreen() {
   const format = useFormat();
   const words = useRunWords();
   const sites = useSites();
-  const { role } = useMember();
-  const [{ view: chosenView, ...filters }, setFilters] = useParams<'Patrols'>();
+  const mayCreate = useCan('routes.manage');
+  const [{ view: chosenView, ...filters }] = useParams<'Patrols'>();
   const filtered = Object.values(filters).some(Boolean);
   const view = chosenView ?? (filtered ? 'history' : 'today');
+  const clearable = useClearable({ view });
   const today = wallClock(useNow(MINUTE_MS), sites.zoneOf(sites.chosen?.id)).date;
 
   const { route_id, guard_id, suspect, extra } = filters;
@@ -87,14 +88,12 @@ export function PatrolsScreen() {
         ]}
         onOpen={({ id }) => go('PatrolRun', { id })}
         filtered={filtered}
-        onClearFilters={() =>
-          setFilters({ ...Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])), view })
-        }
+        onClearFilters={clearable.onClearFilters}
         empty={{
           icon: Routing,
           title: t('empty.title'),
           message: t('empty.message'),
-          action: can(role, 'routes.manage') && { label: createLabel, onPress: () => go('NewRoute') },
+          action: mayCreate && { label: createLabel, onPress: () => go('NewRoute') },
         }}
       />
     </Screen>

@@ -1,8 +1,8 @@
 import type { Evacuation } from '@keyround/core/rollCall/records';
-import { searchText } from '@keyround/core/values/searchText';
+import { holdsText } from '@keyround/core/values/searchText';
 
 export const namedLike = <Person extends { name: string }>(people: Person[], typed = '') =>
-  people.filter(({ name }) => searchText(name).includes(searchText(typed)));
+  people.filter(({ name }) => holdsText(name, typed));
 
 export function tallyOf({ people }: Evacuation) {
   const part = people.filter((person) => person.accounted_for).length;

@@ -1,4 +1,4 @@
-import { searchText } from '@keyround/core/values/searchText';
+import { holdsText } from '@keyround/core/values/searchText';
 import { daysBetween } from '@keyround/core/values/time';
 import { orderSorts } from '@keyround/core/workOrders/contract';
 import type { OrderSummary, WorkOrder } from '@keyround/core/workOrders/records';
@@ -51,9 +51,7 @@ export function OwnOrders() {
   const matches = (overdue ? late : open.data)?.filter(
     (order) =>
       (!priority || order.priority === priority) &&
-      searchText(joinMeta([`#${order.number}`, order.title, order.asset_code, order.asset_name])).includes(
-        searchText(q ?? ''),
-      ),
+      holdsText(joinMeta([`#${order.number}`, order.title, order.asset_code, order.asset_name]), q),
   );
   const horizonById = new Map(matches?.map((order) => [order.id, horizonOf(order, words.now)] as const));
   const horizon = ({ id }: OrderSummary) => horizonById.get(id) ?? 'undated';
