@@ -111,7 +111,9 @@ test('a list too long to sort whole pages by name all the same, with the nameles
   const keyOf = ({ ack_by, received_at, id }) => `${turns.indexOf(ack_by)} ${received_at} ${id}`;
   const expected = alerts.map(keyOf).sort();
   const read = async (direction) =>
-    (await readAll('listAlerts', { sort: 'acknowledger', direction, limit: 200 }, organization.admin)).map(keyOf);
+    (await readAll('listAlerts', { sort: 'acknowledger', direction, limit: 200 }, organization.admin)).map(
+      keyOf,
+    );
   expect(await read('asc')).toEqual(expected);
   expect(await read('desc')).toEqual(expected.toReversed());
 });

@@ -126,7 +126,7 @@ test('one search finds assets, orders and people, and a table keeps its order in
   await page.goBack();
   await button(page, 'See all').click();
   await button(page, 'Code').click();
-  await expect(page).toHaveURL('/equipment?q=pump&sort=code&direction=asc');
+  await expect(page).toHaveURL('/equipment?q=pump&site=all&sort=code&direction=asc');
   await page.reload();
   await expect(rows(page)).toHaveText([6, 7, 8, 9, 10, 11].map((n) => new RegExp(`P-${n}`)));
 });
