@@ -96,7 +96,6 @@ function ItsRoutes({ checkpoint }: Props) {
 
 function AdminActions({ checkpoint }: Props) {
   const { id } = checkpoint;
-  const t = useTexts('checkpoints');
   const write = useWrite();
   return (
     <>
