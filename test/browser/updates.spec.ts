@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { extname, join } from 'node:path';
 import { buildServiceWorker } from '../../web/worker/build.mjs';
 import { test } from '../support/browser';
+import { installApp } from '../support/installation';
 import { button, screen } from '../support/screen';
 
 const MEDIA_TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.wasm': 'application/wasm' };
@@ -58,7 +59,7 @@ test('an update reaches the next load, and a tab that stays open keeps its files
 test('an open tab offers the new release and does not reload by itself', async ({ server, openApp }) => {
   const { add } = await server.organization();
   const page = await openApp(await add('guard'));
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await installApp(page);
   await expect(screen(page)).not.toContainText('A new version is ready.');
   await page.evaluate(() => void navigator.serviceWorker.register('/service-worker.js?next'));
   await expect(screen(page)).toContainText('A new version is ready.');

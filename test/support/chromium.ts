@@ -12,11 +12,12 @@ export function findChromium() {
   return found;
 }
 
-// Each new window would otherwise spend a second or two drawing address-bar pop-ups. Chromium reads only the last list,
-// so the rest repeat those of Playwright's own that affect a page.
+// Each new window would otherwise spend a second or two drawing address-bar pop-ups, and start a spare process.
+// Chromium reads only the last list, so the rest repeat those of Playwright's own that affect a page.
 const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',

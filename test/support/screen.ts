@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { join } from 'node:path';
+import { accessFaults } from './accessFaults';
 
 // Screens that are covered stay in the page. These find only what a person can see or a screen reader can reach.
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -42,14 +42,7 @@ async function saveScreenshots(page, name) {
 /** Checks the screen for access faults and sideways scroll. With SCREENSHOTS set to a folder, saves it there in three sizes. */
 export async function inspect(page, name) {
   if (process.env.SCREENSHOTS) await saveScreenshots(page, name);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
-  );
-  expect.soft(faults, `access faults on ${name}`).toEqual([]);
+  expect.soft(await accessFaults(page), `access faults on ${name}`).toEqual([]);
   expect
     .soft(
       await page.evaluate('document.documentElement.scrollWidth > innerWidth'),

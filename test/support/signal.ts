@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { installApp } from './installation';
 import { button } from './screen';
 
 const QUIET_MS = 500;
@@ -33,7 +34,7 @@ export async function whenQuiet(page, quietMs) {
 
 /** Cuts the device off, once the app and what it keeps for a shift are stored on it. */
 export async function loseSignal(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await installApp(page);
   await page.getByRole('main').or(page.getByRole('dialog')).first().waitFor();
   await whenQuiet(page, QUIET_MS);
   await page.context().setOffline(true);
