@@ -1,6 +1,5 @@
-import { linkIn } from '@keyround/dev/server/mailbox';
 import { test as base, expect } from '@playwright/test';
-import { findChromium, LAUNCH_ARGS } from './chromium';
+import { findChromium, LAUNCH_ARGS, SHORT_VISIT_ARGS } from './chromium';
 import { createFakeCamera } from './fakeCamera';
 import { putOffInstalling } from './installation';
 import { watchTraffic } from './signal';
@@ -26,7 +25,10 @@ export const test = base.extend({
 
   launchOptions: [
     ({ camera }, use) =>
-      use({ executablePath: findChromium(), args: [...LAUNCH_ARGS, ...camera.launchArgs] }),
+      use({
+        executablePath: findChromium(),
+        args: [...LAUNCH_ARGS, ...SHORT_VISIT_ARGS, ...camera.launchArgs],
+      }),
     { scope: 'worker' },
   ],
 

@@ -31,3 +31,14 @@ const DISABLED_FEATURES = [
 ];
 
 export const LAUNCH_ARGS = ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`];
+
+/**
+ * A test's page lives for seconds, so optimizing its code, tidying its heap and giving each service a process cost
+ * more than they save. Not for the benchmark, which measures the browser that people have.
+ */
+export const SHORT_VISIT_ARGS = [
+  '--js-flags=--no-maglev --no-turbofan --single-threaded-gc --no-memory-reducer --min-semi-space-size=16 --initial-old-space-size=256',
+  '--disable-site-isolation-trials',
+  '--in-process-gpu',
+  '--enable-features=NetworkServiceInProcess2,CDPScreenshotNewSurface,SkipListAccountsWithoutGaiaCookies',
+];

@@ -10,5 +10,7 @@ export const putOffInstalling = (context) =>
   context.addInitScript(`if (isSecureContext && origin !== 'null') (${holdRegistration})()`);
 
 export async function installApp(page) {
-  await page.waitForFunction(() => dispatchEvent(new Event('install-app')) && navigator.serviceWorker.controller);
+  await page.waitForFunction(
+    () => dispatchEvent(new Event('install-app')) && navigator.serviceWorker.controller,
+  );
 }
