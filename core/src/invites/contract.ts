@@ -38,13 +38,15 @@ export const inviteTerms = z
     refusedAs('too_few', { limit: 1 }, 'site_ids'),
   );
 
+export const inviteInput = inviteTerms.safeExtend({ email: input.email });
+
 export const inviteEndpoints = {
   createInvite: {
     summary: 'Invite someone by mail, in place of any earlier invite to that address',
     method: 'POST',
     path: '/invites',
     permission: 'users.manage',
-    input: inviteTerms.safeExtend({ email: input.email }),
+    input: inviteInput,
     reply: invite,
     status: 201,
     records: ['invite'],
@@ -73,6 +75,15 @@ export const inviteEndpoints = {
     method: 'GET',
     path: '/invites/{id}',
     permission: 'users.manage',
+    reply: invite,
+    records: ['invite'],
+  },
+  correctInvite: {
+    summary: 'Change an invite’s address, role or sites, and mail it with a new link that replaces the old',
+    method: 'PUT',
+    path: '/invites/{id}',
+    permission: 'users.manage',
+    input: inviteInput,
     reply: invite,
     records: ['invite'],
   },

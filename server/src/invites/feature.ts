@@ -2,7 +2,7 @@ import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { acceptInvite, declineInvite, declineMailedInvite, dropUnansweredInvites } from './answerInvite';
 import { getInvite, getMyOffers, listInvites } from './readInvites';
-import { createInvite, createInvites, resendInvite, revokeAdminInvites, revokeInvite } from './sendInvites';
+import { correctInvite, createInvite, createInvites, resendInvite, revokeAdminInvites, revokeInvite } from './sendInvites';
 
 export const invites: Feature = {
   routes: {
@@ -11,6 +11,7 @@ export const invites: Feature = {
     getMyOffers,
     createInvite: writeRecord(createInvite, getInvite),
     createInvites: write(createInvites),
+    correctInvite: writeRecord(correctInvite, getInvite),
     resendInvite: writeRecord(resendInvite, getInvite),
     revokeInvite: write(revokeInvite),
     acceptInvite: write(acceptInvite),

@@ -56,6 +56,23 @@ test('it lasts seven days, resending replaces its link, and revoking ends it', a
   expect(await visitor.outcome('verifySignIn', third)).toBe('401 link_not_valid');
 });
 
+test('a mistyped invite is corrected in place, and its first link stops working', async () => {
+  const ours = await server.organization();
+  const [mistyped, { email }] = [await invite(ours), await invite(ours)];
+  const terms = { id: mistyped.id, role: 'technician', site_ids: [(await ours.addSite()).id] };
+  expect(await ours.admin.outcome('correctInvite', { ...terms, email: ours.admin.email })).toBe(
+    '409 already_member',
+  );
+  await ours.admin.call('correctInvite', { ...terms, email });
+  expect(await pending(ours)).toMatchObject([{ ...terms, email }]);
+  expect(await visitor.outcome('verifySignIn', { token: mistyped.token })).toBe('401 link_not_valid');
+  const token = tokenIn(await mailbox.take(email));
+  expect(await visitor.call('describeLink', { token })).toMatchObject({
+    email,
+    invite: { role: 'technician' },
+  });
+});
+
 test('it never signs in or moves another organization’s member, and sending it reveals nothing', async () => {
   const [ours, theirs] = [await server.organization(), await server.organization()];
   const { id, token } = await invite(ours, theirs.admin.email);

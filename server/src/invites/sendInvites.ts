@@ -70,9 +70,13 @@ async function withoutMembers(ctx: MemberContext, emails: string[]) {
   return emails.filter((email) => !joined.has(email));
 }
 
+async function checkInvite(ctx: MemberContext, { email, site_ids }: Pick<Draft, 'email' | 'site_ids'>) {
+  await checkSites(ctx, site_ids);
+  if ((await withoutMembers(ctx, [email])).length === 0) throw new Problem('already_member');
+}
+
 export async function createInvite(ctx: MemberContext, input: Received<'createInvite'>) {
-  await checkSites(ctx, input.site_ids);
-  if ((await withoutMembers(ctx, [input.email])).length === 0) throw new Problem('already_member');
+  await checkInvite(ctx, input);
   const id = newRecordId(input);
   await sendInvites(ctx, [{ ...input, id }]);
   return id;
@@ -87,6 +91,20 @@ export async function createInvites(ctx: MemberContext, input: Received<'createI
     emails.map((email) => ({ ...input, email, id: randomUUID() })),
   );
   return { invited: emails.length, already_members: named.length - emails.length };
+}
+
+/** The row moves to the new address, and so keeps the name, phone and rate that an import gave it. */
+export async function correctInvite(ctx: MemberContext, input: Received<'correctInvite'>) {
+  const { id, email } = input;
+  const before = await getInvite(ctx, { id });
+  await checkInvite(ctx, input);
+  if (email !== before.email) {
+    const ours = inOrganization(ctx.caller, 'invites');
+    await ctx.db.deleteFrom('invites').where(ours).where('email', '=', email).execute();
+    await ctx.db.updateTable('invites').set({ email }).where(ours).where('id', '=', id).execute();
+  }
+  await sendInvites(ctx, [{ ...before, ...input }]);
+  return id;
 }
 
 export async function resendInvite(ctx: MemberContext, { id }: Received<'resendInvite'>) {

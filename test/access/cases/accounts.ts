@@ -70,6 +70,12 @@ export default {
   },
   listInvites: { roles: ADMIN, arrange: async (place) => ({ shows: (await anInvite(place)).id }) },
   getInvite: { roles: ADMIN, arrange: async (place) => theRecord(await anInvite(place)) },
+  correctInvite: {
+    roles: ADMIN,
+    arrange: async (place) => ({
+      input: { id: (await anInvite(place)).id, email: newEmail(), ...terms(place.site) },
+    }),
+  },
   resendInvite: { roles: ADMIN, arrange: async (place) => theRecord(await anInvite(place)) },
   revokeInvite: { roles: ADMIN, arrange: async (place) => ({ input: { id: (await anInvite(place)).id } }) },
 

@@ -1,5 +1,6 @@
 import type { Invite } from '@keyround/core/invites/contract';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/detail/Fact';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -10,6 +11,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { useAction, useWrite } from '../../services/useWrite';
 import { useMember } from '../../session/useSession';
 import { useSiteNames } from '../users/useSiteNames';
+import { CorrectionSheet } from './CorrectionSheet';
 
 type Props = { invite: Invite; onClose: () => void };
 
@@ -20,6 +22,7 @@ export function InviteSheet({ invite, onClose }: Props) {
   const { timezone } = useMember().organization;
   const sitesOf = useSiteNames();
   const write = useWrite();
+  const [isEditing, setEditing] = useState(false);
   const { id, email } = invite;
   const resend = useAction(async () => {
     await write('resendInvite', { id });
@@ -39,6 +42,7 @@ export function InviteSheet({ invite, onClose }: Props) {
     onClose();
   });
 
+  if (isEditing) return <CorrectionSheet invite={invite} onClose={onClose} />;
   return (
     <Sheet
       title={email}
@@ -46,6 +50,7 @@ export function InviteSheet({ invite, onClose }: Props) {
       footer={
         <>
           <Button label={t('resend')} icon={Send2} busy={resend.busy} onPress={resend.run} />
+          <Button label={t('edit')} variant="quiet" onPress={() => setEditing(true)} />
           <Button
             label={t('revoke')}
             variant="quiet"
