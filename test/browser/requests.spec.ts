@@ -101,6 +101,7 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   await visitor.goto(address);
   await expect(heading(visitor, 'Harbour Tower')).toBeVisible();
   await inspect(visitor, 'public-form');
+  await radio(visitor, 'Lifts').click();
   await field(visitor, 'What’s wrong?').fill('The front door slams');
   await field(visitor, 'Where is it?').fill('Lobby');
   await takePhoto(visitor);
@@ -127,6 +128,7 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   await button(visitor, 'Send rating').click();
   await expect(heading(visitor, 'Thanks for your rating')).toBeVisible();
   expect(await people.admin.call('getRequest', { id })).toMatchObject({
+    category: 'Lifts',
     location: 'Lobby',
     rating: 5,
     photos: [{}],

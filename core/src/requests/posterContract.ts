@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint';
 import * as reply from '../api/replies';
 import { photoEndpoints } from '../photos/contract';
-import { contactInput, ratingInput, replyInput, requestWords } from './inputs';
+import { categoryInput, contactInput, ratingInput, replyInput, requestWords } from './inputs';
 import { followedRequest } from './records';
 
 const poster = z.object({
@@ -41,11 +41,11 @@ export const posterEndpoints = {
     records: ['site'],
   },
   getPublicPlace: {
-    summary: 'Read the name of the site or asset that a code stands for',
+    summary: 'Read the name of the site or asset that a code stands for, and the categories to choose from',
     method: 'GET',
     path: '/public/places/{code}',
     permission: 'public',
-    reply: place,
+    reply: place.extend({ categories: z.array(z.string()) }),
     records: [],
   },
   submitPublicRequest: {
@@ -53,7 +53,10 @@ export const posterEndpoints = {
     method: 'POST',
     path: '/public/places/{code}/requests',
     permission: 'public',
-    input: requestWords.extend(contactInput.shape),
+    input: requestWords.extend({
+      ...contactInput.shape,
+      category: categoryInput.optional().meta({ description: 'Other, unless it is one of the place’s' }),
+    }),
     reply: z.object({ token: z.string() }),
     status: 201,
     records: [],

@@ -1,17 +1,20 @@
 import type { Received } from '@keyround/core/api/contract';
 import { usualCategories, usualCategory } from '@keyround/core/requests/categories';
 import { searchText } from '@keyround/core/values/searchText';
-import { emit, type MemberContext } from '../platform/context';
-import { inOrganization } from '../platform/scope';
+import { emit, type Context, type MemberContext } from '../platform/context';
 
-export async function getRequestCategories({ db, caller }: MemberContext) {
+export async function categoriesOf({ db }: Context, orgId: string) {
   const own = await db
     .selectFrom('request_categories')
     .select('names')
-    .where(inOrganization(caller, 'request_categories'))
+    .where('org_id', '=', orgId)
     .executeTakeFirst();
-  return own ?? { names: usualCategories };
+  return own?.names ?? usualCategories;
 }
+
+export const getRequestCategories = async (ctx: MemberContext) => ({
+  names: await categoriesOf(ctx, ctx.caller.orgId),
+});
 
 export async function setRequestCategories(ctx: MemberContext, input: Received<'setRequestCategories'>) {
   const { orgId } = ctx.caller;

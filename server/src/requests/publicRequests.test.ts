@@ -1,3 +1,4 @@
+import { usualCategories } from '@keyround/core/requests/categories';
 import { addAsset } from '@keyround/test/support/assets';
 import { addPhoto, photoFile } from '@keyround/test/support/photos';
 import { issuePoster, resolveRequest, sendRequest, staffedWith } from '@keyround/test/support/requests';
@@ -25,10 +26,11 @@ test('a poster is off until issued, shows only a name, and is dead for good once
 
   const code = await issuePoster(organization);
   expect(await issuePoster(organization)).toBe(code);
-  expect(await visitor.call('getPublicPlace', { code })).toEqual({ kind: 'site', name: 'Harbour Tower' });
+  expect(await visitor.call('getPublicPlace', { code })).toEqual({ kind: 'site', name: 'Harbour Tower', categories: usualCategories });
   expect(await visitor.call('getPublicPlace', { code: asset.qr_value })).toEqual({
     kind: 'asset',
     name: 'Booster pump',
+    categories: usualCategories,
   });
   await expectClosed(asset.barcode);
   await expectClosed((await addAsset({ admin, site: await organization.addSite() })).qr_value);
@@ -95,6 +97,16 @@ test('a form sent again gets the same link and makes no second request, even if 
   const { items } = await organization.admin.call('listRequests');
   expect(items).toMatchObject([{ location: 'Back door' }]);
   expect(await send(code, { client_id: items[0].id })).not.toEqual(first);
+});
+
+test('a visitor chooses among the organization’s categories, and any other is Other', async () => {
+  const organization = await server.organization();
+  const code = await issuePoster(organization);
+  await organization.admin.call('setRequestCategories', { names: ['Lifts', 'Cleaning'] });
+  expect((await visitor.call('getPublicPlace', { code })).categories).toEqual(['Lifts', 'Cleaning']);
+  const filedUnder = async (category) =>
+    (await visitor.call('getPublicRequest', await send(code, { category }))).category;
+  expect(await Promise.all(['Lifts', 'Made up', undefined].map(filedUnder))).toEqual(['Lifts', 'Other', 'Other']);
 });
 
 test('one address sends 20 requests an hour to a site', async () => {

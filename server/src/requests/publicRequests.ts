@@ -12,6 +12,7 @@ import { transact } from '../platform/database/transact';
 import { AlreadyStored, writeRecord } from '../platform/http/handler';
 import { spend } from '../platform/throttle';
 import { carryPhotos } from '../workOrders/carryPhotos';
+import { categoriesOf } from './categories';
 import { recordRating } from './conversation';
 import { announceRequest } from './events';
 import { findPublicPlace } from './places';
@@ -32,15 +33,19 @@ const ownerOf = ({ org_id, id }: { org_id: string; id: string }) =>
 
 export async function getPublicPlace(ctx: RequestContext, { code }: Received<'getPublicPlace'>) {
   await spend(ctx, FORMS_OPENED, ctx.ip);
-  return findPublicPlace(ctx, code);
+  const place = await findPublicPlace(ctx, code);
+  return { ...place, categories: await categoriesOf(ctx, place.org_id) };
 }
 
 /** A form sent again after a time-out gets the same link, and carries on as an edit if it was changed meanwhile. */
 async function submit(ctx: RequestContext, input: Received<'submitPublicRequest'>) {
-  const { code, ...words } = columnsOf(input);
+  const { code, ...given } = columnsOf(input);
   const { org_id, site_id, asset_id, timezone } = await findPublicPlace(ctx, code);
   await spend(ctx, SENT_FROM_ADDRESS, `${org_id} ${site_id} ${ctx.ip}`);
   await spend(ctx, SENT_TO_SITE, `${org_id} ${site_id}`);
+  // A stranger can't add a category to the organization's reports.
+  const listed = (await categoriesOf(ctx, org_id)).find((name) => name === given.category);
+  const words = { ...given, category: listed ?? OTHER_CATEGORY };
   const { token, requestId: id, isNew } = await linkForForm(ctx, org_id, input.client_id);
   if (!isNew) {
     await correctRequest(ctx, await lockLinked(ctx, token), words, null);
@@ -49,7 +54,7 @@ async function submit(ctx: RequestContext, input: Received<'submitPublicRequest'
   const place = { org_id, site_id, asset_id };
   await receiveRequest(
     ctx,
-    { ...words, ...place, id, category: OTHER_CATEGORY, channel: 'poster' },
+    { ...words, ...place, id, channel: 'poster' },
     timezone,
     null,
   );

@@ -6,7 +6,6 @@ import { FormCard } from '../../components/form/FormCard';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { TilesField } from '../../components/form/TilesField';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { Screen } from '../../components/screen/Screen';
 import { NotLoaded } from '../../components/states/QueryState';
@@ -21,8 +20,7 @@ import { usePhotoDraft } from '../photos/usePhotoDraft';
 import { SiteField } from '../sites/SiteField';
 import { PersonField } from '../users/PersonPickers';
 import { DutyPhone } from './DutyPhone';
-import { DescriptionField, LocationField } from './ProblemFields';
-import { useRequestWords } from './useRequestWords';
+import { CategoryField, DescriptionField, LocationField } from './ProblemFields';
 
 type Props = {
   /** The poster or label that led here. */
@@ -44,7 +42,6 @@ export function NewRequestScreen({ scanned }: Props) {
 function RequestForm({ scanned, categories }: Props & { categories: string[] }) {
   const t = useTexts('requests');
   const common = useTexts('common');
-  const words = useRequestWords();
   const { active, current, nameOf } = useSites();
   const byPhone = useCan('requests.triage');
   const photos = usePhotoDraft();
@@ -79,12 +76,7 @@ function RequestForm({ scanned, categories }: Props & { categories: string[] }) 
     >
       <FormCard>
         {active.length > 1 && !scanned && <SiteField form={form} name="site_id" />}
-        <TilesField
-          form={form}
-          name="category"
-          label={t('category.question')}
-          options={categories.map(words.category)}
-        />
+        <CategoryField form={form} name="category" categories={categories} />
         <DescriptionField form={form} name="description" />
         <LocationField form={form} name="location" />
       </FormCard>

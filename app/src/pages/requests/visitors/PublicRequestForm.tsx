@@ -1,4 +1,5 @@
-import { posterEndpoints, type Place } from '@keyround/core/requests/posterContract';
+import type { Reply } from '@keyround/core/api/contract';
+import { posterEndpoints } from '@keyround/core/requests/posterContract';
 import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
@@ -17,9 +18,9 @@ import { useLater } from '../../../routes/later';
 import { goInstead } from '../../../routes/navigate';
 import { usePublicApi } from '../../../session/useSession';
 import { usePickedPhotos } from '../../photos/usePhotoDraft';
-import { DescriptionField, LocationField } from '../ProblemFields';
+import { CategoryField, DescriptionField, LocationField } from '../ProblemFields';
 
-export function PublicRequestForm({ code, place }: { code: string; place: Place }) {
+export function PublicRequestForm({ code, place }: { code: string; place: Reply<'getPublicPlace'> }) {
   const t = useTexts('requests');
   const api = usePublicApi();
   const device = useDevice();
@@ -60,6 +61,7 @@ export function PublicRequestForm({ code, place }: { code: string; place: Place 
         title={place.name}
       />
       <FormCard>
+        <CategoryField form={form} name="category" categories={place.categories} />
         <DescriptionField form={form} name="description" />
         {!isAsset && <LocationField form={form} name="location" />}
         {PhotoField && <PhotoField draft={photos} />}
