@@ -15,6 +15,12 @@ const templateFields = z.object({
   grace_min: z.int().min(0).max(MAX_GRACE_MIN).optional(),
 });
 const entryFields = z.object({ template_id: input.id, user_id: input.id, date: input.date });
+const leaveFields = z.object({
+  kind: z.enum(leaveKinds),
+  from: input.date,
+  to: input.date,
+  note: input.text(1000).optional(),
+});
 const dryRun = z.boolean().optional();
 // Adding a shift can match a stay, and make its person a member of the site.
 const rosterChange = ['roster_entry', 'attendance', 'user'] as const;
@@ -145,7 +151,10 @@ export const rosterEndpoints = {
     method: 'GET',
     path: '/leaves',
     permission: 'roster.read',
-    input: z.object({ user_id: input.id, from: input.date, to: input.date }).partial().extend(input.paging),
+    input: z
+      .object({ q: input.text(), user_id: input.id, from: input.date, to: input.date })
+      .partial()
+      .extend(input.paging),
     reply: reply.pageOf(leave.extend({ user_name: z.string() })),
     records: ['leave'],
   },
@@ -154,15 +163,18 @@ export const rosterEndpoints = {
     method: 'POST',
     path: '/leaves',
     permission: 'roster.manage',
-    input: z.object({
-      user_id: input.id,
-      kind: z.enum(leaveKinds),
-      from: input.date,
-      to: input.date,
-      note: input.text(1000).optional(),
-    }),
+    input: leaveFields.extend({ user_id: input.id }),
     reply: leave,
     status: 201,
+    records: ['leave'],
+  },
+  editLeave: {
+    summary: 'Change the kind, dates or note of recorded leave',
+    method: 'PATCH',
+    path: '/leaves/{id}',
+    permission: 'roster.manage',
+    input: leaveFields.partial(),
+    reply: leave,
     records: ['leave'],
   },
   removeLeave: {

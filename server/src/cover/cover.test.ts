@@ -227,6 +227,26 @@ test('leave makes one notice for all its shifts, with rounds that have no run ye
   expect(await gapsOf(supervisor)).toMatchObject([{ date: '2027-01-20', reason: 'leave' }]);
 });
 
+test('leave that is moved frees its old days, opens its new ones and keeps what was settled', async () => {
+  const { supervisor, absent, relief, shift } = await rostered();
+  for (const day of ['01-19', '01-20', '01-21']) await putOnShift(supervisor, shift, absent, day);
+  const { id } = await sendOnLeave(supervisor, absent, '01-19', '01-20');
+  const settled = (await gapsOf(supervisor)).find(({ date }) => date === '2027-01-20');
+  await supervisor.call('dismissShiftGaps', { ids: [settled.id] });
+
+  const moved = { id, from: '2027-01-20', to: '2027-01-21' };
+  await supervisor.call('editLeave', moved);
+  expect(await gapsOf(supervisor)).toMatchObject([{ date: '2027-01-21' }]);
+  await sendOnLeave(supervisor, relief, '01-20');
+  expect((await supervisor.call('listLeaves', { q: 'nad' })).items).toMatchObject([
+    { ...moved, kind: 'sick' },
+  ]);
+
+  await sendOnLeave(supervisor, absent, '01-25');
+  expect(await supervisor.outcome('editLeave', { id, to: '2027-01-25' })).toBe('409 leave_overlaps');
+  expect(await supervisor.outcome('editLeave', { id, to: '2027-01-19' })).toMatch(/^4\d\d range_/);
+});
+
 test('before leave that is days away, only the work that falls due in it is at risk', async () => {
   const place = await rostered('technician');
   const { supervisor, absent, relief, shift } = place;

@@ -4,7 +4,7 @@ import { assignShifts, createRosterEntry, editRosterEntry, removeRosterEntry } f
 import { copyRosterWeek } from './copyWeek';
 import { followSite } from './followSite';
 import { handOverShifts } from './handOverShifts';
-import { listLeaves, recordLeave, removeLeave } from './leaves';
+import { editLeave, listLeaves, recordLeave, removeLeave } from './leaves';
 import { getRosterEntry, listRosterEntries } from './readEntries';
 import { getRosterWeek } from './readWeek';
 import { createShiftTemplate, editShiftTemplate, getShiftTemplate, listShiftTemplates } from './templates';
@@ -25,6 +25,7 @@ export const roster: Feature = {
     getRosterWeek,
     listLeaves,
     recordLeave: write(recordLeave),
+    editLeave: write(editLeave),
     removeLeave: write(removeLeave),
   },
   on: {

@@ -84,6 +84,12 @@ export default {
     }),
   },
   recordLeave: { roles: MANAGERS, arrange: async ({ guard }) => ({ input: leaveFor(guard) }) },
+  editLeave: {
+    roles: MANAGERS,
+    arrange: async ({ admin, guard }) => ({
+      input: { id: (await admin.call('recordLeave', leaveFor(guard))).id, kind: 'sick' },
+    }),
+  },
   removeLeave: {
     roles: MANAGERS,
     arrange: async ({ admin, guard }) => ({

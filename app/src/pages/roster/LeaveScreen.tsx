@@ -1,13 +1,16 @@
+import type { Leave } from '@keyround/core/roster/records';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useState } from 'react';
+import { FilterBar } from '../../components/list/FilterBar';
 import { PagedList } from '../../components/list/PagedList';
 import { rangeInWords } from '../../components/period/periods';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
+import { useParams } from '../../routes/navigate';
 import { usePages } from '../../services/useRead';
 import { useSiteToday } from '../../services/useSiteToday';
 import { joinMeta } from '../../utils/joinMeta';
@@ -17,7 +20,9 @@ export function LeaveScreen() {
   const t = useTexts('roster');
   const format = useFormat();
   const today = useSiteToday();
-  const leaves = usePages('listLeaves', {});
+  const [{ q }, setParams] = useParams<'Leave'>();
+  const leaves = usePages('listLeaves', { q });
+  const [edited, setEdited] = useState<Leave>();
   const remove = useRemoveLeave();
   const [isRecording, setRecording] = useState(false);
   const record = { label: t('leave.record'), onPress: () => setRecording(true) };
@@ -30,6 +35,9 @@ export function LeaveScreen() {
       width="readable"
       actions={<RoundButton {...record} icon={Add} variant="accent" />}
     >
+      <FilterBar
+        search={{ placeholder: t('leave.search'), value: q, onChange: (typed) => setParams({ q: typed }) }}
+      />
       <PagedList
         query={leaves}
         groupOf={(leave) => t(leave.to < today ? 'leave.past' : 'leave.coming')}
@@ -46,9 +54,13 @@ export function LeaveScreen() {
             />
           ),
         })}
+        onOpen={setEdited}
+        filtered={Boolean(q)}
+        onClearFilters={() => setParams({ q: undefined })}
         empty={{ icon: Sun1, title: t('leave.empty'), message: t('leave.about'), action: record }}
       />
       {isRecording && <LeaveSheet date={today} onClose={() => setRecording(false)} />}
+      {edited && <LeaveSheet leave={edited} date={today} onClose={() => setEdited(undefined)} />}
     </Screen>
   );
 }

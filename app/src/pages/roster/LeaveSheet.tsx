@@ -14,27 +14,33 @@ import { confirm } from '../../feedback/confirm';
 import { toast } from '../../feedback/toast';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { useAction, useWrite } from '../../services/useWrite';
+import { useAction, useSave, useWrite } from '../../services/useWrite';
 import { PersonField } from '../users/PersonPickers';
 
-type Props = { userId?: string; date: CalendarDate; onClose: () => void };
+type Props = { leave?: Leave; userId?: string; date: CalendarDate; onClose: () => void };
 
-export function LeaveSheet({ userId, date, onClose }: Props) {
+export function LeaveSheet({ leave, userId, date, onClose }: Props) {
   const t = useTexts('roster');
   const common = useTexts('common');
-  const write = useWrite();
+  const save = useSave('recordLeave', 'editLeave', leave?.id);
   const form = useSubmitForm({
     schema: rosterEndpoints.recordLeave.input,
-    defaults: { user_id: userId, kind: 'holiday', from: date, to: date, note: '' },
-    async onSubmit(leave) {
-      await write('recordLeave', leave);
+    defaults: leave ?? { user_id: userId, kind: 'holiday', from: date, to: date, note: '' },
+    async onSubmit(values) {
+      await save(values);
       toast.success(t('leave.recorded'));
       onClose();
     },
   });
   return (
-    <FormSheet form={form} title={t('leave.record')} onClose={onClose}>
-      <PersonField form={form} name="user_id" label={t('person')} roles={staffRoles} />
+    <FormSheet form={form} title={t(leave ? 'leave.edit' : 'leave.record')} onClose={onClose}>
+      <PersonField
+        form={form}
+        name="user_id"
+        label={t('person')}
+        roles={staffRoles}
+        disabled={leave !== undefined}
+      />
       <ChipsField
         form={form}
         name="kind"

@@ -7,7 +7,7 @@ declare module '../../routes/screen' {
     /** `week` is any date in it. */
     Roster: { week?: string };
     ShiftTemplates: { archived?: 'true' };
-    Leave: undefined;
+    Leave: { q?: string };
   }
 }
 
