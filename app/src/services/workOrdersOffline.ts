@@ -48,7 +48,14 @@ export const workOrdersOffline = {
     }),
     queuedWrite({
       endpoint: 'logHours',
-      describe: (input, mine: Mine) => onOrder(mine, input, t('event.hours', { amount: input.hours })),
+      describe: (input, mine: Mine) =>
+        onOrder(
+          mine,
+          input,
+          t(Number(input.hours) < 0 ? 'event.hours.negative' : 'event.hours', {
+            amount: Math.abs(Number(input.hours)),
+          }),
+        ),
       shows: { ...inMine, waiting: shown.withHours },
     }),
     queuedWrite({

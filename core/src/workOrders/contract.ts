@@ -16,6 +16,7 @@ import {
 } from './records';
 import { orderStatuses } from './transitions';
 
+const MIN_HOURS_PER_ENTRY = 0.01;
 const MAX_HOURS_PER_ENTRY = 1000;
 
 const orderFields = z.object({
@@ -185,9 +186,17 @@ export const workOrderEndpoints = {
   },
   logHours: {
     ...progress,
-    summary: 'Add a labour entry',
+    summary: 'Add a labour entry. One under zero takes off hours that were logged by mistake',
     path: '/work-orders/{id}/hours',
-    input: z.object({ hours: input.decimal({ places: 4, min: 0.01, max: MAX_HOURS_PER_ENTRY }), reason }),
+    input: z.object({
+      hours: input
+        .decimal({ places: 4, min: -MAX_HOURS_PER_ENTRY, max: MAX_HOURS_PER_ENTRY })
+        .refine(
+          (hours) => Math.abs(Number(hours)) >= MIN_HOURS_PER_ENTRY,
+          refusedAs('too_low', { limit: MIN_HOURS_PER_ENTRY }),
+        ),
+      reason,
+    }),
     records: ['work_order'],
   },
   takePart: {

@@ -24,6 +24,11 @@ export function costOf({ labour_hours, labour_rate, parts }: Costed, currency: s
   return { parts_cost, cost: exact.toFixed(coinPlaces(currency), Big.roundHalfUp) };
 }
 
+export function hoursAfter(logged: string, entry: string) {
+  const total = sumOf([logged, entry]);
+  return Big(total).lt(0) ? new Problem('more_than_logged', { logged }) : total;
+}
+
 /** The usages once some of a part has gone back to stock. What was taken last goes back first. */
 export function afterReturn<Each extends Usage>(
   usages: Each[],

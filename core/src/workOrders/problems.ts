@@ -52,6 +52,12 @@ export const workOrderProblems = {
     en: 'This work order used only {used}.',
     es: 'En esta orden solo se usaron {used}.',
   },
+  more_than_logged: {
+    status: 409,
+    field: 'hours',
+    en: 'This work order has only {logged} h logged.',
+    es: 'Esta orden solo tiene {logged} h registradas.',
+  },
   unknown_step: {
     status: 409,
     en: 'This step is no longer on the checklist.',

@@ -39,6 +39,18 @@ test('a phone is told which of its own moves the stock already counts', async ()
   expect(await keptBy(other)).not.toHaveProperty('own_move_ids');
 });
 
+test('a technician takes off hours logged by mistake, but no more than there are', async () => {
+  const { id } = await addStartedOrder(org, technician);
+  await admin.call('editWorkOrder', { id, labour_rate: 20 });
+  await technician.call('logHours', { id, hours: 20 });
+  expect(await technician.call('logHours', { id, hours: -18 })).toMatchObject({
+    labour_hours: '2',
+    cost: '40.00',
+  });
+  expect(await technician.outcome('logHours', { id, hours: -2.01 })).toBe('409 more_than_logged');
+  expect((await technician.send('logHours', { id, hours: 0 })).status).toBe(400);
+});
+
 test('the rate is the assignee’s, else the organization’s, as it was when hours were first logged', async () => {
   const own = await server.organization();
   const [rated, unrated] = [await own.add('technician'), await own.add('technician')];

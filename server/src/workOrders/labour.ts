@@ -1,6 +1,7 @@
 import type { Received } from '@keyround/core/api/contract';
-import { difference, sumOf } from '@keyround/core/values/decimals';
-import { costOf } from '@keyround/core/workOrders/cost';
+import { Problem } from '@keyround/core/problems/problem';
+import { difference } from '@keyround/core/values/decimals';
+import { costOf, hoursAfter } from '@keyround/core/workOrders/cost';
 import { emit, type MemberContext } from '../platform/context';
 import { changeOrder, lockOrder, type Change } from './changeOrder';
 import { admitCostChange, readCosting } from './costing';
@@ -11,7 +12,9 @@ export async function logHours(ctx: MemberContext, input: Received<'logHours'>) 
   const order = await lockOrder(ctx, input.id, input.at);
   await admitCostChange(ctx, order, input);
   const { currency, parts, labour_rate } = await readCosting(ctx, order);
-  const labour = { labour_rate, labour_hours: sumOf([order.labour_hours, input.hours]) };
+  const labour_hours = hoursAfter(order.labour_hours, input.hours);
+  if (labour_hours instanceof Problem) throw labour_hours;
+  const labour = { labour_rate, labour_hours };
   await changeOrder(ctx, ctx.caller.id, order, {
     set: { ...labour, ...costOf({ ...labour, parts }, currency) },
     entries: [{ ...input, kind: 'hours', note: input.reason, detail: { amount: input.hours } }],

@@ -14,7 +14,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useCan, useMember } from '../../../session/useSession';
 import { joinMeta } from '../../../utils/joinMeta';
-import { AddHoursSheet, CorrectLabourSheet } from './LabourSheets';
+import { AddHoursSheet, CorrectLabourSheet, TakeHoursOffSheet } from './LabourSheets';
 import { ReturnPartSheet, TakePartSheet } from './PartSheets';
 
 type LineProps = { icon: Glyph; label: string; amount: string; details?: string[] };
@@ -22,6 +22,7 @@ type LineProps = { icon: Glyph; label: string; amount: string; details?: string[
 const sheets = {
   addPart: TakePartSheet,
   addHours: AddHoursSheet,
+  takeHoursOff: TakeHoursOffSheet,
   returnPart: ReturnPartSheet,
   correctLabour: CorrectLabourSheet,
 };
@@ -36,7 +37,12 @@ export function CostCard({ order }: { order: WorkOrder }) {
   const changeable = manages || !isClosed(order.status);
   const entries = order.events.filter(({ kind }) => kind === 'hours');
   const offered = (
-    ['addHours', parts.length > 0 && 'returnPart', manages && 'correctLabour'] as const
+    [
+      'addHours',
+      !manages && Number(labour_hours) > 0 && 'takeHoursOff',
+      parts.length > 0 && 'returnPart',
+      manages && 'correctLabour',
+    ] as const
   ).filter((name) => name !== false);
   const OpenSheet = opened && sheets[opened];
 

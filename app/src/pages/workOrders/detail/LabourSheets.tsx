@@ -1,4 +1,7 @@
+import { Problem } from '@keyround/core/problems/problem';
+import { negated } from '@keyround/core/values/decimals';
 import { workOrderEndpoints } from '@keyround/core/workOrders/contract';
+import { hoursAfter } from '@keyround/core/workOrders/cost';
 import type { WorkOrder } from '@keyround/core/workOrders/records';
 import { HOUR_MS } from '@keyround/core/values/time';
 import { useState } from 'react';
@@ -45,6 +48,28 @@ export function AddHoursSheet({ order, onClose }: Props) {
         ))}
       </Row>
       <CorrectionReason form={form} name="reason" order={order} />
+    </FormSheet>
+  );
+}
+
+/** For a technician, who can't set the total: with no signal it may not be the server's. */
+export function TakeHoursOffSheet({ order, onClose }: Props) {
+  const t = useTexts('workOrders');
+  const progress = useProgress();
+  const form = useSubmitForm({
+    schema: workOrderEndpoints.logHours.input,
+    defaults: {},
+    async onSubmit(entry) {
+      const hours = Number(entry.hours) < 0 ? entry.hours : negated(entry.hours);
+      const left = hoursAfter(order.labour_hours, hours);
+      if (left instanceof Problem) throw left;
+      await progress('logHours', { id: order.id, hours });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} title={t('takeHoursOff')} message={t('takeHoursOff.about')} onClose={onClose}>
+      <NumberField form={form} name="hours" kind="decimal" label={t('hoursTooMany')} unit="h" />
     </FormSheet>
   );
 }
