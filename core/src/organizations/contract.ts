@@ -23,6 +23,7 @@ const organizationInput = z.object({
   name: input.line,
   timezone: input.timeZone,
   currency: currency.optional(),
+  labour_rate: input.price.optional(),
 });
 /** Only managers are told the rate. */
 export const ratedOrganization = organization.extend({ labour_rate: reply.decimal.optional() });
@@ -51,7 +52,7 @@ export const organizationEndpoints = {
     method: 'PATCH',
     path: '/organizations/{id}',
     permission: 'organization.manage',
-    input: organizationInput.extend({ labour_rate: input.price, emergency_phone: input.phone }).partial(),
+    input: organizationInput.extend({ emergency_phone: input.phone }).partial(),
     reply: ratedOrganization,
     records: ['organization'],
   },

@@ -64,3 +64,9 @@ test('with SIGN_UP=invite only the first account creates an organization', async
   });
   expect(await second.outcome('acceptInvite', { id })).toBe('200');
 });
+
+test('the labour rate can be given at set-up', async () => {
+  const founder = await server.newcomer();
+  const fields = { name: 'Test Estates', timezone: 'UTC', labour_rate: '42.5' };
+  expect(await founder.call('createOrganization', fields)).toMatchObject(fields);
+});

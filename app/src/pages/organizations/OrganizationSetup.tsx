@@ -1,7 +1,9 @@
 import { organizationEndpoints } from '@keyround/core/organizations/contract';
 import ArrowRight from 'iconsax-react-nativejs/dist/esm/ArrowRight';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormCard } from '../../components/form/FormCard';
+import { NumberField } from '../../components/form/NumberField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
@@ -20,6 +22,7 @@ export function OrganizationSetup({ onBack }: { onBack?: () => void }) {
     defaults: { timezone: useDevice().region().timeZone, currency: 'USD' },
     onSubmit: (values) => write('createOrganization', values),
   });
+  const currency = useWatch({ control: form.control, name: 'currency' }) ?? '';
   return (
     <Cover title={t('setup.title')} prompt={t('setup.prompt')}>
       <FormCard>
@@ -31,6 +34,15 @@ export function OrganizationSetup({ onBack }: { onBack?: () => void }) {
           kind="code"
           autoCapitalize="characters"
           label={t('currency')}
+        />
+        <NumberField
+          form={form}
+          name="labour_rate"
+          kind="decimal"
+          unit={`${currency.toUpperCase()}/h`}
+          label={t('labourRate')}
+          hint={t('labourRate.hint')}
+          optional
         />
         <SubmitButton form={form} label={t('setup.create')} icon={ArrowRight} />
       </FormCard>
