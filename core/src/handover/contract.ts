@@ -73,6 +73,14 @@ export const handoverEndpoints = {
     status: 201,
     records: ['site_note'],
   },
+  withdrawHandoverNote: {
+    summary: 'Take back a handover note of one’s own',
+    method: 'DELETE',
+    path: '/handover-notes/{id}',
+    permission: 'attendance.record',
+    reply: reply.nothing,
+    records: ['site_note'],
+  },
   confirmNoteRead: {
     summary: 'Confirm having read a note',
     method: 'POST',

@@ -41,6 +41,15 @@ test('a note stays until it is read and that shift is over, and managers see who
   ]);
 });
 
+test('whoever left a note can take it back, and a colleague can’t', async () => {
+  const { guard, technician, site } = await building();
+  const { id } = await leave(technician, site, 'Lift 2 is safe to use');
+  expect(await guard.outcome('withdrawHandoverNote', { id })).toBe('404 not_found');
+  expect(await notesOf(guard)).toEqual(['Lift 2 is safe to use']);
+  await technician.call('withdrawHandoverNote', { id });
+  expect(await notesOf(guard)).toEqual([]);
+});
+
 test('an older note that has just been read is still at hand for that shift', async () => {
   const { guard, technician, site } = await building();
   const note = await leave(technician, site, 'Lift 2 is isolated');

@@ -85,6 +85,18 @@ export async function editSiteNote(ctx: MemberContext, { id, text, archived }: R
   return id;
 }
 
+export async function withdrawHandoverNote(ctx: MemberContext, { id }: Received<'withdrawHandoverNote'>) {
+  const { orgId, id: author_id } = ctx.caller;
+  const note = await ctx.db
+    .updateTable('site_notes')
+    .set({ archived: true })
+    .where((eb) => eb.and({ org_id: orgId, id, author_id, kind: 'handover' }))
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
+  await announceNote(ctx, note);
+  return {};
+}
+
 export async function confirmNoteRead(ctx: MemberContext, input: Received<'confirmNoteRead'>) {
   const { db, caller, now } = ctx;
   // By the server's clock, or a phone that runs slow would seem to have read the wording before this one.

@@ -1,8 +1,8 @@
 import { MANAGERS, STAFF } from '../expectations';
 
 const noteAt = ({ site }) => ({ site_id: site.id, text: 'The dock key is with the cleaners' });
-const handoverNote = (place) =>
-  place.guard.call('leaveHandoverNote', { ...noteAt(place), ...place.server.stamp() });
+const handoverNote = (place, author = place.guard) =>
+  author.call('leaveHandoverNote', { ...noteAt(place), ...place.server.stamp() });
 
 /** A site holds only so many, and the benchmark makes this call again and again. */
 async function roomForAStandingNote(place) {
@@ -25,6 +25,11 @@ export default {
   leaveHandoverNote: {
     roles: STAFF,
     arrange: async (place) => ({ input: { ...noteAt(place), ...place.server.stamp() } }),
+  },
+  withdrawHandoverNote: {
+    roles: STAFF,
+    personalTo: STAFF,
+    arrange: async (place, caller) => ({ input: { id: (await handoverNote(place, caller)).id } }),
   },
   confirmNoteRead: {
     roles: STAFF,

@@ -1,7 +1,6 @@
 import type { ManagedNote } from '@keyround/core/handover/contract';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
-import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useState } from 'react';
 import { Fact } from '../../components/detail/Fact';
 import { Divider } from '../../components/Divider';
@@ -9,12 +8,12 @@ import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TitleRow } from '../../components/TitleRow';
-import { confirm } from '../../feedback/confirm';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useSites } from '../../services/sites';
-import { useAction, useWrite } from '../../services/useWrite';
+import { useWrite } from '../../services/useWrite';
 import { NoteCard } from './NoteCard';
+import { RemoveButton } from './RemoveButton';
 
 type Props = { note: ManagedNote; onEdit?: (note: ManagedNote) => void };
 
@@ -24,15 +23,6 @@ export function ManagedNoteCard({ note, onEdit }: Props) {
   const t = useTexts('handover');
   const common = useTexts('common');
   const write = useWrite();
-  const remove = useAction(async () => {
-    const question = {
-      title: t('remove.title'),
-      message: t('remove.message'),
-      confirmLabel: common('remove'),
-    };
-    if (await confirm({ ...question, destructive: true }))
-      await write('editSiteNote', { id: note.id, archived: true });
-  });
   return (
     <NoteCard
       note={note}
@@ -41,7 +31,7 @@ export function ManagedNoteCard({ note, onEdit }: Props) {
           {onEdit && (
             <RoundButton icon={Edit2} variant="bare" label={common('edit')} onPress={() => onEdit(note)} />
           )}
-          <RoundButton icon={Trash} variant="bare" label={common('remove')} onPress={remove.run} />
+          <RemoveButton onRemove={() => write('editSiteNote', { id: note.id, archived: true })} />
         </Row>
       }
     >

@@ -15,7 +15,9 @@ import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { useQueue, useUnsent } from '../../outbox/useOutbox';
 import { useSites } from '../../services/sites';
-import { useAction } from '../../services/useWrite';
+import { useAction, useWrite } from '../../services/useWrite';
+import { useMember } from '../../session/useSession';
+import { RemoveButton } from './RemoveButton';
 
 type Props = { note: SiteNote; trailing?: ReactNode; children?: ReactNode };
 
@@ -44,8 +46,16 @@ function NoteToRead({ note }: { note: SiteNote }) {
   const queue = useQueue();
   const unsent = useUnsent(note.id);
   const confirm = useAction(() => queue('confirmNoteRead', { id: note.id }));
+  const write = useWrite();
+  const isOwn = useMember().id === note.author_id && note.kind === 'handover';
+  const trailing =
+    isOwn && !unsent ? (
+      <RemoveButton onRemove={() => write('withdrawHandoverNote', { id: note.id })} />
+    ) : (
+      !note.read && <Pill label={t('unread')} tone="accent" />
+    );
   return (
-    <NoteCard note={note} trailing={!note.read && <Pill label={t('unread')} tone="accent" />}>
+    <NoteCard note={note} trailing={trailing}>
       {unsent && <Pill icon={CloudCross} tone="warning" label={t('unsent')} />}
       {!note.read && (
         <Button
