@@ -36,6 +36,7 @@ const permissions = {
   'alerts.manage':          [Y, Y, _, _, _],
   'alerts.drill':           [Y, _, _, _, _],
   'requests.submit':        [Y, Y, _, _, Y],
+  'requests.withdraw':      [_, _, _, _, Y],
   'requests.rate':          [_, _, _, _, Y],
   'requests.triage':        [Y, Y, _, _, _],
   'inbox.read':             [Y, Y, Y, Y, Y],

@@ -88,6 +88,14 @@ export const requestEndpoints = {
     reply: serviceRequest,
     records: ['request'],
   },
+  withdrawRequest: {
+    summary: 'Take back one’s own request while it waits for triage',
+    method: 'POST',
+    path: '/requests/{id}/withdraw',
+    permission: 'requests.withdraw',
+    reply: serviceRequest,
+    records: ['request'],
+  },
   convertRequest: {
     ...triage,
     summary: 'Accept a request as a new work order. One that has an order keeps it',

@@ -3,8 +3,8 @@ import type { ProblemEntries } from '../problems/entry';
 export const requestProblems = {
   already_triaged: {
     status: 409,
-    en: 'This request has already been accepted or rejected.',
-    es: 'Esta solicitud ya se aceptó o se rechazó.',
+    en: 'This request has already been accepted, rejected or withdrawn.',
+    es: 'Esta solicitud ya se aceptó, se rechazó o se retiró.',
   },
   not_resolved: {
     status: 409,

@@ -3,7 +3,7 @@ import * as reply from '../api/replies';
 import { photo } from '../photos/contract';
 import { orderStatuses } from '../workOrders/transitions';
 
-export const requestStatuses = ['submitted', 'accepted', 'rejected', 'resolved'] as const;
+export const requestStatuses = ['submitted', 'accepted', 'rejected', 'resolved', 'withdrawn'] as const;
 export type RequestStatus = (typeof requestStatuses)[number];
 
 export const suggestedPriority = ({ urgent }: { urgent: boolean }) => (urgent ? 'urgent' : 'medium');
@@ -20,6 +20,7 @@ const step = z.object({
     'on_hold',
     'resolved',
     'rejected',
+    'withdrawn',
     'returned',
     'team_reply',
     'requester_reply',

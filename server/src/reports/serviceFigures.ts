@@ -74,6 +74,8 @@ async function overTime(ctx: MemberContext, scope: ReportScope, spans: DateRange
 
 const responses = (ctx: MemberContext, scope: ReportScope) =>
   filteredRequests(ctx, scope)
+    // A withdrawn request is not one that the team left unanswered.
+    .where('status', '<>', 'withdrawn')
     .select([
       countAll.as('received'),
       sql<number>`count(answered_at)`.as('answered'),

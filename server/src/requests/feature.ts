@@ -9,7 +9,7 @@ import { getPoster, issuePoster, revokePoster } from './posters';
 import * as publicRequests from './publicRequests';
 import { countRequests, getRequest, listRequests } from './readRequests';
 import { requestPhotos } from './requestPhotos';
-import { editRequest, submitRequest } from './submitRequest';
+import { editRequest, submitRequest, withdrawRequest } from './submitRequest';
 import { attachRequest, convertRequest, rejectRequest } from './triage';
 
 export const requests: Feature = {
@@ -19,6 +19,7 @@ export const requests: Feature = {
     getRequest,
     submitRequest: writeRecord(submitRequest, getRequest),
     editRequest: writeRecord(editRequest, getRequest),
+    withdrawRequest: writeRecord(withdrawRequest, getRequest),
     convertRequest: writeRecord(convertRequest, getRequest),
     attachRequest: writeRecord(attachRequest, getRequest),
     rejectRequest: writeRecord(rejectRequest, getRequest),

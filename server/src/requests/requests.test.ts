@@ -278,3 +278,18 @@ test('an admin replaces the categories, which are kept once each and in one lang
   await admin.call('setRequestCategories', { names: ['Lifts', 'fontaneria', ' lifts ', 'Plumbing'] });
   expect(await occupant.call('getRequestCategories')).toEqual({ names: ['Lifts', 'Plumbing'] });
 });
+
+test('a withdrawn request leaves the queue, the managers’ inbox and the service figures', async () => {
+  const { supervisor, occupant, site } = await building();
+  const [{ id }, kept] = [await sendRequest(occupant, site), await sendRequest(occupant, site)];
+  const withdrawn = await occupant.call('withdrawRequest', { id });
+  expect([withdrawn.status, stepsOf(withdrawn)]).toEqual(['withdrawn', ['received', 'withdrawn']]);
+  expect(await supervisor.call('countRequests')).toMatchObject({ submitted: 1 });
+  expect(await noticesOf(supervisor)).toEqual(['request_new']);
+  const today = { site_id: site.id, from: '2027-01-12', to: '2027-01-12' };
+  expect((await supervisor.call('getServiceReport', today)).requests).toMatchObject({ received: 1 });
+
+  expect(await supervisor.outcome('convertRequest', { id })).toBe('409 already_triaged');
+  await supervisor.call('convertRequest', { id: kept.id });
+  expect(await occupant.outcome('withdrawRequest', { id: kept.id })).toBe('409 already_triaged');
+});

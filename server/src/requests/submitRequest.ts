@@ -76,3 +76,11 @@ export async function editRequest(ctx: MemberContext, input: Received<'editReque
   await correctRequest(ctx, await lockRequest(ctx, input), columnsOf(input), ctx.caller.id);
   return input.id;
 }
+
+export async function withdrawRequest(ctx: MemberContext, { id }: Received<'withdrawRequest'>) {
+  const waiting = await lockRequest(ctx, { id });
+  if (waiting.status !== 'submitted') throw new Problem('already_triaged');
+  const request = await updateRequest(ctx, waiting, { status: 'withdrawn' });
+  await addStep(ctx, request, { kind: 'withdrawn', actorId: ctx.caller.id });
+  return id;
+}

@@ -37,6 +37,7 @@ export default {
     },
   ],
   editRequest: { ...personal, arrange: onRequest(async () => ({ location: 'Floor 5' })) },
+  withdrawRequest: { ...personal, roles: ['occupant'], arrange: onRequest() },
   convertRequest: {
     roles: MANAGERS,
     siteless: ['assignee_id'],

@@ -11,6 +11,7 @@ import { useCan } from '../../session/useSession';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { DutyPhone } from './DutyPhone';
 import { Following } from './following/Following';
+import { SendersMenu } from './following/SendersMenu';
 import { useNewsSeen } from './following/useNewsSeen';
 import { ConvertButton } from './triage/ConvertSheet';
 import { TriageDetail } from './triage/TriageDetail';
@@ -51,6 +52,7 @@ function OwnRequest({ request }: { request: ServiceRequest }) {
           onAdd={isOpen && ((photo) => sendPhoto('addRequestPhoto', id, photo))}
         />
       }
+      menu={status === 'submitted' && <SendersMenu request={request} />}
       onReply={(reply) => write('replyToRequest', { ...reply, id })}
       onRate={(rating) => write('rateRequest', { ...rating, id })}
     />

@@ -28,6 +28,7 @@ export const progressTones: Record<FollowedRequest['progress'], Tone> = {
   on_hold: 'warning',
   resolved: 'good',
   rejected: 'danger',
+  withdrawn: 'neutral',
 };
 
 export function useRequestWords() {

@@ -4,6 +4,7 @@ import type { Feature } from '../../platform/feature';
 import type { RequestRow } from '../../requests/visibleRequests';
 import { siteOf } from '../details';
 import { notify } from '../notify';
+import { withdrawNotices } from '../withdrawNotices';
 
 const about = <Details>(request: RequestRow, details: Details) => ({
   orgId: request.org_id,
@@ -34,6 +35,8 @@ export const requestNews: Feature['on'] = {
   },
   async 'request.stepped'(ctx, { request, kind, note, actorId }) {
     const news = about(request, { note });
+    if (kind === 'withdrawn')
+      return withdrawNotices(ctx, ['request_new', 'request_urgent'], { ...news, recordIds: [request.id] });
     if (kind === 'requester_reply') return notify(ctx, 'request_requester_reply', news);
     await notify(ctx, `request_${kind}`, { ...news, to: [request.requester_id] });
     if (kind !== 'received') return;

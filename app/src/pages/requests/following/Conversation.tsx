@@ -24,6 +24,7 @@ const tones: Partial<Record<RequestStep['kind'], Tone>> = {
   on_hold: 'warning',
   returned: 'warning',
   rejected: 'danger',
+  withdrawn: 'neutral',
   team_reply: 'neutral',
   requester_reply: 'neutral',
 };

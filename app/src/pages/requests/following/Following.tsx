@@ -15,12 +15,14 @@ type Props = {
   /** Stands under the progress. */
   notice: ReactNode;
   photos: ReactNode;
+  /** Stands under the request's own words. */
+  menu?: ReactNode;
   onReply: OnReply;
   onRate: OnRate;
 };
 
 /** A request as its sender follows it, with an account or by the private link. */
-export function Following({ request, timeZone, notice, photos, onReply, onRate }: Props) {
+export function Following({ request, timeZone, notice, photos, menu, onReply, onRate }: Props) {
   const t = useTexts('requests');
   const { icon, label } = useRequestWords().category(request.category);
   return (
@@ -38,6 +40,7 @@ export function Following({ request, timeZone, notice, photos, onReply, onRate }
         <Text selectable>{request.description}</Text>
         {photos}
       </SummaryCard>
+      {menu}
       <Conversation steps={request.steps} timeZone={timeZone} reader="sender" onReply={onReply} />
     </>
   );

@@ -23,6 +23,7 @@ const icons = {
   on_hold: PauseCircle,
   resolved: TickCircle,
   rejected: CloseCircle,
+  withdrawn: CloseCircle,
 };
 
 /** Where a request stands, at a glance and in one sentence. */
@@ -51,7 +52,7 @@ export function ProgressCard({ request: { progress, reject_reason } }: { request
           </Text>
         </Stack>
       </View>
-      {progress !== 'rejected' && (
+      {reached >= 0 && (
         <View aria-hidden style={styles.stages}>
           {stages.map((stage, index) => (
             <View key={stage} style={styles.stage}>

@@ -1,6 +1,7 @@
 import { requestEndpoints } from '@keyround/core/requests/contract';
 import type { ListedRequest } from '@keyround/core/requests/records';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
 import Tag from 'iconsax-react-nativejs/dist/esm/Tag';
 import { useState } from 'react';
@@ -14,6 +15,7 @@ import { useTexts } from '../../../i18n/useTexts';
 import { useListOptions } from '../../../services/useListOptions';
 import { useRead } from '../../../services/useRead';
 import { useAction, useWrite } from '../../../services/useWrite';
+import { EditSheet } from '../EditSheet';
 import { useRequestWords } from '../useRequestWords';
 import { useAttach } from './useAttach';
 
@@ -23,16 +25,20 @@ export function TriageMenu({ request }: Props) {
   const t = useTexts('requests');
   const common = useTexts('common');
   const write = useWrite();
-  const [sheet, setSheet] = useState<'attach' | 'reject' | null>(null);
+  const [sheet, setSheet] = useState<'attach' | 'edit' | 'reject' | null>(null);
   const close = () => setSheet(null);
   return (
     <>
       <Menu>
         <MenuItem icon={Link21} label={t('attach')} onPress={() => setSheet('attach')} />
         <CategoryItem request={request} />
+        {request.channel === 'phone' && (
+          <MenuItem icon={Edit2} label={t('edit')} onPress={() => setSheet('edit')} />
+        )}
         <MenuItem icon={CloseCircle} label={t('reject')} tone="danger" onPress={() => setSheet('reject')} />
       </Menu>
       {sheet === 'attach' && <AttachSheet request={request} onClose={close} />}
+      {sheet === 'edit' && <EditSheet request={request} onClose={close} />}
       {sheet === 'reject' && (
         <NoteSheet
           title={t('reject')}
