@@ -46,6 +46,17 @@ export function withWaitingReport(data: Kept, report: Stamped<'reportIncident'>,
   });
 }
 
+export function withWaitingAddition(data: Kept, { id, at, note }: Stamped<'addToIncident'>, me: Me): Kept {
+  const added = { at, note, user_name: me.name, addition: true, status: null, work_order_number: null };
+  const lacksIt = (report: Incident) =>
+    report.id === id && !report.reviews.some((review) => review.addition && review.note === note);
+  return {
+    items: data.items.map((report) =>
+      lacksIt(report) ? { ...report, reviews: [...report.reviews, added] } : report,
+    ),
+  };
+}
+
 export function withWaitingAnswer(data: Kept, answer: Stamped<'verifyRepair'>, me: Me): Kept {
   const { at, fixed, note = '' } = answer;
   const isAsked = (fault: Incident) =>

@@ -3,7 +3,7 @@ import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
 import { textsOf } from '../i18n/i18n';
 import { queuedWrite, type OfflineFeature } from '../outbox/queuedWrite';
 import { joinMeta } from '../utils/joinMeta';
-import { withIncident, withWaitingAnswer, withWaitingReport } from './incidentOverlay';
+import { withIncident, withWaitingAddition, withWaitingAnswer, withWaitingReport } from './incidentOverlay';
 import { queuedPhoto } from './photosOffline';
 
 const report = queuedWrite<'reportIncident', 'getMyIncidents'>({
@@ -11,6 +11,12 @@ const report = queuedWrite<'reportIncident', 'getMyIncidents'>({
   describe: ({ category, description }) =>
     `${textsOf('incidents')(`category.${category}`)}: ${titleAndBody(description).title}`,
   shows: { in: 'getMyIncidents', waiting: withWaitingReport, confirmed: withIncident },
+});
+
+const addition = queuedWrite<'addToIncident', 'getMyIncidents'>({
+  endpoint: 'addToIncident',
+  describe: ({ note }) => `${textsOf('incidents')('review.addition')}: ${titleAndBody(note).title}`,
+  shows: { in: 'getMyIncidents', waiting: withWaitingAddition },
 });
 
 const answer = queuedWrite<'verifyRepair', 'getMyIncidents'>({
@@ -24,5 +30,5 @@ const answer = queuedWrite<'verifyRepair', 'getMyIncidents'>({
 
 export const incidentsOffline = {
   kept: { getMyIncidents: staffRoles },
-  writes: [report, answer, queuedPhoto('addIncidentPhoto')],
+  writes: [report, addition, answer, queuedPhoto('addIncidentPhoto')],
 } satisfies OfflineFeature;

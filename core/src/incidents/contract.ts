@@ -64,7 +64,8 @@ const review = z.object({
   user_name: z.string(),
   status: z.enum(incidentStatuses).nullable(),
   work_order_number: z.number().nullable(),
-  note: z.string().meta({ description: 'Empty for all but managers' }),
+  note: z.string().meta({ description: 'Unless it is an addition, empty for all but managers' }),
+  addition: z.boolean().meta({ description: 'The reporter added the note to their report' }),
 });
 export type Review = z.output<typeof review>;
 
@@ -145,6 +146,15 @@ export const incidentEndpoints = {
     input: incidentInput,
     reply: incident,
     status: 201,
+    records: ['incident'],
+  },
+  addToIncident: {
+    summary: 'Add a correction or a later fact to one’s own report, which itself stays as it was written',
+    method: 'POST',
+    path: '/incidents/{id}/additions',
+    permission: 'incidents.report',
+    input: z.object({ ...input.stamp, note: input.note }),
+    reply: incident,
     records: ['incident'],
   },
   reviewIncident: {

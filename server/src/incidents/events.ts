@@ -15,6 +15,7 @@ declare module '../platform/events' {
       severity: Severity;
       description: string;
     };
+    'incident.added_to': { incident: IncidentRow; reporterName: string; note: string };
     /** Its work order is done. */
     'incident.repaired': { fault: IncidentRow; actorId: string | null };
     'incident.not_fixed': { fault: IncidentRow; checker: { id: string; name: string } };

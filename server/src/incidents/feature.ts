@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { getWorkOrder } from '../workOrders/readOrders';
+import { addToIncident } from './addToIncident';
 import { getAssetFaults } from './assetFaults';
 import { announceRepair } from './events';
 import { incidentPhotos } from './incidentPhotos';
@@ -17,6 +18,7 @@ export const incidents: Feature = {
     getMyIncidents,
     getIncident,
     reportIncident: writeRecord(reportIncident, getOwnReport),
+    addToIncident: writeRecord(addToIncident, getOwnReport),
     reviewIncident: writeRecord(reviewIncident, getIncident),
     orderIncidentRepair: writeRecord(orderRepair, getWorkOrder),
     verifyRepair: write(verifyRepair),

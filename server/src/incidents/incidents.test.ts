@@ -35,6 +35,21 @@ test('a report needs no patrol or position, keeps its own time, and is stored on
   expect((await supervisor.call('listIncidents', { from: '2027-01-12' })).items).toEqual([]);
 });
 
+test('its reporter adds to a report: colleagues read that, but still no review note', async () => {
+  const { guard, supervisor, site, add } = await building();
+  const [{ id, description }, colleague] = [await report(guard, site), await add('guard')];
+  await supervisor.call('reviewIncident', { id, status: 'in_review', note: 'For managers' });
+  const addition = { id, ...server.stamp(), at: '2027-01-12T13:50:00.000Z', note: 'It is the east door' };
+  expect(await colleague.outcome('addToIncident', addition)).toBe('404 not_found');
+  await guard.call('addToIncident', addition);
+  await guard.call('addToIncident', addition);
+  expect(await colleague.call('getIncident', { id })).toMatchObject({
+    description,
+    reviews: [{ note: '' }, { addition: true, at: addition.at, note: addition.note }],
+  });
+  expect((await supervisor.call('listNotices')).items[0].body).toBe('Test guard: “It is the east door”');
+});
+
 test('a report made before the guard left the site is accepted and flagged', async () => {
   const { admin, guard, site, addSite } = await building();
   server.clock.set('2027-01-12T14:05:00.000Z');

@@ -35,11 +35,12 @@ const details = ({ caller }: MemberContext) =>
         'user_name', ${lookUp('users', 'name', 'review.user_id')},
         'status', review.status,
         'work_order_number', ${lookUp('work_orders', 'number', 'review.work_order_id')},
-        'note', ${isManager(caller.role) ? sql`review.note` : sql`''`}
+        'note', ${isManager(caller.role) ? sql`review.note` : sql`case when review.addition then review.note else '' end`},
+        'addition', review.addition
       ) order by review.position), '[]')
       from incident_reviews review
       where review.org_id = incidents.org_id and review.incident_id = incidents.id and review.fixed is null
-        and ${isManager(caller.role) ? sql`true` : sql`num_nonnulls(review.status, review.work_order_id) > 0`}
+        and ${isManager(caller.role) ? sql`true` : sql`(review.addition or num_nonnulls(review.status, review.work_order_id) > 0)`}
     )`.as('reviews'),
   ] as const;
 

@@ -61,6 +61,13 @@ export default {
       },
     }),
   },
+  addToIncident: {
+    roles: STAFF,
+    personalTo: STAFF,
+    arrange: async (place, caller) => ({
+      input: { id: (await theft(place, caller)).id, ...place.server.stamp(), note: 'It was the east door' },
+    }),
+  },
   reviewIncident: {
     roles: MANAGERS,
     arrange: async (place) => ({ input: { id: (await theft(place, place.guard)).id, status: 'closed' } }),

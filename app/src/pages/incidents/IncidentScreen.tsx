@@ -18,8 +18,9 @@ import { goBack, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useAction, useWrite } from '../../services/useWrite';
-import { useCan, useSession } from '../../session/useSession';
+import { useCan, useMember, useSession } from '../../session/useSession';
 import { NewOrderSheet } from '../requests/triage/NewOrderSheet';
+import { AddToReport } from './AddToReport';
 import { IsItFixed } from './faults/IsItFixed';
 import { IncidentMenu } from './IncidentMenu';
 import { IncidentSummary } from './IncidentSummary';
@@ -32,6 +33,7 @@ export function IncidentScreen() {
   const [{ id }] = useParams<'Incident'>();
   const unsent = useUnsent(id);
   const manages = useCan('incidents.manage') && !unsent;
+  const me = useMember();
   const mayCheck = useCan('patrols.walk');
   const kept = useKept('getMyIncidents');
   const onDevice = kept.data?.items.find((incident) => incident.id === id);
@@ -61,6 +63,7 @@ export function IncidentScreen() {
               // A closed fault is no longer a guard's to see.
               <IsItFixed fault={incident} onFixed={manages ? undefined : goBack} />
             )}
+            {incident.reporter_id === me.id && <AddToReport id={id} />}
             <Position incident={incident} />
           </Columns>
         )}

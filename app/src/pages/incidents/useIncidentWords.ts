@@ -66,8 +66,8 @@ export function useIncidentWords() {
     tone: stepTones[kind],
   });
 
-  const review = ({ status, at, user_name, note }: Review) => ({
-    title: t(`review.${status ?? 'note'}`),
+  const review = ({ status, at, user_name, note, addition }: Review) => ({
+    title: t(`review.${status ?? (addition ? 'addition' : 'note')}`),
     at,
     by: user_name,
     note,

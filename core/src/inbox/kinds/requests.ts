@@ -21,6 +21,12 @@ export const requestKinds = {
     en: ['Critical incident', '{who} at {site}: {what}'],
     es: ['Incidencia crítica', '{who}, en {site}: {what}'],
   },
+  incident_added_to: {
+    for: managerRoles,
+    opens: 'incident',
+    en: ['Added to a report', '{who}: “{note}”'],
+    es: ['Informe ampliado', '{who}: «{note}»'],
+  },
   request_new: {
     ...toTeam,
     en: ['New request', '{place}: {what}'],

@@ -33,6 +33,15 @@ export const requestNews: Feature['on'] = {
       },
     });
   },
+  'incident.added_to': (ctx, { incident, reporterName, note }) =>
+    notify(ctx, 'incident_added_to', {
+      orgId: incident.org_id,
+      siteId: incident.site_id,
+      recordId: incident.id,
+      to: 'managers',
+      except: incident.reporter_id,
+      details: { who: reporterName, note },
+    }),
   async 'request.stepped'(ctx, { request, kind, note, actorId }) {
     const news = about(request, { note });
     if (kind === 'withdrawn')
