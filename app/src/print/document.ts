@@ -2,7 +2,7 @@ import { textsOf } from '../i18n/i18n';
 import { blockStyles, text, type Block, type Strip } from './blocks';
 import { chartStyles } from './charts';
 import { markup } from './html';
-import { colors, inks, pageSize, printPages, type PageSetup } from './pages';
+import { colors, inks, pageSize, printPages, wordmark, type PageSetup } from './pages';
 
 interface Document extends PageSetup {
   organization: string;
@@ -27,7 +27,7 @@ const styles = `${blockStyles}${chartStyles}
   header * { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
   header b { color: ${inks.text} }
   main { top: ${TOP_PT}pt }
-  footer { bottom: 32pt }`;
+  footer { bottom: 32pt; align-items: center }`;
 
 const heightOf = (strips: readonly Strip[]) => strips.reduce((sum, { heightPt }) => sum + heightPt, 0);
 
@@ -74,7 +74,7 @@ export function printDocument({ organization, title, subtitle, runningTitle, blo
     (page, index, all) => markup`
       <header><b>${organization}</b><span>${runningTitle ?? title}</span></header>
       <main>${page.map(boxed)}</main>
-      <footer><span>${t('appName')}</span><span>${t('partOfWhole', { part: index + 1, whole: all.length })}</span></footer>`,
+      <footer>${wordmark}<span>${t('partOfWhole', { part: index + 1, whole: all.length })}</span></footer>`,
   );
   return printPages(setup, styles, pages);
 }

@@ -1,4 +1,5 @@
 import { paperSizes, type Paper, type Printout } from '../domain/printer';
+import { keyOutline } from '../theme/keyOutline';
 import { palettes } from '../theme/palette';
 import { Html, markup } from './html';
 
@@ -6,6 +7,13 @@ export type PageSetup = Omit<Printout, 'html'>;
 
 /** Paper is always dark on white. */
 export const { colors, inks } = palettes.light;
+
+/** The mark and the name, in the size of the text around them. */
+export const wordmark = markup`<span class="wordmark"><svg viewBox="0 0 80 80">
+  <rect width="80" height="80" rx="22" fill="${colors.accent}"/>
+  <path d="${keyOutline.body}" fill="none" stroke="${inks.onAccent}" stroke-width="8" stroke-linecap="round"/>
+  <path d="${keyOutline.teeth}" stroke="${inks.onAccent}" stroke-width="6" stroke-linecap="round"/>
+</svg>Keyround</span>`;
 
 const LETTER_REGIONS = /-(US|CA|MX|PR|PH|CL|CO|CR|DO|GT|NI|PA|SV|VE|BZ)\b/;
 
@@ -28,6 +36,8 @@ export function printPages(setup: PageSetup, styles: string, pages: readonly Htm
     body { font-family: Helvetica, Arial, Roboto, sans-serif; color: ${colors.paperInk};
       background: ${colors.paper}; -webkit-text-size-adjust: none }
     svg { display: block; width: 100% }
+    .wordmark { display: inline-flex; align-items: center; gap: 0.45em; font-weight: 700; color: ${inks.text} }
+    .wordmark svg { width: 1.5em }
     .page { position: relative; width: ${width}pt; height: ${height - 1}pt; overflow: hidden }
     .page + .page { page-break-before: always }`;
   const head = markup`<meta charset="utf-8"><title>${name}</title><style>${new Html(base + styles)}</style>`;

@@ -16,7 +16,7 @@ const en = {
   unanswered: 'Nobody has acknowledged it yet.',
   safe: 'They have since said that they are safe.',
   checkpoint: (name: string, when: string) => `Last checkpoint: ${name} (${when})`,
-  position: (when: string, link: string) => `Position (${when}): ${link}`,
+  position: (when: string) => `Position (${when})`,
   phone: (number: string) => `Their phone: ${number}`,
   open: 'Open and acknowledge',
   repeats: 'This is sent again every 2 minutes until someone acknowledges it.',
@@ -29,7 +29,7 @@ const es: typeof en = {
   unanswered: 'Nadie lo ha confirmado todavía.',
   safe: 'Después ha indicado que está a salvo.',
   checkpoint: (name, when) => `Último punto de control: ${name} (${when})`,
-  position: (when, link) => `Posición (${when}): ${link}`,
+  position: (when) => `Posición (${when})`,
   phone: (number) => `Su teléfono: ${number}`,
   open: 'Abrir y confirmar',
   repeats: 'Se reenvía cada 2 minutos hasta que alguien lo confirme.',
@@ -60,16 +60,17 @@ export function wordAlert(alert: PlacedAlert, language: Language, publicUrl: str
     ],
     '\n',
   );
-  const position =
-    lat !== null && lng !== null && located_at && words.position(when(located_at), mapLink(lat, lng));
+  const isPlaced = lat !== null && lng !== null && located_at;
 
   const push: PushPayload = { id, title, body, urgent: true, opens: { type: 'alert', id } };
   const letter: Omit<Letter, 'to'> = {
     language,
     subject: title,
-    paragraphs: [body, facts, position || ''].filter(Boolean),
+    paragraphs: [body, facts].filter(Boolean),
+    link: isPlaced ? { label: words.position(when(located_at)), url: mapLink(lat, lng) } : undefined,
     action: { label: words.open, url: `${publicUrl}/alerts/${id}` },
     footnote: words.repeats,
+    emergency: !alert.drill,
   };
   return { push, letter };
 }

@@ -92,6 +92,8 @@ describe('by mail', () => {
     const { mail } = await mailedTo(person.email);
     expect(mail.subject).toBe('Inicia sesión en Keyround');
     expect(mail.html).toContain('<html lang="es">');
+    // The mailbox puts a picture that came with the mail in the place of its `cid:` address.
+    expect(mail.html).toContain('<img src="data:image/png;base64,');
   });
 });
 

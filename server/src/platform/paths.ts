@@ -5,5 +5,6 @@ import { dirname, join } from 'node:path';
 const serverDir = dirname(createRequire(import.meta.url).resolve('@keyround/server/package.json'));
 
 export const MIGRATIONS_DIR = join(serverDir, 'migrations');
+export const MARK_PICTURE = join(serverDir, 'assets/mark.png');
 export const SHEET_READER = join(serverDir, 'dist/sheetReader.js');
 export const BROWSER_APP_DIR = join(serverDir, '../web/dist');

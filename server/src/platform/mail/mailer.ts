@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createTransport } from 'nodemailer';
+import { MARK_PICTURE } from '../paths';
 import { isLoopback, type Settings } from '../settings';
 
 export interface Mail {
@@ -14,6 +16,9 @@ export interface Mailer {
 
 /** The mail server will never take mail for this address, so trying again would only harm the sender's name. */
 export class NoSuchRecipient extends Error {}
+
+/** The mark travels in each mail, since most mail apps block pictures from a server. */
+export const MARK_CID = 'mark@keyround';
 
 const SMTP_TIMEOUT_MS = 20_000;
 /** A final refusal of the mailbox. Class 5.7 is about the sender's rights, which the operator can mend. */
@@ -36,10 +41,17 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
   const transport = createTransport(transportOptions(SMTP_URL));
   // Keeps out-of-office replies from being sent back.
   const headers = { 'Auto-Submitted': 'auto-generated' };
+  const attachments = [{ cid: MARK_CID, filename: 'keyround.png', content: readFileSync(MARK_PICTURE) }];
   return {
     async send({ to, ...content }) {
       try {
-        await transport.sendMail({ ...content, headers, from: MAIL_FROM, to: { name: '', address: to } });
+        await transport.sendMail({
+          ...content,
+          headers,
+          attachments,
+          from: MAIL_FROM,
+          to: { name: '', address: to },
+        });
       } catch (cause) {
         const { command, response = '' } = cause as { command?: string; response?: string };
         if (command !== 'RCPT TO' || !BAD_MAILBOX.test(response)) throw cause;

@@ -1,7 +1,7 @@
 import type { Paper } from '../../../domain/printer';
 import { textsOf } from '../../../i18n/i18n';
 import { markup } from '../../../print/html';
-import { colors, inks, printPages } from '../../../print/pages';
+import { colors, inks, printPages, wordmark } from '../../../print/pages';
 import { qrCode } from '../../../print/qrCode';
 
 const styles = `
@@ -15,7 +15,7 @@ const styles = `
   .steps div { flex: 1 }
   .steps b { display: block; width: 34pt; margin: 0 auto 8pt; border-radius: 50%; line-height: 34pt; font-size: 17pt;
     background: ${colors.accent} }
-  .url { font-size: 9pt; color: ${inks.secondary}; overflow-wrap: anywhere }`;
+  .url { margin-top: 6pt; font-size: 9pt; color: ${inks.secondary}; overflow-wrap: anywhere }`;
 
 export async function printPoster(paper: Paper, site: string, url: string) {
   const t = textsOf('requests');
@@ -27,6 +27,6 @@ export async function printPoster(paper: Paper, site: string, url: string) {
       <div><div class="site">${site}</div><h1>${t('poster.headline')}</h1><div class="lead">${t('poster.lead')}</div></div>
       <div class="qr">${await qrCode(url)}</div>
       <div class="steps">${steps}</div>
-      <div class="url">${url}</div>`,
+      <div>${wordmark}<div class="url">${url}</div></div>`,
   ]);
 }
