@@ -121,7 +121,6 @@ test('from an empty database to a round and a repair on the Overview, all throug
       await field(desk, 'Name').fill(name);
       await field(desk, 'Coordinates').fill('40, -74');
       await button(desk, 'Save checkpoint').click();
-      if (pictures.length === 0) await record(desk, 'Place checkpoints Done').click();
       await record(desk, name).click();
       pictures.push(await labelOf(desk, name));
     }

@@ -17,6 +17,8 @@ export const roster = defineTexts({
     noSite: 'You have no site to roster',
     'nobody.title': 'Nobody works here yet',
     'nobody.message': 'People appear once they are invited to this site or assigned a shift at it.',
+    blank: 'Nobody has a shift this week. Tap a day to add one.',
+    'blank.fill': 'Fill the week',
     assign: 'Assign shifts',
     'assign.submit': 'Assign',
     added_one: '{{count}} shift added',
@@ -92,6 +94,8 @@ export const roster = defineTexts({
     'nobody.title': 'Aún no trabaja nadie aquí',
     'nobody.message':
       'Las personas aparecen cuando se las invita a esta sede o se les asigna un turno en ella.',
+    blank: 'Nadie tiene turno esta semana. Toca un día para añadir uno.',
+    'blank.fill': 'Llenar la semana',
     assign: 'Asignar turnos',
     'assign.submit': 'Asignar',
     added_one: '{{count}} turno añadido',

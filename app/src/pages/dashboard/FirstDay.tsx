@@ -55,9 +55,14 @@ export function FirstDay() {
         prompts={firstDaySteps.map((step) => {
           const { icon, toDo, onceDone } = steps[step];
           const title = t(`step.${step}`);
+          const begin = () => {
+            // Its form then closes onto the list, where the next one is added and the labels are printed.
+            if (step === 'checkpoint') goTo(onceDone);
+            goTo(toDo);
+          };
           return done.includes(step)
             ? { title, detail: common('done'), icon: TickCircle, tone: 'good', onPress: () => goTo(onceDone) }
-            : { title, detail: t(`step.${step}.why`), icon, tone: 'accent', onPress: () => goTo(toDo) };
+            : { title, detail: t(`step.${step}.why`), icon, tone: 'accent', onPress: begin };
         })}
       />
     </Card>

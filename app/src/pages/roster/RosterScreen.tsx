@@ -8,6 +8,7 @@ import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import { useCallback, useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { PeriodBar } from '../../components/period/PeriodBar';
 import { RoundButton } from '../../components/RoundButton';
@@ -20,6 +21,7 @@ import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useSiteToday } from '../../services/useSiteToday';
+import { useCan } from '../../session/useSession';
 import { SiteChip } from '../sites/SiteChip';
 import { AssignSheet } from './AssignSheet';
 import { CopySheet } from './CopySheet';
@@ -38,12 +40,19 @@ export function RosterScreen() {
   const [params, setParams] = useParams<'Roster'>();
   const week = weekOf(input.date.safeParse(params.week).data ?? today);
   const query = useRead('getRosterWeek', site ? { site_id: site.id, from: week.from } : null);
-  const [open, setOpen] = useState<Open>();
+  const [opened, setOpen] = useState<Open>();
+  const open = opened ?? (params.sheet && { sheet: params.sheet });
   const openDay = useCallback(
     (personId: string, date: CalendarDate) => setOpen({ sheet: 'day', personId, date }),
     [],
   );
-  const close = () => setOpen(undefined);
+  const invites = useTexts('invites');
+  const invite = useCan('users.manage') && { label: invites('title'), onPress: () => go('Invites') };
+
+  function close() {
+    setOpen(undefined);
+    if (params.sheet) setParams({ sheet: undefined });
+  }
 
   const { people = [], templates: allTemplates = [] } = query.data ?? {};
   const templates = allTemplates.filter((template) => !template.archived);
@@ -66,7 +75,9 @@ export function RosterScreen() {
       );
     }
     if (people.length === 0)
-      return <EmptyState icon={People} title={t('nobody.title')} message={t('nobody.message')} />;
+      return (
+        <EmptyState icon={People} title={t('nobody.title')} message={t('nobody.message')} action={invite} />
+      );
     return (
       <WeekGrid
         {...query.data}
@@ -105,6 +116,13 @@ export function RosterScreen() {
         )}
       </PeriodBar>
       <RefreshFailure query={query} />
+      {isBlank && templates.length > 0 && people.length > 0 && (
+        <Banner
+          tone="accent"
+          message={t('blank')}
+          action={{ label: t('blank.fill'), onPress: () => setOpen({ sheet: 'assign' }) }}
+        />
+      )}
       {body()}
       {site && open?.sheet === 'template' && <TemplateSheet siteId={site.id} onClose={close} />}
       {site && open?.sheet === 'assign' && (

@@ -4,8 +4,8 @@ import type { Screens } from '../../routes/screen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    /** `week` is any date in it. */
-    Roster: { week?: string };
+    /** `week` is any date in it. `sheet` is open on arrival. */
+    Roster: { week?: string; sheet?: 'template' | 'assign' };
     ShiftTemplates: { archived?: 'true' };
     Leave: { q?: string };
   }
