@@ -55,11 +55,11 @@ export async function sampleAttendance(sample: Sample) {
   const { guard, nightGuard, reliefGuard, yardGuard, technician, electrician } = sample;
   // Each mishap is on the person's nth last finished shift.
   const crew: [Person, Record<number, Mishap>][] = [
-    [guard, { 4: 'forgotAndApproved' }],
-    [nightGuard, { 1: 'forgotAndWaiting' }],
-    [reliefGuard, { 3: 'absent' }],
+    [guard, { 4: 'forgotAndApproved', 31: 'overtime' }],
+    [nightGuard, { 1: 'forgotAndWaiting', 24: 'forgotAndApproved' }],
+    [reliefGuard, { 3: 'absent', 27: 'absent', 44: 'leftEarly' }],
     [yardGuard, { 2: 'deadPhone' }],
-    [technician, { 2: 'overtime', 6: 'overtime' }],
+    [technician, { 2: 'overtime', 6: 'overtime', 19: 'overtime', 38: 'deadPhone' }],
     [electrician, { 5: 'leftEarly' }],
   ];
   let n = 0;

@@ -63,6 +63,11 @@ export function sampleIncidents(sample: Sample) {
       const file = await openAsBlob(new URL('../../device/pictures/plant-room.jpg', import.meta.url));
       await guard.call('addIncidentPhoto', { id, client_id: randomUUID() }, { file });
     });
+    if (location === 'South fence') {
+      const later = plusMs(at, HOUR_MS / 2);
+      const note = 'They drove off in a white van, towards the canal bridge.';
+      sample.at(later, () => guard.call('addToIncident', { id, client_id: randomUUID(), at: later, note }));
+    }
     if (!outcome) return;
 
     const reviewedAt = severity === 'critical' ? plusMs(at, HOUR_MS / 4) : sample.timeOn(day + 1, '08:40');

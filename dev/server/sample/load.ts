@@ -1,4 +1,4 @@
-import { isBefore, msBetween, plusDays, systemClock, type Instant } from '@keyround/core/values/time';
+import { isBefore, msBetween, plusDays, type Instant } from '@keyround/core/values/time';
 import { dateAt, instantAt } from '@keyround/server/platform/wallClock';
 import { startStage } from '../stage';
 import { sampleAlerts } from './alerts';
@@ -8,6 +8,7 @@ import { sampleCover } from './cover';
 import { sampleFaults } from './faults';
 import { sampleHandover } from './handover';
 import { sampleIncidents } from './incidents';
+import { sampleOddJobs } from './oddJobs';
 import { sampleOrganization } from './organization';
 import { sampleParts } from './parts';
 import { samplePatrols } from './patrols';
@@ -27,6 +28,7 @@ const chapters: ((sample: Sample) => Promise<void> | void)[] = [
   sampleAssets,
   sampleParts,
   sampleWorkOrders,
+  sampleOddJobs,
   samplePmPlans,
   samplePatrols,
   sampleIncidents,
@@ -38,7 +40,8 @@ const chapters: ((sample: Sample) => Promise<void> | void)[] = [
   sampleCover,
 ];
 
-export async function loadSample(environment: Parameters<typeof startStage>[1], now = systemClock.now()) {
+/** Two full weeks are enough for a test, and load several times faster than three months. */
+export async function loadSample(environment: Parameters<typeof startStage>[1], now: Instant, fullDays = 14) {
   const stage = await startStage(plusDays(now, -SAMPLE_DAYS - 2), environment);
   try {
     const cast = await sampleOrganization(stage);
@@ -49,6 +52,7 @@ export async function loadSample(environment: Parameters<typeof startStage>[1], 
       ...cast,
       stage,
       now,
+      fullDays,
       day: (offset) => plusDays(today, offset),
       timeOn: (offset, time) => instantAt(plusDays(today, offset), time, timezone),
       at: (instant, play) => void (isBefore(instant, now) && scenes.push({ instant, play })),

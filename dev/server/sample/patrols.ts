@@ -1,3 +1,4 @@
+import type { Sent } from '@keyround/core/api/contract';
 import { everyWeekday } from '@keyround/core/patrolRoutes/contract';
 import { MISSED_AFTER_MS } from '@keyround/core/patrols/slots';
 import {
@@ -14,7 +15,7 @@ import type { Person } from '../cast';
 import { movedBy, sampleRoutes, type SampleRoute } from './patrolRoutes';
 import { SAMPLE_DAYS, type Sample } from './sample';
 
-const DENSE_DAYS = 14;
+const DOUBLED_DAYS = 14;
 const BUSY_DAYS = 3;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const PICTURE = new URL('../../device/pictures/plant-room.jpg', import.meta.url);
@@ -105,7 +106,7 @@ function everyFourHours({ now, tower }: Sample): WallTime[] {
 }
 
 export async function samplePatrols(sample: Sample) {
-  const { admin, stage, guard, nightGuard, yardGuard } = sample;
+  const { admin, stage, guard, nightGuard, yardGuard, fullDays } = sample;
   const { perimeter, plant, fence } = await sampleRoutes(sample);
   const duties: Duty[] = [
     {
@@ -113,39 +114,57 @@ export async function samplePatrols(sample: Sample) {
       by: nightGuard,
       times: ['23:00', '03:00'],
       added: ['07:00', '11:00'],
-      mishaps: { 2: 'out of order', 5: 'missed', 9: 'late', 42: 'late' },
+      mishaps: {
+        2: 'out of order',
+        5: 'missed',
+        9: 'late',
+        23: 'missed',
+        42: 'late',
+        66: 'late',
+        75: 'missed',
+        80: 'out of order',
+      },
     },
     {
       route: plant,
       by: guard,
       times: ['16:00'],
       added: ['09:00', '20:00'],
-      mishaps: { 3: 'locked out', 8: 'no GPS', 63: 'missed' },
+      mishaps: { 3: 'locked out', 8: 'no GPS', 33: 'late', 54: 'locked out', 63: 'missed', 82: 'late' },
     },
     {
       route: fence,
       by: yardGuard,
       times: ['13:00'],
       added: ['10:00', '17:00'],
-      mishaps: { 1: 'from afar', 6: 'late', 11: 'missed' },
+      mishaps: {
+        1: 'from afar',
+        6: 'late',
+        11: 'missed',
+        47: 'late',
+        59: 'missed',
+        73: 'missed',
+        86: 'late',
+      },
     },
   ];
 
-  // The rounds were weekly until two weeks ago.
   const weekday = new Date(sample.day(0)).getUTCDay() || 7;
   for (const { route, by, times, added, mishaps } of duties) {
     const lately = [...times, ...added];
-    await admin.call('editRoute', { id: route.id, times: times.slice(0, 1), weekdays: [weekday] });
-    sample.at(sample.timeOn(-DENSE_DAYS, '00:00'), () =>
-      admin.call('editRoute', { id: route.id, times, weekdays: everyWeekday }),
-    );
-    sample.at(sample.timeOn(-BUSY_DAYS, '00:00'), () =>
-      admin.call('editRoute', { id: route.id, times: lately }),
-    );
-    for (let daysAgo = SAMPLE_DAYS; daysAgo >= 0; daysAgo -= daysAgo > DENSE_DAYS ? 7 : 1) {
+    const atFirst = times.slice(0, 1);
+    const change = (daysAgo: number, schedule: Omit<Sent<'editRoute'>, 'id'>) =>
+      sample.at(sample.timeOn(-daysAgo, '00:00'), () =>
+        admin.call('editRoute', { ...schedule, id: route.id }),
+      );
+    change(SAMPLE_DAYS, { times: atFirst, weekdays: [weekday] });
+    change(fullDays, { weekdays: everyWeekday });
+    change(DOUBLED_DAYS, { times });
+    change(BUSY_DAYS, { times: lately });
+    for (let daysAgo = SAMPLE_DAYS; daysAgo >= 0; daysAgo -= daysAgo > fullDays ? 7 : 1) {
       sample.at(sample.timeOn(-daysAgo, '00:00'), () => stage.sweep('planRuns'));
       const daily = daysAgo > BUSY_DAYS ? times : lately;
-      (daysAgo > DENSE_DAYS ? times.slice(0, 1) : daily).forEach((time, index) => {
+      (daysAgo > DOUBLED_DAYS ? atFirst : daily).forEach((time, index) => {
         const mishap = index === 0 ? mishaps[daysAgo] : undefined;
         bookRound(sample, route, by, sample.timeOn(-daysAgo, time), daysAgo * 2 + index, mishap);
       });

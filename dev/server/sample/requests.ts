@@ -22,6 +22,13 @@ const resolved: [day: number, words: Words, done: string, rating?: number, feedb
   [-3, ['Other', 'Suite 7B', 'A blind has come off its rail'], 'Refitted with new clips.'],
 ];
 
+// prettier-ignore
+const phonedFromTheYard: [day: number, words: Words, done: string][] = [
+  [-68, ['Lights and power', 'Unit 3', 'The forklift charger trips the breaker'], 'Moved it to its own circuit.'],
+  [-36, ['Plumbing', 'Drivers’ washroom', 'No hot water'], 'Replaced the heater’s thermostat.'],
+  [-5, ['Doors and locks', 'Unit 3', 'The side door’s lock is stiff'], 'New cylinder. Both keys handed over.'],
+];
+
 export async function sampleRequests(sample: Sample) {
   const { admin, supervisor, technician, electrician, occupant, neighbour, tower, stage } = sample;
   const hoursAgo = (hours: number) => plusMs(sample.now, -hours * HOUR_MS);
@@ -68,6 +75,23 @@ export async function sampleRequests(sample: Sample) {
     }),
   );
 
+  const draught = send(occupant, sample.timeOn(-22, '10:40'), [
+    'Heating and cooling',
+    'Suite 7B',
+    'A cold draught by the desks',
+  ]);
+  sample.at(sample.timeOn(-22, '11:05'), () => occupant.call('withdrawRequest', { id: draught }));
+
+  const haulier = {
+    site_id: sample.yard.id,
+    contact_name: 'Canal Freight',
+    contact_phone: '+1 212 555 0177',
+  };
+  for (const [day, words, note] of phonedFromTheYard) {
+    const id = send(supervisor, sample.timeOn(day, '09:35'), words, haulier);
+    bookRepair(sample, { at: sample.timeOn(day, '10:20'), note, technician: electrician }, convert(id));
+  }
+
   const tap = send(occupant, sample.timeOn(-1, '08:50'), [
     'Plumbing',
     'Floor 7 kitchen',
@@ -93,6 +117,7 @@ export async function sampleRequests(sample: Sample) {
   sample.at(hoursAgo(2), () =>
     stage.visitor.call('submitPublicRequest', {
       code,
+      category: 'Doors and locks',
       location: 'Main entrance',
       description: 'The side door slams in the wind',
     }),

@@ -1,8 +1,6 @@
 import { weekdayOf } from '@keyround/core/values/time';
 import type { Sample } from './sample';
 
-/** From here on the whole crew is rostered. Before it, the sample holds one weekly shift. */
-const DENSE_FROM_DAY = -14;
 const FIRST_DAY = -90;
 const LAST_DAY = 13;
 const WEEKEND = [6, 7];
@@ -33,7 +31,7 @@ export async function sampleRoster(sample: Sample) {
   const offsets = Array.from({ length: LAST_DAY - FIRST_DAY + 1 }, (_, n) => FIRST_DAY + n);
   for (const { person, template, off } of patterns) {
     const working = offsets.filter((offset) => !off.includes(weekdayOf(sample.day(offset))));
-    const dates = working.filter((offset, n) => offset >= DENSE_FROM_DAY || n % 5 === 0).map(sample.day);
+    const dates = working.filter((offset, n) => offset >= -sample.fullDays || n % 5 === 0).map(sample.day);
     await supervisor.call('assignShifts', { template_id: template.id, user_ids: [person.id], dates });
   }
 
