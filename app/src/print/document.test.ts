@@ -66,7 +66,7 @@ test('labels fill 14 to an A4 sheet and 10 to a Letter one, after those already 
   const labels = lines(14).map((title) => ({ content: title, title, place: '' }));
   const sheets = async (paper, skip) =>
     pagesIn(await printLabels({ name: 'Labels', paper }, labels, skip)).map(
-      (page) => page.match(/<svg/g).length,
+      (page) => page.match(/class="qr"><svg/g).length,
     );
   expect([await sheets('a4'), await sheets('a4', 3), await sheets('letter')]).toEqual([
     [14],

@@ -1,7 +1,7 @@
 import { inGroupsOf } from '@keyround/core/values/inGroupsOf';
 import type { Paper } from '../domain/printer';
 import { markup } from './html';
-import { inks, printPages, wordmark, type PageSetup } from './pages';
+import { inks, mark, printPages, type PageSetup } from './pages';
 import { qrCode } from './qrCode';
 
 export interface PrintedLabel {
@@ -28,21 +28,21 @@ export async function printLabels(setup: PageSetup, labels: readonly PrintedLabe
   const styles = `
     .sheet { position: absolute; left: ${left}mm; top: ${top}mm; display: grid; column-gap: ${gap}mm;
       grid-template-columns: repeat(${columns}, ${width}mm); grid-auto-rows: ${height}mm }
-    .label { position: relative; display: flex; align-items: center; padding: 0 4mm 0 1.5mm; overflow: hidden }
+    .label { display: flex; align-items: center; padding: 0 4mm 0 1.5mm; overflow: hidden }
     .qr { flex: none; width: ${height - 3}mm }
-    .label .wordmark { position: absolute; right: 4mm; bottom: 2.5mm; font-size: 6.5pt }
-    .words { min-width: 0; max-height: ${height - 8}mm; margin-bottom: 4mm; overflow: hidden }
+    .words { min-width: 0 }
     .words div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
       overflow-wrap: anywhere; margin: 1mm 0 }
     .words .name { font-size: 13pt; font-weight: 700; -webkit-line-clamp: 3 }
     .code { font-size: 11pt; font-family: Menlo, Consolas, monospace }
+    footer { display: flex; align-items: center; gap: 1.5mm; margin-top: -1mm }
+    footer svg { flex: none; width: 4.5mm }
     .place { font-size: 8pt; color: ${inks.secondary} }`;
   const drawn = await Promise.all(
     labels.map(
       async ({ content, title, code, place }) => markup`<div class="label">
         <div class="qr">${await qrCode(content)}</div>
-        <div class="words"><div class="name">${title}</div><div class="code">${code}</div><div class="place">${place}</div></div>
-        ${wordmark}
+        <div class="words"><div class="name">${title}</div><div class="code">${code}</div><footer>${mark}<div class="place">${place}</div></footer></div>
       </div>`,
     ),
   );

@@ -8,12 +8,14 @@ export type PageSetup = Omit<Printout, 'html'>;
 /** Paper is always dark on white. */
 export const { colors, inks } = palettes.light;
 
-/** The mark and the name, in the size of the text around them. */
-export const wordmark = markup`<span class="wordmark"><svg viewBox="0 0 80 80">
+export const mark = markup`<svg viewBox="0 0 80 80">
   <rect width="80" height="80" rx="22" fill="${colors.accent}"/>
   <path d="${keyOutline.body}" fill="none" stroke="${inks.onAccent}" stroke-width="8" stroke-linecap="round"/>
   <path d="${keyOutline.teeth}" stroke="${inks.onAccent}" stroke-width="6" stroke-linecap="round"/>
-</svg>Keyround</span>`;
+</svg>`;
+
+/** The mark and the name, in the size of the text around them. */
+export const wordmark = markup`<span class="wordmark">${mark}Keyround</span>`;
 
 const LETTER_REGIONS = /-(US|CA|MX|PR|PH|CL|CO|CR|DO|GT|NI|PA|SV|VE|BZ)\b/;
 

@@ -287,7 +287,7 @@ test('a withdrawn request leaves the queue, the managers’ inbox and the servic
   expect(await supervisor.call('countRequests')).toMatchObject({ submitted: 1 });
   expect(await noticesOf(supervisor)).toEqual(['request_new']);
   const today = { site_id: site.id, from: '2027-01-12', to: '2027-01-12' };
-  expect((await supervisor.call('getServiceReport', today)).requests).toMatchObject({ received: 1 });
+  expect((await supervisor.call('getServiceReport', today)).totals.requests).toMatchObject({ received: 1 });
 
   expect(await supervisor.outcome('convertRequest', { id })).toBe('409 already_triaged');
   await supervisor.call('convertRequest', { id: kept.id });

@@ -28,7 +28,7 @@ export default {
   },
   withdrawHandoverNote: {
     roles: STAFF,
-    personalTo: STAFF,
+    personalTo: ['guard', 'technician'],
     arrange: async (place, caller) => ({ input: { id: (await handoverNote(place, caller)).id } }),
   },
   confirmNoteRead: {

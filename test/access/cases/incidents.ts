@@ -62,8 +62,7 @@ export default {
     }),
   },
   addToIncident: {
-    roles: STAFF,
-    personalTo: STAFF,
+    ...personal,
     arrange: async (place, caller) => ({
       input: { id: (await theft(place, caller)).id, ...place.server.stamp(), note: 'It was the east door' },
     }),
