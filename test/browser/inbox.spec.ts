@@ -31,6 +31,13 @@ test('a notice arrives with its badge and a system notification, opens its recor
   await button(page, 'Back').click();
   await expect(screen(page)).toContainText('You’re up to date');
 
+  await addOrder(place, { assignee_id: technician.id, title: 'Tap drips' });
+  await expect(tab(page, 'Inbox (1)')).toBeVisible();
+  await tab(page, 'Work').click();
+  await button(page, /^Tap drips/).click();
+  await button(page, 'Back').click();
+  await tab(page, /^Inbox$/).click();
+
   await button(page, 'Notifications').click();
   await page.getByRole('switch', { name: 'New comment' }).click();
   await expect(page.getByRole('switch', { name: 'New comment' })).not.toBeChecked();

@@ -1,6 +1,7 @@
 import { addShift, checkIn, putOnShift, siteTime } from '@keyround/test/support/attendance';
 import { addOrder } from '@keyround/test/support/maintenance';
 import { addRoute } from '@keyround/test/support/patrols';
+import { sendRequest } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
@@ -65,6 +66,24 @@ test('a gap stays in "Needs you" until it is dismissed, even after its shift', a
     status: 'dismissed',
     settled_by_name: 'Sofía',
   });
+});
+
+test('a gap, claim or request that one manager has settled is no longer unread for another', async () => {
+  const { admin, supervisor, relief, site, id } = await rostered();
+  const unread = async () =>
+    (await supervisor.call('listNotices', { unread: true })).items.map(({ kind }) => kind);
+  await sweepAt('01-12 10:11');
+  const times = { in_at: siteTime('01-12 06:00'), out_at: siteTime('01-12 08:00') };
+  const claim = await relief.call('claimTime', { ...times, site_id: site.id, reason: 'Flat battery' });
+  const request = await sendRequest(admin, site);
+  expect(await unread()).toEqual(['request_new', 'correction_claimed', 'no_show']);
+
+  await admin.call('dismissShiftGaps', { ids: [id] });
+  expect(await unread()).toEqual(['request_new', 'correction_claimed']);
+  await admin.call('approveClaim', { id: claim.id });
+  await admin.call('convertRequest', { id: request.id });
+  expect(await unread()).toEqual([]);
+  expect(await noticesOf(supervisor)).toHaveLength(3);
 });
 
 test('candidates have the role, no leave and no clash, and come by site and then by hours that week', async () => {

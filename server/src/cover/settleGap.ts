@@ -3,6 +3,7 @@ import { isPastGrace } from '@keyround/core/attendance/shiftMatch';
 import { Problem } from '@keyround/core/problems/problem';
 import { isBefore, plusDays, type WallTime } from '@keyround/core/values/time';
 import { randomUUID } from 'node:crypto';
+import { settleNotices } from '../inbox/withdrawNotices';
 import type { MemberContext } from '../platform/context';
 import { isAnyOf, notFound } from '../platform/database/conditions';
 import { atOwnSites } from '../platform/scope';
@@ -12,7 +13,7 @@ import { lockPeople } from '../roster/lockPeople';
 import { getSite } from '../sites/readSites';
 import { getPerson } from '../users/getPerson';
 import { assignWorkOrders } from '../workOrders/assign';
-import { announceGaps } from './announceGaps';
+import { announceGaps, askingForCover } from './announceGaps';
 import { isOnSite } from './candidates';
 import { awaitsCover } from './conditions';
 import { findGap, ordersAtRisk } from './readGaps';
@@ -30,6 +31,11 @@ const settle = ({ db, caller, now }: MemberContext, ids: string[], coverEntryId:
     .where(atOwnSites(caller, 'roster_entries'))
     .where(isAnyOf('id', ids))
     .returningAll();
+
+async function announceSettled(ctx: MemberContext, gaps: Entry[]) {
+  await settleNotices(ctx, askingForCover, { orgId: ctx.caller.orgId, recordIds: gaps.map(({ id }) => id) });
+  await announceGaps(ctx, gaps);
+}
 
 /** The rest of the absent person's own shift, whatever has become of its template. */
 async function restOfShift(ctx: MemberContext, gap: Entry, userId: string, from: WallTime) {
@@ -61,7 +67,7 @@ export async function coverShift(ctx: MemberContext, input: Received<'coverShift
     throw new Problem('not_free_to_cover', { name: person.name });
   const ids = input.move_orders ? (await ordersAtRisk(ctx, gap)).map(({ id }) => id) : [];
   if (ids.length > 0) await assignWorkOrders(ctx, { ids, assignee_id: person.id });
-  await announceGaps(ctx, await settle(ctx, [gap.id], entry.id).execute());
+  await announceSettled(ctx, await settle(ctx, [gap.id], entry.id).execute());
   return gap.id;
 }
 
@@ -74,6 +80,6 @@ export async function dismissShiftGaps(ctx: MemberContext, { ids }: Received<'di
     .execute();
   if (found.length < ids.length) throw notFound();
   const dismissed = await settle(ctx, ids, null).where(awaitsCover(ctx.now)).execute();
-  await announceGaps(ctx, dismissed);
+  await announceSettled(ctx, dismissed);
   return { dismissed: dismissed.length };
 }

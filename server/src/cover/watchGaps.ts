@@ -6,14 +6,14 @@ import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
 import { idList, isAnyOf, matching } from '../platform/database/conditions';
 import { transact } from '../platform/database/transact';
 import type { Events } from '../platform/events';
-import { announceGaps } from './announceGaps';
+import { announceGaps, askingForCover } from './announceGaps';
 import { isUntoldGap, lacksItsPerson } from './conditions';
 import { tellOfGaps, tellOfSpareCover } from './tellManagers';
 
 const idsOf = (entries: { id: string }[]) => entries.map(({ id }) => id);
 
 const withdrawAsking = (ctx: Context, orgId: string, entries: { id: string }[]) =>
-  withdrawNotices(ctx, ['no_show', 'leave_uncovered'], { orgId, recordIds: idsOf(entries) });
+  withdrawNotices(ctx, askingForCover, { orgId, recordIds: idsOf(entries) });
 
 async function askForCover(ctx: Context, person: { org_id: string; user_id: string }) {
   const gaps = await ctx.db

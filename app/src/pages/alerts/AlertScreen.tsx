@@ -20,6 +20,7 @@ import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useMe } from '../../session/useSession';
 import { EvacuateButton } from '../rollCall/EvacuateButton';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { AlertMap, CallSender } from './AlertScene';
 import { statusPill } from './looks';
 import { OthersOnSite } from './OthersOnSite';
@@ -41,6 +42,7 @@ const eventTones = {
 export function AlertScreen() {
   const t = useTexts('alerts');
   const [{ id }] = useParams<'Alert'>();
+  useNewsSeen(id);
   const query = useRead('getAlert', { id });
   const { data } = query;
   return (

@@ -18,6 +18,7 @@ import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useTelephone } from '../alerts/useTelephone';
 import { useOrderWords } from '../workOrders/useOrderWords';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { Candidates } from './Candidates';
 import { Outcome } from './Outcome';
 import { useDismiss } from './useDismiss';
@@ -28,6 +29,7 @@ type Props = { gap: GapDetail };
 export function GapScreen() {
   const t = useTexts('cover');
   const [{ id }] = useParams<'ShiftGap'>();
+  useNewsSeen(id);
   const query = useRead('getShiftGap', { id });
   const { isOver } = useGapWords();
   const dismiss = useDismiss([id]);

@@ -19,6 +19,7 @@ import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useAction, useWrite } from '../../services/useWrite';
 import { useCan, useMember, useSession } from '../../session/useSession';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { NewOrderSheet } from '../requests/triage/NewOrderSheet';
 import { AddToReport } from './AddToReport';
 import { IsItFixed } from './faults/IsItFixed';
@@ -39,6 +40,7 @@ export function IncidentScreen() {
   const onDevice = kept.data?.items.find((incident) => incident.id === id);
   const fromServer = useRead('getIncident', onDevice ? null : { id });
   const query = onDevice ? { ...kept, data: onDevice } : fromServer;
+  useNewsSeen(id);
 
   return (
     <Screen

@@ -23,6 +23,7 @@ import { go, useParams } from '../../routes/navigate';
 import { usePages, useRead } from '../../services/useRead';
 import { useAction, useWrite } from '../../services/useWrite';
 import { useCan, useMember } from '../../session/useSession';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { AdjustSheet } from './AdjustSheet';
 import { usePartWords } from './usePartWords';
 
@@ -32,6 +33,7 @@ export function PartScreen() {
   const t = useTexts('parts');
   const common = useTexts('common');
   const [{ id }] = useParams<'Part'>();
+  useNewsSeen(id);
   const query = useRead('getPart', { id });
   const editable = useCan('parts.manage') && query.data;
   const [adjusting, setAdjusting] = useState(false);

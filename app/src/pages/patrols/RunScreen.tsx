@@ -10,6 +10,7 @@ import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { RunIncidents } from '../incidents/RunIncidents';
 import { RunMap } from './RunMap';
 import { RunSummary } from './RunSummary';
@@ -20,6 +21,7 @@ import { Suspicion } from './Suspicion';
 export function RunScreen() {
   const t = useTexts('patrols');
   const [{ id }] = useParams<'PatrolRun'>();
+  useNewsSeen(id);
   const run = useRead('getRun', { id });
   return (
     <Screen

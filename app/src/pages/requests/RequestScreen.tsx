@@ -8,11 +8,11 @@ import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useWrite } from '../../services/useWrite';
 import { useCan } from '../../session/useSession';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { DutyPhone } from './DutyPhone';
 import { Following } from './following/Following';
 import { SendersMenu } from './following/SendersMenu';
-import { useNewsSeen } from './following/useNewsSeen';
 import { ConvertButton } from './triage/ConvertSheet';
 import { TriageDetail } from './triage/TriageDetail';
 
@@ -21,6 +21,7 @@ export function RequestScreen() {
   const [{ id }] = useParams<'Request'>();
   const query = useRead('getRequest', { id });
   const triages = useCan('requests.triage');
+  useNewsSeen(id, triages ? undefined : query.data?.steps.length);
   const Detail = triages ? TriageDetail : OwnRequest;
   return (
     <Screen
@@ -39,7 +40,6 @@ function OwnRequest({ request }: { request: ServiceRequest }) {
   const { id, site_id, status } = request;
   const write = useWrite();
   const sendPhoto = useSendPhoto();
-  useNewsSeen(request);
   const isOpen = status === 'submitted' || status === 'accepted';
   return (
     <Following

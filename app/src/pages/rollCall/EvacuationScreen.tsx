@@ -12,6 +12,7 @@ import { useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 import { useAction, useWrite } from '../../services/useWrite';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { tallyOf } from './people';
 import { Roll } from './Roll';
 import { TallyCard } from './TallyCard';
@@ -25,6 +26,7 @@ const UNCACHED = { persister: undefined, gcTime: 0 };
 export function EvacuationScreen() {
   const t = useTexts('rollCall');
   const [{ id }] = useParams<'Evacuation'>();
+  useNewsSeen(id);
   const kept = useKept('getMyEvacuations');
   const underWay = kept.data?.evacuations.find((each) => each.id === id);
   const stored = useRead('getEvacuation', underWay ? null : { id }, UNCACHED);

@@ -6,12 +6,14 @@ import { useKept } from '../../outbox/useOutbox';
 import { useParams } from '../../routes/navigate';
 import { useRead } from '../../services/useRead';
 import { useWorksOffline } from '../../services/workOrders';
+import { useNewsSeen } from '../inbox/useNewsSeen';
 import { OrderDetail } from './detail/OrderDetail';
 
 type Props = { id: string };
 
 export function WorkOrderScreen() {
   const [{ id }] = useParams<'WorkOrder'>();
+  useNewsSeen(id);
   return useWorksOffline() ? <KeptOrder key={id} id={id} /> : <FetchedOrder key={id} id={id} />;
 }
 

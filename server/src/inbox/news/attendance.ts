@@ -4,6 +4,7 @@ import type { Events } from '../../platform/events';
 import type { Feature } from '../../platform/feature';
 import { siteOf, spellShifts } from '../details';
 import { notify } from '../notify';
+import { settleNotices } from '../withdrawNotices';
 
 const about = ({ orgId, correction }: Events['correction.claimed']) => ({
   orgId,
@@ -38,8 +39,12 @@ export const attendanceNews: Feature['on'] = {
       details: { who, reason },
     });
   },
-  'correction.decided'(ctx, event) {
+  async 'correction.decided'(ctx, event) {
     const { status, user_id, decided_by, decided_by_name, decision_note, reason } = event.correction;
+    await settleNotices(ctx, ['correction_claimed'], {
+      orgId: event.orgId,
+      recordIds: [event.correction.stay_id],
+    });
     return notify(ctx, status === 'rejected' ? 'correction_rejected' : 'correction_approved', {
       ...about(event),
       to: [user_id],

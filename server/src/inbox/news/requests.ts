@@ -1,10 +1,13 @@
+import type { NoticeKind } from '@keyround/core/inbox/kinds';
 import { isPoorRating } from '@keyround/core/requests/records';
 import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import type { RequestRow } from '../../requests/visibleRequests';
 import { siteOf } from '../details';
 import { notify } from '../notify';
-import { withdrawNotices } from '../withdrawNotices';
+import { settleNotices, withdrawNotices } from '../withdrawNotices';
+
+const askingForTriage: NoticeKind[] = ['request_new', 'request_urgent'];
 
 const about = <Details>(request: RequestRow, details: Details) => ({
   orgId: request.org_id,
@@ -44,8 +47,9 @@ export const requestNews: Feature['on'] = {
     }),
   async 'request.stepped'(ctx, { request, kind, note, actorId }) {
     const news = about(request, { note });
-    if (kind === 'withdrawn')
-      return withdrawNotices(ctx, ['request_new', 'request_urgent'], { ...news, recordIds: [request.id] });
+    const records = { orgId: request.org_id, recordIds: [request.id] };
+    if (kind === 'withdrawn') return withdrawNotices(ctx, askingForTriage, records);
+    if (kind === 'accepted' || kind === 'rejected') await settleNotices(ctx, askingForTriage, records);
     if (kind === 'requester_reply') return notify(ctx, 'request_requester_reply', news);
     await notify(ctx, `request_${kind}`, { ...news, to: [request.requester_id] });
     if (kind !== 'received') return;

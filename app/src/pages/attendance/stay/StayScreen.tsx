@@ -15,6 +15,7 @@ import { useParams } from '../../../routes/navigate';
 import { useSites } from '../../../services/sites';
 import { useRead } from '../../../services/useRead';
 import { joinMeta } from '../../../utils/joinMeta';
+import { useNewsSeen } from '../../inbox/useNewsSeen';
 import { useStayWords } from '../useStayWords';
 import { ClaimCard } from './ClaimCard';
 import { CorrectionHistory } from './CorrectionHistory';
@@ -26,6 +27,7 @@ export function StayScreen() {
   const format = useFormat();
   const { nameOf } = useSites();
   const [{ id }] = useParams<'Stay'>();
+  useNewsSeen(id);
   const query = useRead('getStay', { id });
   return (
     <Screen
