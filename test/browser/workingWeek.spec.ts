@@ -10,7 +10,7 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
 }) => {
   const { site, add } = await server.organization();
   const [supervisor, guard] = [await add('supervisor'), await add('guard')];
-  const desk = await openApp(supervisor, { viewport: DESKTOP, path: '/roster' });
+  const desk = await openApp(supervisor, { viewport: DESKTOP, path: '/attendance' });
 
   await button(desk, 'Create first shift').click();
   await field(desk, 'Name').fill('Day shift');

@@ -37,7 +37,6 @@ export const timesheets = defineTexts({
     'payroll.anyway': 'Download anyway',
     'empty.title': 'No hours in this period',
     'empty.message': 'Timesheets fill in from the roster and from check-ins.',
-    'empty.action': 'Open the roster',
   },
   es: {
     title: 'Horas',
@@ -75,6 +74,5 @@ export const timesheets = defineTexts({
     'payroll.anyway': 'Descargar igualmente',
     'empty.title': 'No hay horas en este periodo',
     'empty.message': 'Las hojas se rellenan con el cuadrante y los fichajes.',
-    'empty.action': 'Abrir el cuadrante',
   },
 });

@@ -10,7 +10,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { useParams } from '../../routes/navigate';
+import { useClearable, useSearch } from '../../routes/useFilters';
 import { usePages } from '../../services/useRead';
 import { useSiteToday } from '../../services/useSiteToday';
 import { joinMeta } from '../../utils/joinMeta';
@@ -20,8 +20,9 @@ export function LeaveScreen() {
   const t = useTexts('roster');
   const format = useFormat();
   const today = useSiteToday();
-  const [{ q }, setParams] = useParams<'Leave'>();
-  const leaves = usePages('listLeaves', { q });
+  const search = useSearch(t('leave.search'));
+  const clearable = useClearable();
+  const leaves = usePages('listLeaves', { q: search.value });
   const [edited, setEdited] = useState<Leave>();
   const remove = useRemoveLeave();
   const [isRecording, setRecording] = useState(false);
@@ -35,9 +36,7 @@ export function LeaveScreen() {
       width="readable"
       actions={<RoundButton {...record} icon={Add} variant="accent" />}
     >
-      <FilterBar
-        search={{ placeholder: t('leave.search'), value: q, onChange: (typed) => setParams({ q: typed }) }}
-      />
+      <FilterBar search={search} />
       <PagedList
         query={leaves}
         groupOf={(leave) => t(leave.to < today ? 'leave.past' : 'leave.coming')}
@@ -55,8 +54,7 @@ export function LeaveScreen() {
           ),
         })}
         onOpen={setEdited}
-        filtered={Boolean(q)}
-        onClearFilters={() => setParams({ q: undefined })}
+        {...clearable}
         empty={{ icon: Sun1, title: t('leave.empty'), message: t('leave.about'), action: record }}
       />
       {isRecording && <LeaveSheet date={today} onClose={() => setRecording(false)} />}

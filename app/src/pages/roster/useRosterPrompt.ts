@@ -4,9 +4,10 @@ import { useSites } from '../../services/sites';
 import { useRead } from '../../services/useRead';
 
 /** For a list that is empty because nobody is rostered: the next step towards a roster. */
-export function useRosterPrompt(week?: string) {
+export function useRosterPrompt(list: { data?: readonly unknown[] }, week?: string) {
   const t = useTexts('roster');
-  const shifts = useRead('listShiftTemplates', { site_id: useSites().current?.id, limit: 1 }).data;
+  const site_id = useSites().current?.id;
+  const shifts = useRead('listShiftTemplates', list.data?.length === 0 ? { site_id, limit: 1 } : null).data;
   const sheet = shifts?.items.length === 0 ? 'template' : 'assign';
   return {
     label: t(sheet === 'template' ? 'templates.first' : 'assign'),

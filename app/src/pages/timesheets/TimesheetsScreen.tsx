@@ -20,6 +20,7 @@ import { useAction } from '../../services/useWrite';
 import { useSession } from '../../session/useSession';
 import { useIsWide } from '../../theme/useIsWide';
 import { joinMeta } from '../../utils/joinMeta';
+import { useRosterPrompt } from '../roster/useRosterPrompt';
 import { SiteChip } from '../sites/SiteChip';
 import { PayPeriodChips, usePayPeriod } from './PayPeriod';
 
@@ -36,6 +37,7 @@ export function TimesheetsScreen() {
   const filters = { ...period.range, site_id: chosen?.id };
   const { order, sortable } = useSort(timesheetSorts);
   const sheets = usePages('listTimesheets', { ...filters, ...order, q: search.value });
+  const rosterPrompt = useRosterPrompt(sheets, period.range.from);
   const time = (minutes: number) => format.duration(minutes * MINUTE_MS);
 
   const payroll = useAction(async () => {
@@ -162,7 +164,7 @@ export function TimesheetsScreen() {
           icon: Timer1,
           title: t('empty.title'),
           message: t('empty.message'),
-          action: { label: t('empty.action'), onPress: () => go('Roster') },
+          action: rosterPrompt,
         }}
       />
     </Screen>

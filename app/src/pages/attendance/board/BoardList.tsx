@@ -19,6 +19,7 @@ import { useSites } from '../../../services/sites';
 import { usePages } from '../../../services/useRead';
 import { useAction } from '../../../services/useWrite';
 import { joinMeta } from '../../../utils/joinMeta';
+import { useRosterPrompt } from '../../roster/useRosterPrompt';
 import { useStayWords } from '../useStayWords';
 import { stateTones } from './StateCounts';
 
@@ -32,6 +33,7 @@ export function BoardList({ filters, ...list }: Props) {
   const { zoneOf, nameOf } = useSites();
   const { order, sortable } = useSort(boardSorts);
   const rows = usePages('listBoard', { ...filters, ...order });
+  const rosterPrompt = useRosterPrompt(rows);
   const [awaited, setAwaited] = useState<BoardRow>();
 
   const timeOf = (row: BoardRow, at: Instant | null) =>
@@ -83,7 +85,7 @@ export function BoardList({ filters, ...list }: Props) {
           icon: People,
           title: t('board.empty.title'),
           message: t('board.empty.message'),
-          action: { label: t('board.empty.action'), onPress: () => go('Roster') },
+          action: rosterPrompt,
         }}
       />
       {awaited && (
