@@ -122,7 +122,7 @@ export async function samplePmPlans(sample: Sample) {
 
   for (let day = FIRST_DAY; day <= 0; day++) {
     sample.at(sample.timeOn(day, '00:00'), () => stage.sweep('createDueOrders'));
-    // Every eighth day is too busy, which leaves some orders late, and today's still open.
-    if (day % 8 !== 0) sample.at(sample.timeOn(day, '14:30'), () => workWhatIsDue(day));
+    // Some days are too busy, which leaves some orders late, and today's still open.
+    if (day % 8 !== 0 && day % 21 !== 0) sample.at(sample.timeOn(day, '14:30'), () => workWhatIsDue(day));
   }
 }

@@ -24,7 +24,7 @@ export async function sampleRoster(sample: Sample) {
     { person: guard, template: late, off: fromToday(3, 4) },
     { person: reliefGuard, template: day, off: fromToday(1, 2) },
     { person: nightGuard, template: night, off: fromToday(2, 3) },
-    { person: technician, template: upkeep, off: WEEKEND.filter((weekday) => weekday !== today) },
+    { person: technician, template: upkeep, off: WEEKEND.includes(today) ? fromToday(3, 4) : WEEKEND },
     { person: yardGuard, template: gate, off: fromToday(2, 3, 4) },
     { person: electrician, template: yardUpkeep, off: WEEKEND },
   ];

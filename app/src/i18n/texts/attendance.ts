@@ -35,7 +35,7 @@ export const attendance = defineTexts({
     'gate.allowLocation.phone':
       'It shows that you are on site, and is not tracked. Allow it in your phone’s settings.',
     'gate.allowLocation.browser':
-      'It shows that you are on site, and is not tracked. Allow it in the site settings, beside the page’s address.',
+      'It shows that you are on site, and is not tracked. Allow it in the browser’s settings, beside the page’s address.',
     'gate.approximate': 'Precise location is off',
     'gate.allowPrecise':
       'A rough position cannot show that you are on site. Turn on precise location in your phone’s settings.',
@@ -43,7 +43,7 @@ export const attendance = defineTexts({
     'gate.switchOn': 'Switch on location for this device.',
     'gate.selfieNeeded': 'This site needs a selfie',
     'gate.allowCamera.phone': 'Allow the camera for Keyround in your phone’s settings.',
-    'gate.allowCamera.browser': 'Allow the camera in the site settings, beside the page’s address.',
+    'gate.allowCamera.browser': 'Allow the camera in the browser’s settings, beside the page’s address.',
     'gate.noCamera': 'This device has no camera. Use your phone.',
     'gate.openSettings': 'Open settings',
     'gate.noSite': 'You are not assigned to this site',
@@ -188,7 +188,7 @@ export const attendance = defineTexts({
     'gate.allowLocation.phone':
       'Sirve para comprobar que estás en la sede, sin seguirte. Permítela en los ajustes del teléfono.',
     'gate.allowLocation.browser':
-      'Sirve para comprobar que estás en la sede, sin seguirte. Permítela en los ajustes del sitio, junto a la dirección de la página.',
+      'Sirve para comprobar que estás en la sede, sin seguirte. Permítela en los ajustes del navegador, junto a la dirección de la página.',
     'gate.approximate': 'La ubicación precisa está desactivada',
     'gate.allowPrecise':
       'Una posición aproximada no prueba que estás en la sede. Activa la ubicación precisa en los ajustes del teléfono.',
@@ -197,7 +197,7 @@ export const attendance = defineTexts({
     'gate.selfieNeeded': 'Esta sede pide un selfi',
     'gate.allowCamera.phone': 'Permite la cámara a Keyround en los ajustes del teléfono.',
     'gate.allowCamera.browser':
-      'Permite la cámara en los ajustes del sitio, junto a la dirección de la página.',
+      'Permite la cámara en los ajustes del navegador, junto a la dirección de la página.',
     'gate.noCamera': 'Este dispositivo no tiene cámara. Usa tu teléfono.',
     'gate.openSettings': 'Abrir ajustes',
     'gate.noSite': 'No tienes asignada esta sede',

@@ -21,7 +21,7 @@ export const walking = defineTexts({
     'location.title': 'Location is off for Keyround',
     'location.message':
       'A patrol records where each scan was made, and nothing in between. Allow location to go on.',
-    'location.browser': 'Allow it in this site’s settings, beside the address bar.',
+    'location.browser': 'The setting is beside your browser’s address bar.',
     'location.settings': 'Open settings',
     next: 'Next checkpoint',
     scan: 'Scan checkpoint',
@@ -75,7 +75,7 @@ export const walking = defineTexts({
     'location.title': 'Keyround no tiene acceso a tu ubicación',
     'location.message':
       'Una ronda guarda dónde se hizo cada escaneo, y nada más. Permite la ubicación para seguir.',
-    'location.browser': 'Permítela en los ajustes de este sitio, junto a la barra de direcciones.',
+    'location.browser': 'El ajuste está junto a la barra de direcciones del navegador.',
     'location.settings': 'Abrir ajustes',
     next: 'Siguiente punto de control',
     scan: 'Escanear punto',

@@ -4,6 +4,7 @@ import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import User from 'iconsax-react-nativejs/dist/esm/User';
+import { Banner } from '../../components/Banner';
 import { Fact } from '../../components/detail/Fact';
 import { SummaryCard } from '../../components/detail/SummaryCard';
 import { Text } from '../../components/Text';
@@ -28,6 +29,7 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
   const assetName = useAssetName(incident.asset_name ? null : asset_id) ?? incident.asset_name;
   const opens = (screen: 'Asset' | 'PatrolRun' | 'WorkOrder', id: string | null) =>
     manages && id ? () => go(screen, { id }) : undefined;
+  const additions = incident.reviews.filter((review) => review.addition);
   const status = t(`status.${incident.status}`);
 
   return (
@@ -42,6 +44,9 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
       ]}
     >
       <Text selectable>{incident.description}</Text>
+      {additions.map(({ note }, index) => (
+        <Banner key={index} tone="accent" title={t('review.addition')} message={note} />
+      ))}
       <PhotoGrid photos={incident.photos} ownerId={incident.id} />
       <Fact icon={User} label={t('reporter')} value={incident.reporter_name} />
       <Fact icon={Location} label={t('location')} value={words.place(incident)} />
