@@ -57,7 +57,7 @@ test('Acceptance check 3: with the camera denied, a site that needs a selfie blo
   const { admin, guard } = await guardOnShift(server, { selfie_required: true });
   const page = await openApp(guard, { permissions: ['geolocation'], path: '/check-in' });
   await expect(screen(page)).toContainText('This site needs a selfie');
-  await expect(screen(page)).toContainText('Allow the camera in the site settings');
+  await expect(screen(page)).toContainText('Allow the camera in the browser’s settings');
   await expect(button(page, 'Check in')).toHaveCount(0);
   await inspect(page, 'check-in-no-camera');
 

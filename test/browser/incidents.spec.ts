@@ -118,9 +118,16 @@ test('an incident and its photo are reported from a cold start, with no signal a
   await record(page, 'Forced door on B2').click();
   await expect(button(page, /^Photo 1 of 1, /)).toBeVisible();
   await expect(screen(page)).toContainText('Fire door');
+  await button(page, 'Add to this report').click();
+  await field(page, 'Correction or new facts').fill('It is on B1');
+  await button(sheet(page), 'Save').click();
+  await expect(screen(page)).toContainText('It is on B1');
   await regainSignal(page);
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   expect((await admin.call('listIncidents', { reporter_id: guard.id })).items).toMatchObject([
     { description: 'Forced door on B2', lat: null, photo_paths: [expect.any(String)] },
   ]);
+  await expect
+    .poll(async () => (await guard.call('getMyIncidents')).items.flatMap(({ reviews }) => reviews))
+    .toMatchObject([{ note: 'It is on B1' }]);
 });

@@ -34,13 +34,17 @@ test('Acceptance check 12: a request becomes a work order, is resolved with it, 
   await field(occupant, 'What’s wrong?').fill('The tap keeps dripping');
   await button(occupant, 'Send request').click();
   await expect(field(occupant, 'Where is it?')).toHaveAccessibleDescription('This is required.');
-  await field(occupant, 'Where is it?').fill('Floor 4 kitchen');
+  await field(occupant, 'Where is it?').fill('Floor 3 kitchen');
   await occupant.getByRole('switch', { name: 'It’s urgent' }).click();
   await expect(screen(occupant)).toContainText('+1 212 555 0110');
   await inspect(occupant, 'new-request');
   await takePhoto(occupant);
   await button(occupant, 'Send request').click();
   await expect(heading(occupant, 'Thanks, we’ve got it')).toBeVisible();
+  await button(occupant, 'Edit request').click();
+  await field(occupant, 'Where is it?').fill('Floor 4 kitchen');
+  await button(sheet(occupant), 'Save').click();
+  await expect(heading(occupant, 'Floor 4 kitchen')).toBeVisible();
 
   await button(supervisor, 'Accept: The tap keeps dripping').click();
   await button(sheet(supervisor), 'Test technician').click();

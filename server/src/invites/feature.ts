@@ -2,7 +2,14 @@ import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { acceptInvite, declineInvite, declineMailedInvite, dropUnansweredInvites } from './answerInvite';
 import { getInvite, getMyOffers, listInvites } from './readInvites';
-import { correctInvite, createInvite, createInvites, resendInvite, revokeAdminInvites, revokeInvite } from './sendInvites';
+import {
+  correctInvite,
+  createInvite,
+  createInvites,
+  resendInvite,
+  revokeAdminInvites,
+  revokeInvite,
+} from './sendInvites';
 
 export const invites: Feature = {
   routes: {

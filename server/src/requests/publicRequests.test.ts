@@ -26,7 +26,11 @@ test('a poster is off until issued, shows only a name, and is dead for good once
 
   const code = await issuePoster(organization);
   expect(await issuePoster(organization)).toBe(code);
-  expect(await visitor.call('getPublicPlace', { code })).toEqual({ kind: 'site', name: 'Harbour Tower', categories: usualCategories });
+  expect(await visitor.call('getPublicPlace', { code })).toEqual({
+    kind: 'site',
+    name: 'Harbour Tower',
+    categories: usualCategories,
+  });
   expect(await visitor.call('getPublicPlace', { code: asset.qr_value })).toEqual({
     kind: 'asset',
     name: 'Booster pump',
@@ -106,7 +110,11 @@ test('a visitor chooses among the organization’s categories, and any other is 
   expect((await visitor.call('getPublicPlace', { code })).categories).toEqual(['Lifts', 'Cleaning']);
   const filedUnder = async (category) =>
     (await visitor.call('getPublicRequest', await send(code, { category }))).category;
-  expect(await Promise.all(['Lifts', 'Made up', undefined].map(filedUnder))).toEqual(['Lifts', 'Other', 'Other']);
+  expect(await Promise.all(['Lifts', 'Made up', undefined].map(filedUnder))).toEqual([
+    'Lifts',
+    'Other',
+    'Other',
+  ]);
 });
 
 test('one address sends 20 requests an hour to a site', async () => {

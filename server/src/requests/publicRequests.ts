@@ -52,12 +52,7 @@ async function submit(ctx: RequestContext, input: Received<'submitPublicRequest'
     return new AlreadyStored(token);
   }
   const place = { org_id, site_id, asset_id };
-  await receiveRequest(
-    ctx,
-    { ...words, ...place, id, channel: 'poster' },
-    timezone,
-    null,
-  );
+  await receiveRequest(ctx, { ...words, ...place, id, channel: 'poster' }, timezone, null);
   return token;
 }
 

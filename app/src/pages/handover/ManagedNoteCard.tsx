@@ -20,7 +20,6 @@ type Props = { note: ManagedNote; onEdit?: (note: ManagedNote) => void };
 const READERS_SHOWN = 3;
 
 export function ManagedNoteCard({ note, onEdit }: Props) {
-  const t = useTexts('handover');
   const common = useTexts('common');
   const write = useWrite();
   return (
