@@ -1,6 +1,8 @@
 import type { Sent } from '@keyround/core/api/contract';
+import { RANKED_PLACES, rankedWord } from '@keyround/core/assets/bestMatch';
 import type { AssetStatus, AssetSummary, KeptAsset } from '@keyround/core/assets/contract';
 import { labelHash, type Scan } from '@keyround/core/tags/labelValue';
+import { groupBy } from '@keyround/core/values/groupBy';
 import { searchText } from '@keyround/core/values/searchText';
 import { cachedWeakly } from '../utils/cached';
 import { inTextOrder } from '../utils/sortedBy';
@@ -32,14 +34,23 @@ const byName = cachedWeakly((kept: readonly KeptAsset[]) =>
   kept.flatMap(entryOf).sort((a, b) => (a.sortName < b.sortName ? -1 : 1)),
 );
 
+function bestFirst(entries: Entry[], typedWord: string) {
+  const ranks = groupBy(entries, ({ sortName }) => {
+    const words = sortName.split(' ', RANKED_PLACES.length);
+    const place = words.findIndex((word) => word.startsWith(typedWord));
+    return place < 0 ? 'last' : `${place} ${words[place]}`;
+  });
+  return [...ranks.keys()].sort().flatMap((rank) => ranks.get(rank) ?? []);
+}
+
 /** The server's list, from the assets on the device. */
 export function searchAssets(
   kept: readonly KeptAsset[],
   { q = '', site_id, category, status }: AssetFilters,
 ) {
   const typed = searchText(q.trim());
-  return byName(kept)
-    .filter(({ text }) => text.includes(typed))
+  const [found, word] = [byName(kept).filter(({ text }) => text.includes(typed)), rankedWord(typed)];
+  return (word ? bestFirst(found, word) : found)
     .map(({ asset }) => asset)
     .filter(
       (asset) =>

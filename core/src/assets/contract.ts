@@ -42,7 +42,7 @@ const assetFacts = z.object({
 /** What lists, pickers and a technician's device all know of an asset. */
 export type AssetSummary = z.output<typeof assetName> & z.output<typeof assetFacts>;
 
-const listedAsset = z.object({
+export const listedAsset = z.object({
   ...assetName.shape,
   ...assetFacts.shape,
   ...labelFields,
@@ -63,7 +63,8 @@ export const assetSorts = ['name', 'code', 'category', 'location', 'site', 'stat
 
 export const assetEndpoints = {
   listAssets: {
-    summary: 'List the assets at one’s sites, by name. `q` is any part of a code, name, serial or location',
+    summary:
+      'List the assets at one’s sites, by name. `q` is any part of a code, name, serial or location; without `sort`, the best matches come first',
     method: 'GET',
     path: '/assets',
     permission: 'assets.read',
@@ -73,6 +74,7 @@ export const assetEndpoints = {
       category: input.text().optional(),
       status: input.anyOf(assetStatuses).optional(),
       ...input.sorting(assetSorts),
+      sort: z.enum(assetSorts).optional(),
       ...input.paging,
     }),
     reply: reply.pageOf(listedAsset),

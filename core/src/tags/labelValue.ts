@@ -49,8 +49,8 @@ export interface Labels {
 }
 
 /** The hash of each label that is on an asset or checkpoint. */
-export const labelHashes = ({ qr_value, barcode, nfc_uid }: Labels) => [
-  labelHash({ method: 'qr', value: qr_value }),
-  ...(barcode ? [labelHash({ method: 'qr', value: barcode })] : []),
-  ...(nfc_uid ? [labelHash({ method: 'nfc', value: nfc_uid })] : []),
+export const labelHashes = ({ qr_value, barcode, nfc_uid }: Labels, hash = labelHash) => [
+  hash({ method: 'qr', value: qr_value }),
+  ...(barcode ? [hash({ method: 'qr', value: barcode })] : []),
+  ...(nfc_uid ? [hash({ method: 'nfc', value: nfc_uid })] : []),
 ];

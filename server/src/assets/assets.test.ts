@@ -50,6 +50,35 @@ test('search finds any part of a code, name, serial or location, without case or
   expect(await codesListed(ours, { q: '03clim' })).toEqual([]);
 });
 
+test('a search puts names that begin with the word first, on pages of any size, unless it is sorted', async () => {
+  const ours = await server.organization();
+  const names = ['Pump 2', 'Púmp 10', 'Pumping set', 'Heat pump 1', 'Sump pump 1', 'Big old pump', 'Valve'];
+  for (const name of names.toReversed()) await addAsset(ours, { name, location: 'Pump room' });
+  await addAsset(ours, { name: 'Fan' });
+  async function found(filters, cursor) {
+    const { items, next_cursor } = await ours.admin.call('listAssets', { ...filters, cursor });
+    return [...items.map(({ name }) => name), ...(next_cursor ? await found(filters, next_cursor) : [])];
+  }
+  for (const limit of [1, 2, 3, 50]) expect(await found({ q: 'PUMP', limit })).toEqual(names);
+  expect(await found({ q: 'pump 1', limit: 2 })).toEqual(['Púmp 10', 'Heat pump 1', 'Sump pump 1']);
+  expect((await found({ q: 'pump', sort: 'name' })).slice(0, 3)).toEqual([
+    'Big old pump',
+    'Heat pump 1',
+    'Pump 2',
+  ]);
+});
+
+test('the longest texts are stored and found, among many assets that match and among few', async () => {
+  const ours = await server.organization();
+  const long = (from) =>
+    String.fromCodePoint(...Array.from({ length: 190 }, (_, n) => 0xac00 + ((from + n * 7919) % 11_000)));
+  const { code } = await addAsset(ours, { name: long(1), serial: long(2), location: `${long(3)} loft` });
+  expect(await codesListed(ours, { q: 'loft' })).toEqual([code]);
+  for (const name of ['A', 'B', 'C']) await addAsset(ours, { name, code: name, location: 'Loft' });
+  await addAsset(ours, { name: 'D', location: 'Cellar' });
+  for (const q of ['loft', 'ft']) expect(await codesListed(ours, { q })).toEqual(['A', 'B', 'C', code]);
+});
+
 test('filters combine, pages leave no gap, and each count equals its list', async () => {
   const ours = await server.organization();
   const yard = await ours.addSite();

@@ -1,11 +1,15 @@
 import type { Received } from '@keyround/core/api/contract';
+import { rankedWord } from '@keyround/core/assets/bestMatch';
+import { listedAsset } from '@keyround/core/assets/contract';
 import { labelUrl } from '@keyround/core/tags/labelValue';
 import { sql } from 'kysely';
 import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
-import { inSiteOrder, inTextOrder, readPage } from '../platform/database/paging';
+import { jsonPagesOf } from '../platform/database/jsonPages';
+import { inSiteOrder, inTextOrder } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
+import { byBestMatch } from './byBestMatch';
 
 /** Its `status` is the shown one, so a count by it equals the list filtered by it. */
 export const visibleAssets = ({ db, caller }: MemberContext) =>
@@ -56,13 +60,21 @@ const sortKeys = {
   status: [sql.ref('status')],
 };
 
+const readAssetPage = jsonPagesOf(listedAsset);
+
 export function listAssets(ctx: MemberContext, input: Received<'listAssets'>) {
-  const { site_id, category, status } = input;
-  let assets = listedAssets(ctx).where(matching({ site_id, category, status }));
-  if (input.q) assets = assets.where(holdsText('search', input.q));
-  return readPage(assets, input, {
-    by: [...sortKeys[input.sort], 'sort_name', 'id'],
-    direction: input.direction,
+  const { q, sort, direction, site_id, category, status } = input;
+  const filters = matching({ site_id, category, status });
+  const word = q && !sort && direction === 'asc' && rankedWord(q);
+  if (word) {
+    const order = byBestMatch(ctx.caller, sql`${atOwnSites(ctx.caller, 'assets')} and ${filters}`, q, word);
+    return readAssetPage(ctx.db, listedAssets(ctx), input, order);
+  }
+  let assets = listedAssets(ctx).where(filters);
+  if (q) assets = assets.where(holdsText('search', q));
+  return readAssetPage(ctx.db, assets, input, {
+    by: [...sortKeys[sort ?? 'name'], 'sort_name', 'id'],
+    direction,
   });
 }
 

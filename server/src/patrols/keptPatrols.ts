@@ -1,14 +1,17 @@
 import { MISSED_AFTER_MS } from '@keyround/core/patrols/slots';
-import { labelHashes } from '@keyround/core/tags/labelValue';
+import { labelHash, labelHashes, type ScanMethod } from '@keyround/core/tags/labelValue';
 import { plusMs, type Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import { stopsOfRoute, visibleRoutes } from '../patrolRoutes/readRoutes';
 import type { MemberContext } from '../platform/context';
 import { instantAsText } from '../platform/database/lookUp';
+import { remembered } from '../platform/remembered';
 import { atOwnSites } from '../platform/scope';
 import { latestOwnRuns } from './readRuns';
 
 const KEPT_RUNS = 5;
+
+const knownHash = remembered((method: ScanMethod, value: string) => labelHash({ method, value }));
 
 /** The scheduled times of the enclosing query's route that nobody has started. */
 const freeSlots = (now: Instant) => sql<Instant[]>`array(
@@ -40,7 +43,11 @@ export async function getMyPatrols(ctx: MemberContext) {
     latestOwnRuns(ctx, KEPT_RUNS),
   ]);
   const labels = checkpoints.flatMap(({ id, name, ...codes }) =>
-    labelHashes(codes).map((hash) => ({ hash, checkpoint_id: id, name })),
+    labelHashes(codes, ({ method, value }) => knownHash(method, value)).map((hash) => ({
+      hash,
+      checkpoint_id: id,
+      name,
+    })),
   );
   return { routes, labels, runs };
 }

@@ -5,6 +5,7 @@ import type { AccountContext, Context, MemberContext, RequestContext } from './c
 import type { Events } from './events';
 import type { Download } from './http/download';
 import type { Handler } from './http/handler';
+import type { JsonText } from './http/jsonText';
 import type { Jobs } from './jobs/enqueue';
 
 type ContextFor<Permission> = Permission extends 'public'
@@ -13,7 +14,7 @@ type ContextFor<Permission> = Permission extends 'public'
     ? AccountContext
     : MemberContext;
 type Answer<Name extends EndpointName> =
-  Reply<Name> | (Contract[Name] extends { download: string } ? Download : never);
+  Reply<Name> | JsonText<Reply<Name>> | (Contract[Name] extends { download: string } ? Download : never);
 
 export const DAILY = 24 * 60;
 

@@ -3,7 +3,7 @@ import type { MemberContext } from '../platform/context';
 import { differences, isEmpty } from './differences';
 import type { StoredRecord } from './lists/list';
 import { listOf } from './lists/lists';
-import type { Values } from './reading/rows';
+import type { Row, Values } from './reading/rows';
 
 /** Neither `record` nor `code` means that the row is new. */
 interface Match {
@@ -13,7 +13,12 @@ interface Match {
 }
 
 /** Gives the function that finds each row's stored record. No record is given to two rows. */
-export async function createMatcher(ctx: MemberContext, kind: ListKind, defaults: Values) {
+export async function createMatcher(
+  ctx: MemberContext,
+  kind: ListKind,
+  defaults: Values,
+  rows: AsyncIterable<Row>,
+) {
   const list = listOf(kind);
   const byKey = new Map<string, { unmatched: StoredRecord[]; firstRow?: number }>();
   function entryFor(values: Values) {
@@ -22,7 +27,9 @@ export async function createMatcher(ctx: MemberContext, kind: ListKind, defaults
     byKey.set(key, entry);
     return entry;
   }
-  for await (const record of list.records(ctx)) entryFor(record).unmatched.push(record);
+  for await (const { values } of rows) entryFor({ ...defaults, ...values });
+  // Only records that the file names are kept, so memory follows the file and not the organization.
+  for await (const record of list.records(ctx)) byKey.get(list.keyOf(record))?.unmatched.push(record);
 
   return (row: number, values: Values): Match => {
     const entry = entryFor({ ...defaults, ...values });

@@ -30,6 +30,13 @@ const ROWS_BETWEEN_PAUSES = 250;
 /** How a spreadsheet writes a long run of digits that it took for a number. */
 const SHORTENED_CODE = /^\d([.,]\d+)?E\+\d\d$/;
 
+async function* withPauses(rows: Row[]) {
+  for (const [index, row] of rows.entries()) {
+    if (index % ROWS_BETWEEN_PAUSES === 0) await letOthersRun();
+    yield row;
+  }
+}
+
 function resolveNames({ row, values, faults }: Row, directories: Directories) {
   for (const [field, directory] of directories) {
     if (typeof values[field] !== 'string') continue;
@@ -40,15 +47,21 @@ function resolveNames({ row, values, faults }: Row, directories: Directories) {
 }
 
 /** Gives the function that works out a row's step, or adds to the row's faults. */
-async function createJudge(ctx: MemberContext, { kind, defaults, directories }: Setting, present: string[]) {
+async function createJudge(
+  ctx: MemberContext,
+  { kind, defaults, directories }: Setting,
+  present: string[],
+  rows: Row[],
+) {
   const [list, fields, keys] = [listOf(kind), fieldsOf[kind], keysOf(kind)];
-  const match = await createMatcher(ctx, kind, defaults);
+  const hasKey = ({ faults }: Row) => faults.every(({ field }) => field && !keys.includes(field));
+  for await (const row of withPauses(rows)) resolveNames(row, directories);
+  const match = await createMatcher(ctx, kind, defaults, withPauses(rows.filter(hasKey)));
   const check = await list.checker?.(ctx, present);
 
   return async (read: Row): Promise<Step | undefined> => {
-    resolveNames(read, directories);
     const { row, values, faults } = read;
-    if (faults.some(({ field }) => !field || keys.includes(field))) return;
+    if (!hasKey(read)) return;
 
     const { record: before, code, firstRow } = match(row, values);
     if (code) {
@@ -101,9 +114,8 @@ export async function planImport(
   for (const field of missingKeys) faults.add({ row: layout.header_row, field, code: 'required' });
   if (missingKeys.length > 0) return { steps, faults };
 
-  const judge = await createJudge(ctx, setting, present);
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_BETWEEN_PAUSES === 0) await letOthersRun();
+  const judge = await createJudge(ctx, setting, present, rows);
+  for await (const row of withPauses(rows)) {
     const step = await judge(row);
     for (const fault of row.faults) faults.add(fault);
     if (step && !isEmpty(step.changes)) steps.push(step);

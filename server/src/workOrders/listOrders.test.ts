@@ -1,7 +1,10 @@
+import { orderSummary } from '@keyround/core/workOrders/records';
 import { addAsset } from '@keyround/test/support/assets';
 import { addOrder, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
 import { serverForFile } from '@keyround/test/support/serverForFile';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { insertRows } from '../platform/database/manyRows';
 
 const server = await serverForFile();
 const org = await server.organization();
@@ -48,4 +51,44 @@ test.each([
 
 test('the counts are those of the lists', async () => {
   expect(await org.admin.call('countWorkOrders')).toEqual({ open: 3, overdue: 1, unassigned: 2 });
+});
+
+test.each([
+  ['few', 2, 0],
+  ['most', 5, 0],
+  ['many, but none of the first', 250, 400],
+])('a search finds orders by their asset when %s of the assets match', async (_, matching, others) => {
+  const ours = await server.organization();
+  const row = (name, first) => ({
+    org_id: ours.id,
+    id: randomUUID().replace(/^./, first),
+    site_id: ours.site.id,
+    code: randomUUID(),
+    name,
+    qr_value: randomUUID(),
+    labelled_at: server.clock.now(),
+    created_at: server.clock.now(),
+  });
+  const pumps = Array.from({ length: matching }, () => row('Sump pump', 'f'));
+  const fans = Array.from({ length: others + 1 }, () => row('Fan', '0'));
+  await insertRows(server, 'assets', [...pumps, ...fans]);
+  await addOrder(ours, { title: 'Leak', asset_id: pumps.at(-1).id });
+  await addOrder(ours, { title: 'Rattle', asset_id: fans[0].id });
+  await addOrder(ours, { title: 'Order a pump' });
+  for (const q of ['PUMP', 'mp']) {
+    const { items } = await ours.admin.call('listWorkOrders', { q });
+    expect(items.map(({ title }) => title)).toEqual(['Order a pump', 'Leak']);
+  }
+});
+
+test('a listed order is spelled exactly as when it is read alone', async () => {
+  const ours = await server.organization();
+  const technician = await ours.add('technician');
+  const { id } = await addStartedOrder(ours, technician, { title: '"Ñ" \\ <b>', due_date: '2027-01-20' });
+  await technician.call('logHours', { id, hours: '1.50' });
+  const done = await finishOrder(technician, { id });
+  expect((await technician.send('listWorkOrders')).body).toEqual({
+    items: [orderSummary.parse(done)],
+    next_cursor: null,
+  });
 });

@@ -1,14 +1,16 @@
 import type { Received } from '@keyround/core/api/contract';
 import type { OrderFilters } from '@keyround/core/workOrders/contract';
+import { orderSummary } from '@keyround/core/workOrders/records';
 import { sql, type Expression } from 'kysely';
 import type { MemberContext } from '../platform/context';
-import { holdsText, isAnyOf, matching } from '../platform/database/conditions';
+import { matching } from '../platform/database/conditions';
+import { jsonPagesOf } from '../platform/database/jsonPages';
 import { byKeys, byNameOf } from '../platform/database/orders';
-import { readPage } from '../platform/database/paging';
 import { inOrganization } from '../platform/scope';
 import { onSiteDates } from '../sites/onSiteDates';
 import {
   countsForCompliance,
+  dueOrNever,
   isOpenOrder,
   isOverdueOrder,
   isUnassignedOrder,
@@ -16,8 +18,7 @@ import {
   wasDoneAsPlanned,
 } from './conditions';
 import { orderSummaries } from './readOrders';
-
-const MANY_ASSETS = 200;
+import { answersSearch } from './searchOrders';
 
 const dateColumns = {
   created: 'work_orders.created_at',
@@ -34,32 +35,10 @@ const sorts = {
   site: byNameOf('sites', 'work_orders.site_id', [number]),
   assignee: byNameOf('users', 'work_orders.assignee_id', [number]),
   priority: byKeys([sql.ref('priority'), number]),
-  due: byKeys([sql`coalesce(due_at, 'infinity')`, number]),
+  due: byKeys([dueOrNever, number]),
   cost: byKeys([sql.ref('cost'), number]),
   status: byKeys([sql.ref('work_orders.status'), number]),
 };
-
-/** The orders of a few matching assets are found by index. With many, walking the list fills a page sooner. */
-async function answersSearch({ db, caller }: MemberContext, q: string) {
-  const matchingAssets = db
-    .selectFrom('assets')
-    .select('id')
-    .where(inOrganization(caller, 'assets'))
-    .where(holdsText('search', q));
-  const assets = await matchingAssets.limit(sql.lit(MANY_ASSETS)).execute();
-  const number = /^#?(\d{1,9})$/.exec(q)?.[1];
-  const ways = [holdsText('sort_title', q)];
-  if (assets.length === MANY_ASSETS) ways.push(sql`asset_id in ${matchingAssets}`);
-  else if (assets.length > 0)
-    ways.push(
-      isAnyOf(
-        'asset_id',
-        assets.map(({ id }) => id),
-      ),
-    );
-  if (number) ways.push(sql`number = ${number}`);
-  return sql<boolean>`(${sql.join(ways, sql` or `)})`;
-}
 
 /** Each site counts its days by its own clock. */
 async function fallsInRange({ db, caller }: MemberContext, filters: OrderFilters) {
@@ -100,12 +79,14 @@ async function conditionsOf(ctx: MemberContext, filters: OrderFilters) {
   ].filter((condition) => typeof condition === 'object');
 }
 
+const readOrderPage = jsonPagesOf(orderSummary);
+
 export async function listWorkOrders(ctx: MemberContext, input: Received<'listWorkOrders'>) {
   const conditions = await conditionsOf(ctx, input);
   const orders = orderSummaries(ctx).where((eb) => eb.and(conditions));
   const usualKeys = (input.from ?? input.to) ? [sql.ref(dateColumns[datedBy(input)])] : [];
   const sort = input.sort ? sorts[input.sort] : byKeys([...usualKeys, number]);
-  return readPage(orders, input, sort(ctx, input));
+  return readOrderPage(ctx.db, orders, input, sort(ctx, input));
 }
 
 export const countWorkOrders = (

@@ -16,12 +16,15 @@ import { threadOf } from './faultThread';
 const MAX_KEPT_ORDERS = 1000;
 const KEPT_AFTER_CLOSING_MS = DAY_MS;
 
+// The offset keeps this a look-up, and spares PostgreSQL weighing other ways to join.
+const assetOfOrder = sql<Record<'code' | 'name' | 'location', string>>`(
+  select code, name, location from assets where org_id = work_orders.org_id and id = work_orders.asset_id offset 0
+)`;
+
 const ordersWithAssets = builtOnce((db) =>
   db
     .selectFrom('work_orders')
-    .leftJoin('assets', (join) =>
-      join.onRef('assets.org_id', '=', 'work_orders.org_id').onRef('assets.id', '=', 'work_orders.asset_id'),
-    )
+    .leftJoinLateral(assetOfOrder.as('assets'), (join) => join.onTrue())
     .select([
       'work_orders.id',
       'work_orders.org_id',

@@ -46,7 +46,9 @@ export function AssetsScreen() {
   const filters = { q, category, status, site_id: chosen?.id };
   // The copy on a technician's device is always by name.
   const isKept = Boolean(useAssetRegister());
-  const { order, sortable } = useSort(assetSorts);
+  const { asked, order: byColumn, sortable } = useSort(assetSorts);
+  // Until a column is chosen, a search puts its best matches first.
+  const order = asked && byColumn;
   const assets = useAssets(filters, order);
   const loadLabels = useListedLabels('listAssets', { ...filters, ...order }, labelOf);
   const { categories, countOf } = useAssetCounts(chosen?.id);

@@ -31,10 +31,13 @@ export function matching(filters: Record<string, unknown>) {
   return sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
 
-/** Whether a column of `search_text` holds what was typed, with `%` and `_` as plain characters. */
+/** With `%` and `_` as plain characters. */
+export const likePattern = (typed: string) => `%${typed.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** Whether a column of `search_text` holds what was typed. */
 export const holdsText = (column: string, typed: string) =>
   // A rare word wants the trigram index, and a common one the list's own order.
-  sql<boolean>`${sql.raw(PLAN_EACH_TIME)} ${sql.ref(column)} like search_text(${`%${typed.replace(/[\\%_]/g, '\\$&')}%`})`;
+  sql<boolean>`${sql.raw(PLAN_EACH_TIME)} ${sql.ref(column)} like search_text(${likePattern(typed)})`;
 
 /** The columns that a create or edit names: its input without the id and the stamp. */
 export function columnsOf<Input extends { id?: string; client_id?: string; at?: string }>(input: Input) {

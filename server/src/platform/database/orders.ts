@@ -26,6 +26,10 @@ export const idsOf = <DB, Table extends keyof DB, Row>(
 export const isAmong = (table: string, ids: Expression<unknown>) =>
   sql<boolean>`${sql.raw(PLAN_EACH_TIME)} ${sql.ref(`${table}.id`)} = any(array(${ids}))`;
 
+/** PostgreSQL runs the parts in turn, and leaves out those that the limit makes needless. */
+export const firstIdsOf = (parts: Expression<unknown>[], size: number) =>
+  sql`select id from (${sql.join(parts, sql` union all `)}) as parts limit ${sql.lit(size)}`;
+
 /** Orders a list by values of its own rows. */
 export const byKeys =
   (by: Expression<unknown>[]) =>
@@ -70,8 +74,7 @@ export const byNameOf =
         : [namesAfter()];
       const parts =
         direction === 'asc' ? [isAtNone ? [] : named, unnamed] : [isAtAName ? [] : unnamed, named];
-      // PostgreSQL runs these in turn, and leaves out those that the limit makes needless.
-      const walked = sql`select id from (${sql.join(parts.flat(), sql` union all `)}) as parts limit ${sql.lit(size)}`;
+      const walked = firstIdsOf(parts.flat(), size);
       const isShort = sql`(select count(*) from probe) < ${sql.lit(SORTED_WHOLE_UNDER)}`;
       return isAmong(
         table,

@@ -48,22 +48,42 @@ export function rowsAfter<DB, Table extends keyof DB, Row>(
   return rows.limit(sql.lit(size));
 }
 
-/** One page of a list. The cursor is the last row's sort key, so rows added meanwhile shift nothing. */
-export async function readPage<DB, Table extends keyof DB, Row>(
+type Paging = { limit: number; cursor?: string };
+
+/** Asks for one row more than a page, to learn whether another follows. */
+export function pageQuery<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: Paging,
   { by, direction = 'asc', shortlist }: Order<DB, Table>,
-): Promise<Page<Row>> {
+) {
   const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
   const wanted = { direction, size: limit + 1, after: cursor ? readCursor(cursor, keys.length) : undefined };
   const listed = shortlist ? query.where(shortlist(query, wanted)) : query;
-  const page = rowsAfter(listed, keys, wanted).select(
-    sql<string>`json_build_array(${sql.join(keys)})::text`.as('sort_key'),
-  );
-  const rows = (await page.execute().catch((error: unknown) => {
+  return rowsAfter(listed, keys, wanted)
+    .select(sql`json_build_array(${sql.join(keys)})::text`.as('sort_key'))
+    .$castTo<Row & { sort_key: string }>();
+}
+
+export async function cutPage<Row extends { sort_key: string }>(
+  { limit, cursor }: Paging,
+  reading: Promise<Row[]>,
+) {
+  const rows = await reading.catch((error: unknown) => {
     throw cursor && isBadData(error) ? new Problem('bad_cursor') : error;
-  })) as (Row & { sort_key: string })[];
+  });
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   return { items, next_cursor: last ? Buffer.from(last.sort_key).toString('base64url') : null };
+}
+
+/** One page of a list. The cursor is the last row's sort key, so rows added meanwhile shift nothing. */
+export async function readPage<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  paging: Paging,
+  order: Order<DB, Table>,
+): Promise<Page<Row>> {
+  return cutPage(
+    paging,
+    pageQuery(query, paging, order).execute() as Promise<(Row & { sort_key: string })[]>,
+  );
 }

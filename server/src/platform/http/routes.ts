@@ -11,6 +11,7 @@ import { createAdmission, type RouteOptions } from './admission';
 import { isKeptOnDevices, sendIfChanged } from './conditionalReads';
 import { Download } from './download';
 import type { Handler, Write } from './handler';
+import { JsonText } from './jsonText';
 import { addressOf } from './rateLimit';
 import { receiptFor, runOnce } from './receipts';
 import { inputReader } from './requestInput';
@@ -84,6 +85,8 @@ function addRoute(
           .headers({ 'content-type': endpoint.download, ...answer.headers })
           .send(answer.content);
       }
+      if (answer instanceof JsonText)
+        return response.type('application/json; charset=utf-8').send(answer.text);
       compiledReply ??= z.compile(endpoint.reply);
       // Parsing drops every column that the contract does not name.
       return response.code(isNew ? (endpoint.status ?? 200) : 200).send(compiledReply.parse(answer));

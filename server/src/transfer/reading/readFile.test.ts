@@ -283,6 +283,9 @@ test('a file that is no table, or is past a limit, is refused by name', async ()
     too_many_rows: [`code\n${'A\n'.repeat(100_001)}`],
     too_many_columns: ['x,'.repeat(300)],
     workbook_too_large: [swollen],
+    file_too_demanding: [
+      await workbookBytes({ Plant: [['Code', 'Name'], ...Array(1700).fill(['A', 'x'.repeat(30_000)])] }),
+    ],
   };
   for (const [code, files] of Object.entries(refusals)) {
     for (const file of files) await expect(read('assets', file)).rejects.toMatchObject({ code });

@@ -21,6 +21,7 @@ export interface Reading {
 }
 
 const EXAMPLE_COUNT = 3;
+const MAX_CHARACTERS = 50_000_000;
 
 async function readTables({ kind, bytes }: FileToRead): Promise<{ tables: Table[]; fault?: Fault }> {
   if (isWorkbook(bytes)) return { tables: await readWorkbook(bytes) };
@@ -70,6 +71,14 @@ function examplesByColumn(header: Line, lines: Line[]) {
 const columnLetters = (index: number): string =>
   (index < 26 ? '' : columnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
+/** A workbook stores a repeated text once, so a small one can stand for more than the server has room for. */
+function checkLength(lines: Line[], columns: { index: number }[]) {
+  let characters = 0;
+  for (const { cells } of lines)
+    for (const { index } of columns) characters += String(cells[index] ?? '').length;
+  if (characters > MAX_CHARACTERS) throw new Problem('file_too_demanding');
+}
+
 /** From a file's bytes to the values of its rows. It knows nothing of what is stored. */
 export async function readFile(file: FileToRead): Promise<Reading> {
   const { name, sheets, header, lines, faults } = await findTable(file);
@@ -91,6 +100,7 @@ export async function readFile(file: FileToRead): Promise<Reading> {
     const column = columns[index] && { ...declared, field, index, header: columns[index].header };
     return column ? { ...column, ...columnReader(column, lines, file) } : [];
   });
+  checkLength(lines, readable);
   return {
     layout: {
       sheets,
