@@ -25,6 +25,11 @@ test('a supervisor previews last month’s four reports, and exports them with e
   const page = await openApp(month.supervisor, { viewport: DESKTOP });
   await page.getByRole('tab', { name: 'Reports' }).click();
   await button(page, 'Period: Last 30 days').click();
+  await radio(page, 'Chosen dates').click();
+  await sheet(page).getByLabel('From').fill('2027-02-10');
+  await button(page, 'Done').click();
+  await expect(page).toHaveURL(/from=2027-02-10/);
+  await button(page, 'Period: Chosen dates').click();
   await radio(page, 'Last month').click();
   const filters = [AWKWARD.site, 'February 2027', 'America/New_York'];
 

@@ -34,7 +34,7 @@ export function DatesChip(props: Props) {
   );
 }
 
-function DatesSheet({ onChange, onClose, ...defaults }: Props & { onClose: () => void }) {
+export function DatesSheet({ onChange, onClose, ...defaults }: Props & { onClose: () => void }) {
   const t = useTexts('common');
   const form = useSubmitForm({
     schema: z.object({ from: date.nullish(), to: date.nullish() }),

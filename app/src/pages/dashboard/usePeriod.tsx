@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@keyround/core/values/time';
 import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { ChoiceChip } from '../../components/list/ChoiceChip';
-import { DatesChip } from '../../components/list/DatesChip';
+import { DatesChip, DatesSheet } from '../../components/list/DatesChip';
 import { optionsOf } from '../../components/sheet/options';
 import { useNow } from '../../hooks/useNow';
 import { useTexts } from '../../i18n/useTexts';
@@ -20,6 +21,7 @@ export function usePeriod(usual: PeriodName) {
   const now = useNow(MINUTE_MS);
   const { active, chosen, zoneOf } = useSites();
   const [params, setParams] = useParams<'Overview' | 'Trends'>();
+  const [isChoosing, setChoosing] = useState(false);
 
   // The latest of the sites' dates, so that no site's day is cut off.
   const zones = new Set((chosen ? [chosen] : active).map(({ timezone }) => timezone));
@@ -36,12 +38,17 @@ export function usePeriod(usual: PeriodName) {
         options={optionsOf([...periodNames, 'dates' as const], (each) => t(`period.${each}`))}
         value={name}
         onChange={(period) =>
-          setParams(
-            period === 'dates' ? { period: undefined, ...range } : { period, from: undefined, to: undefined },
-          )
+          period === 'dates' ? setChoosing(true) : setParams({ period, from: undefined, to: undefined })
         }
       />
       {name === 'dates' && <DatesChip {...range} onChange={setParams} />}
+      {isChoosing && (
+        <DatesSheet
+          {...range}
+          onChange={(dates) => setParams({ ...dates, period: undefined })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
   return { today, chips, scope: { site_id: chosen?.id, ...range } };
