@@ -1,4 +1,5 @@
 import { contract } from '@keyround/core/api/contract';
+import { reportReads } from '@keyround/core/reports/contract';
 import { SORTED_WHOLE_UNDER } from '@keyround/server/platform/database/orders';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -6,6 +7,7 @@ import { z } from 'zod';
 import { addAsset } from './support/assets';
 import { checkOut, siteTime } from './support/attendance';
 import { busyMorning } from './support/busyMorning';
+import { addStartedOrder, finishOrder } from './support/maintenance';
 import { sendRequest } from './support/requests';
 import { serverForFile } from './support/serverForFile';
 
@@ -24,6 +26,7 @@ await guards[2].call('claimTime', {
   in_at: siteTime('01-11 08:00'),
   reason: 'Flat battery',
 });
+await finishOrder(technician, await addStartedOrder(places[0], technician));
 await technician.call('raiseAlert', server.stamp());
 await sendRequest(admin, site, { location: 'Attic', urgent: true });
 for (const manager of [supervisor, admin])
@@ -32,7 +35,12 @@ for (const manager of [supervisor, admin])
     await manager.call('startEvacuation', { site_id: site.id }).then(({ id }) => ({ id })),
   );
 
-const required = { listTimesheets: { from: '2027-01-01', to: '2027-01-31' } };
+const january = { from: '2027-01-01', to: '2027-01-31' };
+const required = {
+  listTimesheets: january,
+  ...Object.fromEntries(Object.values(reportReads).map((report) => [report, january])),
+  getServiceReport: { ...january, site_id: site.id },
+};
 
 const sortsOfLists = Object.entries(contract)
   .filter(([, { input }]) => input?.shape.direction)
@@ -79,6 +87,8 @@ test.each([
   ['listAuditEntries', 'action', 'action', ['created', 'changed']],
   ['listWorkOrders', 'assignee', 'assignee_name', ['bea', 'Test technician', null]],
   ['listWorkOrders', 'status', 'status', ['open', 'assigned', 'done', 'cancelled']],
+  ['getAttendanceReport', 'name', 'user_name', ['Ángel', 'bea', 'Test guard', 'Test technician', 'Zoe']],
+  ['getPatrolReport', 'status', 'status', ['completed', 'missed']],
   ['listParts', 'status', 'low_stock', [true, false]],
 ])('%s by %s has its %s in order', async (list, sort, field, values) => {
   const sorted = (await readAll(list, { sort, direction: 'asc' })).map((item) => item[field]);

@@ -2,7 +2,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { boardStates, type BoardState } from '@keyround/core/attendance/records';
 import { checkRange } from '@keyround/core/values/dateRange';
 import { groupBy } from '@keyround/core/values/groupBy';
-import { sql, type NotNull } from 'kysely';
+import { sql, type Expression, type NotNull } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
@@ -58,6 +58,10 @@ async function unscheduledStays(ctx: MemberContext, filters: Filters) {
     .orderBy(sql`user_id, site_id, date, in_at desc`);
 }
 
+/** A sort key, with those who need a manager first. */
+export const urgencyOf = (state: Expression<unknown>) =>
+  sql`array_position(${sql.lit(`{${boardStates.join()}}`)}::text[], ${state})`;
+
 export async function listBoard(ctx: MemberContext, input: Received<'listBoard'>) {
   const stays = await unscheduledStays(ctx, input);
   const unscheduled = stays.select([
@@ -95,10 +99,9 @@ export async function listBoard(ctx: MemberContext, input: Received<'listBoard'>
     .$narrowType<{ role: NotNull }>()
     .where(matching({ 'users.org_id': ctx.caller.orgId, state: input.state }));
   if (input.q) rows = rows.where(holdsText('sort_name', input.q));
-  const urgency = sql`array_position(${sql.lit(`{${boardStates.join()}}`)}::text[], state)`;
   const start = sql`coalesce(starts_at, arrived_at)`;
   const sortKeys = {
-    state: [urgency, start],
+    state: [urgencyOf(sql.ref('state')), start],
     name: [],
     shift: [start],
     site: [

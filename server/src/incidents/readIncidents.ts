@@ -54,7 +54,7 @@ export const getIncident = (ctx: MemberContext, { id }: { id: string }) =>
   inFull(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 const byTime = [sql.ref('at'), sql.ref('incidents.id')];
-const orders = {
+export const incidentOrders = {
   time: byKeys(byTime),
   severity: byKeys([sql.ref('severity'), ...byTime]),
   site: byNameOf('sites', 'incidents.site_id', byTime),
@@ -63,7 +63,11 @@ const orders = {
 };
 
 export const listIncidents = (ctx: MemberContext, input: Received<'listIncidents'>) =>
-  readPage(filteredIncidents(ctx, input).selectAll().select(names), input, orders[input.sort](ctx, input));
+  readPage(
+    filteredIncidents(ctx, input).selectAll().select(names),
+    input,
+    incidentOrders[input.sort](ctx, input),
+  );
 
 export async function countIncidents(ctx: MemberContext, { site_id }: Received<'countIncidents'>) {
   if (site_id) await getSite(ctx, { id: site_id });

@@ -80,7 +80,7 @@ export const findRun = (ctx: MemberContext, id: string) =>
   visibleRuns(ctx).where(isNamed(id)).where('started_at', 'is not', null).executeTakeFirstOrThrow(notFound);
 
 const byTime = [sql.ref('listed_at'), sql.ref('patrol_runs.id')];
-const orders = {
+export const runOrders = {
   time: byKeys(byTime),
   route: byNameOf('routes', 'patrol_runs.route_id', byTime),
   site: byNameOf('sites', 'patrol_runs.site_id', byTime),
@@ -96,5 +96,5 @@ export function listRuns(ctx: MemberContext, input: Received<'listRuns'>) {
   // As a literal, so that a prepared plan can use the index of suspect runs.
   if (suspect !== undefined) listed = listed.where('suspect', '=', sql.lit(suspect));
   if (extra !== undefined) listed = listed.where('scheduled_at', extra ? 'is' : 'is not', null);
-  return readPage(listed, input, orders[input.sort](ctx, input));
+  return readPage(listed, input, runOrders[input.sort](ctx, input));
 }

@@ -1,6 +1,7 @@
 import { boardStates, type BoardState } from '@keyround/core/attendance/records';
 import { MINUTE_MS } from '@keyround/core/values/time';
 import { sql } from 'kysely';
+import { urgencyOf } from '../attendance/board';
 import { leftEarly, shiftState } from '../attendance/conditions';
 import { shiftsInPeriod } from '../dashboard/figures';
 import { groupedBy, readTogether } from '../dashboard/readTogether';
@@ -8,6 +9,8 @@ import { talliesInPeriod } from '../dashboard/tallies';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
+import { byKeys, byNameOf, idsOf, isAmong } from '../platform/database/orders';
+import { rowsAfter } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 import { datedWithin } from '../roster/scope';
 import { asHours, flagsOfPart } from '../timesheets/lines';
@@ -34,6 +37,8 @@ type Worked = Record<'in_at' | 'out_at', string | null> &
 const inScope = ({ caller }: MemberContext, scope: ReportScope, table: string) =>
   sql<boolean>`${atOwnSites(caller, table)} and ${matching({ site_id: scope.site_id })} and ${datedWithin('date', scope)}`;
 
+const byTime = [sql.ref('date'), sql.ref('roster_entries.starts_at'), sql.ref('roster_entries.id')];
+
 function rows(ctx: MemberContext, scope: ReportScope) {
   const { db, now } = ctx;
   const worked = sql<Worked>`(
@@ -55,9 +60,12 @@ function rows(ctx: MemberContext, scope: ReportScope) {
     from unnest(string_to_array(worked.flags, ' ') || case when ${leftEarly} then 'early_leave' end) as flag
     where flag not in ('', 'unscheduled') order by flag
   )`;
-  const lines = db
+  const bareLines = db
     // Under this name, the conditions on shifts apply to it.
     .selectFrom(shiftsAndUnscheduledStays.as('roster_entries'))
+    .where(sql<boolean>`listed`)
+    .where(inScope(ctx, scope, 'roster_entries'));
+  const lines = bareLines
     .crossJoinLateral(worked.as('worked'))
     .select(['id', 'site_id', 'user_id', 'date', 'name as shift_name', 'ends_at'])
     .select(['in_at', 'out_at', 'stays', 'worked_hours', 'unsettled_hours'])
@@ -69,10 +77,20 @@ function rows(ctx: MemberContext, scope: ReportScope) {
       sql<number | null>`trunc(date_part('epoch', arrived_at - starts_at) / 60)::integer`.as('arrival_min'),
       asHours(scheduledMs).as('scheduled_hours'),
       flags.as('flags'),
-    ])
-    .where(sql<boolean>`listed`)
-    .where(inScope(ctx, scope, 'roster_entries'));
-  return inOrder(lines, { by: ['date', 'roster_entries.starts_at', 'id'] });
+    ]);
+  const byStatus = [urgencyOf(status), ...byTime];
+  return inOrder(ctx, lines, {
+    time: byKeys(byTime),
+    name: byNameOf('users', 'roster_entries.user_id', byTime),
+    site: byNameOf('sites', 'roster_entries.site_id', byTime),
+    status: (_ctx, { direction }) => ({
+      by: byStatus,
+      direction,
+      // So that hours are added up for one page, and not for the whole period.
+      shortlist: (_lines, wanted) =>
+        isAmong('roster_entries', rowsAfter(idsOf(bareLines, 'roster_entries'), byStatus, wanted)),
+    }),
+  });
 }
 
 export const inMinutes = (ms: number) => Math.round(ms / MINUTE_MS);

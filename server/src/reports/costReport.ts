@@ -2,6 +2,7 @@ import { sql, type Expression, type NotNull } from 'kysely';
 import { countAll, ordersIn } from '../dashboard/figures';
 import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
+import { byKeys, byNameOf } from '../platform/database/orders';
 import { onSiteDates } from '../sites/onSiteDates';
 import { isOpenOrder } from '../workOrders/conditions';
 import { defineReport, inOrder, type ReportScope } from './report';
@@ -20,6 +21,18 @@ const partsCost = sql<string>`round(parts_cost, scale(cost))`;
 const labourCost = sql<string>`cost - ${partsCost}`;
 const sumOf = (amount: Expression<unknown>) => sql<string>`coalesce(sum(${amount}), 0)`;
 
+const number = sql.ref('number');
+export const byCompletion = byKeys([sql.ref('completed_at'), number]);
+const sorts = {
+  time: byCompletion,
+  number: byKeys([number]),
+  site: byNameOf('sites', 'work_orders.site_id', [number]),
+  labour_hours: byKeys([sql.ref('labour_hours'), number]),
+  labour_cost: byKeys([labourCost, number]),
+  parts_cost: byKeys([partsCost, number]),
+  cost: byKeys([sql.ref('cost'), number]),
+};
+
 function rows(ctx: MemberContext, scope: ReportScope) {
   const orders = listedOrders(ctx, scope)
     .select(['title', 'labour_hours', 'labour_rate', 'cost'])
@@ -29,7 +42,7 @@ function rows(ctx: MemberContext, scope: ReportScope) {
       lookUp('assets', 'code', 'work_orders.asset_id').as('asset_code'),
       lookUp('users', 'name', 'work_orders.assignee_id').as('assignee_name'),
     ]);
-  return inOrder(orders, { by: ['completed_at', 'number'] });
+  return inOrder(ctx, orders, sorts);
 }
 
 function totals(ctx: MemberContext, scope: ReportScope) {

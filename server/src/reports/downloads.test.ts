@@ -8,9 +8,9 @@ import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 
 const ROWS = 4500;
-const MORE_THAN_THE_POOL = 12;
+const POOL_SIZE = 4;
 
-const server = await serverForFile();
+const server = await serverForFile({ DATABASE_POOL_SIZE: String(POOL_SIZE) });
 
 test('stalled downloads hold no connection, and one that resumes gets each row once, as it was at the start', async () => {
   const organization = await server.organization();
@@ -25,7 +25,7 @@ test('stalled downloads hold no connection, and one that resumes gets each row o
   const headers = { authorization: `Bearer ${admin.tokens.access_token}` };
   const [resumed, ...abandoned] = await Promise.all(
     Array.from(
-      { length: MORE_THAN_THE_POOL },
+      { length: POOL_SIZE + 1 },
       async () => (await once(get(server.url + path, { headers, agent: false }), 'response'))[0],
     ),
   );

@@ -1,6 +1,7 @@
 import { incidentCategories, incidentStatuses, severities } from '@keyround/core/incidents/rules';
 import { plusDays } from '@keyround/core/values/time';
 import { countAll } from '../dashboard/figures';
+import { incidentOrders } from '../incidents/readIncidents';
 import { filteredIncidents } from '../incidents/visibleIncidents';
 import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
@@ -19,7 +20,7 @@ function rows(ctx: MemberContext, scope: ReportScope) {
       lookUp('assets', 'name', 'incidents.asset_id').as('asset_name'),
       lookUp('work_orders', 'number', 'incidents.work_order_id').as('work_order_number'),
     ]);
-  return inOrder(incidents, { by: ['at', 'id'] });
+  return inOrder(ctx, incidents, incidentOrders);
 }
 
 export async function incidentTotals(ctx: MemberContext, scope: ReportScope) {

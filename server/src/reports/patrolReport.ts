@@ -2,6 +2,7 @@ import { settledStatuses } from '@keyround/core/patrols/contract';
 import { sql } from 'kysely';
 import { talliesInPeriod } from '../dashboard/tallies';
 import { runsBetween } from '../patrols/completion';
+import { runOrders } from '../patrols/readRuns';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
 import { lookUp } from '../platform/database/lookUp';
@@ -29,7 +30,7 @@ function rows(ctx: MemberContext, scope: ReportScope) {
     .select(['id', 'site_id', 'date', 'route_name', 'status', 'scheduled_at', 'started_at', 'ended_at'])
     .select(['scanned_count', 'checkpoint_count', 'suspect', 'unverified'])
     .select(lookUp('users', 'name', 'patrol_runs.guard_id').as('guard_name'));
-  return inOrder(runs, { by: ['listed_at', 'id'] });
+  return inOrder(ctx, runs, runOrders);
 }
 
 export async function patrolTotals(ctx: MemberContext, scope: ReportScope) {

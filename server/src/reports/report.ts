@@ -12,7 +12,7 @@ import { wallTextIn } from '../platform/csv/wallText';
 import { everyRow } from '../platform/database/batches';
 import { notFound } from '../platform/database/conditions';
 import { PLAN_EACH_TIME } from '../platform/database/connection';
-import { readPage } from '../platform/database/paging';
+import { readPage, type Order } from '../platform/database/paging';
 
 export interface ReportScope extends Scope {
   sites: { id: string; name: string; timezone: string }[];
@@ -24,14 +24,24 @@ interface Rows<Row> {
   all(): AsyncIterable<Row>;
 }
 
-/** A report's rows, oldest first. */
+type Ordering<DB, Table extends keyof DB> = (
+  ctx: MemberContext,
+  sorted: Pick<ReportQuery, 'direction'>,
+) => Order<DB, Table>;
+
+/** A report's rows. Its pages take any of these orders, and its file is oldest first. */
 export function inOrder<DB, Table extends keyof DB, Row>(
+  ctx: MemberContext,
   query: SelectQueryBuilder<DB, Table, Row>,
-  order: Parameters<typeof readPage<DB, Table, Row>>[2],
+  orders: NoInfer<Record<string, Ordering<DB, Table>> & { time: Ordering<DB, Table> }>,
 ): Rows<Row> {
   // A day at one site and a year at fifty want different plans.
   const planned = query.modifyFront(sql.raw(PLAN_EACH_TIME));
-  return { query, page: (paging) => readPage(planned, paging, order), all: () => everyRow(planned, order) };
+  return {
+    query,
+    page: (paging) => readPage(planned, paging, (orders[paging.sort] ?? orders.time)(ctx, paging)),
+    all: () => everyRow(planned, orders.time(ctx, { direction: 'asc' })),
+  };
 }
 
 export async function reportScope(ctx: MemberContext, { site_id, from, to }: Scope): Promise<ReportScope> {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { fromSnapshot } from '../platform/csv/fromSnapshot';
 import { getRequestCategories } from '../requests/categories';
-import { listedOrders } from './costReport';
+import { byCompletion, listedOrders } from './costReport';
 import { inOrder, reportPage, reportScope, type ReportScope } from './report';
 import { serviceFigures } from './serviceFigures';
 import { serviceFile } from './serviceFile';
@@ -22,7 +22,7 @@ async function finishedWork(ctx: MemberContext, scope: ReportScope) {
         and category = any(${offered.names})
     )`.as('request_category'),
   ]);
-  return inOrder(orders, { by: ['completed_at', 'number'] });
+  return inOrder(ctx, orders, { time: byCompletion });
 }
 
 export async function getServiceReport(ctx: MemberContext, query: ReportQuery) {

@@ -1,10 +1,11 @@
-import type { ReportType } from '@keyround/core/reports/contract';
+import { reportSorts, type ReportType } from '@keyround/core/reports/contract';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PagedList } from '../../components/list/PagedList';
 import { Stack } from '../../components/Stack';
 import { useTexts } from '../../i18n/useTexts';
+import { useSort } from '../../routes/useSort';
 import { useReport } from '../../services/reports';
 import { Figures } from './Figures';
 import type { ReportProps } from './layouts/layout';
@@ -16,7 +17,8 @@ const TABLE_FROM_PT = 1260;
 
 export function TableReport<Type extends ReportType>({ type, layout, filters, tools }: Props<Type>) {
   const t = useTexts('reports');
-  const report = useReport(type, filters);
+  const { order, sortable } = useSort<string>(reportSorts[type]);
+  const report = useReport(type, { ...filters, ...order });
   const hasRoom = useWindowDimensions().width >= TABLE_FROM_PT;
   return (
     <PagedList
@@ -30,6 +32,7 @@ export function TableReport<Type extends ReportType>({ type, layout, filters, to
         </Stack>
       }
       row={layout.card}
+      {...sortable}
       columns={hasRoom ? layout.columns.filter((column) => !column.paperOnly) : undefined}
       onOpen={layout.open}
       empty={{ icon: DocumentText, title: t('empty.title'), message: t(`empty.${type}`) }}

@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import pLimit from 'p-limit';
-import { readPage } from './paging';
+import { readPage, type Order } from './paging';
 
 const BATCH_ROWS = 1000;
 
@@ -13,7 +13,7 @@ export const inTurn = pLimit(2);
  */
 export async function* everyRow<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
-  order: Parameters<typeof readPage<DB, Table, Row>>[2],
+  order: Order<DB, Table>,
 ) {
   const batchAfter = (cursor?: string) => inTurn(() => readPage(query, { limit: BATCH_ROWS, cursor }, order));
   let batch = await batchAfter();

@@ -10,7 +10,7 @@ type Direction = 'asc' | 'desc';
 type Position = z.output<typeof position>;
 export type Stretch = { direction: Direction; size: number; after?: Position };
 
-interface Order<DB, Table extends keyof DB> {
+export interface Order<DB, Table extends keyof DB> {
   /** None may be null, and together they are unique. An index on them makes every page equally quick. */
   by: (StringReference<DB, Table> | Expression<unknown>)[];
   direction?: Direction;

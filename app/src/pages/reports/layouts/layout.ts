@@ -1,4 +1,4 @@
-import type { ReportRow, ReportTotals, ReportType } from '@keyround/core/reports/contract';
+import type { ReportRow, ReportSort, ReportTotals, ReportType } from '@keyround/core/reports/contract';
 import type { Instant } from '@keyround/core/values/time';
 import type { RowContent } from '../../../components/list/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
@@ -13,8 +13,9 @@ export interface Figure {
   note?: string | false;
 }
 
-interface ReportColumn<Row, Totals> {
+interface ReportColumn<Row, Totals, SortKey> {
   label: string;
+  sortKey?: SortKey;
   cell: (row: Row) => string | null;
   flex: number;
   align?: 'right';
@@ -27,7 +28,7 @@ interface ReportColumn<Row, Totals> {
 /** How one report reads, on the screen and on paper. */
 export interface ReportLayout<Type extends ReportType> {
   figures: (totals: ReportTotals<Type>) => Figure[];
-  columns: ReportColumn<ReportRow<Type>, ReportTotals<Type>>[];
+  columns: ReportColumn<ReportRow<Type>, ReportTotals<Type>, ReportSort<Type>>[];
   card: (row: ReportRow<Type>) => RowContent;
   open: (row: ReportRow<Type>) => void;
   /** What is printed between the figures and the table. */
@@ -62,7 +63,16 @@ export function useReportWords() {
     dateOf: (row: AtSite, at: Instant) => format.dateOf(at, zoneOf(row.site_id)),
     /** Rows name their site only where there may be several. */
     site: (row: AtSite) => !chosen && row.site_name,
-    siteColumn: chosen ? [] : [{ label: common('site'), cell: (row: AtSite) => row.site_name, flex: 1.3 }],
+    siteColumn: chosen
+      ? []
+      : [
+          {
+            label: common('site'),
+            sortKey: 'site' as const,
+            cell: (row: AtSite) => row.site_name,
+            flex: 1.3,
+          },
+        ],
     count: (label: string, value: number, note?: string | false): Figure => ({
       label,
       value: format.number(value, 2),

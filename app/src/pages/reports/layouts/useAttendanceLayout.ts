@@ -55,8 +55,8 @@ export function useAttendanceLayout(): ReportLayout<'attendance'> {
       count(t('unsettledHours'), unsettled_min / 60, unsettled_min > 0 && t('apart')),
     ],
     columns: [
-      { label: common('name'), cell: (line) => line.user_name, flex: 1.7 },
-      { label: common('date'), cell: (line) => format.date(line.date), flex: 1.1 },
+      { label: common('name'), sortKey: 'name', cell: (line) => line.user_name, flex: 1.7 },
+      { label: common('date'), sortKey: 'time', cell: (line) => format.date(line.date), flex: 1.1 },
       ...siteColumn,
       { label: t('shift'), cell: shift, flex: 2.4 },
       { label: t('in'), cell: (line) => time(line, line.in_at), flex: 0.7 },

@@ -17,7 +17,7 @@ export function useCostLayout(): ReportLayout<'maintenance-cost'> {
     inWords = money,
   ) {
     const figure = (amounts: Pick<Order, typeof field>) => inWords(amounts[field]);
-    return { label, cell: figure, total: figure, flex: 1.1, align: 'right' } as const;
+    return { label, sortKey: field, cell: figure, total: figure, flex: 1.1, align: 'right' } as const;
   }
 
   return {
@@ -34,8 +34,8 @@ export function useCostLayout(): ReportLayout<'maintenance-cost'> {
       { label: t('openCost'), value: money(totals.open_cost), note: t('apart') },
     ],
     columns: [
-      { label: t('order'), cell: ({ number, title }) => `#${number} ${title}`, flex: 3.2 },
-      { label: t('finished'), cell: finished, flex: 1.2 },
+      { label: t('order'), sortKey: 'number', cell: ({ number, title }) => `#${number} ${title}`, flex: 3.2 },
+      { label: t('finished'), sortKey: 'time', cell: finished, flex: 1.2 },
       ...siteColumn,
       { label: t('asset'), cell: (order) => order.asset_name, flex: 1.8 },
       { ...summed(t('hours'), 'labour_hours', format.number), flex: 0.8 },

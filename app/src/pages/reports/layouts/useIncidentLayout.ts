@@ -30,12 +30,12 @@ export function useIncidentLayout(): ReportLayout<'incidents'> {
     ],
     columns: [
       { label: common('description'), cell: (incident) => incident.description, flex: 3.6 },
-      { label: t('when'), cell: when, flex: 1.6 },
+      { label: t('when'), sortKey: 'time', cell: when, flex: 1.6 },
       ...siteColumn,
       { label: incidents('location'), cell: place, flex: 1.4, paperOnly: true },
       { label: t('category'), cell: ({ category }) => incidents(`category.${category}`), flex: 1.3 },
-      { label: t('severity'), cell: severity, flex: 1 },
-      { label: t('reporter'), cell: (incident) => incident.reporter_name, flex: 1.6 },
+      { label: t('severity'), sortKey: 'severity', cell: severity, flex: 1 },
+      { label: t('reporter'), sortKey: 'reporter', cell: (incident) => incident.reporter_name, flex: 1.6 },
       { label: common('status'), cell: status, flex: 1, paperOnly: true },
     ],
     card: (incident) => ({
