@@ -1,11 +1,12 @@
 import type { Received } from '@keyround/core/api/contract';
 import type { OrderFilters } from '@keyround/core/workOrders/contract';
 import { orderSummary } from '@keyround/core/workOrders/records';
-import { sql, type Expression } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
 import { jsonPagesOf } from '../platform/database/jsonPages';
-import { byKeys, byNameOf } from '../platform/database/orders';
+import { byKeys, byNameOf, idsOf, isAmong } from '../platform/database/orders';
+import { rowsAfter, type Stretch } from '../platform/database/paging';
 import { inOrganization } from '../platform/scope';
 import { onSiteDates } from '../sites/onSiteDates';
 import {
@@ -28,6 +29,25 @@ const dateColumns = {
 const datedBy = ({ dated, compliance }: OrderFilters) => dated ?? (compliance ? 'planned' : 'created');
 
 const number = sql.ref('number');
+const byStatus = [sql.ref('work_orders.status'), number];
+
+/** A list shows "overdue" in place of the status, so those lead. The rest come by the index of statuses. */
+function byShownStatus({ now }: MemberContext, { direction }: Pick<Stretch, 'direction'>) {
+  const isInTime = sql<boolean>`(not ${isOverdueOrder(now)})`;
+  const by = [isInTime, ...byStatus];
+  function shortlist<DB, Table extends keyof DB, Row>(
+    query: SelectQueryBuilder<DB, Table, Row>,
+    wanted: Stretch,
+  ) {
+    const ids = idsOf(query, 'work_orders');
+    const after = wanted.after?.[0] === true ? wanted.after.slice(1) : undefined;
+    const overdue = rowsAfter(ids.where(isOverdueOrder(now)), by, wanted);
+    const others = rowsAfter(ids.where(isInTime), byStatus, { ...wanted, after });
+    return isAmong('work_orders', sql`${overdue} union all ${others}`);
+  }
+  return { by, direction, shortlist };
+}
+
 const sorts = {
   number: byKeys([number]),
   title: byKeys([sql.ref('sort_title'), number]),
@@ -37,7 +57,7 @@ const sorts = {
   priority: byKeys([sql.ref('priority'), number]),
   due: byKeys([dueOrNever, number]),
   cost: byKeys([sql.ref('cost'), number]),
-  status: byKeys([sql.ref('work_orders.status'), number]),
+  status: byShownStatus,
 };
 
 /** Each site counts its days by its own clock. */
