@@ -1,10 +1,10 @@
 import type { Received } from '@keyround/core/api/contract';
 import { MAX_STANDING_NOTES, type SiteNote } from '@keyround/core/handover/contract';
 import { Problem } from '@keyround/core/problems/problem';
-import { isBefore, msBetween, plusMs } from '@keyround/core/values/time';
+import { isBefore } from '@keyround/core/values/time';
 import { emit, type MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
-import { madeAt } from '../platform/deviceClock';
+import { madeAt, onOurClock } from '../platform/deviceClock';
 import type { Events } from '../platform/events';
 import { newRecordId } from '../platform/http/handler';
 import { atOwnSites, inOrganization } from '../platform/scope';
@@ -98,9 +98,9 @@ export async function withdrawHandoverNote(ctx: MemberContext, { id }: Received<
 }
 
 export async function confirmNoteRead(ctx: MemberContext, input: Received<'confirmNoteRead'>) {
-  const { db, caller, now } = ctx;
-  // By the server's clock, or a phone that runs slow would seem to have read the wording before this one.
-  const at = madeAt(ctx, { at: plusMs(input.at, msBetween(ctx.deviceTime ?? now, now)) });
+  const { db, caller } = ctx;
+  // With no allowance, or a phone that runs a little slow would seem to have read the wording before this one.
+  const at = onOurClock(ctx, input.at, 0);
   const note = await db
     .selectFrom('site_notes')
     .select(['id', 'site_id', 'kind', 'at'])

@@ -7,8 +7,12 @@ const TRAVEL_MS = MINUTE_MS / 2;
 /** When a write was made. A device's clock that runs ahead can't put it in the future. */
 export const madeAt = ({ now }: Context, { at }: { at?: Instant }) => earlierOf(at ?? now, now);
 
-/** A time from the sender's clock, on ours. */
-export function onOurClock({ now, deviceTime }: RequestContext, instant: Instant) {
-  const behindMs = deviceTime ? msBetween(deviceTime, now) : 0;
-  return earlierOf(now, Math.abs(behindMs) > TRAVEL_MS ? plusMs(instant, behindMs) : instant);
+/** How far the sender's clock seems to be behind ours. It is negative for one that runs ahead. */
+export const clockBehindMs = ({ now, deviceTime }: Context & Partial<RequestContext>) =>
+  msBetween(deviceTime ?? now, now);
+
+/** A time from the sender's clock, on ours. A clock that is out by no more than `allowanceMs` is taken as right. */
+export function onOurClock(ctx: RequestContext, instant: Instant, allowanceMs = TRAVEL_MS) {
+  const behindMs = clockBehindMs(ctx);
+  return earlierOf(ctx.now, Math.abs(behindMs) > allowanceMs ? plusMs(instant, behindMs) : instant);
 }

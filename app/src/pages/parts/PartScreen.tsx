@@ -1,6 +1,5 @@
 import type { Part, StockMove } from '@keyround/core/parts/contract';
 import { product } from '@keyround/core/values/decimals';
-import Archive from 'iconsax-react-nativejs/dist/esm/Archive';
 import ArrowDown from 'iconsax-react-nativejs/dist/esm/ArrowDown';
 import ArrowSwapVertical from 'iconsax-react-nativejs/dist/esm/ArrowSwapVertical';
 import ArrowUp from 'iconsax-react-nativejs/dist/esm/ArrowUp';
@@ -8,7 +7,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Fact, Total } from '../../components/detail/Fact';
-import { Menu, MenuItem } from '../../components/detail/Menu';
+import { Menu } from '../../components/detail/Menu';
 import { SummaryCard } from '../../components/detail/SummaryCard';
 import { ListRow } from '../../components/list/ListRow';
 import { LoadMore } from '../../components/list/LoadMore';
@@ -16,13 +15,13 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { QueryState } from '../../components/states/QueryState';
-import { confirm } from '../../feedback/confirm';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
 import { usePages, useRead } from '../../services/useRead';
-import { useAction, useWrite } from '../../services/useWrite';
+import { useWrite } from '../../services/useWrite';
 import { useCan, useMember } from '../../session/useSession';
+import { ArchiveItem } from '../ArchiveItem';
 import { useNewsSeen } from '../inbox/useNewsSeen';
 import { AdjustSheet } from './AdjustSheet';
 import { usePartWords } from './usePartWords';
@@ -117,25 +116,14 @@ function Moves({ part }: { part: Part }) {
   );
 }
 
-function ArchiveMenu({ part: { id, name, archived } }: { part: Part }) {
-  const t = useTexts('parts');
+function ArchiveMenu({ part }: { part: Part }) {
   const write = useWrite();
-  const toggle = useAction(async () => {
-    const question = {
-      title: t('archive.title', { name }),
-      message: t('archive.message'),
-      confirmLabel: t('archive'),
-      destructive: true,
-    };
-    if (archived || (await confirm(question))) await write('editPart', { id, archived: !archived });
-  });
   return (
     <Menu>
-      <MenuItem
-        icon={Archive}
-        label={t(archived ? 'restore' : 'archive')}
-        tone={archived ? 'accent' : 'danger'}
-        onPress={toggle.run}
+      <ArchiveItem
+        texts="parts"
+        record={part}
+        save={(archived) => write('editPart', { id: part.id, archived })}
       />
     </Menu>
   );
