@@ -9,6 +9,7 @@ import { links } from './links';
 import { LongList } from './list/LongList';
 import { createLocation } from './location';
 import { createMap } from './map/createMap';
+import { navigators } from './navigators';
 import { network } from './network';
 import { newId } from './newId';
 import { createNotifications } from './notifications';
@@ -55,5 +56,6 @@ export function createBrowserDevice(serverUrl: string): Device {
     Map: createMap(serverUrl),
     DateInput,
     LongList,
+    navigators,
   };
 }

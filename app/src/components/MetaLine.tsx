@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { unlayered } from '../theme/browserOnly';
 import { joinMeta, META_SEPARATOR, metaParts, type Meta } from '../utils/joinMeta';
 import { Text } from './Text';
 
@@ -13,7 +14,12 @@ export function MetaLine({ meta, linesEach }: { meta: Meta; linesEach?: number }
   return (
     <View style={styles.line}>
       {parts.map((part, index) => (
-        <Text key={index} variant="meta" numberOfLines={linesEach} style={styles.part}>
+        <Text
+          key={index}
+          variant="meta"
+          numberOfLines={parts === facts ? undefined : linesEach}
+          style={styles.part}
+        >
           {index < parts.length - 1 ? `${part}${META_SEPARATOR}` : part}
         </Text>
       ))}
@@ -23,5 +29,5 @@ export function MetaLine({ meta, linesEach }: { meta: Meta; linesEach?: number }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap' },
-  part: { maxWidth: '100%' },
+  part: unlayered,
 });

@@ -1,30 +1,35 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { unlayered } from '../theme/browserOnly';
 import { radius, space } from '../theme/measures';
 import type { Tone } from '../theme/palette';
-import { useTheme } from '../theme/useTheme';
+import { makeStyles, styleForEach } from '../theme/useTheme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
 export type PillProps = { label: string; tone?: Tone; icon?: Glyph };
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps) {
-  const { washes } = useTheme();
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillProps) {
+  const styles = useStyles();
   return (
     <View style={styles.hug}>
-      <View style={[styles.pill, { backgroundColor: washes[tone] }]}>
+      <View style={[styles.pill, styles[tone]]}>
         {icon && <Icon icon={icon} color={tone} size={13} />}
-        <Text variant="pill" color={tone}>
+        <Text variant="pill" color={tone} style={styles.label}>
           {label}
         </Text>
       </View>
     </View>
   );
-}
+});
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ washes }) => ({
+  ...styleForEach(washes, (backgroundColor) => ({ backgroundColor })),
   // Keeps the pill as wide as its label in a column, without deciding how a row aligns it.
   hug: { flexDirection: 'row', maxWidth: '100%' },
+  label: unlayered,
   pill: {
+    ...unlayered,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -33,4 +38,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight,
     borderRadius: radius.well,
   },
-});
+}));

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { space } from '../theme/measures';
+import { styleForEach } from '../theme/useTheme';
+import { cached } from '../utils/cached';
 
 type Props = {
   gap?: keyof typeof space | 'none';
@@ -13,7 +15,9 @@ type Props = {
 
 const layoutOf = ({ gap = 'gap', align, justify, fill }: Props) => [
   fill && styles.fill,
-  { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify },
+  gaps[gap],
+  align && aligned(align),
+  justify && justified(justify),
 ];
 
 export function Stack(props: Props) {
@@ -25,6 +29,12 @@ export function Row({ wrap, align = 'center', ...props }: Props & { wrap?: boole
     <View style={[styles.row, wrap && styles.wrap, layoutOf({ ...props, align })]}>{props.children}</View>
   );
 }
+
+const gaps = StyleSheet.create(styleForEach({ ...space, none: 0 }, (gap) => ({ gap })));
+const aligned = cached((alignItems: Props['align']) => StyleSheet.create({ own: { alignItems } }).own);
+const justified = cached(
+  (justifyContent: Props['justify']) => StyleSheet.create({ own: { justifyContent } }).own,
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSpring } from '../hooks/useSpring';
+import { browserOnly } from '../theme/browserOnly';
 import { motion } from '../theme/motion';
 import { makeStyles, useTheme } from '../theme/useTheme';
 
@@ -21,7 +22,22 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   ref?: Ref<View>;
 };
 
-const SpringPressable = Animated.createAnimatedComponent(Pressable);
+type ShrinkingProps = Omit<PressableProps, 'style'> & { shrunk: boolean; style: StyleProp<ViewStyle> };
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+function SpringPressable({ shrunk, style, ...rest }: ShrinkingProps) {
+  const scale = useSpring(shrunk ? motion.pressedScale : 1);
+  return <AnimatedPressable {...rest} style={[style, { transform: [{ scale }] }]} />;
+}
+
+function EasedPressable({ shrunk, style, ...rest }: ShrinkingProps) {
+  const styles = useStyles();
+  return <Pressable {...rest} style={[style, styles.eased, shrunk && styles.shrunk]} />;
+}
+
+// In a browser, `Animated` writes every style into the element, which is several times as slow to draw.
+const ShrinkingPressable = Platform.OS === 'web' ? EasedPressable : SpringPressable;
 
 export function Tappable({
   feedback = 'spring',
@@ -37,13 +53,13 @@ export function Tappable({
   const [pressed, setPressed] = useState(false);
   const [hovered, setHovered] = useState(false);
   const springs = feedback === 'spring';
-  const scale = useSpring(pressed && springs && !reducedMotion ? motion.pressedScale : 1);
   const touched = springs
     ? [hovered && !rest['aria-selected'] && styles.hovered, pressed && styles.pressed]
     : (hovered || pressed) && styles.tinted;
 
   return (
-    <SpringPressable
+    <ShrinkingPressable
+      shrunk={pressed && springs && !reducedMotion}
       role={role}
       {...(Platform.OS === 'web' && role !== 'button' && !rest.disabled && pressOnSpace(onPress))}
       {...rest}
@@ -58,7 +74,7 @@ export function Tappable({
       }}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      style={[styles.focusRing, style, touched, rest.disabled && styles.disabled, { transform: [{ scale }] }]}
+      style={[styles.focusRing, style, touched, rest.disabled && styles.disabled]}
     />
   );
 }
@@ -78,6 +94,8 @@ const useStyles = makeStyles(({ colors }) => ({
   // Any fainter, and accent text on its wash falls under a contrast of 4.5.
   hovered: { opacity: 0.93 },
   pressed: { opacity: 0.76 },
+  eased: browserOnly({ transitionProperty: 'transform', transitionDuration: `${motion.pressMs}ms` }),
+  shrunk: { transform: [{ scale: motion.pressedScale }] },
   tinted: { backgroundColor: colors.highlight },
   disabled: { opacity: 0.45 },
 }));

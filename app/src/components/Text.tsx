@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { Ink } from '../theme/palette';
 import { typeface, typography, type TextVariant } from '../theme/typography';
-import { useTheme } from '../theme/useTheme';
+import { makeStyles, styleForEach } from '../theme/useTheme';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -17,29 +18,41 @@ type Props = TextProps & {
 
 const secondaryVariants: TextVariant[] = ['meta', 'label', 'overline'];
 
-export function Text({ variant = 'body', color, align, heading, fill, evenDigits, style, ...rest }: Props) {
-  const { inks } = useTheme();
-  const ink = color ?? (secondaryVariants.includes(variant) ? 'secondary' : 'text');
+export const Text = memo(function Text(props: Props) {
+  const { variant = 'body', color, align, heading, fill, evenDigits, style, ...rest } = props;
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[
-        styles.base,
-        styles[variant],
+        variants[variant],
+        inks[color ?? (secondaryVariants.includes(variant) ? 'secondary' : 'text')],
+        align && styles[align],
         fill && styles.fill,
         evenDigits && styles.evenDigits,
-        { color: inks[ink], textAlign: align },
         style,
       ]}
     />
   );
-}
+});
+
+const variants = StyleSheet.create(
+  styleForEach(typography, (type) => ({
+    ...typeface,
+    ...type,
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+  })),
+);
+const useInks = makeStyles(({ inks }) => styleForEach(inks, (color) => ({ color })));
 
 const styles = StyleSheet.create({
-  ...typography,
-  base: { ...typeface, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   fill: { flexGrow: 1, flexBasis: 0 },
   evenDigits: { fontVariant: ['tabular-nums'] },
 });

@@ -7,6 +7,7 @@ import type { Links } from './links';
 import type { Location } from './location';
 import type { LongList } from './longList';
 import type { MapView } from './map';
+import type { Navigators } from './navigators';
 import type { Network } from './network';
 import type { Nfc } from './nfc';
 import type { Notifications } from './notifications';
@@ -50,6 +51,7 @@ export interface Device {
   Map: MapView;
   DateInput: DateInput;
   LongList: LongList;
+  navigators: Navigators;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -1,5 +1,6 @@
 import { languageOf, languages, type Language } from '@keyround/core/values/language';
 import { createInstance } from 'i18next';
+import { cached } from '../utils/cached';
 import type * as laterResources from './laterResources';
 import * as resources from './resources';
 
@@ -37,7 +38,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** Texts with no blanks. Every row of a list asks for the same few, and i18next takes long to find one. */
+const plainTexts = new Map<string, string>();
+
 export function addTexts(namespaces: Partial<Namespaces>) {
+  plainTexts.clear();
   for (const [name, texts] of Object.entries(namespaces))
     for (const language of languages) i18n.addResourceBundle(language, name, withMillions(texts[language]));
 }
@@ -48,8 +53,18 @@ export const currentLanguage = () => languageOf(i18n.language);
 
 export const setLanguage = (language: Language) => void i18n.changeLanguage(language);
 
+const translatorsIn = cached((language: Language) =>
+  cached((name: Namespace) => {
+    const t = i18n.getFixedT<string>(language, name);
+    const prefix = `${language} ${name} `;
+    const plainText = cached((path: string) => t(path.slice(prefix.length)), plainTexts);
+    return (key: string, values?: Record<string, string | number>) =>
+      values
+        ? t(key, { replace: values, count: values.count as number | undefined })
+        : plainText(prefix + key);
+  }),
+);
+
 /** A namespace's `t` for code outside components. */
-export function textsOf<Name extends Namespace>(name: Name, language = currentLanguage()): Translate<Name> {
-  const t = i18n.getFixedT<string>(language, name);
-  return (key: string, values = {}) => t(key, { replace: values, count: values.count as number | undefined });
-}
+export const textsOf = <Name extends Namespace>(name: Name, language = currentLanguage()): Translate<Name> =>
+  translatorsIn(language)(name);

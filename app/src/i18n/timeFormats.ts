@@ -10,7 +10,7 @@ import {
   type Clock,
   type Instant,
 } from '@keyround/core/values/time';
-import { cached } from '../utils/cached';
+import { cached, cachedRecently } from '../utils/cached';
 import { wallClock } from '../utils/wallClock';
 import { textsOf } from './i18n';
 
@@ -56,14 +56,13 @@ function stopwatch(ms: number) {
 
 export function timeFormats(language: Language, clock: Clock) {
   const t = textsOf('common', language);
-  const dateFormat = cached(
-    (style: DateStyle) =>
-      new Intl.DateTimeFormat(dateLocales[language], { ...dateStyles[style], timeZone: 'UTC' }),
-  );
+  const datesIn = cached((style: DateStyle) => {
+    const format = new Intl.DateTimeFormat(dateLocales[language], { ...dateStyles[style], timeZone: 'UTC' });
+    return cachedRecently((value: CalendarDate) => format.format(new Date(value)));
+  });
 
   /** A date-only value, which is the same in every zone. */
-  const date = (value: CalendarDate, style: DateStyle = 'medium') =>
-    dateFormat(style).format(new Date(value));
+  const date = (value: CalendarDate, style: DateStyle = 'medium') => datesIn(style)(value);
 
   /** Today, Yesterday, Tue 12 Jan or 12 Jan 2025, as seen from today in the zone. */
   function day(value: CalendarDate, timeZone: string) {

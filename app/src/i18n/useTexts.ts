@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { currentLanguage, textsOf, type Namespace } from './i18n';
 
 export const LanguageContext = createContext('');
@@ -9,7 +9,4 @@ export function useLanguage() {
   return currentLanguage();
 }
 
-export function useTexts<Name extends Namespace>(name: Name) {
-  const language = useLanguage();
-  return useMemo(() => textsOf(name, language), [name, language]);
-}
+export const useTexts = <Name extends Namespace>(name: Name) => textsOf(name, useLanguage());

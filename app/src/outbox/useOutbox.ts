@@ -1,8 +1,9 @@
 import type { Reply, Sent } from '@keyround/core/api/contract';
+import { NavigationContext } from '@react-navigation/native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import type { Loadable } from '../components/states/QueryState';
-import { useIsShown, useRead } from '../services/useRead';
+import { useRead } from '../services/useRead';
 import { useSession } from '../session/useSession';
 import { useSignal } from '../utils/signal';
 import type { KeptName, QueuedName } from './offlineFeatures';
@@ -29,7 +30,21 @@ export function useUnsent(id: string | null | undefined) {
   return useSyncExternalStore(items.subscribe, () => items.get().find((item) => item.id === id));
 }
 
-const neverNotified = () => () => {};
+/** Tells of changes to the outbox. A covered screen hears of them only as it comes back. */
+function useOutboxChanges() {
+  const { items } = useSession().outbox;
+  const navigation = useContext(NavigationContext);
+  return useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        items.subscribe(() => navigation?.isFocused() !== false && onChange()),
+        navigation?.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [items, navigation],
+  );
+}
 
 /** A kept read, with the writes that are waiting laid over it. */
 export function useKept<Name extends KeptName>(name: Name): Loadable<Reply<Name>> {
@@ -39,8 +54,7 @@ export function useKept<Name extends KeptName>(name: Name): Loadable<Reply<Name>
     () => weakMapMemoize((items: OutboxItem[]) => data && overlays.withWaiting(name, data, items, me)),
     [overlays, name, data, me],
   );
-  // Drawn again only for a write that shows in this read, and not while the screen is covered.
-  const subscribe = useIsShown() ? outbox.items.subscribe : neverNotified;
-  const overlaid = useSyncExternalStore(subscribe, () => withWaiting(outbox.items.get()));
+  // Drawn again only for a write that shows in this read.
+  const overlaid = useSyncExternalStore(useOutboxChanges(), () => withWaiting(outbox.items.get()));
   return { data: overlaid, error, isFetching, isPaused, refetch };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ScreenChromeContext } from '../components/screen/chrome';
 import { Segments } from '../components/screen/Segments';
 import { Avatar } from '../components/Avatar';
@@ -9,6 +9,7 @@ import { useHasSosButton } from '../pages/alerts/Emergencies';
 import { InboxBell } from '../pages/inbox/InboxBell';
 import { SearchButton } from '../pages/search/SearchButton';
 import { ConnectionBanner } from '../pages/sync/ConnectionBanner';
+import { IsShownContext } from '../services/useRead';
 import { useCan, useMember } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
 import { goBack, goTo } from './navigate';
@@ -26,10 +27,31 @@ function Siblings({ name }: { name: string }) {
   );
 }
 
+function Banners({ name }: { name: string }) {
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      <AlertPins screen={name} />
+      {name !== 'Sync' && <ConnectionBanner />}
+    </>
+  );
+}
+
+/** Stopping and starting reads renders both screens again, so it waits until the move has been drawn. */
+function ReadsWhileShown({ children }: { children: ReactNode }) {
+  return <IsShownContext value={useDeferredValue(useIsFocused())}>{children}</IsShownContext>;
+}
+
+/** A screen's `layout`. With a new function on each move, it would draw every open screen again. */
+export const inChrome = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+  <ReadsWhileShown>
+    <Chrome name={route.name}>{children}</Chrome>
+  </ReadsWhileShown>
+);
+
 /** What stands around every screen of a member's: the way back, sibling screens, and the app-wide controls. */
-export function Chrome({ name, children }: Props) {
+function Chrome({ name, children }: Props) {
   const me = useMember();
-  const isFocused = useIsFocused();
   const isWide = useIsWide();
   const { tabs, profile } = useMenu();
   const isTop = useNavigation().getState()?.type === 'tab';
@@ -55,15 +77,10 @@ export function Chrome({ name, children }: Props) {
           {hasSos && <ForemostControl />}
         </>
       ),
-      banner: isFocused && (
-        <>
-          <AlertPins screen={name} />
-          {name !== 'Sync' && <ConnectionBanner />}
-        </>
-      ),
+      banner: <Banners name={name} />,
       subNavigation: hasSiblings && <Siblings name={name} />,
     }),
-    [name, me.name, isFocused, isWide, isTop, isHome, hasTabBar, hasSearch, hasBell, hasSos, hasSiblings],
+    [name, me.name, isWide, isTop, isHome, hasTabBar, hasSearch, hasBell, hasSos, hasSiblings],
   );
   return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
 }

@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../domain/device';
 import { usePublicApi } from '../session/useSession';
 import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
 import { afterFirstScreen, noteScreenShown } from '../utils/afterFirstScreen';
-import { Chrome } from './Chrome';
+import { inChrome } from './Chrome';
 import { loadLaterScreens } from './later';
 import { MemberShell } from './MemberShell';
 import { navigationRef, TOP } from './navigate';
@@ -23,10 +23,9 @@ type Props = {
   startAt?: string;
 };
 
-const Stack = createNativeStackNavigator();
-
 /** One stack for the whole app, so that a screen has one URL and any screen can open any other. */
 export function Navigation({ standing, first, firstPath, startAt }: Props) {
+  const { Stack } = useDevice().navigators;
   const { serverUrl } = usePublicApi();
   const { scheme, colors } = useTheme();
   const isWide = useIsWide();
@@ -57,22 +56,15 @@ export function Navigation({ standing, first, firstPath, startAt }: Props) {
           <View style={styles.stack}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name={TOP} component={first} />
-              <Stack.Group
-                screenLayout={
-                  isMember
-                    ? ({ route, children }) => <Chrome name={route.name}>{children}</Chrome>
-                    : undefined
-                }
-              >
-                {reachableScreens(standing).pushed.map((name) => (
-                  <Stack.Screen
-                    key={name}
-                    name={name}
-                    component={screens[name].component}
-                    getId={recordIdOf}
-                  />
-                ))}
-              </Stack.Group>
+              {reachableScreens(standing).pushed.map((name) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={screens[name].component}
+                  getId={recordIdOf}
+                  layout={isMember ? inChrome : undefined}
+                />
+              ))}
             </Stack.Navigator>
           </View>
         </View>

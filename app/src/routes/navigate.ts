@@ -2,11 +2,14 @@ import {
   CommonActions,
   createNavigationContainerRef,
   StackActions,
+  TabRouter,
   useNavigation,
   useRoute,
   type NavigatorScreenParams,
   type ParamListBase,
+  type TabNavigationState,
 } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ScreenName, ScreenParams, SharedParams } from './screen';
 
@@ -25,8 +28,26 @@ type Target = {
 }[ScreenName];
 
 const isPushed = (name: ScreenName) => navigationRef.getRootState()?.routeNames.includes(name);
-const showTop = (screen: ScreenName, params: object = {}) =>
-  navigationRef.dispatch(StackActions.popTo(TOP, { screen, params }));
+
+export const tabRouting = { backBehavior: 'history' } as const;
+
+/**
+ * Closes what is open and changes tab in one step, with every route that stays kept as it is. Telling the tabs through
+ * their parent's parameters would render all of them again.
+ */
+function showTop(screen: ScreenName, params: object = {}) {
+  const stack = navigationRef.getRootState();
+  const top = stack?.routes[0];
+  const tabs = top?.state as TabNavigationState<ParamListBase> | undefined;
+  const tab = tabs?.routes.find(({ name }) => name === screen);
+  if (!stack || !top || !tabs || !tab)
+    return navigationRef.dispatch(StackActions.popTo(TOP, { screen, params }));
+
+  const move = CommonActions.navigate(screen, replaceEqualDeep(tab.params, params));
+  const screens = { routeNames: tabs.routeNames, routeParamList: {}, routeGetIdList: {} };
+  const state = TabRouter(tabRouting).getStateForAction(tabs, move, screens) ?? tabs;
+  navigationRef.resetRoot({ ...stack, index: 0, routes: [{ ...top, state }] });
+}
 
 /** The site switcher's choice goes along from screen to screen. */
 function atSameSite(params: object | undefined) {

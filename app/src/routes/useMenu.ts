@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTexts } from '../i18n/useTexts';
 import { useUnreadCount } from '../services/inbox';
 import { useMember } from '../session/useSession';
@@ -12,20 +13,22 @@ export function useMenu() {
   const { tabs, more } = menus[useMember().role];
   const unread = useUnreadCount();
 
-  function destination(key: ScreenName): Destination<ScreenName> {
-    const { menu } = screens[key];
-    if (!menu) throw new Error(`${key} is in a menu, but has no label or icon.`);
-    return { key, icon: menu.icon, label: menu.label(), badge: key === 'Inbox' ? unread : undefined };
-  }
+  return useMemo(() => {
+    function destination(key: ScreenName): Destination<ScreenName> {
+      const { menu } = screens[key];
+      if (!menu) throw new Error(`${key} is in a menu, but has no label or icon.`);
+      return { key, icon: menu.icon, label: menu.label(), badge: key === 'Inbox' ? unread : undefined };
+    }
 
-  return {
-    profile: destination('Profile'),
-    more: more.map(destination),
-    tabs: tabs.map(({ screens: names, label, icon }) => ({
-      ...destination(names[0]),
-      ...(label && { label: t(label) }),
-      ...(icon && { icon }),
-      members: names.map(destination),
-    })),
-  };
+    return {
+      profile: destination('Profile'),
+      more: more.map(destination),
+      tabs: tabs.map(({ screens: names, label, icon }) => ({
+        ...destination(names[0]),
+        ...(label && { label: t(label) }),
+        ...(icon && { icon }),
+        members: names.map(destination),
+      })),
+    };
+  }, [t, tabs, more, unread]);
 }

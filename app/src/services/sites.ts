@@ -1,11 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSiteChoice } from '../routes/useSiteChoice';
-import { useMember } from '../session/useSession';
-import { useRead } from './useRead';
+import { useMember, useSession } from '../session/useSession';
 
 /** The person's sites, which are always on the device. Records name theirs only by id. */
 export function useSites() {
-  const { data } = useRead('getMySites', {});
+  // They are kept current for the whole app, so the many parts that use them needn't follow which screen is shown.
+  const { data } = useQuery({ ...useSession().cache.readOptions('getMySites', {}), staleTime: Infinity });
   const { timezone } = useMember().organization;
   const chosenId = useSiteChoice();
   return useMemo(() => {

@@ -1,6 +1,5 @@
 import type { Contract, EndpointName, Reply, Sent } from '@keyround/core/api/contract';
 import type { Page } from '@keyround/core/api/replies';
-import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   onlineManager,
@@ -11,7 +10,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '../session/useSession';
 import {
   isBackAtPassedOver,
@@ -34,17 +33,8 @@ export type ListName = {
 export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
 
 /** A covered screen stays mounted. It stops fetching, and catches up when it is shown again. */
-export function useIsShown() {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [navigation?.addListener('focus', onChange), navigation?.addListener('blur', onChange)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
+export const IsShownContext = createContext(true);
+const useIsShown = () => useContext(IsShownContext);
 
 /** One read of the contract. It is fetched again when a record that it shows changes. Null input reads nothing. */
 export function useRead<Name extends ReadName>(

@@ -8,4 +8,6 @@ export const motion = {
   entrance: { duration: 220, useNativeDriver },
   staggerMs: 35,
   pressedScale: 0.98,
+  /** How long a browser takes to shrink what is pressed, in place of the spring. */
+  pressMs: 140,
 } as const;

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { palettes, type Palette } from './palette';
 
 interface Theme extends Palette {
@@ -23,3 +23,13 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useTheme().scheme];
   };
 }
+
+/** A sheet with a style for each of a scale's values. A browser draws a sheet's styles far faster than ones made in place. */
+export const styleForEach = <Name extends string, Value>(
+  scale: Record<Name, Value>,
+  styleOf: (value: Value) => TextStyle,
+) =>
+  Object.fromEntries(Object.entries<Value>(scale).map(([name, value]) => [name, styleOf(value)])) as Record<
+    Name,
+    object
+  >;

@@ -13,3 +13,14 @@ export function cached<Key, Value>(
 /** The same, for as long as the key lives. */
 export const cachedWeakly = <Key extends object, Value>(build: (key: Key) => Value) =>
   cached(build, new WeakMap<Key, Value>());
+
+const MOST_RECENT = 2000;
+
+/** The same, for keys that never run out, such as instants. When it is full it starts over. */
+export function cachedRecently<Key, Value>(build: (key: Key) => Value) {
+  const values = new Map<Key, Value>();
+  return cached((key: Key) => {
+    if (values.size >= MOST_RECENT) values.clear();
+    return build(key);
+  }, values);
+}

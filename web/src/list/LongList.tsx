@@ -1,5 +1,5 @@
 import type { LongListProps } from '@keyround/app/src/domain/longList';
-import { memo, useDeferredValue, useMemo, useState, type CSSProperties, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useDrawnRows } from './useDrawnRows';
 
@@ -61,9 +61,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
 }
 
 const column = { display: 'flex', flexDirection: 'column' } as const;
-/** Rows out of sight are not painted, where that can be had without clipping the focus ring. */
-const rowStyle: CSSProperties = CSS.supports('overflow-clip-margin', '4px')
-  ? { ...column, contentVisibility: 'auto', containIntrinsicHeight: 'auto 64px', overflowClipMargin: '4px' }
-  : column;
+/** With a transform of its own a row is painted once, and only moved when the rows above it change. */
+const rowStyle = { ...column, contain: 'layout', transform: 'translate(0)' } as const;
 /** The browser keeps a row still when heights above it change. Holding the foot still would skip each new page. */
 const unanchored = { ...column, overflowAnchor: 'none' } as const;

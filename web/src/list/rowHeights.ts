@@ -2,9 +2,9 @@ import type { Span } from './spans';
 
 /** Each row's height when it was last drawn. One that was never drawn is taken to be like the first few. */
 export function createRowHeights() {
-  const knownPx = new Map<number, number>();
+  const knownPx: number[] = [];
   let guessPx = 0;
-  const of = (row: number) => knownPx.get(row) ?? guessPx;
+  const of = (row: number) => knownPx[row] ?? guessPx;
 
   return {
     of,
@@ -14,10 +14,10 @@ export function createRowHeights() {
       return sumPx;
     },
     measure(list: HTMLElement) {
-      const rows = [...list.querySelectorAll<HTMLElement>(':scope > [data-row]')];
-      for (const row of rows) knownPx.set(Number(row.dataset.row), row.getBoundingClientRect().height);
+      const rows = ([...list.children] as HTMLElement[]).filter((child) => child.dataset.row);
+      for (const row of rows) knownPx[Number(row.dataset.row)] = row.getBoundingClientRect().height;
       // A guess that kept changing would move the rows under the reader.
-      if (rows.length > 0) guessPx ||= [...knownPx.values()].reduce((sum, each) => sum + each) / knownPx.size;
+      if (rows.length > 0) guessPx ||= knownPx.reduce((sum, each) => sum + each) / rows.length;
     },
   };
 }

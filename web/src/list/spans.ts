@@ -4,15 +4,18 @@ export interface Span {
   to: number;
 }
 
-/** Kept in the page on each side of the view, for the Tab key and screen readers. */
-const NEAR_ROWS = 40;
+/** Kept in the page on each side of the view, for the next turn of the wheel, the Tab key and screen readers. */
+const NEAR_ROWS = 10;
+/** A list this short is drawn whole, so that the browser's own search finds all of it. */
+const WHOLE_UP_TO_ROWS = 40;
 
 /** One step from the rows that are drawn towards those around the view. No step adds or drops more than `most` at an end. */
 export function stepTowards(drawn: Span, inView: Span, count: number, most: number): Span {
+  const near = count <= WHOLE_UP_TO_ROWS ? WHOLE_UP_TO_ROWS : NEAR_ROWS;
   // With room past the last row, a new record doesn't push that one out for a moment.
   const wanted = {
-    from: Math.max(0, inView.from - NEAR_ROWS),
-    to: Math.min(count + most, inView.to + NEAR_ROWS),
+    from: Math.max(0, inView.from - near),
+    to: Math.min(count + most, inView.to + near),
   };
   if (inView.from > drawn.to || inView.to < drawn.from) return { from: inView.from, to: inView.from + most };
   const toward = (now: number, goal: number) => now + Math.max(-most, Math.min(most, goal - now));

@@ -4,13 +4,14 @@ import type { ScrollView } from 'react-native';
 import { createRowHeights } from './rowHeights';
 import { rowsBetween, stepTowards } from './spans';
 
-const BATCH_ROWS = 4;
+const BATCH_ROWS = 3;
 /** The next page is asked for this many rows before it is needed. */
 const ROWS_IN_HAND = 25;
 
 type Options = Pick<LongListProps<unknown>, 'batchRows' | 'onEndReached' | 'onRowReached'>;
 
-const isCovered = (list: HTMLElement) => list.closest('[inert]') !== null || list.clientHeight === 0;
+const isCovered = (list: HTMLElement) =>
+  list.closest('[aria-hidden="true"]') !== null || list.clientHeight === 0;
 
 /** Which rows to draw. They follow the view a few at a time, in renders that give way to the reader's input. */
 export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReached, onRowReached }: Options) {
@@ -19,7 +20,7 @@ export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReach
   const [heights] = useState(createRowHeights);
   const [drawn, setDrawn] = useState({ from: 0, to: 2 * batchRows });
 
-  function follow() {
+  function step() {
     const scroller = scrollerRef.current?.getScrollableNode() as HTMLElement | undefined;
     const rows = rowsRef.current;
     if (count === 0 || !rows || !scroller || isCovered(scroller)) return;
@@ -32,10 +33,17 @@ export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReach
     if (scroller.scrollTop > 0 && count - inView.to < ROWS_IN_HAND) onEndReached?.();
   }
 
-  // In a frame of its own, measuring shares the layout that the browser needs anyway.
+  // Once in a frame, measuring shares the layout that the browser needs anyway.
+  const coming = useRef({ frame: 0, step });
+  function follow() {
+    cancelAnimationFrame(coming.current.frame);
+    coming.current.frame = requestAnimationFrame(coming.current.step);
+  }
+
   useEffect(() => {
-    const frame = requestAnimationFrame(follow);
-    return () => cancelAnimationFrame(frame);
+    // A layout is reported late, to the `follow` of an earlier render.
+    coming.current.step = step;
+    follow();
   });
 
   return { scrollerRef, rowsRef, heights, drawn, follow };

@@ -1,6 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { unlayered } from '../../theme/browserOnly';
 import { height, radius, space } from '../../theme/measures';
 import type { Tone } from '../../theme/palette';
 import { makeStyles } from '../../theme/useTheme';
@@ -12,6 +13,7 @@ import { Pill, type PillProps } from '../Pill';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { Well } from '../Well';
+import { drawnOnChange } from './drawnOnChange';
 
 export interface RowContent {
   title: string;
@@ -27,7 +29,7 @@ export interface RowContent {
 
 type Props = RowContent & { onPress?: () => void };
 
-export function ListRow({ onPress, trailing, ...content }: Props) {
+export const ListRow = drawnOnChange(function ListRow({ onPress, trailing, ...content }: Props) {
   const styles = useStyles();
   const body = (
     <>
@@ -61,7 +63,7 @@ export function ListRow({ onPress, trailing, ...content }: Props) {
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
-}
+});
 
 /** The avatar or well that opens a row. */
 export function RowSign({ avatar, icon, tone, size }: RowContent & { size: number }) {
@@ -85,8 +87,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   fill: { flex: 1 },
-  words: { flex: 1, gap: 2 },
+  words: { ...unlayered, flex: 1, gap: 2 },
   titleLine: {
+    ...unlayered,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -14,7 +14,9 @@ import { CardEntry } from './CardEntry';
 import { createEndColumns, entryMaker, type ListDeclaration } from './declaration';
 import { LoadMore } from './LoadMore';
 import { itemsOf, loadNextPage, type ListQuery } from './paging';
-import { TableEntry, TableFoot, TableHead, useFitsTable } from './Table';
+import { TableFoot, TableHead } from './Table';
+import { TableEntry } from './TableEntry';
+import { useFitsTable } from './tableLayout';
 
 type VacancyProps = {
   empty: EmptyStateProps;
@@ -45,6 +47,8 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
   const { keyAt, groupLabelAt, entryAt } = entryMaker(items, props);
   const table =
     fitsTable && columns && items.length > 0 ? { columns, ...endColumnsOf(items, props.row) } : undefined;
+  // Its heading is the way to sort back, so the column stays even if no row here has a status.
+  if (table && sort && sort.key === statusSortKey) table.hasPills = true;
   const tools = (
     <View style={[styles.tools, Boolean(header ?? query.error) && styles.spaced]}>
       {header}

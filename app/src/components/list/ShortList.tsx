@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { Stack } from '../Stack';
 import { CardEntry } from './CardEntry';
 import { endColumnsOf, entryMaker, type Entry, type ListDeclaration } from './declaration';
-import { TableEntry, TableFoot, TableHead, useFitsTable } from './Table';
+import { TableFoot, TableHead } from './Table';
+import { TableEntry } from './TableEntry';
+import { useFitsTable } from './tableLayout';
 
 type Props<Item, SortKey extends string> = ListDeclaration<Item, SortKey> & { items: readonly Item[] };
 

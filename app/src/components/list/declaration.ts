@@ -69,17 +69,19 @@ export const endColumnsOf = (contents: readonly RowContent[]) => ({
 
 const REWORDED_ROWS = 50;
 
-/** `endColumnsOf` for a list of any length: past its first rows, it words each item once. */
+/** `endColumnsOf` for a list of any length: it words the first rows on each render, and each of the others once. */
 export function createEndColumns<Item>() {
-  const worded = new WeakMap<object, RowContent>();
-  return (items: readonly Item[], row: Wording<Item>['row']) =>
-    endColumnsOf(
-      items.map((item, index) => {
-        const known = index >= REWORDED_ROWS && worded.get(Object(item) as object);
-        if (known) return known;
-        const content = row(item);
-        worded.set(Object(item) as object, content);
-        return content;
-      }),
-    );
+  let known: readonly Item[] = [];
+  const needs: ReturnType<typeof endColumnsOf>[] = [];
+  return (items: readonly Item[], row: Wording<Item>['row']) => {
+    items.forEach((item, index) => {
+      if (index < REWORDED_ROWS || item !== known[index]) needs[index] = endColumnsOf([row(item)]);
+    });
+    known = items;
+    needs.length = items.length;
+    return {
+      hasPills: needs.some((each) => each.hasPills),
+      hasControls: needs.some((each) => each.hasControls),
+    };
+  };
 }

@@ -13,6 +13,7 @@ import { DateInput } from './DateInput';
 import { files } from './files';
 import { createLocation } from './location';
 import { LongList } from './LongList';
+import { navigators } from './navigators';
 import { network } from './network';
 import { nfc } from './nfc';
 import { createNotifications } from './notifications';
@@ -53,5 +54,6 @@ export function createPhoneDevice(): Device {
     Map: buildSettings.hasMapsKey ? withPlanFallback(StreetMap) : Plan,
     DateInput,
     LongList,
+    navigators,
   };
 }

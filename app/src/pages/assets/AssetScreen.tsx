@@ -1,4 +1,5 @@
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Columns } from '../../components/detail/Columns';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/screen/Screen';
@@ -37,15 +38,17 @@ export function AssetScreen() {
         {(asset) => (
           <Columns
             aside={
-              <>
+              <AfterFirstFrame>
                 {asset.photos && <AssetPhotos id={id} photos={asset.photos} />}
                 {asset.label_url && <AssetLabel asset={{ ...asset, label_url: asset.label_url }} />}
-              </>
+              </AfterFirstFrame>
             }
           >
             <AssetFacts asset={asset} />
-            <AssetWork asset={asset} />
-            <AssetThreads assetId={id} />
+            <AfterFirstFrame>
+              <AssetWork asset={asset} />
+              <AssetThreads assetId={id} />
+            </AfterFirstFrame>
           </Columns>
         )}
       </QueryState>

@@ -6,6 +6,7 @@ import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import { useState } from 'react';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Card } from '../../components/Card';
 import { Menu, MenuItem } from '../../components/detail/Menu';
 import { ShortList } from '../../components/list/ShortList';
@@ -47,7 +48,9 @@ export function MyShiftsScreen() {
               <MenuItem icon={MessageQuestion} label={t('claim.missed')} onPress={() => go('Claim')} />
             </Menu>
             <ComingShifts mine={data} />
-            <RecentStays stays={data.stays} />
+            <AfterFirstFrame>
+              <RecentStays stays={data.stays} />
+            </AfterFirstFrame>
           </>
         )}
       </QueryState>

@@ -1,5 +1,4 @@
 import type { ShiftTemplate, WeekRow } from '@keyround/core/roster/records';
-import { datesIn, sevenDaysFrom } from '@keyround/core/values/dateRange';
 import type { CalendarDate, Instant } from '@keyround/core/values/time';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
@@ -9,20 +8,22 @@ import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useFormat, type Format } from '../../i18n/useFormat';
+import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
+import { unlayered } from '../../theme/browserOnly';
 import { height, radius, space } from '../../theme/measures';
-import { makeStyles, useTheme } from '../../theme/useTheme';
-import { cached } from '../../utils/cached';
+import { makeStyles, styleForEach } from '../../theme/useTheme';
 import { joinMeta } from '../../utils/joinMeta';
-import { wallClock } from '../../utils/wallClock';
+import { linesFor } from '../../utils/linesFor';
 
 export type PersonWeekProps = {
   person: WeekRow;
   templates: ShiftTemplate[];
-  from: CalendarDate;
+  dates: CalendarDate[];
   timeZone: string;
   isWide: boolean;
+  /** The room for a day's text. */
+  dayPt: number;
   onOpenDay: (personId: string, date: CalendarDate) => void;
 };
 
@@ -32,24 +33,21 @@ const TINT = '2E';
 /** Places in the chart series whose tints are easy to tell apart, and from a warning. */
 const SHIFT_COLOURS = [0, 2, 4, 1];
 
-// A week has few distinct dates and instants, and formatting one is slow enough to show while scrolling.
-const timesIn = cached((timeZone: string) => cached((at: Instant) => wallClock(at, timeZone).time));
-const dayNamesIn = cached((format: Format) => cached((date: CalendarDate) => format.date(date, 'long')));
-
 export const PersonWeek = memo(function PersonWeek({
   person,
   templates,
-  from,
+  dates,
   timeZone,
   isWide,
+  dayPt,
   onOpenDay,
 }: PersonWeekProps) {
   const t = useTexts('roster');
   const common = useTexts('common');
   const styles = useStyles();
   const format = useFormat();
-  const { chartSeries } = useTheme();
-  const timeOf = timesIn(timeZone);
+  const tints = useTints();
+  const timeOf = (at: Instant) => format.time(at, timeZone);
   const hours = (minutes: number) => `${format.number(minutes / 60, 2)} h`;
   const standing =
     person.elsewhere_min > 0
@@ -58,7 +56,37 @@ export const PersonWeek = memo(function PersonWeek({
 
   function tintOf(templateId: string) {
     const place = templates.findIndex(({ id }) => id === templateId) % SHIFT_COLOURS.length;
-    return { backgroundColor: `${chartSeries[SHIFT_COLOURS[place] ?? 0]}${TINT}` };
+    return tints[SHIFT_COLOURS[place] ?? 0];
+  }
+
+  function shift(entry: WeekRow['entries'][number]) {
+    const [start, end] = [timeOf(entry.starts_at), timeOf(entry.ends_at)];
+    const [upper, lower] = isWide ? [entry.name, `${start}–${end}`] : [start, end];
+    return (
+      <View
+        key={entry.id}
+        style={[styles.block, tintOf(entry.template_id), entry.overlaps && styles.clashing]}
+      >
+        {entry.overlaps && <Icon icon={Danger} color="danger" size={12} filled />}
+        <Text
+          variant={isWide ? 'label' : 'pill'}
+          color="text"
+          numberOfLines={linesFor(upper, dayPt)}
+          maxFontSizeMultiplier={1.2}
+          style={styles.plain}
+        >
+          {upper}
+        </Text>
+        <Text
+          variant="pill"
+          numberOfLines={linesFor(lower, dayPt)}
+          maxFontSizeMultiplier={1.2}
+          style={styles.light}
+        >
+          {lower}
+        </Text>
+      </View>
+    );
   }
 
   function day(date: CalendarDate) {
@@ -72,7 +100,7 @@ export const PersonWeek = memo(function PersonWeek({
       <Pressable
         key={date}
         role="button"
-        aria-label={`${person.name}, ${dayNamesIn(format)(date)}: ${contents || t('free')}`}
+        aria-label={`${person.name}, ${format.date(date, 'long')}: ${contents || t('free')}`}
         onPress={() => onOpenDay(person.id, date)}
         style={({ pressed }) => [styles.day, pressed && styles.pressed]}
       >
@@ -99,23 +127,7 @@ export const PersonWeek = memo(function PersonWeek({
               {isWide ? entry.name : timeOf(entry.starts_at)}
             </Text>
           ) : (
-            <View
-              key={entry.id}
-              style={[styles.block, tintOf(entry.template_id), entry.overlaps && styles.clashing]}
-            >
-              {entry.overlaps && <Icon icon={Danger} color="danger" size={12} filled />}
-              <Text
-                variant={isWide ? 'label' : 'pill'}
-                color="text"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {isWide ? entry.name : timeOf(entry.starts_at)}
-              </Text>
-              <Text variant="pill" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.light}>
-                {isWide ? `${timeOf(entry.starts_at)}–${timeOf(entry.ends_at)}` : timeOf(entry.ends_at)}
-              </Text>
-            </View>
+            shift(entry)
           ),
         )}
         {!contents && <View style={[styles.block, styles.free]} />}
@@ -136,16 +148,21 @@ export const PersonWeek = memo(function PersonWeek({
         </Stack>
         {person.scheduled_min > 0 && <Pill label={hours(person.scheduled_min)} />}
       </View>
-      <View style={[styles.across, isWide && styles.fill]}>{datesIn(sevenDaysFrom(from)).map(day)}</View>
+      <View style={[styles.across, isWide && styles.fill]}>{dates.map(day)}</View>
     </View>
   );
 });
 
+const useTints = makeStyles(({ chartSeries }) =>
+  styleForEach(Object.fromEntries(chartSeries.entries()), (colour) => ({ backgroundColor: colour + TINT })),
+);
+
 const useStyles = makeStyles(({ colors, inks }) => ({
   card: { marginBottom: space.small, padding: 2, borderRadius: radius.card, backgroundColor: colors.card },
-  across: { flexDirection: 'row' },
+  across: { ...unlayered, flexDirection: 'row' },
   fill: { flex: 1 },
   who: {
+    ...unlayered,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,
@@ -153,9 +170,10 @@ const useStyles = makeStyles(({ colors, inks }) => ({
     paddingVertical: space.small,
   },
   nameColumn: { width: NAME_COLUMN_PT },
-  day: { flex: 1, gap: 2, padding: 2, borderRadius: radius.well, outlineColor: colors.accent },
+  day: { ...unlayered, flex: 1, gap: 2, padding: 2, borderRadius: radius.well, outlineColor: colors.accent },
   pressed: { opacity: 0.6 },
   block: {
+    ...unlayered,
     flexGrow: 1,
     minHeight: height.touch,
     alignItems: 'center',
@@ -165,6 +183,7 @@ const useStyles = makeStyles(({ colors, inks }) => ({
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.hairline },
   onLeave: { minHeight: 28, backgroundColor: colors.field },
   clashing: { borderWidth: 1, borderColor: inks.danger },
-  light: { fontWeight: '500' },
+  plain: unlayered,
+  light: { ...unlayered, fontWeight: '500' },
   struck: { fontWeight: '500', textDecorationLine: 'line-through' },
 }));

@@ -1,27 +1,32 @@
 import type { WeekRow } from '@keyround/core/roster/records';
 import { datesIn, sevenDaysFrom } from '@keyround/core/values/dateRange';
 import type { CalendarDate } from '@keyround/core/values/time';
-import { useContext } from 'react';
-import { View } from 'react-native';
+import { useContext, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { FootRoomContext } from '../../components/screen/chrome';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../domain/device';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollDirection } from '../../hooks/useScrollDirection';
 import { useFormat } from '../../i18n/useFormat';
-import { radius, space } from '../../theme/measures';
+import { height, radius, space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
 import { makeStyles } from '../../theme/useTheme';
 import { NAME_COLUMN_PT, PersonWeek, type PersonWeekProps } from './PersonWeek';
 
-type Props = Omit<PersonWeekProps, 'person' | 'isWide'> & {
+type Props = Omit<PersonWeekProps, 'person' | 'dates' | 'isWide' | 'dayPt'> & {
+  from: CalendarDate;
   people: WeekRow[];
   today: CalendarDate;
   onRefresh: () => unknown;
 };
 
+/** The side bar, the gutters and the names. */
+const BESIDE_WIDE_DAYS_PT = 300 + NAME_COLUMN_PT;
+const NARROWEST_CARD_PT = 7 * height.touch + space.tight;
+
 /** Seven days across, under a heading that stays in view. */
-export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
+export function WeekGrid({ people, from, today, onRefresh, ...shared }: Props) {
   const styles = useStyles();
   const { LongList } = useDevice();
   const format = useFormat();
@@ -29,10 +34,18 @@ export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
   const footRoom = useContext(FootRoomContext);
   const refreshControl = usePullToRefresh(onRefresh);
   const scrollDirection = useScrollDirection();
+  const dates = useMemo(() => datesIn(sevenDaysFrom(from)), [from]);
+  const { width, fontScale } = useWindowDimensions();
+  // On a small phone the cards reach into the gutters, so that a day is as wide as a thumb.
+  const reachPt = Math.max(0, NARROWEST_CARD_PT - (width - 2 * space.gutter)) / 2;
+  const weekPt = width - (isWide ? BESIDE_WIDE_DAYS_PT : 2 * (space.gutter - reachPt));
+  const layout = { dates, isWide, dayPt: (weekPt / 7 - space.tight) / fontScale };
   return (
-    <View style={[styles.grid, { marginBottom: -footRoom }]}>
+    <View
+      style={[styles.grid, { marginBottom: -footRoom, marginHorizontal: -Math.min(reachPt, space.gutter) }]}
+    >
       <View aria-hidden style={[styles.heading, isWide && styles.besideNames]}>
-        {datesIn(sevenDaysFrom(shared.from)).map((date) => (
+        {dates.map((date) => (
           <View key={date} style={[styles.day, isWide && styles.onOneLine, date === today && styles.today]}>
             <Text
               variant={isWide ? 'label' : 'pill'}
@@ -52,7 +65,7 @@ export function WeekGrid({ people, today, onRefresh, ...shared }: Props) {
         data={people}
         batchRows={2}
         keyExtractor={(person) => person.id}
-        renderItem={({ item }) => <PersonWeek {...shared} person={item} isWide={isWide} />}
+        renderItem={({ item }) => <PersonWeek {...shared} {...layout} person={item} />}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom: footRoom }}
       />

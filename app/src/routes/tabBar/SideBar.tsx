@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, nameWithBadge } from '../../components/Badge';
@@ -13,7 +13,12 @@ import { makeStyles } from '../../theme/useTheme';
 import type { BarProps, Destination } from './destination';
 
 type Props<Key extends string> = Omit<BarProps<Key>, 'items'> & { groups: Destination<Key>[][] };
-type EntryProps = { item: Destination; role: 'tab' | 'button'; current: boolean; onPress: () => void };
+type EntryProps = {
+  item: Destination;
+  role: 'tab' | 'button';
+  current: boolean;
+  onSelect(key: string): void;
+};
 
 /** In a short browser window the entries tighten before they scroll, since a mouse needs less room than a thumb. */
 const SHORTEST_ENTRY_PT = Platform.OS === 'web' ? 30 : height.touch;
@@ -24,13 +29,7 @@ export function SideBar<Key extends string>({ groups, profile, selected, onSelec
   const t = useTexts('common');
   const insets = useSafeAreaInsets();
   const entryOf = (item: Destination<Key>, role: EntryProps['role']) => (
-    <Entry
-      key={item.key}
-      item={item}
-      role={role}
-      current={item.key === selected}
-      onPress={() => onSelect(item.key)}
-    />
+    <Entry key={item.key} item={item} role={role} current={item.key === selected} onSelect={onSelect} />
   );
 
   return (
@@ -63,7 +62,12 @@ export function SideBar<Key extends string>({ groups, profile, selected, onSelec
   );
 }
 
-function Entry({ item: { label, icon, badge }, role, current, onPress }: EntryProps) {
+const Entry = memo(function Entry({
+  item: { key, label, icon, badge },
+  role,
+  current,
+  onSelect,
+}: EntryProps) {
   const styles = useStyles();
   const ink = current ? 'onMain' : 'onMainMuted';
   return (
@@ -71,7 +75,7 @@ function Entry({ item: { label, icon, badge }, role, current, onPress }: EntryPr
       role={role}
       aria-label={nameWithBadge(label, badge)}
       {...(role === 'tab' ? { 'aria-selected': current } : { 'aria-current': current })}
-      onPress={onPress}
+      onPress={() => onSelect(key)}
       style={[styles.entry, current && styles.current]}
     >
       <Icon icon={icon} color={ink} filled={current} />
@@ -81,7 +85,7 @@ function Entry({ item: { label, icon, badge }, role, current, onPress }: EntryPr
       <Badge count={badge} />
     </Tappable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   panel: {

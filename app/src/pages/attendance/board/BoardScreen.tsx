@@ -28,7 +28,6 @@ export type BoardView = (typeof views)[number];
 export function BoardScreen() {
   const t = useTexts('attendance');
   const common = useTexts('common');
-  const { cache } = useSession();
   const [{ view, state, q, from, to }, setParams] = useParams<'Attendance'>();
   const search = useSearch(t('board.search'));
   const site_id = useSites().chosen?.id;
@@ -37,14 +36,6 @@ export function BoardScreen() {
   const firstDay = from ?? to;
   const period = firstDay ? { from: firstDay, to: to ?? today } : undefined;
   const counts = useRead('getBoardCounts', { site_id, ...period }).data;
-
-  // Someone becomes absent by the clock alone, of which no live event tells.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return;
-    const timer = setInterval(() => void cache.refresh(['roster_entry']), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, [cache, isFocused]);
 
   const clearFilters = () => setParams({ state: undefined, q: undefined });
   const show = (next?: BoardView) =>
@@ -109,6 +100,19 @@ export function BoardScreen() {
           }
         />
       )}
+      <RefreshEachMinute />
     </Screen>
   );
+}
+
+/** Someone becomes absent by the clock alone, of which no live event tells. */
+function RefreshEachMinute() {
+  const { cache } = useSession();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    const timer = setInterval(() => void cache.refresh(['roster_entry']), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [cache, isFocused]);
+  return null;
 }

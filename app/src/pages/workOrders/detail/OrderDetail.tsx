@@ -1,6 +1,7 @@
 import type { WorkOrder } from '@keyround/core/workOrders/records';
 import { isClosed } from '@keyround/core/workOrders/transitions';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import { AfterFirstFrame } from '../../../components/AfterFirstFrame';
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/detail/Columns';
 import { Menu, MenuItem } from '../../../components/detail/Menu';
@@ -48,7 +49,7 @@ export function OrderDetail({ order, query }: Props) {
       <RefreshFailure query={query} />
       <Columns
         aside={
-          <>
+          <AfterFirstFrame>
             <TimelineCard order={order} />
             <OrderPhotos order={order} />
             {cancel && (
@@ -57,7 +58,7 @@ export function OrderDetail({ order, query }: Props) {
               </Menu>
             )}
             {sheet}
-          </>
+          </AfterFirstFrame>
         }
       >
         <RefusedWrites orderId={order.id} />
@@ -66,8 +67,10 @@ export function OrderDetail({ order, query }: Props) {
           <OriginCard key={origin.id} origin={origin} siteId={order.site_id} />
         ))}
         {order.checklist.length > 0 && <ChecklistCard order={order} />}
-        <CostCard order={order} />
-        <OrderThread thread={order.thread} zone={order.timezone} />
+        <AfterFirstFrame>
+          <CostCard order={order} />
+          <OrderThread thread={order.thread} zone={order.timezone} />
+        </AfterFirstFrame>{' '}
       </Columns>
     </Screen>
   );
