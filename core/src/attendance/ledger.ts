@@ -1,7 +1,7 @@
 import { HOUR_MS, isBefore, MINUTE_MS, msBetween, SECOND_MS, type Instant } from '../values/time';
 import { timeSources, type Stay, type TimeSource } from './records';
 
-/** How far ahead of the server a device's clock may be. */
+/** How far ahead of the server a device's clock may be. The database's `present_from` allows as much. */
 export const MAX_AHEAD_MS = 10 * MINUTE_MS;
 /** A check-in this near one that has no check-out is a second try at it, and not a stay of its own. */
 export const SAME_ARRIVAL_MS = 2 * HOUR_MS;

@@ -1,4 +1,3 @@
-import { MAX_AHEAD_MS } from '@keyround/core/attendance/ledger';
 import type { BoardState, StayProblem } from '@keyround/core/attendance/records';
 import { HOUR_MS, plusMs, type Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
@@ -14,18 +13,13 @@ export const isTodaysShift = (now: Instant) => sql<boolean>`(
   and roster_entries.today_from <= ${now}
 )`;
 
-const seenFrom = (now: Instant) => sql`${now}, ${plusMs(now, MAX_AHEAD_MS)}`;
-
-// These three are of the `roster_entries` row. They are functions in the database, since its tallies use them too.
+// These two are of the `roster_entries` row. They are functions in the database, since its tallies use them too.
 
 export const shiftState = (now: Instant) => sql<Exclude<BoardState, 'unscheduled'>>`shift_state(
-  roster_entries.starts_at, roster_entries.grace_min, roster_entries.arrived_at, roster_entries.on_leave, ${seenFrom(now)}
+  roster_entries.starts_at, roster_entries.grace_min, roster_entries.arrived_at, roster_entries.on_leave, ${now}
 )`;
 
 export const leftEarly = sql<boolean>`left_early(roster_entries.ends_at, roster_entries.grace_min, roster_entries.left_at)`;
-
-export const talliesOfShift = (now: Instant) =>
-  sql<{ status: string; count: number }>`shift_tallies(roster_entries, ${seenFrom(now)})`;
 
 /** Of the `stays` row. */
 export const stayProblem = (now: Instant) =>

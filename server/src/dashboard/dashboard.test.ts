@@ -57,11 +57,12 @@ describe('each figure equals its list', () => {
   });
 });
 
-test('each figure still equals its list as its records age into the tallies', async () => {
+test('each figure still equals its list as time passes, and when the clock is put back', async () => {
   const period = { from: '2027-01-09', to: '2027-01-16' };
-  for (let hours = 0; hours < 5 * 24; hours += 11) {
+  for (const hours of [3, 8, 14.9, 15, 22, 40, 100, 0]) {
     server.clock.set(plusMs(siteTime('01-12 09:00'), hours * HOUR_MS));
     const { admin } = busy;
+    if (hours % 2 === 0) await server.sweep('foldTallies');
     const figures = figuresAndLists(await admin.call('getDashboard', period), await admin.call('getNeeds'));
     const { by_status } = (await admin.call('getAttendanceReport', period)).totals;
     const states = Object.entries(by_status).map(([state, count]) => [

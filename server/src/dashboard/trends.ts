@@ -11,10 +11,10 @@ import { transact } from '../platform/database/transact';
 import { startOfDay } from '../platform/wallClock';
 import { filteredRequests } from '../requests/visibleRequests';
 import { onSiteDates } from '../sites/onSiteDates';
-import { countAll, ordersIn, scheduledRuns, shiftsInPeriod } from './figures';
+import { countAll, ordersIn, scheduledRuns } from './figures';
 import { groupedBy, readTogether } from './readTogether';
 import { scopeOf, sitesIn, type Scope } from './scope';
-import { talliedAs } from './tallies';
+import { talliedAs, talliesInPeriod } from './tallies';
 
 /** The orders whose `column` falls in the period by their own site's clock, and the index of each one's span. */
 async function ordersInSpans(ctx: MemberContext, scope: Scope, spans: DateRange[]) {
@@ -111,7 +111,7 @@ export async function getServiceTrend(ctx: MemberContext, filters: DashboardFilt
   const { shifts, runs, ratings } = await readTogether(ctx, {
     shifts: groupedBy(
       span,
-      shiftsInPeriod(ctx, scope).select([
+      talliesInPeriod(ctx, 'shift', scope).select([
         talliedAs('present').as('on_time'),
         talliedAs('present', 'late').as('all'),
       ]),

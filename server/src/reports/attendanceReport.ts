@@ -3,7 +3,6 @@ import { MINUTE_MS } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import { urgencyOf } from '../attendance/board';
 import { leftEarly, shiftState } from '../attendance/conditions';
-import { shiftsInPeriod } from '../dashboard/figures';
 import { groupedBy, readTogether } from '../dashboard/readTogether';
 import { talliesInPeriod } from '../dashboard/tallies';
 import type { MemberContext } from '../platform/context';
@@ -96,16 +95,16 @@ function rows(ctx: MemberContext, scope: ReportScope) {
 export const inMinutes = (ms: number) => Math.round(ms / MINUTE_MS);
 
 async function totals(ctx: MemberContext, scope: ReportScope) {
-  const byStatus = (tallied: ReturnType<typeof shiftsInPeriod>) =>
-    groupedBy(sql`status`, tallied.select(sql<number>`sum(count)`.as('count')));
-  const { shifts, time, unscheduled } = await readTogether(ctx, {
-    shifts: byStatus(shiftsInPeriod(ctx, scope)),
-    time: byStatus(talliesInPeriod(ctx, 'time_on_site', scope)),
+  const sums = talliesInPeriod(ctx, ['shift', 'time_on_site'], scope).select(
+    sql<number>`sum(count)`.as('count'),
+  );
+  const { tallied, unscheduled } = await readTogether(ctx, {
+    tallied: groupedBy(sql`status`, sums),
     unscheduled: sql<number>`(
       select count(*) from stays where ${inScope(ctx, scope, 'stays')} and roster_entry_id is null and not cancelled
     )`,
   });
-  const total = (status: string) => (shifts[status] ?? time[status])?.count ?? 0;
+  const total = (status: string) => tallied[status]?.count ?? 0;
   const states = boardStates.map((state) => ({
     state,
     count: state === 'unscheduled' ? unscheduled : total(state),

@@ -2,15 +2,12 @@ import { spansOf, unitFor } from '@keyround/core/dashboard/spans';
 import type { DateRange } from '@keyround/core/values/dateRange';
 import { sql } from 'kysely';
 import { boardShifts } from '../attendance/board';
-import { countAll, recentShifts, scheduledRuns } from '../dashboard/figures';
+import { countAll, scheduledRuns } from '../dashboard/figures';
 import { getDashboard } from '../dashboard/readDashboard';
 import { groupedBy, readTogether } from '../dashboard/readTogether';
-import { talliedAs, talliesOnceSettled } from '../dashboard/tallies';
+import { talliedAs, talliesInPeriod } from '../dashboard/tallies';
 import type { MemberContext } from '../platform/context';
-import { matching } from '../platform/database/conditions';
-import { inOrganization } from '../platform/scope';
 import { filteredRequests } from '../requests/visibleRequests';
-import { datedWithin } from '../roster/scope';
 import { inMinutes } from './attendanceReport';
 import { ordersDoneIn } from './costReport';
 import { countIn } from './counting';
@@ -23,50 +20,46 @@ const STARS = [1, 2, 3, 4, 5];
 const minutesUntil = (column: string) =>
   sql<number | null>`avg(date_part('epoch', ${sql.ref(column)} - created_at)) / 60`;
 
-// Only shifts that have ended count: one that is still to come, or under way, is no shortfall.
-
-const rosteredTime = (ctx: MemberContext, scope: ReportScope) =>
-  talliesOnceSettled(ctx, 'shift', scope, (settled) =>
-    recentShifts(ctx, scope, settled).where('ends_at', '<=', ctx.now),
-  ).select(talliedAs('scheduled_ms').as('ms'));
-
-function coveredTime(ctx: MemberContext, scope: ReportScope) {
-  const unended = boardShifts(ctx, scope)
-    .select('id')
+const timeInUnendedShifts = (ctx: MemberContext, scope: ReportScope) =>
+  boardShifts(ctx, scope)
     // Implied by the next, and for an index.
     .where('today_until', '>', ctx.now)
-    .where('ends_at', '>', ctx.now);
-  return talliesOnceSettled(ctx, 'time_on_shift', scope, (settled) =>
-    ctx.db
-      .selectFrom('stay_parts')
-      .select(['site_id', 'date', sql`'covered_ms'`.as('status'), 'inside_ms'])
-      .where(inOrganization(ctx.caller, 'stay_parts'))
-      .where(matching({ site_id: scope.sites.map(({ id }) => id) }))
-      .where(datedWithin('date', scope))
-      .where('date', '>', settled)
-      .where('roster_entry_id', 'is not', null)
-      .where('roster_entry_id', 'not in', unended),
-  ).select(talliedAs('covered_ms').as('ms'));
-}
-
-const minutesIn = (...spans: ({ ms: number } | undefined)[]) =>
-  inMinutes(spans.reduce((sum, span) => sum + (span?.ms ?? 0), 0));
+    .where('ends_at', '>', ctx.now)
+    .select(
+      sql<
+        number | null
+      >`sum((select sum(inside_ms) from stay_parts where roster_entry_id = roster_entries.id and org_id = roster_entries.org_id))`.as(
+        'ms',
+      ),
+    );
 
 async function overTime(ctx: MemberContext, scope: ReportScope, spans: DateRange[]) {
   const span = sql`width_bucket(date, ${spans.map(({ from }) => from)}::date[]) - 1`;
-  const { rostered, covered, runs } = await readTogether(ctx, {
-    rostered: groupedBy(span, rosteredTime(ctx, scope)),
-    covered: groupedBy(span, coveredTime(ctx, scope)),
+  const tallied = talliesInPeriod(ctx, ['shift', 'time_on_site'], scope);
+  const { time, unended, runs } = await readTogether(ctx, {
+    time: groupedBy(
+      span,
+      tallied.select([talliedAs('ended_ms').as('rostered'), talliedAs('covered_ms').as('covered')]),
+    ),
+    unended: groupedBy(span, timeInUnendedShifts(ctx, scope)),
     runs: groupedBy(span, scheduledRuns(ctx, scope)),
   });
+
+  /** Only shifts that have ended count: one that is still to come, or under way, is no shortfall. */
+  function hoursIn(...indexes: number[]) {
+    const minutes = (msIn: (index: number) => number) =>
+      inMinutes(indexes.reduce((sum, index) => sum + msIn(index), 0));
+    return {
+      covered_min: minutes((index) => (time[index]?.covered ?? 0) - (unended[index]?.ms ?? 0)),
+      rostered_min: minutes((index) => time[index]?.rostered ?? 0),
+    };
+  }
+
   return {
-    hours: {
-      covered_min: minutesIn(...Object.values(covered)),
-      rostered_min: minutesIn(...Object.values(rostered)),
-    },
+    hours: hoursIn(...spans.keys()),
     spans: spans.map((range, index) => ({
       ...range,
-      hours: { covered_min: minutesIn(covered[index]), rostered_min: minutesIn(rostered[index]) },
+      hours: hoursIn(index),
       patrol_runs: runs[index] ?? { completed: 0, due: 0 },
     })),
   };

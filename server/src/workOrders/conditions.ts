@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Given } from '../platform/database/conditions';
 import { atOwnSites, inOrganization, type Viewer } from '../platform/scope';
 
-// Conditions on `work_orders`. The lists and the figures that open them share these, and so always agree.
+// Conditions on `work_orders`. The Overview's tallies count the same, which its tests hold them to.
 
 export const visibleTo = (caller: Viewer) =>
   caller.role === 'technician'
