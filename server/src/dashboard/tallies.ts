@@ -20,6 +20,9 @@ const ofAllSites = sql<TallyChanges>`(
   table organization_tallies union all select org_id, subject, date, since, status, count from tally_changes
 )`;
 
+const isOneOf = (column: string, values: string[]) =>
+  sql<boolean>`${sql.raw(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
+
 /** Rows whose counts add up to the number of the subject's records, as they stand in this very statement. */
 function allTallies(
   { db, caller, now }: MemberContext,
@@ -27,11 +30,15 @@ function allTallies(
   { site_id, bySite }: Scope,
 ) {
   const isWholeOrganization = caller.role === 'admin' && !site_id && !bySite;
-  return db
-    .selectFrom((isWholeOrganization ? ofAllSites : ofEachSite).as('tally'))
-    .where(atOwnSites(caller, 'tally'))
-    .where(matching({ subject, site_id }))
-    .where('since', '<=', now);
+  return (
+    db
+      .selectFrom((isWholeOrganization ? ofAllSites : ofEachSite).as('tally'))
+      .where(atOwnSites(caller, 'tally'))
+      .where(matching({ site_id }))
+      .where(isOneOf('subject', [subject].flat()))
+      // The subquery hides the instant, or PostgreSQL would plan again for each one.
+      .where('since', '<=', sql<string>`(select ${now}::timestamptz)`)
+  );
 }
 
 export const tallies = (ctx: MemberContext, subject: UndatedSubject, scope: Scope) =>
@@ -41,7 +48,7 @@ export const talliesInPeriod = (ctx: MemberContext, subject: DatedSubject | Date
   allTallies(ctx, subject, scope).where(datedWithin('date', scope));
 
 export const talliedAs = (...statuses: string[]) =>
-  sql<number>`coalesce(sum(count) filter (where status in (${sql.join(statuses.map((status) => sql.lit(status)))})), 0)`;
+  sql<number>`coalesce(sum(count) filter (where ${isOneOf('status', statuses)}), 0)`;
 
 function addChangesTo(table: 'site_tallies' | 'organization_tallies', key: Expression<unknown>) {
   const horizon = sql`(table tally_horizon)`;
