@@ -27,12 +27,20 @@ function joined<Type extends ReportType>({ pages }: Pick<InfiniteData<Page<unkno
 }
 
 /** A report's totals and its rows so far. One period's figures never stand in for another's while it loads. */
-export const useReport = <Type extends ReportType>(type: Type, filters: ReportFilters) =>
-  usePagesAs(endpointOf(type), filters, {
-    select: joined<Type>,
-    staleTime: 0,
-    refetchInterval: MINUTE_MS,
-  });
+export function useReport<Type extends ReportType>(type: Type, filters: ReportFilters, order?: object) {
+  const period = JSON.stringify(filters);
+  return usePagesAs(
+    endpointOf(type),
+    { ...filters, ...order },
+    {
+      select: joined<Type>,
+      staleTime: 0,
+      refetchInterval: MINUTE_MS,
+      meta: { period },
+      placeholderData: (earlier, itsQuery) => (itsQuery?.meta?.period === period ? earlier : undefined),
+    },
+  );
+}
 
 /** Every row, read afresh. With more than `maxRows` it gives only their number. */
 export async function readWholeReport<Type extends ReportType>(

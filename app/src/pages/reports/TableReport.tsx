@@ -18,7 +18,7 @@ const TABLE_FROM_PT = 1260;
 export function TableReport<Type extends ReportType>({ type, layout, filters, tools }: Props<Type>) {
   const t = useTexts('reports');
   const { order, sortable } = useSort<string>(reportSorts[type]);
-  const report = useReport(type, { ...filters, ...order });
+  const report = useReport(type, filters, order);
   const hasRoom = useWindowDimensions().width >= TABLE_FROM_PT;
   return (
     <PagedList
