@@ -36,6 +36,7 @@ test('an SOS is pushed and mailed to the site’s supervisors and the admins, an
     `/alerts/${alert.id}`,
   ])
     expect(mail.text).toContain(part);
+  expect(mail.html).toMatch(/<a href="[^"]*40\.00020,-74\.00010"/);
   expect((await server.mailbox.take(supervisor.email, /SOS/)).subject).toBe('SOS: Test guard necesita ayuda');
 });
 

@@ -29,6 +29,8 @@ export interface RowContent {
 
 type Props = RowContent & { onPress?: () => void };
 
+const SHORT_TITLE_CHARS = 16;
+
 export const ListRow = drawnOnChange(function ListRow({ onPress, trailing, ...content }: Props) {
   const styles = useStyles();
   const body = (
@@ -36,7 +38,11 @@ export const ListRow = drawnOnChange(function ListRow({ onPress, trailing, ...co
       <RowSign {...content} size={40} />
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text variant="row" numberOfLines={2}>
+          <Text
+            variant="row"
+            numberOfLines={3}
+            style={content.title.length > SHORT_TITLE_CHARS && styles.longTitle}
+          >
             {content.title}
           </Text>
           {content.pill && <Pill {...content.pill} />}
@@ -92,10 +98,12 @@ const useStyles = makeStyles(({ colors }) => ({
     ...unlayered,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: space.small,
     rowGap: 2,
   },
+  // The pill stays at the right, until that would leave the title less than this.
+  longTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   trailing: { maxWidth: '45%', paddingRight: 10 },
 }));

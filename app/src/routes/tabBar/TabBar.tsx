@@ -8,9 +8,11 @@ import { Text } from '../../components/Text';
 import { resetScrollDirection, useIsScrollingDown } from '../../hooks/useScrollDirection';
 import { useSpring } from '../../hooks/useSpring';
 import { useTexts } from '../../i18n/useTexts';
+import { browserOnly } from '../../theme/browserOnly';
 import { contentWidth, height, radius, space } from '../../theme/measures';
 import { makeStyles, useTheme } from '../../theme/useTheme';
 import type { BarProps } from './destination';
+import { useSlide } from './useSlide';
 
 const RIM_PT = 6;
 const SHRUNK_SCALE = 0.93;
@@ -22,10 +24,12 @@ export function TabBar<Key extends string>({ items, profile, selected, onSelect 
   const t = useTexts('common');
   const insets = useSafeAreaInsets();
   const { reducedMotion } = useTheme();
-  const [pillWidth, setPillWidth] = useState(0);
-  const tabWidth = (pillWidth - 2 * RIM_PT) / items.length;
-  const selectedIndex = items.findIndex(({ key }) => key === selected);
-  const position = useSpring(selectedIndex < 0 ? items.length - 1 : selectedIndex);
+  const [pill, setPill] = useState({ x: 0, width: 0 });
+  const tabWidth = (pill.width - 2 * RIM_PT) / items.length;
+  const track = { left: space.inset + pill.x + RIM_PT, tabWidth, count: items.length };
+  const slide = useSlide(track, (index) => items[index] && onSelect(items[index].key));
+  const litIndex = slide.under ?? items.findIndex(({ key }) => key === selected);
+  const position = useSpring(litIndex < 0 ? items.length - 1 : litIndex);
   const scale = useSpring(useIsScrollingDown() && !reducedMotion ? SHRUNK_SCALE : 1);
   const onProfile = selected === profile.key;
   useEffect(() => resetScrollDirection(), [selected]);
@@ -39,9 +43,10 @@ export function TabBar<Key extends string>({ items, profile, selected, onSelect 
       <View
         role="tablist"
         style={[styles.surface, styles.pill]}
-        onLayout={({ nativeEvent }) => setPillWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setPill(nativeEvent.layout)}
+        {...slide.handlers}
       >
-        {selectedIndex >= 0 && pillWidth > 0 && (
+        {litIndex >= 0 && pill.width > 0 && (
           <Animated.View
             style={[
               styles.highlight,
@@ -107,7 +112,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.main,
     boxShadow: `0 10px 20px ${colors.shadow}`,
   },
-  pill: { flex: 1, maxWidth: contentWidth.narrow, flexDirection: 'row' },
+  pill: {
+    flex: 1,
+    maxWidth: contentWidth.narrow,
+    flexDirection: 'row',
+    ...browserOnly({ userSelect: 'none', touchAction: 'none' }),
+  },
   profile: { width: height.tabBar },
   highlight: {
     position: 'absolute',
