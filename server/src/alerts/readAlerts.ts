@@ -4,7 +4,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { sql } from 'kysely';
 import type { Context, Member, MemberContext } from '../platform/context';
 import { matching, notFound } from '../platform/database/conditions';
-import { instantAsText } from '../platform/database/lookUp';
+import { instantAsText, lookUp } from '../platform/database/lookUp';
 import { byKeys, byNameOf } from '../platform/database/orders';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites, inOrganization } from '../platform/scope';
@@ -23,7 +23,7 @@ const personIn = <Person>(column: string) =>
 /** Read afresh, because an SOS overtakes the scans that were waiting on the same phone. */
 const lastCheckpoint = sql<Alert['last_checkpoint']>`(
   select json_build_object(
-    'name', (select name from checkpoints where org_id = scan.org_id and id = scan.checkpoint_id),
+    'name', ${lookUp('checkpoints', 'name', 'scan.checkpoint_id')},
     'at', ${instantAsText('scan.at')}
   )
   from patrol_runs run

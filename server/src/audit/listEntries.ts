@@ -4,6 +4,7 @@ import type { Change } from '@keyround/core/audit/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
+import { lookUp } from '../platform/database/lookUp';
 import { byKeys, byNameOf } from '../platform/database/orders';
 import { readPage } from '../platform/database/paging';
 import type { DB } from '../platform/database/schema.generated';
@@ -40,9 +41,9 @@ export async function listAuditEntries(ctx: MemberContext, input: Received<'list
     .select([
       sql<RecordType>`record_type`.as('record_type'),
       sql<Change[]>`changes`.as('changes'),
-      sql<string>`(select name from users where id = actor_id)`.as('actor_name'),
+      lookUp('users', 'name', 'entry.actor_id').$notNull().as('actor_name'),
       // Someone who has only just joined has no name yet, so a person goes by their present one.
-      sql<string>`case when record_type = 'user' then (select name from users where id = record_id) else label end`.as(
+      sql<string>`case when record_type = 'user' then ${lookUp('users', 'name', 'entry.record_id')} else label end`.as(
         'label',
       ),
       sql<Change[] | null>`case when record_type = 'user' then (

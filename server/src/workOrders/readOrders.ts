@@ -7,7 +7,7 @@ import type { MemberContext } from '../platform/context';
 import { builtOnce } from '../platform/database/builtOnce';
 import { compiledPerRole, type Blanks } from '../platform/database/compiledOnce';
 import { found, notFound } from '../platform/database/conditions';
-import { instantAsText } from '../platform/database/lookUp';
+import { instantAsText, lookUp } from '../platform/database/lookUp';
 import { inOrganization, type Viewing } from '../platform/scope';
 import { isOpenOrder, isOverdueOrder, visibleTo } from './conditions';
 import { partsOfOrder, rateOfOrder } from './costing';
@@ -48,7 +48,7 @@ const ordersWithAssets = builtOnce((db) =>
       'completed_at',
       'assets.code as asset_code',
       'assets.name as asset_name',
-      sql<string | null>`(select name from users where id = assignee_id)`.as('assignee_name'),
+      lookUp('users', 'name', 'work_orders.assignee_id').as('assignee_name'),
       rateOfOrder.as('labour_rate'),
     ]),
 );
@@ -60,7 +60,7 @@ export const orderSummaries = ({ db, now }: Viewing) =>
 const eventsOfOrder = sql<OrderEvent[]>`(
   select coalesce(json_agg(json_build_object(
     'id', event.id, 'kind', kind, 'note', note, 'detail', detail, 'after_close', after_close, 'flags', flags,
-    'user_id', user_id, 'user_name', (select name from users where id = user_id),
+    'user_id', user_id, 'user_name', ${lookUp('users', 'name', 'event.user_id')},
     'at', ${instantAsText('at')}, 'received_at', ${instantAsText('received_at')},
     'photos', ${photosOf('work_order_event', 'event')}
   ) order by kind <> 'created', at, position), '[]')
