@@ -76,7 +76,7 @@ const useStyles = makeStyles(({ colors, inks }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gap,
-    paddingVertical: 6,
+    paddingVertical: space.small,
     borderRadius: space.small,
     outlineOffset: -1,
   },

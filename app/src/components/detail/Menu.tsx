@@ -45,14 +45,16 @@ export function MenuItem({ label, icon, value, badge, tone, ...control }: RowPro
     >
       <Icon icon={icon} color={tone ?? 'secondary'} size={22} />
       <View style={styles.ruled}>
-        <Text variant="row" color={tone} fill>
-          {label}
-        </Text>
-        {value ? (
-          <Text variant="small" color="secondary" numberOfLines={1} style={styles.value}>
-            {value}
+        <View style={styles.words}>
+          <Text variant="row" color={tone}>
+            {label}
           </Text>
-        ) : null}
+          {value ? (
+            <Text variant="small" color="secondary" numberOfLines={1}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         <Badge count={badge} />
         {!tone && <Icon icon={ArrowRight2} size={16} />}
       </View>
@@ -82,5 +84,13 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.hairline,
   },
-  value: { maxWidth: '45%' },
+  // A value that doesn't fit beside its label goes under it.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.small,
+  },
 }));

@@ -146,7 +146,7 @@ export const common = defineTexts({
     loadFailed: 'No se pudo cargar',
     'offline.title': 'Sin conexión',
     'offline.message': 'Aún no está guardado en este dispositivo. Reinténtalo cuando tengas señal.',
-    outdated: 'No se pudo actualizar. Puede no estar al día.',
+    outdated: 'No se pudo poner al día.',
     'noMatch.title': 'Sin resultados',
     'noMatch.message': 'Prueba con otras palabras o menos filtros.',
     noOptions: 'Todavía no hay nada que elegir.',

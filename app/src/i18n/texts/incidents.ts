@@ -105,7 +105,7 @@ export const incidents = defineTexts({
     'view.current': 'Actuales',
     'view.history': 'Todos mis informes',
     'empty.title': 'Sin incidencias',
-    'empty.action': 'Crear el primer parte',
+    'empty.action': 'Crear la primera incidencia',
     'empty.message': 'Aquí aparecen las incidencias, los peligros y las averías que encuentra el personal.',
     category: 'Categoría',
     'category.incident': 'Incidencia',

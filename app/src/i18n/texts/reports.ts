@@ -195,7 +195,7 @@ export const reports = defineTexts({
     apart: 'Fuera del total',
 
     route: 'Ruta',
-    guard: 'Vigilante',
+    guard: 'Guardia',
     scheduled: 'Programada',
     walked: 'Recorrida',
     scanned: 'Escaneados',

@@ -71,7 +71,7 @@ export const rollCall = defineTexts({
     overdue: 'Quizá se haya ido',
     call: 'Llamar a {{name}}',
     'empty.title': 'No ha fichado nadie',
-    'empty.message': 'Vigilantes, técnicos y responsables aparecen aquí al fichar en esta sede.',
+    'empty.message': 'Guardias, técnicos y responsables aparecen aquí al fichar en esta sede.',
     'noSites.message': 'El recuento es de una sede, y aún no tienes ninguna.',
     evacuation: 'Evacuación',
     evacuations: 'Evacuaciones anteriores',

@@ -75,7 +75,7 @@ export const users = defineTexts({
     'search.names': 'Buscar por nombre',
     empty: 'Aún no hay nadie',
     alone: 'De momento solo estás tú.',
-    'alone.action': 'Crear la primera invitación',
+    'alone.action': 'Invitar',
     active: 'En activo',
     deactivated: 'Sin acceso',
     'deactivated.filter': 'Desactivadas',

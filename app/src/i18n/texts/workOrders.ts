@@ -210,7 +210,7 @@ export const workOrders = defineTexts({
     'open.incident': 'Ver incidencia',
     number: 'N.º',
     'field.title': 'Título',
-    'field.title.example': 'La puerta del muelle se atasca',
+    'field.title.example': 'La puerta se atasca',
     'field.description': 'Descripción',
     asset: 'Activo',
     where: 'Dónde',

@@ -36,6 +36,9 @@ export function OverviewScreen() {
   const { today, scope, chips } = usePeriod('30-days');
   const dashboard = useRead('getDashboard', scope, everyMinute);
   const needs = useRead('getNeeds', { site_id: scope.site_id }, everyMinute);
+  const refresh = () => cache.queries.invalidateQueries();
+  // One banner speaks for both, and its button mends both.
+  const shownNeeds = dashboard.error && needs.data ? { ...needs, error: null } : needs;
 
   return (
     <Screen
@@ -47,7 +50,7 @@ export function OverviewScreen() {
         isReachable && !isLiveDown && t('live'),
       ]}
       actions={isWide && chips}
-      onRefresh={() => cache.queries.invalidateQueries()}
+      onRefresh={refresh}
     >
       {!isWide && (
         <FilterBar>
@@ -56,10 +59,10 @@ export function OverviewScreen() {
         </FilterBar>
       )}
       <FirstDay />
-      <QueryState query={dashboard}>
+      <QueryState query={dashboard.error ? { ...dashboard, refetch: refresh } : dashboard}>
         {(figures) => (
           <>
-            <QueryState query={needs}>{(data) => <NeedsYou {...data} />}</QueryState>
+            <QueryState query={shownNeeds}>{(data) => <NeedsYou {...data} />}</QueryState>
             <Tiles figures={figures} />
             {!sideBySide && <StatusBars figures={figures} />}
             <Columns aside={sideBySide && <StatusBars figures={figures} />}>

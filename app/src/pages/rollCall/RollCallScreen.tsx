@@ -85,7 +85,7 @@ export function RollCallScreen() {
           row={(person) => ({
             title: person.name,
             avatar: person.name,
-            meta: [roleOf(person), words.lastSeen(person) ?? words.presence(person)],
+            meta: words.lastSeen(person) ?? [roleOf(person), words.presence(person)],
             pill: words.doubt(person),
             trailing: <CallButton name={person.name} phone={person.phone} />,
           })}

@@ -38,7 +38,7 @@ export function TimesheetScreen() {
   return (
     <Screen
       title={sheet.data?.name ?? t('one')}
-      subtitle={[t('one'), sheet.data?.staff_number, nameOf(site_id)]}
+      subtitle={[sheet.data && t('one'), sheet.data?.staff_number, nameOf(site_id)]}
       scroll={false}
       width="readable"
       actions={

@@ -19,7 +19,6 @@ type Props = { kind: ListKind; onPick: () => void };
 
 export function FileStep({ kind, onPick }: Props) {
   const t = useTexts('transfer');
-  const common = useTexts('common');
   const language = useLanguage();
   const format = useFormat();
   const styles = useStyles();
@@ -54,7 +53,7 @@ export function FileStep({ kind, onPick }: Props) {
       </Tappable>
       <Card title={t('expected')}>
         {group(t('expected.needed'), true)}
-        {group(common('optional'), false)}
+        {group(t('expected.optional'), false)}
         <Text variant="small" color="secondary">
           {t(`rule.${kind}`)}
         </Text>
