@@ -1,15 +1,18 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
+
+/** Below those that the system hands out by itself, one of which could go to a stranger before it is used. */
+const anyPort = () => randomInt(11_000, 32_768);
 
 /** The preferred port if nothing listens there, else any free one. */
-export async function freePort(preferred = 0): Promise<number> {
+export async function freePort(preferred = anyPort()): Promise<number> {
   const probe = createServer().listen(preferred);
   try {
     await once(probe, 'listening');
   } catch {
     return freePort();
   }
-  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
-  return port;
+  return preferred;
 }

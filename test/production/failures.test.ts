@@ -9,6 +9,7 @@ import { request } from 'node:http';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { hungServer } from '../support/instances';
 import { listenAs } from '../support/liveSocket';
+import { addPart } from '../support/maintenance';
 import { startSmallBucket } from '../support/smallBucket';
 import { newEmail } from '../support/testServer';
 import { startProcess } from './serverProcess';
@@ -47,7 +48,12 @@ async function startTwoInstances() {
     async cutDatabase() {
       await allowConnections(false);
       const ours = 'from pg_stat_activity where datname = $1 and usename = current_user';
-      await runSql(postgres, `select pg_terminate_backend(pid) ${ours}`, [database.name]);
+      // A connection that was still opening is missed the first time.
+      await eventually(async () =>
+        expect(await runSql(postgres, `select pg_terminate_backend(pid) ${ours}`, [database.name])).toEqual(
+          [],
+        ),
+      );
     },
     restoreDatabase: () => allowConnections(true),
   };
@@ -78,21 +84,17 @@ test(
     );
     await admin.call('createOrganization', { name: 'Test Estates', timezone: 'UTC' });
     const site = await admin.call('createSite', { name: 'Harbour Tower', ...PLACE, radius_m: 100 });
-    const part = await admin.call('createPart', {
-      name: 'Fuse',
-      sku: 'F',
-      unit: 'each',
-      qty: 0,
-      min_qty: 0,
-      unit_cost: 1,
-    });
+    const part = await addPart({ admin }, { qty: 0 });
     const heard = await listenAs(admin);
     const load = await startWriteLoad(instances, { tokens: admin.tokens, site, part });
     onTestFinished(() => void load.stop());
 
     async function expectRecoveryFrom(failure) {
-      const soFar = load.rounds.length;
-      await eventually(() => expect(load.rounds.length).toBeGreaterThan(soFar + 8));
+      // Each writer, since a slow one's failure would otherwise be counted against the next stage.
+      const soFar = [...load.roundsOfEach];
+      await eventually(() =>
+        load.roundsOfEach.forEach((rounds, writer) => expect(rounds).toBeGreaterThan(soFar[writer] + 1)),
+      );
       expect([...load.failures]).toEqual(failure ? [failure] : []);
       load.failures.clear();
     }

@@ -10,7 +10,7 @@ const PAUSE_MS = 40;
 export async function startWriteLoad(instances, { tokens, site, part }) {
   const senders = instances.map(({ url }) => new Actor(url, tokens));
   const file = await photoFile();
-  const load = { rounds: [], failures: new Set() };
+  const load = { rounds: [], failures: new Set(), roundsOfEach: Array(WRITERS).fill(0) };
   let isStopped = false;
   let turn = 0;
 
@@ -26,7 +26,7 @@ export async function startWriteLoad(instances, { tokens, site, part }) {
     }
   }
 
-  async function write() {
+  async function write(_, writer) {
     while (!isStopped) {
       const incident = { site_id: site.id, category: 'hazard', severity: 'low', description: 'Wet floor' };
       const id = await confirm('reportIncident', incident);
@@ -34,6 +34,7 @@ export async function startWriteLoad(instances, { tokens, site, part }) {
       // Unlike a create, this would count twice if it ran twice.
       await confirm('adjustStock', { id: part.id, delta: 1, reason: 'Delivery' });
       load.rounds.push({ id, photo_id });
+      load.roundsOfEach[writer] += 1;
     }
   }
   const writing = Promise.all(Array.from({ length: WRITERS }, write));

@@ -23,6 +23,8 @@ export async function startSmallBucket() {
     if (method === 'PUT') objects.set(url, bytes);
     response.end();
   });
+  // Closing an idle connection just as a busy client takes it again would look like a failure of the store.
+  http.keepAliveTimeout = 0;
   await once(http.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(bucket, {
     settings: bucketAt(`127.0.0.1:${http.address().port}`),
