@@ -1,13 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { availableParallelism } from 'node:os';
 
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   globalSetup: './test/support/templateDatabase.ts',
   fullyParallel: true,
-  // Each worker runs a server and a browser.
-  workers: Math.min(availableParallelism(), 3),
+  // Each runs a server and a browser. On two cores, the third fills the time that the others spend waiting.
+  workers: 3,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
