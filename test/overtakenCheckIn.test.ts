@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addShift, punch, putOnShift, siteTime } from './support/attendance';
+import { reportIncident } from './support/incidents';
 import { addOrder } from './support/maintenance';
 import { addRoute, startWalk } from './support/patrols';
 import { photoFile } from './support/photos';
-import { reportIncident } from './support/requests';
 import { serverForFile } from './support/serverForFile';
 
 const server = await serverForFile();

@@ -23,7 +23,7 @@ export async function startMailbox(port = 0, options: SMTPServerOptions = {}) {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject = '', text = '', html }) => {
         for (const { address } of envelope.rcptTo)
           mails.push({ to: address, subject, text, html: html || '' });
         arrivals.emit('mail');

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { checkIn } from '../support/attendance';
+import { reportIncident } from '../support/incidents';
 import { listenAs } from '../support/liveSocket';
 import { addOrder, addPart } from '../support/maintenance';
 import { addRoute, startWalk } from '../support/patrols';
-import { reportIncident, sendRequest } from '../support/requests';
+import { sendRequest } from '../support/requests';
 import { serverForFile } from '../support/serverForFile';
 import { EVERYONE } from './expectations';
 

@@ -41,7 +41,6 @@ test('a supervisor covers a technician’s no-show in one step, and a guard’s 
   await server.sweep('noticeGaps');
   await record(desk, '2 no-shows').click();
   await expect(record(desk, 'Tomasz Wren')).toBeVisible();
-  await inspect(desk, 'shifts-to-cover');
   await desk.goto('/inbox');
   await record(desk, '.*Rounds at risk: Perimeter round 11:00, 15:00').click();
   await expect(screen(desk)).toContainText(/Perimeter round2 rounds.*Nobody is free/);
@@ -53,10 +52,8 @@ test('a supervisor covers a technician’s no-show in one step, and a guard’s 
   await expect(screen(desk)).toContainText(
     /Dock door sticks.*Priya NairNo shifts that week.*Ana Costa8 h rostered/,
   );
-  await inspect(desk, 'cover');
   await record(desk, 'Priya Nair').click();
   await sheet(desk).getByLabel('Agreed start').fill('10:00');
-  await inspect(desk, 'cover-sheet');
   await button(desk, 'Roster and tell them').click();
   await expect(screen(desk)).toContainText('Priya Nair covers from 10:00');
   await inspect(desk, 'covered');

@@ -2,9 +2,11 @@ import { expect } from '@playwright/test';
 import { addAsset } from '../support/assets';
 import { siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
+import { reportIncident } from '../support/incidents';
 import { finishOrder } from '../support/maintenance';
+import { noticesOf } from '../support/notices';
 import { addRoute } from '../support/patrols';
-import { reportIncident, staffedWith } from '../support/requests';
+import { staffedWith } from '../support/people';
 import { button, field, heading, inspect, record, screen, sheet, slideToStart, tab } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
@@ -54,7 +56,7 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   // The question costs a guard who ignores it nothing: the round is still a slide and one tap.
   await finishRepair('09:05');
   await expect(heading(phone, 'Is it fixed?')).toBeVisible();
-  expect((await finder.call('listNotices')).items).toMatchObject([{ kind: 'fault_repaired' }]);
+  expect(await noticesOf(finder)).toMatchObject([{ kind: 'fault_repaired' }]);
   await camera.show(lobby.qr_value);
   await expect(heading(phone, 'Is it fixed?')).toBeHidden();
   await button(phone, 'Finish patrol').click();

@@ -3,9 +3,9 @@ import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
 import {
   button,
+  choose,
   field,
   heading,
-  inspect,
   radio,
   record,
   screen,
@@ -26,11 +26,6 @@ async function introduce(page, name) {
   await field(page, 'Your name').fill(name);
   await field(page, 'Phone').fill('+1 212 555 0142');
   await button(page, 'Get started').click();
-}
-
-async function choose(page, select, option) {
-  await button(page, select).click();
-  await sheet(page).getByRole('radio', { name: option }).click();
 }
 
 test('from an empty database to a round and a repair on the Overview, all through the screens', async ({
@@ -60,7 +55,6 @@ test('from an empty database to a round and a repair on the Overview, all throug
     await button(desk, 'Save site').click();
     await expect(heading(desk, 'Your first day: 1 of 7 done')).toBeVisible();
     await expect(button(desk, /Patrols completed Nothing due/)).toBeVisible();
-    await inspect(desk, 'first-day');
   });
 
   await test.step('each empty list offers to create its first record', async () => {

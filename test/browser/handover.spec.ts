@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import { addShift, checkIn, putOnShift } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
+import { reportIncident } from '../support/incidents';
 import { addRoute } from '../support/patrols';
-import { reportIncident, staffedWith } from '../support/requests';
+import { staffedWith } from '../support/people';
 import { button, field, inspect, record, screen, sheet } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
@@ -44,7 +45,6 @@ test('a technician hands over to a guard with no signal, and the supervisor sees
   await field(desk, 'Note').fill('Sign each master key out and back in.');
   await button(sheet(desk), 'Save').click();
   await expect(button(leaving, 'Site notes (1)')).toBeVisible();
-  await inspect(leaving, 'today-technician');
 
   await loseSignal(leaving);
   await leaving.reload();
@@ -58,7 +58,6 @@ test('a technician hands over to a guard with no signal, and the supervisor sees
   await regainSignal(leaving);
 
   await expect(record(arriving, 'Lift 2 is isolated')).toContainText('New');
-  await inspect(arriving, 'today-guard');
   await loseSignal(arriving);
   await arriving.reload();
   await passGate(arriving, 'Check in');
@@ -72,11 +71,9 @@ test('a technician hands over to a guard with no signal, and the supervisor sees
   await button(arriving, 'Done').click();
   await button(arriving, 'Site notes (1)').click();
   await expect(screen(arriving)).toContainText('Sign each master key out');
-  await inspect(arriving, 'site-notes');
   await regainSignal(arriving);
 
   await expect(screen(desk)).toContainText(
     /back in\.\s*Nobody has read it yet.*until noon\s*Read by 1 person\s*Nadia Greene/,
   );
-  await inspect(desk, 'site-notes-managed');
 });

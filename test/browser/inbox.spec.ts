@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
 import { addOrder, finishOrder } from '../support/maintenance';
-import { staffedWith } from '../support/requests';
-import { button, inspect, screen, tab } from '../support/screen';
+import { staffedWith } from '../support/people';
+import { button, screen, tab } from '../support/screen';
 import { recordSignals, tapLatestNotice } from '../support/systemSignals';
 
 test('a notice arrives with its badge and a system notification, opens its record, and can be muted', async ({
@@ -20,7 +20,6 @@ test('a notice arrives with its badge and a system notification, opens its recor
   await admin.call('commentOnWorkOrder', { id: door.id, note: 'The key is at the front desk' });
   await expect(tab(page, 'Inbox (3)')).toBeVisible();
   expect((await signals()).notices).toEqual(['Work assigned to you', 'New comment']);
-  await inspect(page, 'inbox');
 
   await tapLatestNotice(page);
   await expect(page).toHaveURL(new RegExp(door.id));
@@ -42,7 +41,6 @@ test('a notice arrives with its badge and a system notification, opens its recor
   await page.getByRole('switch', { name: 'New comment' }).click();
   await expect(page.getByRole('switch', { name: 'New comment' })).not.toBeChecked();
   expect((await technician.call('getMyInbox')).muted).toEqual(['work_commented']);
-  await inspect(page, 'notice-settings');
 });
 
 test('a status change shows in another browser at once, and within 30 s while its socket is blocked', async ({

@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { addAsset } from '../support/assets';
 import { DESKTOP, test } from '../support/browser';
+import { reportIncident } from '../support/incidents';
 import { addRoute, startWalk } from '../support/patrols';
+import { staffedWith } from '../support/people';
 import { printedPages } from '../support/printout';
-import { reportIncident, staffedWith } from '../support/requests';
-import { button, field, inspect, radio, record, screen, sheet, tab, takePhoto } from '../support/screen';
+import { button, field, radio, record, screen, sheet, tab, takePhoto } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
 test('a fault goes from a patrol to a work order, with its text and photo', async ({
@@ -27,7 +28,6 @@ test('a fault goes from a patrol to a work order, with its text and photo', asyn
   await radio(guard, 'Maintenance').click();
   await radio(guard, 'Critical').click();
   await field(guard, 'What did you find?').fill('The shutter <b> will not close');
-  await inspect(guard, 'report-incident');
   await takePhoto(guard);
   await button(guard, /^Asset: /).click();
   await camera.show(asset.qr_value);
@@ -38,14 +38,12 @@ test('a fault goes from a patrol to a work order, with its text and photo', asyn
   await expect(button(guard, 'Finish patrol')).toBeVisible();
 
   await expect(screen(supervisor).getByRole('row', { name: /The shutter/ })).toContainText('Loading dock');
-  await inspect(supervisor, 'incidents');
   await record(supervisor, 'The shutter').click();
   await expect(button(supervisor, 'Photo 1 of 1')).toBeVisible();
   await button(supervisor, 'Add review note').click();
   await field(supervisor, 'Note').fill('Guard posted there until it shuts');
   await button(sheet(supervisor), 'Save').click();
   await expect(screen(supervisor)).toContainText('Guard posted there');
-  await inspect(supervisor, 'incident');
   await button(supervisor, 'Create work order').click();
   await button(sheet(supervisor), 'Test technician').click();
   await button(sheet(supervisor), 'Create work order').click();
@@ -114,7 +112,6 @@ test('an incident and its photo are reported from a cold start, with no signal a
   await expect(page).toHaveURL('/incidents');
   await page.reload();
   await expect(record(page, 'Forced door on B2')).toBeVisible();
-  await inspect(page, 'guard-incidents');
   await record(page, 'Forced door on B2').click();
   await expect(button(page, /^Photo 1 of 1, /)).toBeVisible();
   await expect(screen(page)).toContainText('Fire door');

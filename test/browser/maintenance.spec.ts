@@ -2,15 +2,10 @@ import { expect } from '@playwright/test';
 import { addAsset } from '../support/assets';
 import { DESKTOP, test } from '../support/browser';
 import { addOrder, addPart, addStartedOrder } from '../support/maintenance';
-import { button, field, heading, inspect, screen, sheet, tab } from '../support/screen';
+import { button, choose, field, heading, inspect, screen, sheet, tab } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
 const row = (page, name) => screen(page).getByRole('row', { name });
-
-async function choose(page, select, option) {
-  await button(page, select).last().click();
-  await sheet(page).getByRole('radio', { name: option }).click();
-}
 
 /** Opens a sheet, fills it in and saves it. */
 async function answer(page, opener, values, submit = 'Save') {
@@ -40,7 +35,6 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   })) {
     await field(page, label).fill(value);
   }
-  await inspect(page, 'part-form');
   await button(page, 'Save part').click();
   await expect(row(page, /Roller bearing/)).toContainText('5 pcs');
   await tab(page, 'Overview').click();
@@ -52,7 +46,6 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   await expect(field(page, 'Title')).toHaveAccessibleDescription('This is required.');
   await field(page, 'Title').fill('Dock door sticks');
   await choose(page, /^Asset:/, 'Dock door');
-  await inspect(page, 'order-form');
   await button(page, 'Create work order').click();
   await expect(heading(page, 'Work order 1001')).toBeVisible();
   await answer(page, 'Edit labour', { 'Total hours': '2', 'Hourly rate': '20' });
@@ -67,18 +60,15 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   await button(page, '1 Low-stock parts').click();
   await expect(row(page, /Roller bearing/)).toContainText(/3 pcs.*Low stock/);
   await expect(button(page, 'Low stock 1')).toBeVisible();
-  await inspect(page, 'parts');
   await button(page, 'Roller bearing').click();
   await answer(page, 'Adjust stock', { Quantity: '10', Reason: 'Delivery' });
   await expect(screen(page)).toContainText(/In stock13 pcs.*Delivery.*Used · #1001.*Opening stock/);
-  await inspect(page, 'part');
 
   await tab(page, 'Work orders').click();
   await button(page, 'Title').click();
   await expect(page).toHaveURL(/sort=title/);
   await button(page, 'Assign several').click();
   await button(page, 'All shown').click();
-  await inspect(page, 'orders');
   await choose(page, 'Assign 2', 'Test technician');
   await expect(row(page, /Test technician.*Assigned/)).toHaveText([/^Annex lights/, /^Dock door/]);
 });
@@ -100,10 +90,8 @@ test('Acceptance check 7: a weekly plan that is due makes one order and moves on
   await field(page, 'Highest').fill('150');
   await field(page, 'Unit').fill('Pa');
   await button(sheet(page), 'Save').click();
-  await inspect(page, 'plan-form');
   await button(page, 'Save plan').click();
   await expect(row(page, /Replace filters/)).toContainText(/Weekly.*Today/);
-  await inspect(page, 'plans');
 
   await button(page, 'Create now').click();
   await expect(row(page, /Replace filters/)).toContainText('Tue 19 Jan');
@@ -152,7 +140,6 @@ test('a technician works orders to done with no signal, from a cold start', asyn
   await expect(screen(page)).toContainText('Done · Saved on this phone');
   await button(page, 'Back').click();
   await tab(page, 'Work').click();
-  await inspect(page, 'own-orders');
 
   await button(page, /^Pump leaks/).click();
   await button(page, 'Start work').click();
@@ -215,5 +202,4 @@ test('a technician works orders to done with no signal, from a cold start', asyn
   await button(page, 'Back').click();
   await expect(screen(page)).toContainText(/Pressure.*4\.2 bar.*Work history.*New bearings/);
   await expect(screen(page)).not.toContainText('60.00');
-  await inspect(page, 'asset-work');
 });

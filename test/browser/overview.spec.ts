@@ -59,7 +59,6 @@ test('each tile opens a list of that many records, for both manager roles, and f
   await expectTilesToEqualLists(page, [...tiles, /^(\d+) open alerts Test guard/, /^(\d+) corrections/]);
   await addOrder({ ...busy, site: busy.otherSite });
   await expect(button(page, /^11 Open work orders/)).toBeVisible();
-  await inspect(page, 'overview');
 
   for (const direction of ['asc', 'desc']) {
     await button(page, 'Open orders').click();
@@ -77,7 +76,6 @@ test('each tile opens a list of that many records, for both manager roles, and f
   await button(page, 'All trends').click();
   await expect(screen(page)).toContainText('50%: 1 of 2 arrivals were on time');
   await expect(page.getByRole('img', { name: /^Opened:.*4 Jan 1, 11 Jan 7\. Closed:/ })).toBeVisible();
-  await inspect(page, 'trends');
   await button(page, 'Figures').first().click();
   await expect(screen(page)).toContainText('11 Jan – 12 Jan 2027Opened 7 · Closed 1');
 

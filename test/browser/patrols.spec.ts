@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
+import { siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
 import { addRoute, northOf, startWalk } from '../support/patrols';
 import { button, field, heading, inspect, screen, sheet, slideToStart, tab } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 
 /** New York time on the day that tests start, at 09:00. */
-const at = (time) => new Date(`2027-01-12T${time}-05:00`).toISOString();
+const at = (time) => siteTime(`01-12 ${time}`);
 
 async function guardedSite(server, fields = {}) {
   const place = await server.organization();
@@ -54,7 +55,6 @@ test('Acceptance check 8: a strict route scanned A, C, B is out of order. Accept
   await server.moveClocks(at('10:00'));
   await tab(page, 'Patrols').click();
   await expect(screen(page)).toContainText('Due now');
-  await inspect(page, 'my-patrols');
   await slideToStart(page, 'Perimeter round');
   await expect(heading(page, 'Main lobby')).toBeVisible();
   await scan(A, '10:05', 'Main lobby scanned');
@@ -103,7 +103,6 @@ test('Acceptance check 10: scans made with no signal outlive a restart, and sync
   await button(page, 'Take photo').click();
   await button(sheet(page), 'Take photo').click();
   await expect(sheet(page).getByRole('button', { name: /^Photo 1/ })).toBeVisible();
-  await inspect(page, 'patrol-skip');
   await button(page, 'Save').click();
   await button(page, 'Finish patrol').click();
   await button(page, 'Finish anyway').click();
@@ -152,7 +151,6 @@ test('an admin builds a route, and reads why a round on it is suspect', async ({
   await field(page, 'Instruction for the guard').fill('Try both street doors.');
   await button(page, 'Use my position').click();
   await expect(field(page, 'Coordinates')).toHaveValue('40.000000, -74.000000');
-  await inspect(page, 'checkpoint-editor');
   await button(page, 'Save checkpoint').click();
 
   await button(page, 'Choose checkpoints').click();
@@ -165,13 +163,10 @@ test('an admin builds a route, and reads why a round on it is suspect', async ({
   await page.getByLabel('Until').fill('04:00');
   await button(page, 'Add').click();
   await page.getByRole('checkbox', { name: 'Sun' }).click();
-  await inspect(page, 'route-editor');
   await button(page, 'Save route').click();
   await expect(screen(page)).toContainText('01:00, 04:00, 22:00');
-  await inspect(page, 'route');
   await button(page, /^1\. Main lobby/).click();
   await expect(button(page, 'Bind NFC tag')).toBeVisible();
-  await inspect(page, 'checkpoint');
 
   const [route] = (await admin.call('listRoutes')).items;
   expect(route.weekdays).toEqual([1, 2, 3, 4, 5, 6]);
@@ -184,11 +179,9 @@ test('an admin builds a route, and reads why a round on it is suspect', async ({
   await finish(at('22:09'));
   await tab(page, 'Patrols').click();
   await expect(screen(page).getByRole('row', { name: /Night round.*Marcus Bell.*Suspect/ })).toBeVisible();
-  await inspect(page, 'patrols');
   await button(page, /^Night round/).click();
   await expect(screen(page)).toContainText('Main lobby was scanned from 3 km away.');
   await expect(screen(page)).toContainText(
     'North gate was scanned 2 s after Main lobby, which is 90 m from it.',
   );
-  await inspect(page, 'run');
 });

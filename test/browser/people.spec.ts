@@ -1,7 +1,8 @@
 import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
-import { button, field, inspect, radio, screen, sheet } from '../support/screen';
+import { addOrder } from '../support/maintenance';
+import { button, field, radio, screen, sheet } from '../support/screen';
 
 test('an invite, from a pasted list to the guard’s first screen and settings', async ({
   server,
@@ -10,7 +11,6 @@ test('an invite, from a pasted list to the guard’s first screen and settings',
   const { admin } = await server.organization();
   const page = await openApp(admin);
   await button(page, 'Profile').click();
-  await inspect(page, 'profile');
   await button(page, 'Invite people').click();
   await field(page, 'E-mail addresses').fill('Nadia <Nadia@example.com>; marcus@example');
   await radio(page, 'Guard').click();
@@ -21,7 +21,6 @@ test('an invite, from a pasted list to the guard’s first screen and settings',
   await field(page, 'E-mail addresses').fill('Nadia <Nadia@example.com>; marcus@example.com');
   await button(page, 'Send invites').click();
   await expect(button(page, /^nadia@/)).toBeVisible();
-  await inspect(page, 'invites');
   await button(page, /^marcus@/).click();
   await button(page, 'Revoke').click();
   await button(page, 'Revoke invite').click();
@@ -29,13 +28,11 @@ test('an invite, from a pasted list to the guard’s first screen and settings',
 
   const phone = await openApp(null, { path: linkIn(await server.mailbox.take('nadia@example.com')) });
   await expect(screen(phone)).toContainText('Guard · invited by Test admin');
-  await inspect(phone, 'invite-link');
   await button(phone, 'Continue').click();
   await field(phone, 'Your name').fill('Nadia Greene');
   await button(phone, 'Get started').click();
   await expect(field(phone, 'Phone')).toHaveAccessibleDescription('This is required.');
   await field(phone, 'Phone').fill('+1 212 555 0142');
-  await inspect(phone, 'welcome');
   await button(phone, 'Get started').click();
   await expect(screen(phone)).toContainText('Guard · Harbour Tower');
 
@@ -70,24 +67,16 @@ test('an admin edits a technician, hands their work over, and finds both in the 
     add('technician', { name: 'Priya Nair' }),
     addSite(),
   ]);
-  const order = await admin.call('createWorkOrder', {
-    site_id: site.id,
-    title: 'Dock door sticks',
-    priority: 'high',
-    assignee_id: leaver.id,
-  });
+  const order = await addOrder({ admin, site }, { assignee_id: leaver.id });
   const page = await openApp(admin, { path: '/organization' });
   await button(page, 'Edit organization').click();
   await field(page, 'Currency').fill('eur');
   await field(page, 'Default labour rate').fill('20');
-  await inspect(page, 'organization-editor');
   await button(page, 'Save').click();
   await expect(screen(page)).toContainText('€20.00 an hour');
-  await inspect(page, 'organization');
 
   await page.goto('/people');
   await expect(button(page, /^Priya Nair/)).toBeVisible();
-  await inspect(page, 'people');
   await page.getByPlaceholder('Name, e-mail').fill('inigo');
   await expect(button(page, /^Priya Nair/)).toBeHidden();
   await button(page, /^Iñigo Ruiz/).click();
@@ -97,24 +86,19 @@ test('an admin edits a technician, hands their work over, and finds both in the 
   await button(page, /^Sites:/).click();
   await page.getByRole('checkbox', { name: 'Mill Yard' }).click();
   await button(page, 'Done').click();
-  await inspect(page, 'person-editor');
   await button(page, 'Save').click();
   await expect(screen(page)).toContainText('€31.50 an hour');
-  await inspect(page, 'person');
 
   await button(page, 'Deactivate').click();
   await expect(screen(page)).toContainText(/Last syncToday 09:0\d.*Open work orders1/);
   await button(page, /^Hand over to/).click();
   await radio(page, /^Priya Nair/).click();
-  await inspect(page, 'deactivation');
   await button(page, 'Deactivate Iñigo Ruiz').click();
   await expect(button(page, 'Reactivate')).toBeVisible();
   expect(await admin.call('getWorkOrder', { id: order.id })).toMatchObject({ assignee_id: successor.id });
 
   await button(page, 'History of changes').click();
   await expect(screen(page)).toContainText('Active: Yes → No');
-  await inspect(page, 'audit');
   await button(page, /Staff number: empty → 00417/).click();
   await expect(sheet(page)).toContainText('Harbour Tower → Harbour Tower, Mill Yard');
-  await inspect(page, 'audit-entry');
 });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { text } from 'node:stream/consumers';
 import { DESKTOP, test } from '../support/browser';
-import { addManyIncidents } from '../support/manyIncidents';
+import { addManyIncidents } from '../support/incidents';
 import { printedPages } from '../support/printout';
 import { button, heading, inspect, radio, record, screen, sheet } from '../support/screen';
 import { AWKWARD, smallMonth } from '../support/smallMonth';
@@ -35,7 +35,6 @@ test('a supervisor previews last month’s four reports, and exports them with e
 
   await expect(screen(page).getByRole('row', { name: /28 Feb 2027.*22:20 06:00 7 h 40 min/ })).toBeVisible();
   await expect(screen(page)).toContainText('23.58Hours worked');
-  await inspect(page, 'report-attendance');
   await exportPdf(page, 'attendance', [
     ...filters,
     AWKWARD.nightGuard,

@@ -45,7 +45,6 @@ test('the roll call joins the trades: in the picker, beside an SOS, and through 
   await expect(
     desk.getByRole('row', { name: /Nadia Greene.*Guard.*Scanned Car park, B1.*555 0100/ }),
   ).toBeVisible();
-  await inspect(desk, 'roll-call');
 
   await button(phone, /^Assign/)
     .last()
@@ -56,7 +55,6 @@ test('the roll call joins the trades: in the picker, beside an SOS, and through 
     /^Test admin/,
     /^Priya NairOn leave until 15 Jan/,
   ]);
-  await inspect(phone, 'assignee-picker');
   await sheet(phone).getByRole('radio').first().click();
   await expect(screen(phone)).toContainText('Tomasz Wren');
 
@@ -87,7 +85,6 @@ test('the roll call joins the trades: in the picker, beside an SOS, and through 
   await field(desk, 'What happened').fill('Smoke from the pump. Nobody hurt.');
   await button(desk, 'End and keep result').click();
   await expect(screen(phone)).toContainText('Smoke from the pump. Nobody hurt.');
-  await inspect(phone, 'evacuation-result');
 
   await desk.goto('/roll-call?view=evacuations');
   await expect(screen(desk)).toContainText('2 of 2 accounted for');

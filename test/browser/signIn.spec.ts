@@ -1,6 +1,7 @@
 import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
+import { addOrder } from '../support/maintenance';
 import { button, field, heading, inspect, record, screen, sheet } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
 import { newEmail } from '../support/testServer';
@@ -20,13 +21,11 @@ test('a password, a deep link that waits for it, a forced sign-out and a forgott
   await guard.call('setPassword', { password: 'correct horse' });
   const page = await openApp(null, { path: '/profile/recorded' });
   await expect(button(page, 'Sign in')).toBeVisible();
-  await inspect(page, 'sign-in');
   await signInWith(page, guard.email, 'a wrong one');
   await expect(screen(page)).toContainText('That e-mail and password do not match.');
   await signInWith(page, ` ${guard.email.toUpperCase()}`, 'correct horse');
   await expect(heading(page, 'What is recorded')).toBeVisible();
   await expect(page).toHaveURL('/profile/recorded');
-  await inspect(page, 'recorded');
 
   await admin.call('signOutUser', { id: guard.id });
   await expect(screen(page)).toContainText('You were signed out');
@@ -35,11 +34,9 @@ test('a password, a deep link that waits for it, a forced sign-out and a forgott
   await fromMail.goto(linkIn(await server.mailbox.take(guard.email)));
   await button(fromMail, 'Continue').click();
   await field(fromMail, 'New password').fill('battery staple');
-  await inspect(fromMail, 'password');
   await button(fromMail, 'Save password').click();
   await button(fromMail, 'Account and password').click();
   await expect(screen(fromMail)).toContainText('Signed in only here');
-  await inspect(fromMail, 'account');
 
   await button(fromMail, 'Sign out everywhere').click();
   await button(sheet(fromMail), 'Sign out everywhere').click();
@@ -59,11 +56,9 @@ test('a typed code, an organization made by mistake, and the invites that come f
   await button(page, 'E-mail me a sign-in link').click();
   const [code] = /\d{6}$/m.exec((await server.mailbox.take(email)).text);
   await field(page, 'Code').fill(code);
-  await inspect(page, 'code');
   await field(page, 'Code').press('Enter');
 
   await field(page, 'Organization name').fill('My mistake');
-  await inspect(page, 'organization-setup');
   await button(page, 'Create organization').click();
   for (const name of ['Quay Estates', 'Strangers']) {
     const { id, admin, site } = await server.organization();
@@ -74,7 +69,6 @@ test('a typed code, an organization made by mistake, and the invites that come f
   await button(sheet(page), 'Leave organization').click();
 
   await expect(button(page, 'Join')).toHaveCount(2);
-  await inspect(page, 'offers');
   await button(page, 'Decline').first().click();
   await button(page, 'Decline invite').click();
   await expect(button(page, 'Join')).toHaveCount(1);
@@ -96,7 +90,6 @@ test('links opened while someone else is signed in leave the address bar, and wa
   await page.goto(link);
   await expect(screen(page)).toContainText(`${admin.email} is signed in here`);
   await expect(page).toHaveURL('/link');
-  await inspect(page, 'link');
   await button(page, 'Not now').click();
   await button(page, 'Profile').click();
   await expect(screen(page)).toContainText(admin.email);
@@ -134,12 +127,7 @@ test('each role gets its own tabs on a shared phone, and signing out warns of un
     await expect(page.getByRole('tablist').last().getByRole('tab'), role).toHaveText(tabs);
   }
 
-  const { id } = await admin.call('createWorkOrder', {
-    site_id: site.id,
-    title: 'Leak',
-    priority: 'low',
-    assignee_id: person.id,
-  });
+  const { id } = await addOrder({ admin, site }, { title: 'Leak', assignee_id: person.id });
   await record(page, 'Leak').click();
   await loseSignal(page);
   await button(page, /^Start/).click();

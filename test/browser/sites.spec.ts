@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
-import { button, field, heading, inspect, record, screen, sheet, tab } from '../support/screen';
+import { button, field, heading, record, screen, sheet, tab } from '../support/screen';
 
 test('a newcomer creates an organization and places its first site', async ({ server, openApp }) => {
   const newcomer = await server.newcomer();
@@ -19,7 +19,6 @@ test('a newcomer creates an organization and places its first site', async ({ se
   await field(page, 'Radius').fill('150');
   await button(page, 'Use my position').click();
   await expect(field(page, 'Coordinates')).toHaveValue('40.000000, -74.000000');
-  await inspect(page, 'first-site');
   await button(page, 'Save site').click();
   await expect(button(page, 'Profile')).toBeVisible();
   expect((await newcomer.call('listSites')).items).toMatchObject([
@@ -41,7 +40,6 @@ test('a save whose reply is lost keeps the form, and carries on as an edit', asy
   await field(page, 'Name').fill('Annex');
   await button(page, 'Save site').click();
   await expect(screen(page).getByRole('row', { name: /Annex/ })).toBeVisible();
-  await inspect(page, 'sites');
   expect((await admin.call('listSites')).items.map((site) => site.name)).toEqual(['Annex', 'Harbour Tower']);
 
   await record(page, 'Annex').click();

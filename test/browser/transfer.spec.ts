@@ -41,7 +41,6 @@ test('an empty organization goes from a messy file to printed labels', async ({
   await inspect(page, 'import-offered');
   await button(page, 'Import a spreadsheet').click();
   await expect(heading(page, 'Import assets')).toBeVisible();
-  await inspect(page, 'import-file');
 
   await chooseFile(page, /^Choose a file/, 'equipos.csv', plantList(''));
   await button(page, 'Choose').click();
@@ -112,5 +111,4 @@ test('a workbook updates the stock, which exports and imports back unchanged', a
   expect(Object.keys(unzipSync(await download(page, 'Download archive')))).toContain(
     'tables/stock_moves.csv',
   );
-  await inspect(page, 'import-export');
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { text } from 'node:stream/consumers';
 import { checkIn, siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
-import { button, field, inspect, screen, sheet, tab } from '../support/screen';
+import { button, field, screen, sheet, tab } from '../support/screen';
 
 test('a week: roster, copy, late arrival, forgotten check-out, correction, payroll file', async ({
   server,
@@ -23,7 +23,6 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
     .getByRole('checkbox', { name: /Test guard/ })
     .click();
   await button(desk, 'Done').click();
-  await inspect(desk, 'assign-shifts');
   await button(desk, 'Assign').click();
   await expect(button(desk, /^Test guard, .*: Day shift$/)).toHaveCount(5);
   await button(desk, 'Copy').click();
@@ -33,7 +32,6 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await button(desk, 'Save').click();
   await expect(button(desk, 'Test guard, Friday 22 January: Holiday · Day shift')).toBeVisible();
   await expect(screen(desk)).toContainText('32 h');
-  await inspect(desk, 'roster');
 
   await server.moveClocks(siteTime('01-18 08:30'));
   await checkIn(guard, site, '01-18 08:30');
@@ -43,7 +41,6 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await expect(screen(phone).getByLabel('Time out')).toHaveValue('16:00');
   await screen(phone).getByLabel('Time out').fill('17:00');
   await field(phone, 'Reason').fill('Stayed for a delivery and forgot');
-  await inspect(phone, 'claim');
   await button(phone, 'Send claim').click();
   await button(phone, 'Check in').click();
   await expect(screen(phone)).toContainText('Inside site area');
@@ -52,15 +49,12 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await button(phone, 'Done').click();
   await button(phone, 'My shifts').click();
   await expect(button(phone, /^Yesterday.*Claim waiting/)).toBeVisible();
-  await inspect(phone, 'my-shifts');
 
   await tab(desk, 'Attendance').click();
   await expect(desk.getByRole('checkbox', { name: 'Present: 1' })).toBeVisible();
-  await inspect(desk, 'board');
   await button(desk, 'To settle 1').click();
   await button(desk, /^Test guard/).click();
   await expect(screen(desk)).toContainText('Stayed for a delivery and forgot');
-  await inspect(desk, 'stay');
   await button(desk, 'Change time').click();
   await sheet(desk).getByLabel('Time out').fill('16:45');
   await field(desk, 'Reason').fill('The gate log says 16:45');
@@ -70,7 +64,6 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await tab(desk, 'Timesheets').click();
   await button(desk, 'Week').click();
   await expect(screen(desk).getByRole('row', { name: /Test guard.*32 h.*8 h 15 min/ })).toBeVisible();
-  await inspect(desk, 'timesheets');
   const [file] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Payroll file').click()]);
   expect(file.suggestedFilename()).toBe('payroll-2027-01-18-2027-01-24.csv');
   const rows = (await text(await file.createReadStream())).split('\r\n');
@@ -80,5 +73,4 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   expect(rows[5]).toBe(',Test guard,2027-01-22,Harbour Tower,0.0000,0.0000,0.0000,0.0000,holiday,8.0000,');
   await button(desk, /^Test guard/).click();
   await expect(screen(desk)).toContainText('Once · 30 min');
-  await inspect(desk, 'timesheet');
 });

@@ -2,6 +2,7 @@ import { DAY_MS, plusMs, systemClock } from '@keyround/core/values/time';
 import { diskFiles } from '@keyround/server/platform/files/diskFiles';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { addAsset } from '../support/assets';
 import { listed } from '../support/filesSuite';
 import { addPhoto } from '../support/photos';
 import { serverForFile } from '../support/serverForFile';
@@ -31,7 +32,7 @@ test('links, throttles, sessions and receipts are each swept when their time is 
 test('a file that no photo names goes after 30 days, and what is not ours stays', async () => {
   const { id, admin, site } = await server.organization();
   const files = diskFiles(server.settings.FILES_DIR);
-  const asset = await admin.call('createAsset', { site_id: site.id, code: 'P-1', name: 'Pump' });
+  const asset = await addAsset({ admin, site });
   const photo = await addPhoto(admin, 'addAssetPhoto', asset);
   const orphans = [
     `${id}/asset/${asset.id}/2.jpg`,

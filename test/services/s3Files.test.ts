@@ -2,6 +2,7 @@ import { freePort } from '@keyround/dev/server/freePort';
 import { s3Files } from '@keyround/server/platform/files/s3Files';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { addAsset } from '../support/assets';
 import { listed, testFileStore } from '../support/filesSuite';
 import { addPhoto } from '../support/photos';
 import { serverForFile } from '../support/serverForFile';
@@ -34,7 +35,7 @@ test('lists past the thousand keys of one reply', async () => {
 
 test('a photo goes through the server to the bucket and back', async () => {
   const { id, admin, site } = await server.organization();
-  const asset = await admin.call('createAsset', { site_id: site.id, code: 'P-1', name: 'Pump' });
+  const asset = await addAsset({ admin, site });
   const photo = await addPhoto(admin, 'addAssetPhoto', asset);
   expect(await listed(files, id)).toMatchObject([{ path: photo.path }]);
   const bytes = await admin.call('getAssetPhoto', { id: asset.id, photo_id: photo.id });

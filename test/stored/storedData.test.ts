@@ -1,28 +1,26 @@
 import { Actor } from '@keyround/dev/server/actor';
-import { runSql, scratchDatabase } from '@keyround/dev/server/databases';
+import { runSql } from '@keyround/dev/server/databases';
 import { tokenIn } from '@keyround/dev/server/mailbox';
 import { startStage } from '@keyround/dev/server/stage';
 import { migrate } from '@keyround/server/platform/database/migrate';
 import { diskFiles } from '@keyround/server/platform/files/diskFiles';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readdir, readFile } from 'node:fs/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryPhone } from '../offline/memoryPhone';
+import { scratchStores } from '../support/testServer';
 import { asText, replyTo } from './everyKindOfRecord';
 import { openPhone } from './storedPhone';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
 
 async function upgradedServer(dump, { now, secret, files }) {
-  const database = await scratchDatabase('template0');
-  const FILES_DIR = await mkdtemp(join(tmpdir(), 'keyround-files-'));
-  onTestFinished(() => Promise.all([database.drop(), rm(FILES_DIR, { recursive: true })]));
-  await runSql(database.url, dump);
-  await migrate(database.url);
+  const { settings, drop } = await scratchStores('template0');
+  onTestFinished(drop);
+  await runSql(settings.DATABASE_URL, dump);
+  await migrate(settings.DATABASE_URL);
   for (const [path, base64] of Object.entries(files))
-    await diskFiles(FILES_DIR).put(path, Buffer.from(base64, 'base64'));
-  const server = await startStage(now, { DATABASE_URL: database.url, FILES_DIR, TOKEN_SECRET: secret });
+    await diskFiles(settings.FILES_DIR).put(path, Buffer.from(base64, 'base64'));
+  const server = await startStage(now, { ...settings, TOKEN_SECRET: secret });
   onTestFinished(() => server.stop());
   return server;
 }

@@ -1,8 +1,9 @@
 import { addAsset } from './assets';
 import { addShift, checkIn, putOnShift, siteTime } from './attendance';
+import { reportIncident } from './incidents';
 import { addOrder, addPart, addPlan, finishOrder } from './maintenance';
 import { addRoute, startWalk } from './patrols';
-import { reportIncident, sendRequest } from './requests';
+import { sendRequest } from './requests';
 import { TEST_START } from './testServer';
 
 const inTurn = async (items, make) => {

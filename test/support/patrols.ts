@@ -4,12 +4,19 @@ const METRE_IN_DEGREES = 1 / 111_195;
 
 export const northOf = ({ lat, lng }, metres) => ({ lat: lat + metres * METRE_IN_DEGREES, lng });
 
+export const addCheckpoint = ({ admin, site }, fields = {}) =>
+  admin.call('createCheckpoint', {
+    site_id: site.id,
+    name: 'Lobby',
+    lat: site.lat,
+    lng: site.lng,
+    ...fields,
+  });
+
 /** A strict route of 30 + 5 minutes with no times, and its new checkpoints in a line from the site's centre. */
 export async function addRoute({ admin, site }, { names = ['A', 'B', 'C'], apartM = 40, ...fields } = {}) {
   const checkpoints = await Promise.all(
-    names.map((name, index) =>
-      admin.call('createCheckpoint', { site_id: site.id, name, ...northOf(site, index * apartM) }),
-    ),
+    names.map((name, index) => addCheckpoint({ admin, site }, { name, ...northOf(site, index * apartM) })),
   );
   const route = await admin.call('createRoute', {
     site_id: site.id,

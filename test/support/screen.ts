@@ -10,9 +10,18 @@ export const heading = (page, name) => page.getByRole('heading', { name });
 /** The screen in front. */
 export const screen = (page) => page.getByRole('main');
 export const sheet = (page) => page.getByRole('dialog').last();
+/** The top sheet, or else the screen in front. */
+export const foremost = (page) =>
+  page.locator(':is(main, [role=dialog]):not([aria-hidden=true] *):visible').last();
 export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 /** A list's card or table row, by how its title starts. */
 export const record = (page, title) => screen(page).getByRole('button', { name: new RegExp(`^${title}`) });
+
+/** Picks an option from a select's sheet. */
+export async function choose(page, select, option) {
+  await button(page, select).last().click();
+  await sheet(page).getByRole('radio', { name: option }).click();
+}
 
 /** Adds a form's first photo, from the camera. */
 export async function takePhoto(page) {
@@ -39,16 +48,29 @@ async function saveScreenshots(page, name) {
   await page.setViewportSize(original);
 }
 
+/** Screens clip what is too wide for them, so the page's own width would not show it. */
+function findBeyondEdges() {
+  const isInScroller = (element) =>
+    element !== null &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || isInScroller(element.parentElement));
+  const beyond = [...document.querySelectorAll('[dir], [role=button], input')].filter((element) => {
+    if (element.closest('[aria-hidden=true]')) return false;
+    const { left, right } = element.getBoundingClientRect();
+    return (left < -1 || right > innerWidth + 1) && !isInScroller(element);
+  });
+  const names = beyond.map((element) => element.ariaLabel ?? element.textContent);
+  return document.documentElement.scrollWidth > innerWidth ? ['the page', ...names] : names;
+}
+
+export async function expectUsable(page, name) {
+  expect.soft(await accessFaults(page), `access faults on ${name}`).toEqual([]);
+  expect.soft(await page.evaluate(findBeyondEdges), `too wide on ${name}`).toEqual([]);
+}
+
 /** Checks the screen for access faults and sideways scroll. With SCREENSHOTS set to a folder, saves it there in three sizes. */
 export async function inspect(page, name) {
   if (process.env.SCREENSHOTS) await saveScreenshots(page, name);
-  expect.soft(await accessFaults(page), `access faults on ${name}`).toEqual([]);
-  expect
-    .soft(
-      await page.evaluate('document.documentElement.scrollWidth > innerWidth'),
-      `sideways scroll on ${name}`,
-    )
-    .toBe(false);
+  await expectUsable(page, name);
 }
 
 export async function slideToStart(page, route) {

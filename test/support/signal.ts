@@ -24,7 +24,7 @@ export function watchTraffic(context) {
 }
 
 /** Waits until the app has asked the server nothing for so long. */
-export async function whenQuiet(page, quietMs) {
+export async function whenQuiet(page, quietMs = QUIET_MS) {
   const seen = traffic.get(page.context());
   seen.lastMs = performance.now();
   await expect
@@ -36,7 +36,7 @@ export async function whenQuiet(page, quietMs) {
 export async function loseSignal(page) {
   await installApp(page);
   await page.getByRole('main').or(page.getByRole('dialog')).first().waitFor();
-  await whenQuiet(page, QUIET_MS);
+  await whenQuiet(page);
   await page.context().setOffline(true);
 }
 

@@ -1,8 +1,9 @@
 import { addAsset } from './assets';
 import { addShift, putOnShift, siteTime, work } from './attendance';
+import { reportIncident } from './incidents';
 import { addPart, addPlan, addStartedOrder, finishOrder } from './maintenance';
 import { addRoute, startWalk } from './patrols';
-import { reportIncident, sendRequest } from './requests';
+import { sendRequest } from './requests';
 import { SITE_CENTRE } from './testServer';
 
 /** Text that a careless export would break, run or lose. */

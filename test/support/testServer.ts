@@ -12,15 +12,20 @@ export const SITE_CENTRE = { lat: 40, lng: -74 };
 
 export const newEmail = (who = 'person') => `${who}.${randomUUID().slice(0, 8)}@example.com`;
 
+/** A database and a folder for files, to throw away. */
+export async function scratchStores(template = process.env.TEMPLATE_DATABASE) {
+  const database = await scratchDatabase(template);
+  const filesDir = await mkdtemp(join(tmpdir(), 'keyround-files-'));
+  return {
+    settings: { DATABASE_URL: database.url, FILES_DIR: filesDir },
+    drop: () => Promise.all([database.drop(), rm(filesDir, { recursive: true, force: true })]),
+  };
+}
+
 /** The real server on a database of its own, with builders that make accounts the way people do. */
 export async function startTestServer(settings = {}) {
-  const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
-  const filesDir = await mkdtemp(join(tmpdir(), 'keyround-files-'));
-  const stage = await startStage(TEST_START, {
-    DATABASE_URL: database.url,
-    FILES_DIR: filesDir,
-    ...settings,
-  });
+  const stores = await scratchStores();
+  const stage = await startStage(TEST_START, { ...stores.settings, ...settings });
 
   /** A new organization with its admin and one site. */
   async function organization({ timezone = 'America/New_York', ...siteFields } = {}) {
@@ -48,8 +53,7 @@ export async function startTestServer(settings = {}) {
     stamp: () => ({ client_id: randomUUID(), at: stage.clock.now() }),
     async stop() {
       await stage.stop();
-      await database.drop();
-      await rm(filesDir, { recursive: true, force: true });
+      await stores.drop();
     },
   };
 }

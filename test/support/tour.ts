@@ -1,10 +1,7 @@
 import { Actor } from '@keyround/dev/server/actor';
 import { SAMPLE_PASSWORD, sampleLogin } from '@keyround/dev/server/sample/organization';
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import { screen } from './screen';
-import { whenQuiet } from './signal';
 
 const PAGES = new URL('../../app/src/pages/', import.meta.url);
 
@@ -23,7 +20,7 @@ export async function sampleActor(stage, role) {
   return new Actor(stage.url, await stage.visitor.call('signIn', login));
 }
 
-async function sampleRecords(stage) {
+export async function sampleRecords(stage) {
   const find = (table, wanted = {}) =>
     stage.db
       .selectFrom(table)
@@ -34,6 +31,7 @@ async function sampleRecords(stage) {
   const [admin, guard] = [await sampleActor(stage, 'admin'), await sampleActor(stage, 'guard')];
   const route = await find('routes', { name: 'Perimeter round' });
   const asset = await find('assets', { site_id: route.site_id, status: 'operational' });
+  const order = await find('work_orders', { title: 'Dock door drags on its track' });
   const poster = await find('request_posters');
   const visitorsWords = { location: 'Main lobby', description: 'The floor is wet by the lifts' };
   return {
@@ -48,7 +46,9 @@ async function sampleRecords(stage) {
     evacuation: await find('evacuations'),
     gap: (await admin.call('listShiftGaps', {})).items[0],
     incident: await find('incidents', { category: 'maintenance', reporter_id: await userId('guard') }),
-    order: await find('work_orders', { title: 'Dock door drags on its track' }),
+    order,
+    notice: { type: 'work_order', id: order.id },
+    newRequest: await find('service_requests', { status: 'submitted', site_id: route.site_id }),
     part: await find('parts', { low_stock: true }),
     plan: await find('pm_plans'),
     request: await find('service_requests', { description: 'The tap keeps dripping' }),
@@ -63,9 +63,11 @@ async function sampleRecords(stage) {
   };
 }
 
-/** Who opens which screens of the sample organization. A screen whose path has blanks is given the record to fill them. */
-export async function planTour(stage) {
-  const the = await sampleRecords(stage);
+/** These only find out which screen to open. */
+const leadsTo = { Label: '/equipment/', NoticeLink: '/work-orders/' };
+
+/** Who opens which screens. One whose path has blanks is given the record to fill them, and is left out without it. */
+export function planTour(the = {}) {
   // prettier-ignore
   const stops = {
     admin: [
@@ -73,7 +75,7 @@ export async function planTour(stage) {
       'People', 'Invites', ['PersonEditor', the.person], ['Deactivation', the.person], 'Audit', 'Transfer',
       ['Import', { kind: 'assets' }], 'NewAsset', ['AssetEditor', the.asset], 'NewPart', ['PartEditor', the.part],
       'NewRoute', ['RouteEditor', the.route], 'NewCheckpoint', ['CheckpointEditor', the.checkpoint],
-      'RequestSettings', ['Poster', the.site], 'Drill', 'Profile',
+      'RequestSettings', ['Poster', the.site], 'Drill', 'Profile', ['Part', the.part],
     ],
     supervisor: [
       'Overview', 'Trends', 'Search', 'WorkOrders', ['WorkOrderEditor', the.order], 'Requests', 'PmPlans',
@@ -81,7 +83,7 @@ export async function planTour(stage) {
       'Roster', 'ShiftTemplates', 'Leave', 'ShiftGaps', ['ShiftGap', the.gap], 'Timesheets', ['Timesheet', the.stay],
       ['Person', the.person], 'Patrols', ['PatrolRun', the.run], 'Routes', ['Route', the.route], 'Checkpoints',
       ['Checkpoint', the.checkpoint], 'Incidents', ['Incident', the.incident], 'Alerts', ['Alert', the.alert],
-      'RollCall', ['Evacuation', the.evacuation],
+      'RollCall', ['Evacuation', the.evacuation], ['WorkOrder', the.order], ['Request', the.newRequest], 'SiteNotes',
     ],
     guard: [
       'Today', 'CheckIn', 'MyPatrols', ['Walk', the.walk], 'Incidents', 'ReportIncident', 'SiteNotes', 'MyShifts',
@@ -90,7 +92,7 @@ export async function planTour(stage) {
     technician: [
       'Today', 'CheckOut', 'WorkOrders', ['WorkOrder', the.order], 'NewWorkOrder', 'Assets', ['Asset', the.asset],
       'Scanner', ['Label', the.label], 'Parts', ['Part', the.part], 'Inbox', 'NoticeSettings',
-      ['NoticeLink', { type: 'work_order', id: the.order.id }],
+      ['NoticeLink', the.notice],
     ],
     occupant: [
       'Requests', 'NewRequest', ['Request', the.request], ['OccupantsLabel', the.label], 'ProfileEditor', 'Account',
@@ -100,29 +102,11 @@ export async function planTour(stage) {
   };
   return Object.entries(stops).map(([role, screens]) => ({
     role,
-    person: role === 'visitor' ? null : { email: sampleLogin(role) },
-    stops: screens.map((stop) => {
+    stops: screens.flatMap((stop) => {
       const [name, record] = [stop].flat();
-      return { name, path: `/${registeredPaths[name].replace(/:(\w+)/g, (_, blank) => record[blank])}` };
+      if (Array.isArray(stop) && !record) return [];
+      const path = `/${registeredPaths[name].replace(/:(\w+)/g, (_, blank) => record[blank])}`;
+      return { name, path, endsAt: leadsTo[name] ?? path };
     }),
   }));
-}
-
-/** These only find out which screen to open. */
-const leadsTo = { Label: '/equipment/', NoticeLink: '/work-orders/' };
-
-/** Opens a screen without a reload, as the browser's back button would, and waits until it has all that it shows. */
-export async function visit(page, { name, path }) {
-  await page.evaluate(async (url) => {
-    history.replaceState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
-  }, path);
-  await expect(async () => {
-    const before = await screen(page).allTextContents();
-    await whenQuiet(page, 50);
-    expect(page.url()).toContain(leadsTo[name] ?? path);
-    expect(await screen(page).allTextContents()).toEqual([before[0]]);
-    expect(await screen(page).locator('[role=progressbar]:not([aria-valuenow])').count()).toBe(0);
-  }, `${name} opens`).toPass({ intervals: [50], timeout: 20_000 });
 }

@@ -3,6 +3,7 @@ import { Actor } from '@keyround/dev/server/actor';
 import { freePort } from '@keyround/dev/server/freePort';
 import { hungServer, secondInstance } from '@keyround/test/support/instances';
 import { listenAs } from '@keyround/test/support/liveSocket';
+import { staffedWith } from '@keyround/test/support/people';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { startTestServer } from '@keyround/test/support/testServer';
 import { spawn } from 'node:child_process';
@@ -16,8 +17,7 @@ const server = await serverForFile();
 const patiently = { timeout: 40_000 };
 
 async function staffedSite(on = server) {
-  const { admin, add } = await on.organization();
-  const [guard, supervisor] = await Promise.all([add('guard'), add('supervisor')]);
+  const { admin, guard, supervisor } = await staffedWith(on, 'guard', 'supervisor');
   return {
     admin,
     guard,

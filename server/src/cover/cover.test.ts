@@ -1,5 +1,6 @@
 import { addShift, checkIn, putOnShift, siteTime } from '@keyround/test/support/attendance';
 import { addOrder } from '@keyround/test/support/maintenance';
+import { noticesOf } from '@keyround/test/support/notices';
 import { addRoute } from '@keyround/test/support/patrols';
 import { sendRequest } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
@@ -7,7 +8,6 @@ import { expect, test } from 'vitest';
 
 const server = await serverForFile();
 
-const noticesOf = async (person) => (await person.call('listNotices')).items;
 const gapsOf = async (manager) => (await manager.call('listShiftGaps')).items;
 const needsOf = async (manager) =>
   (await manager.call('getNeeds')).needs.filter(({ kind }) => kind === 'no_shows' || kind === 'leave_gaps');

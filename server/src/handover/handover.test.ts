@@ -1,10 +1,10 @@
 import { MAX_STANDING_NOTES } from '@keyround/core/handover/contract';
 import { addAsset } from '@keyround/test/support/assets';
 import { checkIn, siteTime, work } from '@keyround/test/support/attendance';
-import { repair } from '@keyround/test/support/faults';
+import { repair, reportIncident } from '@keyround/test/support/incidents';
 import { addOrder, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
 import { addRoute } from '@keyround/test/support/patrols';
-import { reportIncident, staffedWith } from '@keyround/test/support/requests';
+import { staffedWith } from '@keyround/test/support/people';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 

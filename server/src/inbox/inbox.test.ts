@@ -1,15 +1,16 @@
 import { DAY_MS, MINUTE_MS } from '@keyround/core/values/time';
 import { addShift, putOnShift } from '@keyround/test/support/attendance';
+import { reportIncident } from '@keyround/test/support/incidents';
 import { addOrder, addPart, addStartedOrder } from '@keyround/test/support/maintenance';
+import { noticesOf } from '@keyround/test/support/notices';
 import { addRoute, northOf, startWalk } from '@keyround/test/support/patrols';
-import { reportIncident, staffedWith } from '@keyround/test/support/requests';
+import { staffedWith } from '@keyround/test/support/people';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
 const server = await serverForFile();
 
-const inboxOf = async (person, extras) => (await person.call('listNotices', {}, extras)).items;
-const kindsOf = async (person) => (await inboxOf(person)).map(({ kind }) => kind).reverse();
+const kindsOf = async (person) => (await noticesOf(person)).map(({ kind }) => kind).reverse();
 const unreadOf = async (person) => (await person.call('getMyInbox')).unread;
 
 async function pushesTo({ id }) {
@@ -25,11 +26,11 @@ test('assigned work is in the inbox, in the language asked for, is pushed, and o
     body: `#${number} Dock door sticks`,
     opens: { type: 'work_order', id },
   };
-  expect(await inboxOf(place.technician)).toMatchObject([{ ...notice, read_at: null }]);
+  expect(await noticesOf(place.technician)).toMatchObject([{ ...notice, read_at: null }]);
   expect(await pushesTo(place.technician)).toMatchObject([{ ...notice, urgent: false }]);
-  const [spanish] = await inboxOf(place.technician, { headers: { 'accept-language': 'es' } });
+  const [spanish] = await noticesOf(place.technician, { headers: { 'accept-language': 'es' } });
   expect(spanish.title).toBe('Tienes un trabajo nuevo');
-  expect(await inboxOf(place.admin)).toEqual([]);
+  expect(await noticesOf(place.admin)).toEqual([]);
 });
 
 test('a comment reaches the other side, and reading is by record or all at once, and one’s own', async () => {
@@ -39,7 +40,7 @@ test('a comment reaches the other side, and reading is by record or all at once,
   await addOrder(place, { assignee_id: technician.id });
   await admin.call('commentOnWorkOrder', { id, note: 'Key is at the desk' });
   await technician.call('commentOnWorkOrder', { id, note: 'On my way' });
-  expect((await inboxOf(admin)).map(({ body }) => body)).toEqual([expect.stringContaining('“On my way”')]);
+  expect((await noticesOf(admin)).map(({ body }) => body)).toEqual([expect.stringContaining('“On my way”')]);
 
   expect(await unreadOf(technician)).toBe(3);
   expect((await technician.call('markNoticesRead', { record_id: id })).unread).toBe(1);
@@ -63,7 +64,7 @@ test('low stock is told to the managers once, as it goes under the minimum', asy
   const place = await staffedWith(server, 'supervisor');
   const { id } = await addPart(place, { qty: 5, min_qty: 4 });
   for (const delta of [-1, -0.5, -1]) await place.admin.call('adjustStock', { id, delta, reason: 'Count' });
-  expect(await inboxOf(place.supervisor)).toMatchObject([
+  expect(await noticesOf(place.supervisor)).toMatchObject([
     { body: 'Roller bearing: 3.5 pcs left, under the minimum of 4.', opens: { type: 'part', id } },
   ]);
 });
@@ -73,7 +74,7 @@ test('a copied week is one notice, and rostering the past is none', async () => 
   const shift = await addShift(admin, site);
   for (const day of ['01-06', '01-07', '01-08']) await putOnShift(admin, shift, guard, day);
   await admin.call('copyRosterWeek', { site_id: site.id, from: '2027-01-04' });
-  expect(await inboxOf(guard)).toMatchObject([
+  expect(await noticesOf(guard)).toMatchObject([
     { body: expect.stringMatching(/^Day shift at Harbour Tower, Wed,? 13 Jan, 08:00–16:00, and 2 more$/) },
   ]);
 });
@@ -87,8 +88,8 @@ test('a claim goes to the managers, and their decision to the person', async () 
   });
   await supervisor.call('rejectClaim', { id, reason: 'Not seen' });
   const opens = { type: 'attendance', id: stay_id };
-  expect(await inboxOf(supervisor)).toMatchObject([{ body: 'Test guard: “No GPS”', opens }]);
-  expect(await inboxOf(guard)).toMatchObject([
+  expect(await noticesOf(supervisor)).toMatchObject([{ body: 'Test guard: “No GPS”', opens }]);
+  expect(await noticesOf(guard)).toMatchObject([
     { kind: 'correction_rejected', body: 'Decided by Test supervisor. “Not seen”', opens },
   ]);
 });

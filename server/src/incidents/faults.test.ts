@@ -1,14 +1,15 @@
 import { addAsset } from '@keyround/test/support/assets';
 import { siteTime } from '@keyround/test/support/attendance';
-import { repair } from '@keyround/test/support/faults';
-import { reportIncident, staffedWith } from '@keyround/test/support/requests';
+import { repair, reportIncident } from '@keyround/test/support/incidents';
+import { noticesOf } from '@keyround/test/support/notices';
+import { staffedWith } from '@keyround/test/support/people';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
 const server = await serverForFile();
 const at = (time) => siteTime(`01-12 ${time}`);
 const kinds = (entries) => entries.map(({ kind }) => kind);
-const noticesOf = async (person) => kinds((await person.call('listNotices')).items);
+const newsFor = async (person) => kinds(await noticesOf(person));
 
 async function faultyBuilding() {
   const place = await staffedWith(server, 'supervisor', 'guard', 'technician');
@@ -27,7 +28,7 @@ test('the reporter hears of the repair, and the next guard’s yes closes the in
   const place = await faultyBuilding();
   const { fault, guard, nextGuard, supervisor, answer, read } = place;
   await repair(place, fault);
-  expect(await noticesOf(guard)).toEqual(['fault_repaired']);
+  expect(await newsFor(guard)).toEqual(['fault_repaired']);
   expect(await read()).toMatchObject({ status: 'in_review' });
 
   const stamp = server.stamp();
@@ -39,7 +40,7 @@ test('the reporter hears of the repair, and the next guard’s yes closes the in
   expect(closed.status).toBe('closed');
   expect(kinds(closed.thread)).toEqual(['reported', 'ordered', 'done', 'fixed']);
   expect((await nextGuard.call('getMyIncidents')).items).toEqual([]);
-  expect(await noticesOf(supervisor)).toEqual([]);
+  expect(await newsFor(supervisor)).toEqual([]);
 });
 
 test('only a finished repair of that fault can be checked', async () => {
@@ -62,7 +63,7 @@ test('no tells the managers and allows one follow-up; incident, orders and asset
 
   await supervisor.call('reviewIncident', { id: fault.id, note: 'For managers only' });
   await answer(nextGuard, false, { note: 'Still catches' });
-  expect(await noticesOf(supervisor)).toEqual(['fault_not_fixed']);
+  expect(await newsFor(supervisor)).toEqual(['fault_not_fixed']);
   const [second, twin] = await Promise.all([order(), order()]);
   expect(twin.id).toBe(second.id);
 
@@ -113,7 +114,7 @@ test.each([
       status,
       thread: [{}, {}, {}, { at: at('10:00') }, { at: at('11:00') }],
     });
-    expect(await noticesOf(place.supervisor)).toHaveLength(told);
+    expect(await newsFor(place.supervisor)).toHaveLength(told);
   },
 );
 

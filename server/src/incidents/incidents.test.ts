@@ -1,8 +1,10 @@
 import { HOUR_MS } from '@keyround/core/values/time';
 import { addAsset } from '@keyround/test/support/assets';
+import { reportIncident } from '@keyround/test/support/incidents';
+import { noticesOf } from '@keyround/test/support/notices';
 import { addRoute } from '@keyround/test/support/patrols';
+import { staffedWith } from '@keyround/test/support/people';
 import { addPhoto, photoFile } from '@keyround/test/support/photos';
-import { reportIncident, staffedWith } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
@@ -47,7 +49,7 @@ test('its reporter adds to a report: colleagues read that, but still no review n
     description,
     reviews: [{ note: '' }, { addition: true, at: addition.at, note: addition.note }],
   });
-  expect((await supervisor.call('listNotices')).items[0].body).toBe('Test guard: “It is the east door”');
+  expect((await noticesOf(supervisor))[0].body).toBe('Test guard: “It is the east door”');
 });
 
 test('a report made before the guard left the site is accepted and flagged', async () => {
@@ -91,9 +93,7 @@ test('high and critical incidents notify before any photo arrives, and lesser on
   for (const severity of ['low', 'medium', 'high', 'critical']) {
     await report(guard, site, { severity, description: `Reported as ${severity}` });
   }
-  const told = (await supervisor.call('listNotices')).items.map(
-    ({ body }) => /Reported as (\w+)/.exec(body)[1],
-  );
+  const told = (await noticesOf(supervisor)).map(({ body }) => /Reported as (\w+)/.exec(body)[1]);
   expect(told.sort()).toEqual(['critical', 'high']);
   expect(await supervisor.call('countIncidents')).toEqual({ open: 4, serious: 2 });
 });

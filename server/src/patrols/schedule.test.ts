@@ -1,4 +1,5 @@
 import { settledStatuses } from '@keyround/core/patrols/contract';
+import { siteTime } from '@keyround/test/support/attendance';
 import { addRoute, startWalk } from '@keyround/test/support/patrols';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
@@ -6,7 +7,7 @@ import { patrols } from './feature';
 
 const server = await serverForFile();
 /** New York time in the night after tests start. */
-const at = (time) => new Date(`2027-01-13T${time}-05:00`).toISOString();
+const at = (time) => siteTime(`01-13 ${time}`);
 
 const raised = [];
 for (const name of ['patrol.missed', 'patrol.overrun', 'patrol.suspect']) {

@@ -1,3 +1,4 @@
+import { siteTime } from '@keyround/test/support/attendance';
 import { addRoute, northOf, startWalk } from '@keyround/test/support/patrols';
 import { addPhoto } from '@keyround/test/support/photos';
 import { serverForFile } from '@keyround/test/support/serverForFile';
@@ -6,7 +7,7 @@ import { expect, test } from 'vitest';
 
 const server = await serverForFile();
 /** New York time on the day that tests start, at 09:00. */
-const at = (time) => new Date(`2027-01-12T${time}-05:00`).toISOString();
+const at = (time) => siteTime(`01-12 ${time}`);
 
 async function setUp(fields = {}) {
   const place = await server.organization();

@@ -1,5 +1,5 @@
 import { describeRequest } from '@keyround/core/api/request';
-import { addManyIncidents } from '@keyround/test/support/manyIncidents';
+import { addManyIncidents } from '@keyround/test/support/incidents';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { sql } from 'kysely';
 import { once } from 'node:events';

@@ -1,7 +1,7 @@
 import { reportReads } from '@keyround/core/reports/contract';
 import { siteTime, work } from '@keyround/test/support/attendance';
+import { reportIncident } from '@keyround/test/support/incidents';
 import { addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
-import { reportIncident } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { AWKWARD, smallMonth } from '@keyround/test/support/smallMonth';
 import { parse } from 'csv-parse/sync';

@@ -1,7 +1,9 @@
 import { usualCategories } from '@keyround/core/requests/categories';
 import { addAsset } from '@keyround/test/support/assets';
+import { addCheckpoint } from '@keyround/test/support/patrols';
+import { staffedWith } from '@keyround/test/support/people';
 import { addPhoto, photoFile } from '@keyround/test/support/photos';
-import { issuePoster, resolveRequest, sendRequest, staffedWith } from '@keyround/test/support/requests';
+import { issuePoster, resolveRequest, sendRequest } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -38,9 +40,7 @@ test('a poster is off until issued, shows only a name, and is dead for good once
   });
   await expectClosed(asset.barcode);
   await expectClosed((await addAsset({ admin, site: await organization.addSite() })).qr_value);
-  await expectClosed(
-    (await admin.call('createCheckpoint', { site_id: site.id, name: 'Dock', lat: 40, lng: -74 })).qr_value,
-  );
+  await expectClosed((await addCheckpoint({ admin, site })).qr_value);
 
   const { token } = await send(code);
   await admin.call('revokePoster', { id: site.id });

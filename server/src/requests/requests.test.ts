@@ -1,14 +1,16 @@
 import { addAsset } from '@keyround/test/support/assets';
+import { addOrder } from '@keyround/test/support/maintenance';
+import { noticesOf } from '@keyround/test/support/notices';
+import { staffedWith } from '@keyround/test/support/people';
 import { addPhoto } from '@keyround/test/support/photos';
-import { resolveRequest, sendRequest, staffedWith, TAP } from '@keyround/test/support/requests';
+import { resolveRequest, sendRequest, TAP } from '@keyround/test/support/requests';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 
 const server = await serverForFile();
 const building = () => staffedWith(server, 'supervisor', 'technician', 'occupant');
 const stepsOf = (request) => request.steps.map((step) => step.kind);
-const noticesOf = async (person) =>
-  (await person.call('listNotices')).items.map(({ kind }) => kind).reverse();
+const newsFor = async (person) => (await noticesOf(person)).map(({ kind }) => kind).reverse();
 
 async function requestMailsTo({ email }) {
   await server.jobsDone();
@@ -54,13 +56,13 @@ test('an occupant follows each step, by inbox and mail, and learns nothing inter
   ];
   expect(stepsOf(request)).toEqual(steps);
   const told = steps.filter((kind) => kind !== 'requester_reply').map((kind) => `request_${kind}`);
-  expect(await noticesOf(occupant)).toEqual(told);
+  expect(await newsFor(occupant)).toEqual(told);
   const mails = await requestMailsTo(occupant);
   expect(mails).toHaveLength(told.length);
   const everything = JSON.stringify([request, mails, await occupant.call('listNotices')]);
   expect(everything).toContain('The washer comes tomorrow');
   expect(everything).not.toMatch(/PRIVATE|cost|Test technician|Test supervisor/);
-  expect(await noticesOf(supervisor)).toContain('request_requester_reply');
+  expect(await newsFor(supervisor)).toContain('request_requester_reply');
 });
 
 test('a new request notifies the site’s managers, and an urgent one mails them too', async () => {
@@ -70,10 +72,10 @@ test('a new request notifies the site’s managers, and an urgent one mails them
   expect(await requestMailsTo(supervisor)).toEqual([]);
   await sendRequest(occupant, site, { urgent: true });
   for (const manager of [admin, supervisor]) {
-    expect(await noticesOf(manager)).toEqual(['request_new', 'request_urgent']);
+    expect(await newsFor(manager)).toEqual(['request_new', 'request_urgent']);
     expect(await requestMailsTo(manager)).toHaveLength(1);
   }
-  expect(await noticesOf(elsewhere)).toEqual([]);
+  expect(await newsFor(elsewhere)).toEqual([]);
 });
 
 test('triage has urgent requests first, then the oldest, with similar open ones beside each', async () => {
@@ -194,11 +196,7 @@ test('a request attached while its order is being finished is resolved or refuse
 
 test('an order at another site takes no request', async () => {
   const { admin, site, addSite } = await building();
-  const order = await admin.call('createWorkOrder', {
-    site_id: (await addSite()).id,
-    title: 'Gate',
-    priority: 'low',
-  });
+  const order = await addOrder({ admin, site: await addSite() });
   const { id } = await sendRequest(admin, site);
   expect(await admin.outcome('attachRequest', { id, work_order_id: order.id })).toBe(
     '422 order_at_other_site',
@@ -230,14 +228,14 @@ test('only the requester rates, 1 to 5, once it is resolved, and a 1 or 2 notifi
   for (const rating of [0, 6, 4.5]) expect(await rate(occupant, poor, rating)).toBe('400 invalid_input');
   expect(await rate(supervisor, poor, 5)).toBe('403 forbidden');
   expect(await rate(occupant, fair, 3)).toBe('200');
-  expect(await noticesOf(supervisor)).not.toContain('request_rated_poorly');
+  expect(await newsFor(supervisor)).not.toContain('request_rated_poorly');
   expect(
     await occupant.call('rateRequest', { id: poor.id, rating: 2, feedback: 'Still drips' }),
   ).toMatchObject({
     rating: 2,
     feedback: 'Still drips',
   });
-  expect(await noticesOf(supervisor)).toContain('request_rated_poorly');
+  expect(await newsFor(supervisor)).toContain('request_rated_poorly');
   expect(await rate(occupant, poor, 5)).toBe('409 already_rated');
 });
 
@@ -285,7 +283,7 @@ test('a withdrawn request leaves the queue, the managers’ inbox and the servic
   const withdrawn = await occupant.call('withdrawRequest', { id });
   expect([withdrawn.status, stepsOf(withdrawn)]).toEqual(['withdrawn', ['received', 'withdrawn']]);
   expect(await supervisor.call('countRequests')).toMatchObject({ submitted: 1 });
-  expect(await noticesOf(supervisor)).toEqual(['request_new']);
+  expect(await newsFor(supervisor)).toEqual(['request_new']);
   const today = { site_id: site.id, from: '2027-01-12', to: '2027-01-12' };
   expect((await supervisor.call('getServiceReport', today)).totals.requests).toMatchObject({ received: 1 });
 

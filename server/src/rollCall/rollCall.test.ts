@@ -1,6 +1,7 @@
 import { addAsset } from '@keyround/test/support/assets';
 import { addShift, checkIn, checkOut, putOnShift, siteTime } from '@keyround/test/support/attendance';
 import { addOrder, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
+import { noticesOf } from '@keyround/test/support/notices';
 import { addRoute, startWalk } from '@keyround/test/support/patrols';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
@@ -56,7 +57,7 @@ test('managers who start at once share one evacuation, and the others are told o
   );
   expect(starts.map(({ status }) => status).sort()).toEqual([200, 201]);
   expect(starts[0].body.id).toBe(starts[1].body.id);
-  expect((await third.call('listNotices')).items).toMatchObject([
+  expect(await noticesOf(third)).toMatchObject([
     { kind: 'evacuation_started', opens: { type: 'evacuation', id: starts[0].body.id } },
   ]);
   expect((await third.call('getMyEvacuations')).evacuations).toMatchObject([{ people: { length: 2 } }]);

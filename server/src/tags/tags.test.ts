@@ -1,4 +1,5 @@
 import { addAsset } from '@keyround/test/support/assets';
+import { addCheckpoint } from '@keyround/test/support/patrols';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
 import { findLabelAsOf } from './labels';
@@ -8,8 +9,6 @@ const resolve = async (person, method, value) => {
   const { body } = await person.send('resolveTag', { method, value });
   return body.id ?? body.error.message;
 };
-const addCheckpoint = ({ admin, site }, fields = {}) =>
-  admin.call('createCheckpoint', { site_id: site.id, name: 'Lobby', lat: 40, lng: -74, ...fields });
 
 test('an asset’s label is its public address with 128 random bits, and resolves under any host', async () => {
   const ours = await server.organization();

@@ -1,6 +1,8 @@
 import { HOUR_MS } from '@keyround/core/values/time';
 import { Actor } from '@keyround/dev/server/actor';
 import { tokenIn } from '@keyround/dev/server/mailbox';
+import { addShift, putOnShift } from '@keyround/test/support/attendance';
+import { addOrder, addPlan } from '@keyround/test/support/maintenance';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { newEmail } from '@keyround/test/support/testServer';
 import { describe, expect, test } from 'vitest';
@@ -86,19 +88,10 @@ test.each([
 ])('after %j a technician keeps %j, and their successor has the rest', async (change, kept) => {
   const { admin, add, site } = await server.organization();
   const [{ id }, successor] = await Promise.all([add('technician'), add('technician')]);
-  const site_id = site.id;
-  const shift = await admin.call('createShiftTemplate', {
-    site_id,
-    name: 'Day',
-    start_time: '08:00',
-    end_time: '16:00',
-  });
-  for (const date of ['2027-01-11', '2027-01-13'])
-    await admin.call('createRosterEntry', { template_id: shift.id, user_id: id, date });
-  await admin.call('createWorkOrder', { site_id, title: 'Leak', priority: 'low', assignee_id: id });
-  const pump = await admin.call('createAsset', { site_id, code: 'P-1', name: 'Pump' });
-  const weekly = { interval_unit: 'week', interval_count: 1, next_due: '2027-02-01' };
-  await admin.call('createPmPlan', { ...weekly, asset_id: pump.id, task: 'Grease', assignee_id: id });
+  const shift = await addShift(admin, site);
+  for (const day of ['01-11', '01-13']) await putOnShift(admin, shift, { id }, day);
+  await addOrder({ admin, site }, { assignee_id: id });
+  await addPlan({ admin, site }, { next_due: '2027-02-01', assignee_id: id });
 
   await admin.call('editUser', { id, ...change, successor_id: successor.id });
   expect(await admin.call('getHandover', { id })).toMatchObject(kept);

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, plusMs } from '@keyround/core/values/time';
 import { addAsset } from '@keyround/test/support/assets';
 import { addOrder, addPart, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
+import { noticesOf } from '@keyround/test/support/notices';
 import { photoFile } from '@keyround/test/support/photos';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { expect, test } from 'vitest';
@@ -128,7 +129,7 @@ test('a technician sent to a site that is not theirs finds the order in their in
   const [site, elsewhere, visitor] = [await org.addSite(), await org.addSite(), await org.add('technician')];
   const { id: asset_id } = await addAsset({ admin, site });
   const { id } = await addOrder({ admin, site }, { assignee_id: visitor.id, asset_id });
-  expect((await visitor.call('listNotices')).items).toMatchObject([{ opens: { id } }]);
+  expect(await noticesOf(visitor)).toMatchObject([{ opens: { id } }]);
   const followUp = ({ id: site_id }) =>
     visitor.outcome('createWorkOrder', {
       site_id,
@@ -139,5 +140,5 @@ test('a technician sent to a site that is not theirs finds the order in their in
     });
   expect([await followUp(site), await followUp(elsewhere)]).toEqual(['201', '404 not_found']);
   await admin.call('editWorkOrder', { id, assignee_id: admin.id });
-  expect((await visitor.call('listNotices')).items).toEqual([]);
+  expect(await noticesOf(visitor)).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import { addAsset } from '../../support/assets';
-import { repair } from '../../support/faults';
-import { reportIncident } from '../../support/requests';
+import { repair, reportIncident } from '../../support/incidents';
 import { MANAGERS } from '../expectations';
 
 async function repairedFault(place, fields = {}) {

@@ -1,7 +1,7 @@
 import { addAsset } from '../../support/assets';
+import { reportIncident } from '../../support/incidents';
 import { addRoute } from '../../support/patrols';
 import { addPhoto, photoFile } from '../../support/photos';
-import { reportIncident } from '../../support/requests';
 import { MANAGERS, STAFF } from '../expectations';
 
 const personal = { roles: STAFF, personalTo: ['guard', 'technician'] };

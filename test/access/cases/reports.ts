@@ -1,9 +1,9 @@
 import { HOUR_MS, plusDays, plusMs } from '@keyround/core/values/time';
 import { randomUUID } from 'node:crypto';
 import { addShift } from '../../support/attendance';
+import { reportIncident } from '../../support/incidents';
 import { addStartedOrder, finishOrder } from '../../support/maintenance';
 import { addRoute, startWalk } from '../../support/patrols';
-import { reportIncident } from '../../support/requests';
 import { MANAGERS } from '../expectations';
 
 let daysUsed = 0;

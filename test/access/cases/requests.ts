@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addAsset } from '../../support/assets';
+import { addOrder } from '../../support/maintenance';
 import { addPhoto, photoFile } from '../../support/photos';
 import { resolveRequest, sendRequest, TAP } from '../../support/requests';
 import { ADMIN, MANAGERS } from '../expectations';
@@ -49,9 +50,7 @@ export default {
   attachRequest: {
     roles: MANAGERS,
     arrange: onRequest(async ({ admin, site }) => ({
-      work_order_id: (
-        await admin.call('createWorkOrder', { site_id: site.id, title: 'Tap', priority: 'low' })
-      ).id,
+      work_order_id: (await addOrder({ admin, site })).id,
     })),
   },
   rejectRequest: { roles: MANAGERS, arrange: onRequest(async () => ({ reason: 'Not ours' })) },
