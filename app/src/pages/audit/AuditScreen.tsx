@@ -29,6 +29,7 @@ import { useSites } from '../../services/sites';
 import { usePages } from '../../services/useRead';
 import { useMember } from '../../session/useSession';
 import { joinMeta } from '../../utils/joinMeta';
+import { zoneName } from '../../utils/zoneName';
 import { PersonChip } from '../users/PersonPickers';
 import { wordChanges } from './wordChanges';
 
@@ -74,7 +75,7 @@ export function AuditScreen() {
   return (
     <Screen
       title={t('title')}
-      subtitle={t('subtitle', { zone: timezone.replaceAll('_', ' ') })}
+      subtitle={t('subtitle', { zone: zoneName(timezone) })}
       scroll={false}
     >
       <PagedList

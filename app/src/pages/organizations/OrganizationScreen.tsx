@@ -17,6 +17,7 @@ import { go } from '../../routes/navigate';
 import { useRead } from '../../services/useRead';
 import { useIsSoleMember } from '../../services/users';
 import { useMember } from '../../session/useSession';
+import { zoneName } from '../../utils/zoneName';
 import { useDepartures } from '../profile/useDepartures';
 
 export function OrganizationScreen() {
@@ -41,7 +42,7 @@ export function OrganizationScreen() {
             title={name}
             meta={t('since', { date: format.dateOf(created_at, timezone) })}
           >
-            <Fact icon={Clock} label={sites('timeZone')} value={timezone.replaceAll('_', ' ')} />
+            <Fact icon={Clock} label={sites('timeZone')} value={zoneName(timezone)} />
             <Fact icon={Money} label={t('currency')} value={currency} />
             <Fact
               icon={Timer1}

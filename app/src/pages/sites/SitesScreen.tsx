@@ -7,6 +7,7 @@ import { go, useParams } from '../../routes/navigate';
 import { useToggle } from '../../routes/useFilters';
 import { useSort } from '../../routes/useSort';
 import { usePages } from '../../services/useRead';
+import { zoneName } from '../../utils/zoneName';
 import { CatalogueScreen } from '../CatalogueScreen';
 
 export function SitesScreen() {
@@ -36,7 +37,7 @@ export function SitesScreen() {
       columns={[
         { label: common('name'), sortKey: 'name', cell: (site) => site.name },
         { label: t('addressNote'), cell: (site) => site.address_note, flex: 2 },
-        { label: t('timeZone'), sortKey: 'timezone', cell: (site) => site.timezone },
+        { label: t('timeZone'), sortKey: 'timezone', cell: (site) => zoneName(site.timezone) },
         {
           label: t('radius'),
           sortKey: 'radius_m',
