@@ -17,13 +17,15 @@ type Props = TextProps & {
 };
 
 const secondaryVariants: TextVariant[] = ['meta', 'label', 'overline'];
+// These are large already, and a figure can't wrap.
+const greatestScale: Partial<Record<TextVariant, number>> = { clock: 1.3, figure: 1.5 };
 
 export const Text = memo(function Text(props: Props) {
   const { variant = 'body', color, align, heading, fill, evenDigits, style, ...rest } = props;
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={greatestScale[variant] ?? 2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[

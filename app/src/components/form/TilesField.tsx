@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../../theme/measures';
 import { makeStyles } from '../../theme/useTheme';
+import { useLargeText } from '../../theme/useLargeText';
 import { Icon, type Glyph } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -20,6 +21,7 @@ export function TilesField<Values extends FieldValues>(props: Props<Values>) {
   const { label, hint, options } = props;
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < FULL_LABELS_FROM_PT;
+  const isLargeText = useLargeText();
   const { chosen, pick, focusRef, error } = useChoiceField(props);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -27,7 +29,7 @@ export function TilesField<Values extends FieldValues>(props: Props<Values>) {
         {options.map((option, index) => {
           const selected = chosen.includes(option.value);
           return (
-            <View key={option.value} style={styles.cell}>
+            <View key={option.value} style={[styles.cell, isLargeText && styles.wideCell]}>
               <Tappable
                 ref={index === 0 ? focusRef : undefined}
                 role="radio"
@@ -56,6 +58,7 @@ export function TilesField<Values extends FieldValues>(props: Props<Values>) {
 const useStyles = makeStyles(({ colors, washes }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.tight },
   cell: { width: '33.33%', padding: space.tight },
+  wideCell: { width: '50%', flexGrow: 1 },
   tile: {
     flexGrow: 1,
     minHeight: 80,

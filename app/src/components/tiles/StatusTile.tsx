@@ -1,4 +1,5 @@
 import type { Tone } from '../../theme/palette';
+import { IN_COLUMN_SCALE } from '../../theme/useLargeText';
 import { Card } from '../Card';
 import type { Glyph } from '../Icon';
 import { Stack } from '../Stack';
@@ -21,9 +22,11 @@ export function StatusTile({ icon, value, label, note, tone = 'accent', onPress 
       <Well icon={icon} tone={tone} size={36} />
       <Stack gap="none">
         <Text variant="figure">{value}</Text>
-        <Text variant="value">{label}</Text>
+        <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="value">
+          {label}
+        </Text>
         {note ? (
-          <Text variant="meta" color={tone}>
+          <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="meta" color={tone}>
             {note}
           </Text>
         ) : null}

@@ -7,6 +7,7 @@ import { useSites } from '../../services/sites';
 import { useMember } from '../../session/useSession';
 import { space } from '../../theme/measures';
 import { makeStyles } from '../../theme/useTheme';
+import { IN_COLUMN_SCALE } from '../../theme/useLargeText';
 
 const AVATAR_PT = 92;
 
@@ -38,10 +39,10 @@ export function ProfileHead() {
       <Row gap="none" align="stretch">
         {facts.map(({ label, value }, index) => (
           <View key={label} style={[styles.fact, index > 0 && styles.ruled]}>
-            <Text variant="value" align="center" numberOfLines={2}>
+            <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="value" align="center" numberOfLines={2}>
               {value}
             </Text>
-            <Text variant="meta" align="center">
+            <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="meta" align="center">
               {label}
             </Text>
           </View>

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
+import { IN_COLUMN_SCALE } from '../../theme/useLargeText';
 import type { Figure } from './layouts/layout';
 
 type Props = { figures: Figure[]; wideColumns: number };
@@ -14,13 +15,17 @@ export function Figures({ figures, wideColumns }: Props) {
     <Card style={styles.card}>
       {figures.map(({ label, value, note }) => (
         <View key={label} accessible style={[styles.figure, { width: `${100 / across}%` }]}>
-          <Text variant="compactTitle" evenDigits>
+          <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="compactTitle" evenDigits>
             {value}
           </Text>
-          <Text variant="label" color="text">
+          <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="label" color="text">
             {label}
           </Text>
-          {note ? <Text variant="meta">{note}</Text> : null}
+          {note ? (
+            <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="meta">
+              {note}
+            </Text>
+          ) : null}
         </View>
       ))}
     </Card>

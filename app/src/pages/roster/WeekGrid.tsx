@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { height, radius, space } from '../../theme/measures';
 import { useIsWide } from '../../theme/useIsWide';
 import { makeStyles } from '../../theme/useTheme';
+import { IN_COLUMN_SCALE } from '../../theme/useLargeText';
 import { NAME_COLUMN_PT, PersonWeek, type PersonWeekProps } from './PersonWeek';
 
 type Props = Omit<PersonWeekProps, 'person' | 'dates' | 'isWide' | 'dayPt'> & {
@@ -48,13 +49,18 @@ export function WeekGrid({ people, from, today, onRefresh, ...shared }: Props) {
         {dates.map((date) => (
           <View key={date} style={[styles.day, isWide && styles.onOneLine, date === today && styles.today]}>
             <Text
+              maxFontSizeMultiplier={IN_COLUMN_SCALE}
               variant={isWide ? 'label' : 'pill'}
               color={date === today ? 'onMain' : 'secondary'}
               numberOfLines={1}
             >
               {format.date(date, 'shortWeekday')}
             </Text>
-            <Text variant="value" color={date === today ? 'onMain' : 'text'}>
+            <Text
+              maxFontSizeMultiplier={IN_COLUMN_SCALE}
+              variant="value"
+              color={date === today ? 'onMain' : 'text'}
+            >
               {Number(date.slice(8))}
             </Text>
           </View>

@@ -7,6 +7,7 @@ import { radius, space } from '../../../theme/measures';
 import type { Tone } from '../../../theme/palette';
 import { useIsWide } from '../../../theme/useIsWide';
 import { makeStyles, useTheme } from '../../../theme/useTheme';
+import { IN_COLUMN_SCALE } from '../../../theme/useLargeText';
 
 type Props = {
   counts: Record<BoardState, number>;
@@ -47,7 +48,7 @@ export function StateCounts({ counts, chosen, onChoose }: Props) {
           <Text variant="figure" color={counts[state] > 0 ? stateTones[state] : 'secondary'}>
             {counts[state]}
           </Text>
-          <Text variant="label" align="center">
+          <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="label" align="center">
             {t(`state.${state}`)}
           </Text>
         </Tappable>
