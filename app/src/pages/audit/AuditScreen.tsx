@@ -73,11 +73,7 @@ export function AuditScreen() {
     joinMeta(changesOf(entry).map(({ label, text }) => `${label}: ${text}`));
 
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('subtitle', { zone: zoneName(timezone) })}
-      scroll={false}
-    >
+    <Screen title={t('title')} subtitle={t('subtitle', { zone: zoneName(timezone) })} scroll={false}>
       <PagedList
         query={entries}
         header={
