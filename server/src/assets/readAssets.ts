@@ -7,7 +7,8 @@ import { photosOf } from '../photos/readPhotos';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching, notFound } from '../platform/database/conditions';
 import { jsonPagesOf } from '../platform/database/jsonPages';
-import { inSiteOrder, inTextOrder } from '../platform/database/paging';
+import { byKeys, byNameOf } from '../platform/database/orders';
+import { inTextOrder } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
 import { byBestMatch } from './byBestMatch';
 
@@ -51,13 +52,14 @@ export const getAsset = (ctx: MemberContext, { id }: { id: string }) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 
-const sortKeys = {
-  name: [],
-  code: [inTextOrder('code')],
-  category: [sql.ref('category')],
-  location: [inTextOrder('location')],
-  site: [inSiteOrder('assets')],
-  status: [sql.ref('status')],
+const byName = [sql.ref('assets.sort_name'), sql.ref('assets.id')];
+const sorts = {
+  name: byKeys(byName),
+  code: byKeys([inTextOrder('code'), ...byName]),
+  category: byKeys([sql.ref('category'), ...byName]),
+  location: byKeys([inTextOrder('location'), ...byName]),
+  site: byNameOf('sites', 'assets.site_id', byName),
+  status: byKeys([sql.ref('status'), ...byName]),
 };
 
 const readAssetPage = jsonPagesOf(listedAsset);
@@ -72,10 +74,7 @@ export function listAssets(ctx: MemberContext, input: Received<'listAssets'>) {
   }
   let assets = listedAssets(ctx).where(filters);
   if (q) assets = assets.where(holdsText('search', q));
-  return readAssetPage(ctx.db, assets, input, {
-    by: [...sortKeys[sort ?? 'name'], 'sort_name', 'id'],
-    direction,
-  });
+  return readAssetPage(ctx.db, assets, input, sorts[sort ?? 'name'](ctx, input));
 }
 
 export const countAssets = async (ctx: MemberContext, { site_id }: Received<'countAssets'>) => ({

@@ -48,17 +48,17 @@ export const flagsOfPart = (now: Instant) => sql`(stays.flags || array[
  * All that counts towards the pay of the enclosing query's `users` row: a line for each part of a stay, each shift and
  * each day of leave. Timesheets and the payroll file are sums of these, so they cannot disagree.
  */
-export function linesOfPerson(ctx: MemberContext, period: Period) {
+export function linesByKind(ctx: MemberContext, period: Period) {
   const siteIds = sitesOf(ctx, period);
   const counted = (table: string) => sql`${sql.ref(`${table}.user_id`)} = users.id
     and ${datedWithin(`${table}.date`, period)} and ${siteIds ? isAnyOf(`${table}.site_id`, siteIds) : sql`true`}`;
-  return sql`(
+  const parts = sql`
     select part.date, part.site_id, inside_ms, outside_ms, unsettled_ms, 0 as scheduled_ms, 0 as late_ms, 0 as leave_ms,
       null::leave_kind as leave, part.position = 0 and ${needsSettling(ctx.now)} as to_settle,
       ${flagsOfPart(ctx.now)} as flags
-    from stay_parts part join stays on stays.org_id = part.org_id and stays.id = part.stay_id
-    where ${counted('part')}
-    union all
+    from stay_parts part left join stays on stays.org_id = part.org_id and stays.id = part.stay_id
+    where ${counted('part')}`;
+  const shifts = sql`
     select date, site_id, 0, 0, 0,
       case when state = 'on_leave' then 0 else length_ms end,
       case when state = 'late' then delay_ms else 0 end,
@@ -70,12 +70,22 @@ export function linesOfPerson(ctx: MemberContext, period: Period) {
         (date_part('epoch', ends_at - starts_at) * 1000)::bigint as length_ms,
         (date_part('epoch', arrived_at - starts_at) * 1000)::bigint as delay_ms
       from roster_entries where ${counted('roster_entries')}
-    ) as shift
-    union all
+    ) as shift`;
+  const leave = sql`
     select day.date, (select site_id from roster_entries where ${counted('roster_entries')} and date = day.date limit 1),
       0, 0, 0, 0, 0, 0, kind, false, '{}'
     from leaves, lateral (select from_date + days as date from generate_series(0, to_date - from_date) as days) as day
     where leaves.user_id = users.id and to_date >= ${period.from} and ${datedWithin('day.date', period)}
-      and ${siteIds ? belongsAt(siteIds) : sql`true`}
-  )`;
+      and ${siteIds ? belongsAt(siteIds) : sql`true`}`;
+  return { parts, shifts, leave };
 }
+
+const COLUMNS =
+  'date, site_id, inside_ms, outside_ms, unsettled_ms, scheduled_ms, late_ms, leave_ms, leave, to_settle, flags';
+
+/** Kinds of line as one table, for a FROM clause. */
+export const asLines = (...kinds: Expression<unknown>[]) =>
+  sql`(${sql.join(kinds, sql` union all `)}) as line (${sql.raw(COLUMNS)})`;
+
+export const linesOfPerson = (ctx: MemberContext, period: Period) =>
+  asLines(...Object.values(linesByKind(ctx, period)));

@@ -23,7 +23,7 @@ function payrollDays(ctx: MemberContext, period: Period, userIds: string[]) {
   const days = sql<PayrollDay>`(
     select date, site_id, ${sql.join(['scheduled', 'inside', 'outside', 'unsettled', 'leave'].map(hours))},
       max(leave) as leave, string_agg(array_to_string(flags, ' '), ' ') as flags
-    from ${linesOfPerson(ctx, period)} as line group by date, site_id
+    from ${linesOfPerson(ctx, period)} group by date, site_id
   )`;
   return ctx.db
     .selectFrom('users')
