@@ -1,6 +1,7 @@
 import type { Icon as Iconsax } from 'iconsax-react-nativejs';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { unlayered } from '../theme/browserOnly';
 import type { Ink } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 
@@ -13,8 +14,10 @@ type Props = { icon: Glyph; color?: Ink; size?: number; filled?: boolean };
 export const Icon = memo(function Icon({ icon: Shape, color = 'secondary', size = 20, filled }: Props) {
   const { inks } = useTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.frame}>
       <Shape size={size} color={inks[color]} variant={filled ? 'Bold' : 'Linear'} />
     </View>
   );
 });
+
+const styles = StyleSheet.create({ frame: unlayered });

@@ -26,7 +26,7 @@ export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillPr
 const useStyles = makeStyles(({ washes }) => ({
   ...styleForEach(washes, (backgroundColor) => ({ backgroundColor })),
   // Keeps the pill as wide as its label in a column, without deciding how a row aligns it.
-  hug: { flexDirection: 'row', maxWidth: '100%' },
+  hug: { ...unlayered, flexDirection: 'row', maxWidth: '100%' },
   label: unlayered,
   pill: {
     ...unlayered,

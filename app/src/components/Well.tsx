@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { unlayered } from '../theme/browserOnly';
 import type { Tone } from '../theme/palette';
 import { makeStyles, styleForEach } from '../theme/useTheme';
 import { cached } from '../utils/cached';
@@ -23,6 +24,7 @@ const useWashes = makeStyles(({ washes }) =>
 const shapeOf = cached((size: number) =>
   StyleSheet.create({
     well: {
+      ...unlayered,
       width: size,
       height: size,
       alignItems: 'center',

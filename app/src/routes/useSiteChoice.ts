@@ -1,8 +1,9 @@
-import { CommonActions, NavigationRouteContext, useIsFocused, useNavigation } from '@react-navigation/native';
+import { CommonActions, NavigationRouteContext, useNavigation } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { chose } from '../redux/deviceState';
 import { useDeviceState } from '../redux/store';
+import { useIsShown } from '../services/useRead';
 import type { SharedParams } from './screen';
 
 // The site switcher is the URL's `site`. The device remembers the last choice, only for a URL that names none.
@@ -30,7 +31,7 @@ export function useChooseSite() {
 export function useSiteNamedInUrl(hasChoice: boolean) {
   const navigation = useNavigation();
   const [site, inUrl] = [useSiteChoice(), useSiteInUrl()];
-  const isMissing = useIsFocused() && hasChoice && inUrl === undefined;
+  const isMissing = useIsShown() && hasChoice && inUrl === undefined;
   useEffect(() => {
     if (isMissing) navigation.dispatch(CommonActions.setParams({ site }));
   }, [isMissing, navigation, site]);

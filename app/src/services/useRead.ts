@@ -34,7 +34,7 @@ export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item>
 
 /** A covered screen stays mounted. It stops fetching, and catches up when it is shown again. */
 export const IsShownContext = createContext(true);
-const useIsShown = () => useContext(IsShownContext);
+export const useIsShown = () => useContext(IsShownContext);
 
 /** One read of the contract. It is fetched again when a record that it shows changes. Null input reads nothing. */
 export function useRead<Name extends ReadName>(

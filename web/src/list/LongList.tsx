@@ -61,7 +61,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
 }
 
 const column = { display: 'flex', flexDirection: 'column' } as const;
-/** With a transform of its own a row is painted once, and only moved when the rows above it change. */
-const rowStyle = { ...column, contain: 'layout', transform: 'translate(0)' } as const;
+/** Each row is laid out and painted by itself, so that a new one leaves the others as they were. */
+const rowStyle = { ...column, contain: 'layout' } as const;
 /** The browser keeps a row still when heights above it change. Holding the foot still would skip each new page. */
 const unanchored = { ...column, overflowAnchor: 'none' } as const;

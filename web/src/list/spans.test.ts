@@ -24,7 +24,8 @@ test('from anywhere, small steps come to rest on a bounded span that covers the 
         drawn = next;
       }
       expect(step()).toBe(drawn);
-      const near = inView.to + below <= 40 ? 40 : 10;
+      const spare = inView.from === 0 ? 4 : 10;
+      const near = inView.to + below <= 40 ? 40 : spare;
       expect(drawn.from).toBe(Math.max(0, inView.from - near));
       expect(drawn.to).toBe(inView.to + Math.min(near, below + most));
     }),

@@ -6,12 +6,15 @@ export interface Span {
 
 /** Kept in the page on each side of the view, for the next turn of the wheel, the Tab key and screen readers. */
 const NEAR_ROWS = 10;
+/** Many a list is never scrolled, and each row adds to the time that its screen takes to open. */
+const NEAR_ROWS_AT_TOP = 4;
 /** A list this short is drawn whole, so that the browser's own search finds all of it. */
 const WHOLE_UP_TO_ROWS = 40;
 
 /** One step from the rows that are drawn towards those around the view. No step adds or drops more than `most` at an end. */
 export function stepTowards(drawn: Span, inView: Span, count: number, most: number): Span {
-  const near = count <= WHOLE_UP_TO_ROWS ? WHOLE_UP_TO_ROWS : NEAR_ROWS;
+  const spare = inView.from === 0 ? NEAR_ROWS_AT_TOP : NEAR_ROWS;
+  const near = count <= WHOLE_UP_TO_ROWS ? WHOLE_UP_TO_ROWS : spare;
   // With room past the last row, a new record doesn't push that one out for a moment.
   const wanted = {
     from: Math.max(0, inView.from - near),

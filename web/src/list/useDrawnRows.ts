@@ -1,5 +1,5 @@
 import type { LongListProps } from '@keyround/app/src/domain/longList';
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { createRowHeights } from './rowHeights';
 import { rowsBetween, stepTowards } from './spans';
@@ -12,6 +12,11 @@ type Options = Pick<LongListProps<unknown>, 'batchRows' | 'onEndReached' | 'onRo
 
 const isCovered = (list: HTMLElement) =>
   list.closest('[aria-hidden="true"]') !== null || list.clientHeight === 0;
+
+/** Asking for a size lays the new rows out in a task of its own, and leaves the next frame only their painting. */
+function layOutBeforeFrame(rows: HTMLElement | null) {
+  if ('scheduler' in window) void scheduler.postTask(() => rows?.offsetHeight, { priority: 'user-blocking' });
+}
 
 /** Which rows to draw. They follow the view a few at a time, in renders that give way to the reader's input. */
 export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReached, onRowReached }: Options) {
@@ -28,12 +33,16 @@ export function useDrawnRows(count: number, { batchRows = BATCH_ROWS, onEndReach
     const topPx = scroller.getBoundingClientRect().top - rows.getBoundingClientRect().top;
     const inView = rowsBetween(topPx, topPx + scroller.clientHeight, count, heights.of);
     const next = stepTowards(drawn, inView, count, batchRows);
-    if (next !== drawn) startTransition(() => setDrawn(next));
-    onRowReached?.(inView.from);
+    startTransition(() => {
+      if (next !== drawn) setDrawn(next);
+      onRowReached?.(inView.from);
+    });
     if (scroller.scrollTop > 0 && count - inView.to < ROWS_IN_HAND) onEndReached?.();
   }
 
-  // Once in a frame, measuring shares the layout that the browser needs anyway.
+  useLayoutEffect(() => layOutBeforeFrame(rowsRef.current), [drawn]);
+
+  // However many things ask for it, there is one step in a frame.
   const coming = useRef({ frame: 0, step });
   function follow() {
     cancelAnimationFrame(coming.current.frame);

@@ -1,5 +1,5 @@
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../domain/device';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -45,8 +45,13 @@ export function PagedList<Item, SortKey extends string>(props: Props<Item, SortK
 
   const items = itemsOf(query.data);
   const { keyAt, groupLabelAt, entryAt } = entryMaker(items, props);
-  const table =
-    fitsTable && columns && items.length > 0 ? { columns, ...endColumnsOf(items, props.row) } : undefined;
+  // The rows follow a change when there is time, and so does working out which columns they need.
+  const drawn = useDeferredValue(props);
+  const endColumns = useMemo(() => {
+    const listed = itemsOf(drawn.query.data);
+    return fitsTable && drawn.columns && listed.length > 0 && endColumnsOf(listed, drawn.row);
+  }, [drawn, fitsTable, endColumnsOf]);
+  const table = columns && endColumns && items.length > 0 ? { columns, ...endColumns } : undefined;
   // Its heading is the way to sort back, so the column stays even if no row here has a status.
   if (table && sort && sort.key === statusSortKey) table.hasPills = true;
   const tools = (

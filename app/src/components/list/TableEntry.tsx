@@ -116,6 +116,7 @@ const isText = (value: ReactNode) => typeof value === 'string' || typeof value =
 
 const useStyles = makeStyles(({ colors }) => ({
   entry: {
+    ...unlayered,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.hairline,
     backgroundColor: colors.card,

@@ -28,6 +28,8 @@ export type PersonWeekProps = {
 };
 
 export const NAME_COLUMN_PT = 210;
+/** What the hours leave of that column. */
+const NAME_PT = 110;
 /** Hex opacity of a shift's colour behind its text. */
 const TINT = '2E';
 /** Places in the chart series whose tints are easy to tell apart, and from a warning. */
@@ -53,6 +55,7 @@ export const PersonWeek = memo(function PersonWeek({
     person.elsewhere_min > 0
       ? t('elsewhere', { time: hours(person.elsewhere_min) })
       : common(`role.${person.role}`);
+  const about = person.available ? standing : t('gone');
 
   function tintOf(templateId: string) {
     const place = templates.findIndex(({ id }) => id === templateId) % SHIFT_COLOURS.length;
@@ -139,11 +142,16 @@ export const PersonWeek = memo(function PersonWeek({
     <View style={[styles.card, isWide && styles.across]}>
       <View style={[styles.who, isWide && styles.nameColumn]}>
         <Stack gap="none" fill>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={linesFor(person.name, NAME_PT)} style={styles.plain}>
             {person.name}
           </Text>
-          <Text variant="meta" color={person.available ? 'secondary' : 'danger'} numberOfLines={1}>
-            {person.available ? standing : t('gone')}
+          <Text
+            variant="meta"
+            color={person.available ? 'secondary' : 'danger'}
+            numberOfLines={linesFor(about, NAME_PT)}
+            style={styles.plain}
+          >
+            {about}
           </Text>
         </Stack>
         {person.scheduled_min > 0 && <Pill label={hours(person.scheduled_min)} />}
@@ -158,7 +166,13 @@ const useTints = makeStyles(({ chartSeries }) =>
 );
 
 const useStyles = makeStyles(({ colors, inks }) => ({
-  card: { marginBottom: space.small, padding: 2, borderRadius: radius.card, backgroundColor: colors.card },
+  card: {
+    ...unlayered,
+    marginBottom: space.small,
+    padding: 2,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   across: { ...unlayered, flexDirection: 'row' },
   fill: { flex: 1 },
   who: {
