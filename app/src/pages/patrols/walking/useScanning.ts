@@ -10,6 +10,7 @@ import { toast } from '../../../feedback/toast';
 import { useTexts } from '../../../i18n/useTexts';
 import { useQueue } from '../../../outbox/useOutbox';
 import { labelOf } from '../../../services/patrolOverlays';
+import { useSession } from '../../../session/useSession';
 import { signalFor } from './signalFor';
 
 /** An older fix is from somewhere else, and would make an honest scan in a basement look suspect. */
@@ -35,8 +36,9 @@ interface Heard {
 /** Stores each scan with whatever fix is at hand, then tells the guard how it went. */
 export function useScanning(kept: MyPatrols, run: StartedRun, fix: Fix | null) {
   const t = useTexts('walking');
-  const { clock, sounds, vibrate } = useDevice();
+  const { clock, newId, sounds, vibrate } = useDevice();
   const queue = useQueue();
+  const { items } = useSession().outbox;
   const [heard, setHeard] = useState<Heard>();
   useEffect(() => {
     const timer = setTimeout(() => setHeard(undefined), HEARD_FOR_MS);
@@ -44,19 +46,24 @@ export function useScanning(kept: MyPatrols, run: StartedRun, fix: Fix | null) {
   }, [heard]);
 
   async function take(scan: Scan) {
-    const at = clock.now();
+    const [client_id, at] = [newId(), clock.now()];
     const position = fix && msBetween(fix.at, at) <= FRESH_FIX_MS ? fix : null;
-    const store = () => queue('scanCheckpoint', { ...position, ...scan, id: run.client_id, at });
+    const store = () => queue('scanCheckpoint', { ...position, ...scan, id: run.client_id, client_id, at });
     const label = labelOf(kept, scan);
     const signal = signalFor(run, label?.checkpoint_id);
-    if (signal === 'good' || signal === 'outOfOrder') await store();
 
     function keepAnyway() {
       setHeard(undefined);
       store().then(() => toast.info(t('sentAnyway')), toast.failure);
     }
     const message = label ? t(`heard.${signal}`, label) : t('heard.unknown');
-    setHeard({ signal, message, keepAnyway: label ? undefined : keepAnyway });
+    const verdict = { signal, message, keepAnyway: label ? undefined : keepAnyway };
+    if (signal === 'good' || signal === 'outOfOrder') {
+      // The outbox lists a write once it is on disk. That renders the round, and the tick needn't wait for another render.
+      const stop = items.subscribe(() => items.get().some(({ id }) => id === client_id) && setHeard(verdict));
+      await store().finally(stop);
+    }
+    setHeard(verdict);
     sounds.play(signal);
     vibrate(haptics[signal]);
     AccessibilityInfo.announceForAccessibility(message);
