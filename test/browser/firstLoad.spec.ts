@@ -21,6 +21,9 @@ test('Today and the SOS need only the first file, and other screens follow by th
   await inspect(page, 'screen-not-loaded');
   await page.unrouteAll();
   await expect(heading(page, /^Incidents$/)).toBeVisible();
+
+  await tab(page, 'Incidents').dragTo(tab(page, 'Patrols'), { steps: 4 });
+  await expect(page).toHaveURL('/rounds');
 });
 
 test('the first file uses none of the words that come later', () => {
