@@ -33,7 +33,12 @@ export function LongList<Item>(props: LongListProps<Item>) {
     const key = keyExtractor(item, index);
     const gapPx = heights.total({ from: index + 1, to: next });
     return [
-      <div key={key} data-row={index} style={rowStyle} onFocus={() => setFocusedKey(key)}>
+      <div
+        key={key}
+        data-row={index}
+        style={index < PAINTED_ONCE_ROWS ? paintedOnce : rowStyle}
+        onFocus={() => setFocusedKey(key)}
+      >
         <Row item={item} index={index} renderItem={renderItem} />
       </div>,
       gapPx > 0 && <div key={`after ${key}`} style={{ ...unanchored, height: gapPx }} />,
@@ -61,7 +66,10 @@ export function LongList<Item>(props: LongListProps<Item>) {
 }
 
 const column = { display: 'flex', flexDirection: 'column' } as const;
-/** Each row is laid out and painted by itself, so that a new one leaves the others as they were. */
+/** Each row is laid out by itself, so that a new one leaves the others as they were. */
 const rowStyle = { ...column, contain: 'layout' } as const;
+/** A row with a transform isn't painted again as the list moves. Far down a list, Chromium loses more by it than it gains. */
+const paintedOnce = { ...rowStyle, transform: 'translate(0)' };
+const PAINTED_ONCE_ROWS = 1000;
 /** The browser keeps a row still when heights above it change. Holding the foot still would skip each new page. */
 const unanchored = { ...column, overflowAnchor: 'none' } as const;
