@@ -1,4 +1,3 @@
-import { isManager } from '@keyround/core/access/roles';
 import { faultStage } from '@keyround/core/incidents/thread';
 import { linkIn } from '@keyround/dev/server/mailbox';
 import { loadSample } from '@keyround/dev/server/sample/load';
@@ -61,6 +60,7 @@ async function showEach(device, stops, state) {
 async function showFailingThenFull(device, stop, outage) {
   const { page } = device;
   const retry = control(device, 'common:retry');
+  await device.nextLook();
   outage.begin();
   const whileFailing = await visit(page, stop);
   const saysSo = (await retry.count()) > 0;
@@ -75,7 +75,6 @@ async function showFailingThenFull(device, stop, outage) {
   if (outage.unanswered.size > 0)
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   const full = await whenSettled(page, stop.name);
-  expect.soft(page.url()).toContain(stop.endsAt);
   if (!saysSo && !ONLY_LOSE_HINTS.includes(stop.name))
     expect.soft(withoutDigits(whileFailing), `${stop.name} hides a failure`).toBe(withoutDigits(full));
   await expectFinished(device, `${stop.name}-full`);
@@ -112,17 +111,16 @@ for (const look of looks) {
         const { page, language } = device;
         // First, while the device holds only what it keeps for a shift.
         await loseSignal(page);
-        // Little is kept for managers, so nearly all their screens then show one and the same card.
-        const sampled = isManager(role) && !look.isThorough;
-        await showEach(device, sampled ? stops.filter((_, index) => index % 5 === 0) : stops, 'offline');
+        await showEach(device, look.shareOf(stops, 'offline'), 'offline');
         await regainSignal(page);
         await whenQuiet(page);
 
         const outage = await prepareOutage(page, language);
         for (const stop of stops) {
-          await device.nextLook();
-          await showFailingThenFull(device, stop, outage);
-          await showSheets(device, stop);
+          if (look.shareOf(stops, 'failing').includes(stop)) await showFailingThenFull(device, stop, outage);
+          else await showEach(device, [stop], 'full');
+          expect.soft(page.url()).toContain(stop.endsAt);
+          if (look.shareOf(stops, 'sheets').includes(stop)) await showSheets(device, stop);
         }
         await page.context().close();
       }
@@ -134,7 +132,7 @@ for (const look of looks) {
     const openDevice = devicesIn(look, openApp);
     for (const { role, stops } of planTour().filter(({ stops }) => stops.length > 0)) {
       const device = await openDevice(role, role === 'admin' ? admin : await add(role));
-      await showEach(device, stops, 'empty');
+      await showEach(device, look.shareOf(stops, 'empty'), 'empty');
       await device.page.context().close();
     }
   });

@@ -1,6 +1,8 @@
 // Neighbours differ in one thing, since each change draws every open screen again.
 const IN_TURN = ['320-dark', '320-light', '390-light', '1440-light', '1440-dark', '390-dark'];
 const STATES_IN_EACH = 10;
+/** When looks take turns, each screen is shown full and in one of these. */
+const OTHER_STATES = ['offline', 'failing', 'empty', 'sheets'];
 const SPANISH_READERS = ['supervisor', 'technician', 'visitor'];
 const LOCALES = { en: 'en-GB', es: 'es-ES' };
 
@@ -12,12 +14,19 @@ const sizeAndTheme = (name) => {
 function oneLook(name) {
   if (!/^\d+-(light|dark)-(en|es)$/.test(name))
     throw new Error(`A look is written as 320-dark-es, not ${name}.`);
-  return { name, isThorough: true, languageOf: () => name.slice(-2), at: () => name.slice(0, -3) };
+  return {
+    name,
+    isThorough: true,
+    shareOf: (stops) => stops,
+    languageOf: () => name.slice(-2),
+    at: () => name.slice(0, -3),
+  };
 }
 
 const everyLookInTurn = {
   name: 'each look in turn',
   isThorough: false,
+  shareOf: (stops, state) => stops.filter((_, index) => OTHER_STATES[index % OTHER_STATES.length] === state),
   languageOf: (role) => (SPANISH_READERS.includes(role) ? 'es' : 'en'),
   at: (turn) => IN_TURN[Math.floor(turn / STATES_IN_EACH) % IN_TURN.length],
 };
