@@ -14,6 +14,10 @@ import { sheetReader } from './unbuiltReader';
 
 const JOB_POLL_MS = 15;
 
+/** Nothing played here has to outlive a crash of PostgreSQL. */
+const withoutWaitingForDisk = (url: string) =>
+  `${url}${url.includes('?') ? '&' : '?'}options=${encodeURIComponent('-c synchronous_commit=off')}`;
+
 /** The real server, with a loopback mailbox and a clock that is moved by hand. Tests and the sample data play on it. */
 export async function startStage(
   now: Instant,
@@ -34,6 +38,7 @@ export async function startStage(
     // Months of work pass in one real minute here.
     RATE_LIMIT_PER_MINUTE: '0',
     ...environment,
+    DATABASE_URL: withoutWaitingForDisk(environment.DATABASE_URL),
   });
   const server = await createServer(settings, { ...realAdapters(settings), clock, push, sheetReader });
   await server.start({ scheduleSweeps: false });
@@ -46,6 +51,7 @@ export async function startStage(
     mailbox,
     push,
     db,
+    newContext: server.newContext,
     /** Has no token. */
     visitor: new Actor(url),
     /** Runs a sweep now, as its schedule would. */

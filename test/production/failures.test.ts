@@ -112,7 +112,8 @@ test(
 
     // The file store fills up.
     bucket.capacity = bucket.objects.size + 2;
-    await eventually(() => expect(load.failures.size).toBe(1));
+    // Until this instance has met it too, since its log is read below.
+    await eventually(() => expect(survivor.log).toContain('request failed'));
     bucket.capacity = Infinity;
     await expectRecoveryFrom('503 unavailable');
 

@@ -1,10 +1,11 @@
-import { joinByInvite, signUp } from '@keyround/dev/server/cast';
+import { signUp } from '@keyround/dev/server/cast';
 import { scratchDatabase } from '@keyround/dev/server/databases';
 import { startStage } from '@keyround/dev/server/stage';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { signedInAccount } from './accounts';
 
 /** A Tuesday, 09:00 in New York. */
 export const TEST_START = '2027-01-12T14:00:00.000Z';
@@ -22,25 +23,20 @@ export async function scratchStores(template = process.env.TEMPLATE_DATABASE) {
   };
 }
 
-/** The real server on a database of its own, with builders that make accounts the way people do. */
+/** The real server on a database of its own, with builders for organizations and their people. */
 export async function startTestServer(settings = {}) {
   const stores = await scratchStores();
   const stage = await startStage(TEST_START, { ...stores.settings, ...settings });
 
   /** A new organization with its admin and one site. */
   async function organization({ timezone = 'America/New_York', ...siteFields } = {}) {
-    const admin = await signUp(stage, newEmail('admin'), 'Test admin');
+    const admin = await signedInAccount(stage, { email: newEmail('admin'), name: 'Test admin' });
     const { id } = await admin.call('createOrganization', { name: 'Test Estates', timezone });
     const addSite = (fields = {}) =>
       admin.call('createSite', { name: 'Mill Yard', ...SITE_CENTRE, radius_m: 100, ...fields });
     const site = await addSite({ name: 'Harbour Tower', ...siteFields });
     const add = (role, { sites = [site], name = `Test ${role}` } = {}) =>
-      joinByInvite(stage, admin, {
-        name,
-        role,
-        email: newEmail(role),
-        site_ids: sites.map((each) => each.id),
-      });
+      signedInAccount(stage, { name, role, email: newEmail(role), org_id: id }, sites);
     return { id, admin, site, addSite, add };
   }
 

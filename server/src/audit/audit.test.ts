@@ -1,3 +1,4 @@
+import { joinByInvite } from '@keyround/dev/server/cast';
 import { tokenIn } from '@keyround/dev/server/mailbox';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { newEmail, TEST_START } from '@keyround/test/support/testServer';
@@ -8,8 +9,14 @@ const server = await serverForFile();
 const historyOf = async (admin, { id }) => (await admin.call('listAuditEntries', { record_id: id })).items;
 
 test('an entry says who changed what and when, with only the changed fields and names for their ids', async () => {
-  const { admin, add, site, addSite } = await server.organization();
-  const [guard, yard] = [await add('guard'), await addSite()];
+  const { admin, site, addSite } = await server.organization();
+  const guard = await joinByInvite(server, admin, {
+    name: 'Test guard',
+    role: 'guard',
+    email: newEmail(),
+    site_ids: [site.id],
+  });
+  const yard = await addSite();
   await admin.call('editUser', {
     id: guard.id,
     name: 'Test guard',
@@ -60,7 +67,7 @@ test('no table holds a deleted person’s addresses or phones, and the log still
     { field: 'email', before: null, after: null, erased: true },
   ]);
   const { rows } = await sql`
-    select query_to_xml(format('table %I', tablename), false, false, '')::text as content from pg_tables where schemaname = 'public'
+    select query_to_xml(format('select stored::text from %I stored', tablename), false, false, '')::text as content from pg_tables where schemaname = 'public'
   `.execute(server.db);
   const everything = rows.map(({ content }) => content).join();
   expect([admin.email, guard.email, email, phone].filter((detail) => everything.includes(detail))).toEqual([

@@ -181,6 +181,7 @@ describe('the organization’s archive', () => {
       'similar_requests',
       'site_tallies',
       'tally_changes',
+      'tally_horizon',
       'throttles',
     ]);
   });
