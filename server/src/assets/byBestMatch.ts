@@ -16,13 +16,13 @@ export function byBestMatch(caller: Viewer, listed: Expression<boolean>, typed: 
 
   function shortlist(_query: unknown, { after, size }: Stretch) {
     const reached = Number(after?.[0] ?? 0);
-    function part(rank: number, which: string) {
+    function part(rank: number, which: string, ending = '') {
       if (rank < reached) return [];
       const keys = [...WORDS.slice(rank - 1, rank), 'sort_name', 'id'];
       const order = sql.raw(keys.join());
       const isNext = comesAfter([order], rank === reached ? after?.slice(-keys.length) : undefined, 'asc');
       const noBetter = WORDS.slice(0, rank - 1).map((word) => `not starts_with(${word}, (table beginning))`);
-      const inRank = sql.raw([...noBetter, which].join(' and '));
+      const inRank = sql.raw(`${[which, ...noBetter].join(' and ')} ${ending}`);
       return [
         sql`(select id from (select id, sort_name from listed where ${isNext} and ${inRank}) as found order by ${order} limit ${sql.lit(size)})`,
       ];
@@ -36,7 +36,7 @@ export function byBestMatch(caller: Viewer, listed: Expression<boolean>, typed: 
       ),
       ...part(LAST_RANK, `${walks} and ${HOLDS_TYPED}`),
       // The offset has the index find them before they are sorted.
-      ...part(LAST_RANK, `not ${walks} and ${HOLDS_TYPED_BY_INDEX} offset 0`),
+      ...part(LAST_RANK, `not ${walks} and ${HOLDS_TYPED_BY_INDEX}`, 'offset 0'),
     ];
     return sql<boolean>`id = any(array(
       ${withTyped(caller, typed)}, beginning as ${beginning}, listed as not materialized (select * from assets where ${listed})

@@ -5,7 +5,7 @@ import type { StoredStay } from './storedStays';
 declare module '../platform/events' {
   interface Events {
     /** A stay, recorded or only claimed, covers these shifts. */
-    'shifts.held': { orgId: string; entryIds: string[] };
+    'shifts.held': { orgId: string; entries: { id: string; cover_asked: boolean }[] };
     /** It waits for the site's managers, other than its own person. */
     'correction.claimed': { orgId: string; correction: Correction };
     /** A manager decided a claim, or recorded, approved or cancelled a time themselves. Its person should be told. */

@@ -13,7 +13,7 @@ import { timingFlags } from '../platform/timingFlags';
 import { checkBelongedAt, getPresentOrPastSite } from '../sites/readSites';
 import { admittingFence, fencesReplacedSince } from './fences';
 import { matchRecord } from './matchRecords';
-import { judgeInLedger, storeJudged } from './saveStays';
+import { judgeInLedger, shiftsUpTo, storeJudged } from './saveStays';
 import { storeSelfie } from './selfies';
 import { newStay, openLedger, type StoredStay } from './storedStays';
 
@@ -38,10 +38,11 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
   const { client_id: id, type, at, lat, lng, accuracy_m, check_in_id } = input;
   const { orgId, id: userId } = ctx.caller;
   const closes = check_in_id ? { id: check_in_id } : 'unended';
-  const [ledger, site, pastFences] = await together([
+  const [ledger, site, pastFences, shifts] = await together([
     openLedger(ctx, { orgId, userId, at, stay: type === 'out' ? closes : undefined }),
     getPresentOrPastSite(ctx, input.site_id),
     fencesReplacedSince(ctx, input),
+    shiftsUpTo(ctx, userId, at),
   ]);
   // Someone who was moved off a site in mid-shift can still check out of it.
   checkBelongedAt(site, (type === 'out' && stayToClose(ledger, input)?.in_at) || at);
@@ -56,10 +57,8 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
   if (isInDoubt) flags.push('site_changed');
   if (site.left_at) flags.push('left_site');
 
-  const judged = await judgeInLedger(ctx, ledger, {
-    ...stay,
-    flags: [...new Set([...stay.flags, ...flags])],
-  });
+  stay.flags = [...new Set([...stay.flags, ...flags])];
+  const judged = await judgeInLedger(ctx, ledger, stay, shifts);
   const record = {
     org_id: orgId,
     id,

@@ -1,5 +1,6 @@
 import { judgeStay } from '@keyround/core/attendance/judgeStay';
 import { markOverlaps, withStay } from '@keyround/core/attendance/ledger';
+import { plusDays, type Instant } from '@keyround/core/values/time';
 import { emit, type Context } from '../platform/context';
 import { dateAt } from '../platform/wallClock';
 import { shiftsAround } from '../roster/readEntries';
@@ -7,13 +8,19 @@ import { announceStay } from './events';
 import type { StoredStay } from './storedStays';
 import { writeStays } from './writeStays';
 
+/** The shifts that the usual check-in or check-out is judged by, which can be asked for before its stay is known. */
+export async function shiftsUpTo(ctx: Context, userId: string, at: Instant) {
+  const dates = [plusDays(at, -1), plusDays(at, 0)];
+  return { dates, shiftsOf: await shiftsAround(ctx, [userId], dates) };
+}
+type KnownShifts = Awaited<ReturnType<typeof shiftsUpTo>>;
+
 /** Holds stays against the roster. Their people must be locked. */
-async function judgeStays(ctx: Context, stays: StoredStay[]) {
-  const shiftsOf = await shiftsAround(
-    ctx,
-    stays.map((stay) => stay.user_id),
-    stays.flatMap((stay) => [stay.in_at, stay.out_at ?? stay.in_at]).map((at) => at.slice(0, 10)),
-  );
+async function judgeStays(ctx: Context, stays: StoredStay[], known?: KnownShifts) {
+  const userIds = stays.map((stay) => stay.user_id);
+  const dates = stays.flatMap((stay) => [stay.in_at, stay.out_at ?? stay.in_at]).map((at) => at.slice(0, 10));
+  const isKnown = known && dates.every((date) => known.dates.includes(date));
+  const shiftsOf = isKnown ? known.shiftsOf : await shiftsAround(ctx, userIds, dates);
   return stays.map((stay) => {
     const { org_id, id: stay_id, user_id, site_id } = stay;
     const shifts = shiftsOf.get(user_id) ?? [];
@@ -21,9 +28,8 @@ async function judgeStays(ctx: Context, stays: StoredStay[]) {
     const date = parts[0]?.shift?.date ?? dateAt(stay.in_at, stay.timezone);
     return {
       shifts,
-      stay: { ...stay, ...verdict, date },
+      stay: Object.assign({}, stay, verdict, { date }),
       parts: parts.map(({ shift, ...part }, position) => ({
-        ...part,
         org_id,
         stay_id,
         user_id,
@@ -31,6 +37,7 @@ async function judgeStays(ctx: Context, stays: StoredStay[]) {
         position,
         roster_entry_id: shift?.id,
         date: shift?.date ?? date,
+        ...part,
       })),
     };
   });
@@ -41,15 +48,14 @@ type Judged = Awaited<ReturnType<typeof judgeStays>>;
 /** Stores judged stays with all that follows. */
 export async function storeJudged(ctx: Context, orgId: string, judged: Judged) {
   const stays = judged.map(({ stay }) => stay);
-  await writeStays(ctx, {
+  const entries = await writeStays(ctx, {
     orgId,
     stayIds: stays.map(({ id }) => id),
     begun: JSON.stringify(stays.filter(({ isNew }) => isNew)),
     changed: JSON.stringify(stays.filter(({ isNew }) => !isNew)),
     parts: JSON.stringify(judged.flatMap(({ parts }) => parts)),
   });
-  const entryIds = judged.flatMap(({ parts }) => parts.flatMap((part) => part.roster_entry_id ?? []));
-  if (entryIds.length > 0) await emit(ctx, 'shifts.held', { orgId, entryIds });
+  if (entries.length > 0) await emit(ctx, 'shifts.held', { orgId, entries });
   for (const stay of stays) await announceStay(ctx, stay);
 }
 
@@ -57,10 +63,11 @@ export const saveStays = async (ctx: Context, orgId: string, stays: StoredStay[]
   storeJudged(ctx, orgId, await judgeStays(ctx, stays));
 
 /** Judges one changed stay, and any other whose overlap it makes or mends. */
-export const judgeInLedger = (ctx: Context, ledger: StoredStay[], stay: StoredStay) =>
+export const judgeInLedger = (ctx: Context, ledger: StoredStay[], stay: StoredStay, known?: KnownShifts) =>
   judgeStays(
     ctx,
     markOverlaps(withStay(ledger, stay)).filter((each) => !ledger.includes(each)),
+    known,
   );
 
 export const saveInLedger = async (ctx: Context, ledger: StoredStay[], stay: StoredStay) =>

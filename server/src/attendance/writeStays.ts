@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
 import { idList } from '../platform/database/conditions';
+import type { Events } from '../platform/events';
 
 type Table = { name: string; key: string; columns: string };
 
@@ -34,7 +35,7 @@ type Rows = { orgId: string; stayIds: string[]; begun: string; changed: string; 
 export const writeStays = compiledOnce((_db, { orgId, stayIds, begun, changed, parts }: Blanks<Rows>) => {
   // Every part of the statement sees `stay_parts` as it was before.
   const ofTheseStays = sql`org_id = ${orgId} and stay_id = any(${idList(stayIds)})`;
-  return sql`
+  return sql<Events['shifts.held']['entries'][number]>`
     with begun as (${insert(STAYS, begun)}),
     changed as (${upsert(STAYS, changed)}),
     kept as (${upsert(PARTS, parts)} returning stay_id, position, roster_entry_id, arrived_at, left_at),
@@ -51,5 +52,6 @@ export const writeStays = compiledOnce((_db, { orgId, stayIds, begun, changed, p
     )
     where org_id = ${orgId} and id = any(array(
       select roster_entry_id from kept union all select roster_entry_id from stay_parts where ${ofTheseStays}
-    ))`;
+    ))
+    returning id, cover_asked`;
 });

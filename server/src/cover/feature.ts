@@ -3,7 +3,7 @@ import { write, writeRecord } from '../platform/http/handler';
 import { listCoverCandidates } from './candidates';
 import { getShiftGap, listShiftGaps } from './readGaps';
 import { coverShift, dismissShiftGaps } from './settleGap';
-import { followLeave, followRemovedShifts, noticeGaps, stopAsking } from './watchGaps';
+import { followLeave, followRemovedShifts, followStays, noticeGaps } from './watchGaps';
 
 export const cover: Feature = {
   routes: {
@@ -13,6 +13,6 @@ export const cover: Feature = {
     coverShift: writeRecord(coverShift, getShiftGap),
     dismissShiftGaps: write(dismissShiftGaps),
   },
-  on: { 'shifts.held': stopAsking, 'leave.changed': followLeave, 'roster.changed': followRemovedShifts },
+  on: { 'shifts.held': followStays, 'leave.changed': followLeave, 'roster.changed': followRemovedShifts },
   sweeps: { noticeGaps: { everyMinutes: 1, run: noticeGaps } },
 };

@@ -1,9 +1,8 @@
 import { isBefore } from '@keyround/core/values/time';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { withdrawNotices } from '../inbox/withdrawNotices';
 import type { Context } from '../platform/context';
-import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
-import { idList, isAnyOf, matching } from '../platform/database/conditions';
+import { isAnyOf, matching } from '../platform/database/conditions';
 import { transact } from '../platform/database/transact';
 import type { Events } from '../platform/events';
 import { announceGaps, askingForCover } from './announceGaps';
@@ -27,8 +26,9 @@ async function askForCover(ctx: Context, person: { org_id: string; user_id: stri
   await announceGaps(ctx, gaps);
 }
 
-const forgetAsking = compiledOnce((db, { orgId, entryIds }: Blanks<Events['shifts.held']>) =>
-  db
+/** Whoever was rostered as cover stays so: they may be on their way, and a manager decides. */
+async function stopAsking(ctx: Context, orgId: string, held: Expression<boolean>) {
+  const entries = await ctx.db
     .updateTable('roster_entries')
     .set({
       cover_asked: false,
@@ -37,13 +37,9 @@ const forgetAsking = compiledOnce((db, { orgId, entryIds }: Blanks<Events['shift
       cover_settled_at: sql`case when cover_entry_id is not null then cover_settled_at end`,
     })
     .where(matching({ org_id: orgId, cover_asked: true }))
-    .where(isAnyOf('id', idList(entryIds)))
-    .returningAll(),
-);
-
-/** Whoever was rostered as cover stays so: they may be on their way, and a manager decides. */
-export async function stopAsking(ctx: Context, { orgId, entryIds }: Events['shifts.held']) {
-  const entries = await forgetAsking(ctx, { orgId, entryIds });
+    .where(held)
+    .returningAll()
+    .execute();
   await withdrawAsking(ctx, orgId, entries);
   await tellOfSpareCover(
     ctx,
@@ -64,15 +60,12 @@ export async function noticeGaps(ctx: Context) {
   for (const person of absent) await transact(ctx, (tx) => askForCover(tx, person));
 }
 
-export async function followLeave(ctx: Context, { orgId, change, leave, entries }: Events['leave.changed']) {
+export const followStays = (ctx: Context, { orgId, entries }: Events['shifts.held']) =>
+  entries.some((entry) => entry.cover_asked) && stopAsking(ctx, orgId, isAnyOf('id', idsOf(entries)));
+
+export function followLeave(ctx: Context, { orgId, change, leave, entries }: Events['leave.changed']) {
   if (change === 'recorded') return askForCover(ctx, { org_id: orgId, user_id: leave.user_id });
-  const held = await ctx.db
-    .selectFrom('roster_entries')
-    .select('id')
-    .where(matching({ org_id: orgId, id: idsOf(entries) }))
-    .where(({ not }) => not(lacksItsPerson(ctx.now)))
-    .execute();
-  await stopAsking(ctx, { orgId, entryIds: idsOf(held) });
+  return stopAsking(ctx, orgId, sql`${isAnyOf('id', idsOf(entries))} and not ${lacksItsPerson(ctx.now)}`);
 }
 
 /** A removed shift needs no cover. If it was cover itself, its gap is open again and the next sweep tells of it. */

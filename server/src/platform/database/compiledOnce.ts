@@ -34,7 +34,8 @@ export function compiledOnce<Values extends object, Row>(
     const parameters = compiled.parameters.map((each) =>
       each instanceof Blank ? values[each.name as keyof Values] : each,
     );
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+    const { sql: text, query, queryId } = compiled;
+    return (await db.executeQuery<Row>({ sql: text, query, queryId, parameters })).rows;
   };
 }
 

@@ -12,7 +12,7 @@ async function attempt<C extends Context, T>(ctx: C, work: (ctx: C) => Promise<T
   const afterCommit = (callback: () => void) => callbacks.push(callback);
   const outcome = await ctx.db.pipelinedTransaction(async (db) => {
     try {
-      return await work({ ...ctx, db, afterCommit });
+      return await work(Object.assign({}, ctx, { db, afterCommit }));
     } catch (error) {
       if (error instanceof CountedRefusal) return error;
       throw error;

@@ -43,8 +43,8 @@ async function runWrite(
   input: Input,
 ) {
   const receipt = receiptFor(ctx, name, input);
-  const upload = ctx.upload && handler.prepareUpload ? await handler.prepareUpload(ctx.upload) : ctx.upload;
-  return transact({ ...ctx, upload }, async (tx) => {
+  if (ctx.upload && handler.prepareUpload) ctx.upload = await handler.prepareUpload(ctx.upload);
+  return transact(ctx, async (tx) => {
     const { result, isNew } = await runOnce(tx, receipt, () => handler.run(tx, input));
     return { answer: await handler.reply(tx, result as never), isNew };
   });
