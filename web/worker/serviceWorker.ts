@@ -50,6 +50,14 @@ self.addEventListener('install', (event) =>
   event.waitUntil(release.install(event).then(() => self.skipWaiting())),
 );
 
+type Routable = ExtendableEvent & { addRoutes?: (rule: object) => Promise<void> };
+
+// Where the browser allows it, calls to the API go out without waiting for this worker to decline them.
+self.addEventListener('install', (event: Routable) => {
+  const routing = event.addRoutes?.({ condition: { urlPattern: '/api/*' }, source: 'network' });
+  event.waitUntil(Promise.allSettled([routing]));
+});
+
 self.addEventListener('activate', (event) =>
   event.waitUntil(
     retireEarlierFiles()
