@@ -76,6 +76,7 @@ test.each([
   ['listIncidents', 'status', 'status', ['open', 'in_review', 'closed']],
   ['listUsers', 'role', 'role', ['admin', 'supervisor', 'technician', 'guard']],
   ['listTimesheets', 'late_min', 'late_min', [0, 15]],
+  ['listTimesheets', 'to_settle', 'to_settle', [0, 1]],
   ['listRuns', 'guard', 'guard_name', ['Ángel', 'Zoe', null]],
   ['listRuns', 'site', 'site_id', [site.id, other.site.id]],
   ['listRuns', 'status', 'status', ['scheduled', 'completed', 'missed']],

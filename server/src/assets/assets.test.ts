@@ -60,6 +60,8 @@ test('a search puts names that begin with the word first, on pages of any size, 
     return [...items.map(({ name }) => name), ...(next_cursor ? await found(filters, next_cursor) : [])];
   }
   for (const limit of [1, 2, 3, 50]) expect(await found({ q: 'PUMP', limit })).toEqual(names);
+  const cursor = Buffer.from(JSON.stringify([4, '', '', ours.id])).toString('base64url');
+  expect(await ours.admin.outcome('listAssets', { q: 'pump', cursor })).toBe('400 bad_cursor');
   expect(await found({ q: 'pump 1', limit: 2 })).toEqual(['Púmp 10', 'Heat pump 1', 'Sump pump 1']);
   expect((await found({ q: 'pump', sort: 'name' })).slice(0, 3)).toEqual([
     'Big old pump',

@@ -1,4 +1,5 @@
 import { RANKED_PLACES } from '@keyround/core/assets/bestMatch';
+import { Problem } from '@keyround/core/problems/problem';
 import { sql, type Expression } from 'kysely';
 import { firstIdsOf } from '../platform/database/orders';
 import { comesAfter, type Stretch } from '../platform/database/paging';
@@ -7,6 +8,7 @@ import { hasTrigram, HOLDS_TYPED, HOLDS_TYPED_BY_INDEX, IS_COMMON, withTyped } f
 
 const WORDS = RANKED_PLACES.map((place) => `(word_at(sort_name, ${place}) collate "C")`);
 const LAST_RANK = WORDS.length + 1;
+const RANKS = [...RANKED_PLACES, LAST_RANK];
 
 /** The order of a search, which also does the searching among the `listed` assets: each rank has an index of its own. */
 export function byBestMatch(caller: Viewer, listed: Expression<boolean>, typed: string, firstWord: string) {
@@ -15,7 +17,8 @@ export function byBestMatch(caller: Viewer, listed: Expression<boolean>, typed: 
   const walks = hasTrigram(typed) ? IS_COMMON : 'true';
 
   function shortlist(_query: unknown, { after, size }: Stretch) {
-    const reached = Number(after?.[0] ?? 0);
+    const reached = Number(after?.[0] ?? 1);
+    if (!RANKS.includes(reached)) throw new Problem('bad_cursor');
     function part(rank: number, which: string, ending = '') {
       if (rank < reached) return [];
       const keys = [...WORDS.slice(rank - 1, rank), 'sort_name', 'id'];
@@ -52,6 +55,6 @@ export function byBestMatch(caller: Viewer, listed: Expression<boolean>, typed: 
     return sql`(case ${sql.join(cases, sql` `)} ${sql.raw(`else ${outcomes.at(-1)}`)} end)`;
   }
 
-  const [rank, word] = [ofMatchingWord([...RANKED_PLACES, LAST_RANK]), ofMatchingWord([...WORDS, "''"])];
+  const [rank, word] = [ofMatchingWord(RANKS), ofMatchingWord([...WORDS, "''"])];
   return { by: [rank, word, sql`sort_name`, sql`id`], shortlist };
 }

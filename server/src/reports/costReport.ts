@@ -1,8 +1,9 @@
-import { sql, type Expression, type NotNull } from 'kysely';
+import { sql, type Expression, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { countAll, ordersIn } from '../dashboard/figures';
 import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
 import { byKeys, byNameOf } from '../platform/database/orders';
+import { rowsAfter, type Stretch } from '../platform/database/paging';
 import { onSiteDates } from '../sites/onSiteDates';
 import { isOpenOrder } from '../workOrders/conditions';
 import { defineReport, inOrder, type ReportScope } from './report';
@@ -23,13 +24,25 @@ const sumOf = (amount: Expression<unknown>) => sql<string>`coalesce(sum(${amount
 
 const number = sql.ref('number');
 export const byCompletion = byKeys([sql.ref('completed_at'), number]);
+
+/** An index holds the figures of a period's orders, so only those of the page are read whole. */
+const byFigure =
+  (figure: Expression<unknown>) => (ctx: MemberContext, sorted: Pick<Stretch, 'direction'>) => ({
+    ...byKeys([figure, number])(ctx, sorted),
+    shortlist: <DB, Table extends keyof DB, Row>(
+      query: SelectQueryBuilder<DB, Table, Row>,
+      wanted: Stretch,
+    ) =>
+      sql<boolean>`number = any(array${rowsAfter(query.clearSelect().select(number.as('number')), [figure, number], wanted)})`,
+  });
+
 const sorts = {
   time: byCompletion,
   number: byKeys([number]),
   site: byNameOf('sites', 'work_orders.site_id', [number]),
-  labour_hours: byKeys([sql.ref('labour_hours'), number]),
-  labour_cost: byKeys([labourCost, number]),
-  parts_cost: byKeys([partsCost, number]),
+  labour_hours: byFigure(sql.ref('labour_hours')),
+  labour_cost: byFigure(labourCost),
+  parts_cost: byFigure(partsCost),
   cost: byKeys([sql.ref('cost'), number]),
 };
 

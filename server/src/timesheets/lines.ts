@@ -77,7 +77,11 @@ export function linesByKind(ctx: MemberContext, period: Period) {
     from leaves, lateral (select from_date + days as date from generate_series(0, to_date - from_date) as days) as day
     where leaves.user_id = users.id and to_date >= ${period.from} and ${datedWithin('day.date', period)}
       and ${siteIds ? belongsAt(siteIds) : sql`true`}`;
-  return { parts, shifts, leave };
+  // Few stays need settling, and an index finds them.
+  const partsToSettle = sql`${parts} and users.id = any(array(
+    select user_id from stays where ${inOrganization(ctx.caller, 'stays')} and ${needsSettling(ctx.now)}
+  ))`;
+  return { parts, shifts, leave, partsToSettle };
 }
 
 const COLUMNS =
@@ -87,5 +91,7 @@ const COLUMNS =
 export const asLines = (...kinds: Expression<unknown>[]) =>
   sql`(${sql.join(kinds, sql` union all `)}) as line (${sql.raw(COLUMNS)})`;
 
-export const linesOfPerson = (ctx: MemberContext, period: Period) =>
-  asLines(...Object.values(linesByKind(ctx, period)));
+export function linesOfPerson(ctx: MemberContext, period: Period) {
+  const { parts, shifts, leave } = linesByKind(ctx, period);
+  return asLines(parts, shifts, leave);
+}

@@ -21,7 +21,7 @@ const sortable = {
   late_min: [minutes('late_ms'), 'shifts'],
   absences: [countWhere(`'absent' = any(flags)`), 'shifts'],
   leave_days: [sql`count(leave)`, 'leave'],
-  to_settle: [countWhere('to_settle'), 'parts'],
+  to_settle: [countWhere('to_settle'), 'partsToSettle'],
 } as const;
 
 function timesheets(ctx: MemberContext, period: Period, people = peopleIn(ctx, period)) {
