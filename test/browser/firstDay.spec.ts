@@ -110,7 +110,8 @@ test('from an empty database to a round and a repair on the Overview, all throug
   const labels = await test.step('the admin makes checkpoints and a route', async () => {
     const pictures = [];
     for (const name of CHECKPOINTS) {
-      await takeStep('Place checkpoints');
+      // The Overview opens from its cache, where the step is still to do.
+      await takeStep(pictures.length > 0 ? 'Place checkpoints Done' : 'Place checkpoints');
       if (pictures.length > 0) await button(desk, 'New checkpoint').click();
       await field(desk, 'Name').fill(name);
       await field(desk, 'Coordinates').fill('40, -74');
