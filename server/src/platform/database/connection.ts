@@ -50,7 +50,8 @@ function preparing(client: pg.PoolClient): Connection {
           error ? reject(explain(error)) : resolve(result),
         );
       }),
-    release: (discard) => client.release(discard),
+    // The pool hears of a broken connection only later, and would lend it to whoever waits.
+    release: (discard = false) => client.release(discard || client.connection.stream.destroyed),
   };
 }
 

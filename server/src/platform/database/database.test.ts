@@ -11,8 +11,8 @@ import { together } from './together';
 const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
 afterAll(() => database.drop());
 
-function connect(url = database.url) {
-  const db = createDatabase(createPool(url, 1, () => {}));
+function connect(url = database.url, options = {}) {
+  const db = createDatabase(createPool(url, 1, () => {}, options));
   onTestFinished(() => db.destroy());
   return async (query) => (await query.execute(db)).rows;
 }
@@ -33,6 +33,14 @@ test('when a newer instance adds a column, a prepared statement asks for one ret
   await runSql(database.url, 'alter table growing add two integer');
   await expect(run(read)).rejects.toBeInstanceOf(DatabaseAway);
   expect(await run(read)).toEqual([{ one: 1, two: null }]);
+});
+
+test('a connection that gives no answer is given up, and the next statement gets another', async () => {
+  const run = connect(database.url, { answerWithinMs: 2000 });
+  const whoAnswers = sql`select pg_backend_pid()`;
+  const first = await run(whoAnswers);
+  await expect(run(sql`select pg_sleep(30)`)).rejects.toBeInstanceOf(DatabaseAway);
+  expect(await run(whoAnswers)).not.toEqual(first);
 });
 
 test('a logged error names its code and constraint, and none of the values', async () => {

@@ -33,7 +33,7 @@ async function refuseIfNewer(db: Database) {
 /** Brings our tables and the job queue's up to date. Instances that start together take turns. */
 export async function migrate(databaseUrl: string) {
   // A lost connection also fails the query that is using it, and that is what gets reported.
-  const pool = createPool(databaseUrl, 3, () => {});
+  const pool = createPool(databaseUrl, 3, () => {}, { answerWithinMs: 0 });
   const turn = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(`PostgreSQL did not answer at DATABASE_URL: ${error.message || error.code}`);
   });

@@ -4,6 +4,9 @@ import { columnParsers } from './columnParsers';
 const CONNECT_TIMEOUT_MS = 10_000;
 const CONNECTION_LIFETIME_S = 3600;
 
+/** A link that dies without a word would otherwise hold its connection until TCP gives up, a quarter of an hour later. */
+const ANSWER_WITHIN_MS = 120_000;
+
 const SESSION_OPTIONS = [
   // `columnParsers` reads instants in this form.
   '-c TimeZone=UTC -c DateStyle=ISO',
@@ -22,11 +25,18 @@ function connectionOf(url: string) {
   return { connectionString: parameters.size > 0 ? `${address}?${parameters.toString()}` : address, options };
 }
 
-export function createPool(url: string, size: number, onError: (error: Error) => void) {
+/** With an `answerWithinMs` of 0, a statement may take any time. */
+export function createPool(
+  url: string,
+  size: number,
+  onError: (error: Error) => void,
+  { answerWithinMs = ANSWER_WITHIN_MS } = {},
+) {
   const pool = new pg.Pool({
     ...connectionOf(url),
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: answerWithinMs,
     maxLifetimeSeconds: CONNECTION_LIFETIME_S,
     min: 1,
     keepAlive: true,
