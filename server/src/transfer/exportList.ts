@@ -12,7 +12,10 @@ async function* exportedRecords(ctx: MemberContext, list: List) {
   for await (const record of list.records(ctx)) if (list.isExported?.(record) ?? true) yield record;
 }
 
-async function listFile(ctx: MemberContext, { language = ctx.language, ...path }: Received<'exportList'>) {
+export async function listFile(
+  ctx: MemberContext,
+  { language = ctx.language, ...path }: Received<'exportList'>,
+) {
   const kind = kindInPath(path);
   const write = cellWriter(kind, await directoriesOf(ctx, kind), language);
   const columns = Object.entries(fieldsOf[kind]).map(

@@ -1,5 +1,6 @@
 import { listKinds } from '@keyround/core/transfer/fields';
 import { addAsset } from '@keyround/test/support/assets';
+import { byDepth } from '@keyround/test/support/depth';
 import { photoFile } from '@keyround/test/support/photos';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import { importFile } from '@keyround/test/support/spreadsheets';
@@ -87,7 +88,7 @@ describe('export and then import changes nothing', () => {
         }
         await expectRoundTrip(admin, language);
       }),
-      { numRuns: 3, endOnFailure: true },
+      { numRuns: byDepth({ quick: 1, thorough: 3 }), endOnFailure: true },
     ));
 
   test('for records that share a name, and an asset that is down only for now', async () => {
@@ -144,6 +145,21 @@ describe('the organization’s archive', () => {
       .join();
     expect(tables).not.toMatch(/argon2|hash|token|\\x[0-9a-f]{8}/);
     expect(tables).not.toContain(theirs.id);
+  });
+
+  test('is of one moment, whatever is written while it is made', async () => {
+    const organization = await server.organization();
+    let downloading;
+    await server.db.transaction().execute(async (holder) => {
+      await sql`lock table parts`.execute(holder);
+      downloading = archiveOf(organization.admin);
+      const isHeldUp = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'relation'`;
+      await expect
+        .poll(async () => (await isHeldUp.execute(server.db)).rows, { timeout: 30_000 })
+        .toHaveLength(1);
+      await addAsset(organization, { name: 'Added meanwhile' });
+    });
+    expect((await downloading)['tables/assets.csv']).not.toContain('Added meanwhile');
   });
 
   test('takes in a new table by itself, whole and without its secrets', async () => {

@@ -1,12 +1,14 @@
 import { listKinds } from '@keyround/core/transfer/fields';
 import type { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { MemberContext } from '../../platform/context';
+import { inSnapshot } from '../../platform/csv/fromSnapshot';
+import { openSpool } from '../../platform/csv/spool';
 import { everyRow } from '../../platform/database/batches';
 import { Download } from '../../platform/http/download';
 import { inOrganization } from '../../platform/scope';
-import { exportList } from '../exportList';
+import { listFile } from '../exportList';
 import { tableFiles } from './tables';
 
 const readMe = (now: string, lostPhotos: string[]) =>
@@ -23,19 +25,29 @@ const readMe = (now: string, lostPhotos: string[]) =>
     '',
   ].join('\r\n');
 
-/** Adds one file after another, each only as fast as the archive is downloaded. */
+/** Records are read at one moment and at PostgreSQL's pace. Photos follow, only as fast as the archive is downloaded. */
 async function fill(ctx: MemberContext, zip: ZipFile, output: Readable) {
-  let current: Readable | undefined;
-  output.once('close', () => current?.destroy());
-  async function add(path: string, content: Readable, compress = true) {
-    current = output.destroyed ? content.destroy() : content;
+  const unsent = new Set<Readable>();
+  output.once('close', () => unsent.forEach((content) => content.destroy()));
+  function add(path: string, content: Readable, compress = true) {
+    if (output.destroyed) content.destroy();
+    unsent.add(content.once('close', () => unsent.delete(content)));
     zip.addReadStream(content, path, { compress, mtime: new Date(ctx.now) });
-    await finished(content);
+  }
+  async function addBySpool(path: string, { content }: Download) {
+    const spool = await openSpool();
+    add(
+      path,
+      spool.on('error', (error) => output.destroy(error)),
+    );
+    await pipeline(content as Readable, spool);
   }
 
-  for (const kind of listKinds)
-    await add(`lists/${kind}.csv`, (await exportList(ctx, { kind })).content as Readable);
-  for (const { name, open } of await tableFiles(ctx)) await add(`tables/${name}`, open().content as Readable);
+  await inSnapshot(ctx, async (snapshot) => {
+    for (const kind of listKinds) await addBySpool(`lists/${kind}.csv`, await listFile(snapshot, { kind }));
+    for (const { name, open } of await tableFiles(snapshot)) await addBySpool(`tables/${name}`, open());
+  });
+  await Promise.all([...unsent].map((content) => finished(content)));
 
   const photos = ctx.db
     .selectFrom('photos')
@@ -45,8 +57,10 @@ async function fill(ctx: MemberContext, zip: ZipFile, output: Readable) {
   const lost: string[] = [];
   for await (const { path } of everyRow(photos, { by: ['id'] })) {
     const content = await ctx.files.open(path);
-    if (content) await add(`photos/${path}`, content, false);
-    else lost.push(path);
+    if (content) {
+      add(`photos/${path}`, content, false);
+      await finished(content);
+    } else lost.push(path);
   }
   zip.addBuffer(Buffer.from(readMe(ctx.now, lost)), 'README.txt', { mtime: new Date(ctx.now) });
   zip.end();
