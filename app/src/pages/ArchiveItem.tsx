@@ -6,7 +6,7 @@ import { useTexts } from '../i18n/useTexts';
 import { useAction } from '../services/useWrite';
 
 type Props = {
-  texts: 'sites' | 'checkpoints' | 'patrolRoutes' | 'parts';
+  texts: 'sites' | 'checkpoints' | 'patrolRoutes' | 'parts' | 'pmPlans';
   record: { name: string; archived: boolean };
   save: (archived: boolean) => Promise<unknown>;
 };

@@ -38,6 +38,7 @@ const pmPlan = z.object({
   assignee_name: z.string().nullable(),
   checklist: z.array(step),
   active: z.boolean(),
+  archived: z.boolean(),
 });
 export type PmPlan = z.output<typeof pmPlan>;
 
@@ -62,6 +63,7 @@ export const pmPlanEndpoints = {
       })
       .partial()
       .extend({
+        archived: input.flag.default(false),
         ...input.sorting(planSorts),
         ...input.paging,
       }),
@@ -102,10 +104,10 @@ export const pmPlanEndpoints = {
   },
   editPmPlan: {
     ...ofPlans,
-    summary: 'Edit, pause or resume a preventive plan',
+    summary: 'Edit, pause, resume, archive or restore a preventive plan',
     method: 'PATCH',
     path: '/pm-plans/{id}',
-    input: planInput.partial(),
+    input: planInput.extend({ archived: z.boolean() }).partial(),
     reply: pmPlan,
   },
   runPmPlans: {

@@ -179,3 +179,18 @@ test('once its asset has left the site of the supervisor who had it, a plan make
   await org.admin.call('runPmPlans');
   expect(await ordersOf(org)).toMatchObject([{ status: 'open', assignee_id: null }]);
 });
+
+test('an archived plan makes no order and leaves the list, the forecast and the export, until it is restored', async () => {
+  const org = await server.organization();
+  const { admin } = org;
+  const { id } = await addPlan(org, { task: 'Made by mistake' });
+  await admin.call('editPmPlan', { id, archived: true });
+  expect(await admin.call('runPmPlans')).toEqual({ created: 0 });
+  expect((await admin.call('listPmPlans')).items).toEqual([]);
+  expect((await admin.call('getPmForecast')).weeks[0].orders).toBe(0);
+  expect(String(await admin.call('exportList', { kind: 'pm-plans' }))).not.toContain('Made by mistake');
+  expect((await admin.call('listPmPlans', { archived: true })).items).toMatchObject([{ id }]);
+
+  await admin.call('editPmPlan', { id, archived: false });
+  expect(await admin.call('runPmPlans')).toEqual({ created: 1 });
+});

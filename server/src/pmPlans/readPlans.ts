@@ -28,7 +28,7 @@ const visiblePlans = (ctx: MemberContext) => plansWithAssets(ctx).where(atOwnSit
 
 const assetIsRetired = sql<boolean>`(assets.edited_status = 'retired')`;
 
-export const makesOrders = sql<boolean>`(pm_plans.active and not ${assetIsRetired} and not exists(
+export const makesOrders = sql<boolean>`(pm_plans.active and not pm_plans.archived and not ${assetIsRetired} and not exists(
   select from sites where sites.org_id = assets.org_id and sites.id = assets.site_id and sites.archived
 ))`;
 
@@ -36,6 +36,7 @@ export const planColumns = [
   ...scheduleColumns,
   'pm_plans.id',
   'pm_plans.active',
+  'pm_plans.archived',
   'asset_id',
   'assets.site_id',
   'task',
@@ -76,9 +77,14 @@ const sortKeys = {
 };
 
 export async function listPmPlans(ctx: MemberContext, input: Received<'listPmPlans'>) {
-  const { q, site_id, asset_id, active, week } = input;
+  const { q, site_id, asset_id, active, archived, week } = input;
   let plans = wholePlans(ctx).where(
-    matching({ 'assets.site_id': site_id, asset_id, 'pm_plans.active': active }),
+    matching({
+      'assets.site_id': site_id,
+      asset_id,
+      'pm_plans.active': active,
+      'pm_plans.archived': archived,
+    }),
   );
   if (q) plans = plans.where((eb) => eb.or([holdsText('sort_task', q), holdsText('assets.search', q)]));
   if (week) {

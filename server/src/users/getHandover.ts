@@ -14,7 +14,7 @@ export async function getHandover(ctx: MemberContext, { id }: Received<'getHando
       sql<number>`(select count(*) from work_orders where ${assigned} and closed_at is null)`.as(
         'work_orders',
       ),
-      sql<number>`(select count(*) from pm_plans where ${assigned})`.as('pm_plans'),
+      sql<number>`(select count(*) from pm_plans where ${assigned} and not archived)`.as('pm_plans'),
     ])
     .executeTakeFirstOrThrow();
   return { user, ...counts };

@@ -19,8 +19,10 @@ import { useFreshRead } from '../../services/useRead';
 import { useAction, useWrite } from '../../services/useWrite';
 import { changedFields } from '../../utils/changedFields';
 import { wallClock } from '../../utils/wallClock';
+import { ArchiveItem } from '../ArchiveItem';
 import { PlanAssetsField } from './PlanAssetsField';
 import { PlanFields } from './PlanFields';
+import { whyIdle } from './whyIdle';
 
 const schema = pmPlanEndpoints.applyPmPlan.input;
 
@@ -78,7 +80,8 @@ function PlanEditor({ plan }: { plan: PmPlan }) {
   const t = useTexts('pmPlans');
   const write = useWrite();
   const [opening] = useState({ ...plan, asset_ids: [plan.asset_id] });
-  const { id, active } = plan;
+  const { id, active, archived } = plan;
+  const idle = whyIdle(plan);
   const form = useSubmitForm({
     schema,
     defaults: opening,
@@ -97,17 +100,17 @@ function PlanEditor({ plan }: { plan: PmPlan }) {
       subtitle={[plan.asset_code, plan.asset_name]}
       submitLabel={t('save')}
     >
-      {(!active || plan.asset_retired) && (
-        <Banner message={t(active ? 'assetRetired.message' : 'paused.message')} />
-      )}
+      {idle && <Banner message={t(`${idle}.message`)} />}
       <Menu>
-        <MenuItem
-          icon={active ? Pause : Play}
-          label={t(active ? 'pause' : 'resume')}
-          tone="accent"
-          disabled={toggle.busy}
-          onPress={toggle.run}
-        />
+        {!archived && (
+          <MenuItem
+            icon={active ? Pause : Play}
+            label={t(active ? 'pause' : 'resume')}
+            tone="accent"
+            disabled={toggle.busy}
+            onPress={toggle.run}
+          />
+        )}
         <MenuItem
           icon={ClipboardText}
           label={t('itsOrders')}
@@ -116,6 +119,13 @@ function PlanEditor({ plan }: { plan: PmPlan }) {
         <MenuItem icon={Copy} label={t('applyToOthers')} onPress={() => go('CopyPmPlan', { id })} />
       </Menu>
       <PlanFields form={form} siteId={plan.site_id} />
+      <Menu>
+        <ArchiveItem
+          texts="pmPlans"
+          record={{ name: plan.task, archived }}
+          save={(archived) => write('editPmPlan', { id, archived })}
+        />
+      </Menu>
     </FormScreen>
   );
 }

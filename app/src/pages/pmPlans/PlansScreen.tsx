@@ -20,8 +20,10 @@ import { wallClock } from '../../utils/wallClock';
 import { CatalogueScreen } from '../CatalogueScreen';
 import { SiteChip } from '../sites/SiteChip';
 import { ComingWeeks } from './ComingWeeks';
+import { whyIdle } from './whyIdle';
 
-const isRunning = (plan: PmPlan) => plan.active && !plan.asset_retired;
+const noView = { week: undefined, active: undefined, archived: undefined };
+const isRunning = (plan: PmPlan) => !whyIdle(plan);
 const titleOf = (plan: PmPlan) => titleAndBody(plan.task).title;
 
 export function PlansScreen() {
@@ -31,9 +33,9 @@ export function PlansScreen() {
   const { clock } = useDevice();
   const { chosen, zoneOf } = useSites();
   const write = useWrite();
-  const [{ q, week, active }, setFilters] = useParams<'PmPlans'>();
+  const [{ q, week, active, archived }, setFilters] = useParams<'PmPlans'>();
   const { order, sortable } = useSort(planSorts);
-  const plans = usePages('listPmPlans', { q, week, active, ...order, site_id: chosen?.id });
+  const plans = usePages('listPmPlans', { q, week, active, archived, ...order, site_id: chosen?.id });
   const runNow = useAction(async () =>
     toast.success(t('created', { count: (await write('runPmPlans', {})).created })),
   );
@@ -67,7 +69,7 @@ export function PlansScreen() {
           <ComingWeeks
             siteId={chosen?.id}
             chosen={week}
-            onChoose={(from) => setFilters({ week: from, active: undefined })}
+            onChoose={(from) => setFilters({ ...noView, week: from })}
           />
         </>
       }
@@ -75,24 +77,32 @@ export function PlansScreen() {
         <>
           <Chip
             label={t('all')}
-            selected={!week && !active}
-            onPress={() => setFilters({ week: undefined, active: undefined })}
+            selected={!week && !active && !archived}
+            onPress={() => setFilters(noView)}
           />
           <Chip
             label={t('pausedOnes')}
             selected={Boolean(active)}
-            onPress={() => setFilters({ week: undefined, active: 'false' })}
+            onPress={() => setFilters({ ...noView, active: 'false' })}
+          />
+          <Chip
+            label={t('archivedOnes')}
+            selected={Boolean(archived)}
+            onPress={() => setFilters({ ...noView, archived: 'true' })}
           />
           <SiteChip />
         </>
       }
-      row={(plan) => ({
-        title: titleOf(plan),
-        icon: isRunning(plan) ? Repeat : Pause,
-        tone: isRunning(plan) ? 'accent' : 'neutral',
-        meta: [plan.asset_code, intervalOf(plan), dueOf(plan)],
-        pill: !isRunning(plan) && { label: t(plan.active ? 'assetRetired' : 'paused') },
-      })}
+      row={(plan) => {
+        const idle = whyIdle(plan);
+        return {
+          title: titleOf(plan),
+          icon: idle ? Pause : Repeat,
+          tone: idle ? 'neutral' : 'accent',
+          meta: [plan.asset_code, intervalOf(plan), dueOf(plan)],
+          pill: idle && { label: t(idle) },
+        };
+      }}
       columns={[
         { label: t('task'), cell: titleOf, sortKey: 'task' },
         {

@@ -5,7 +5,7 @@ import type { Screens } from '../../routes/screen';
 
 declare module '../../routes/screen' {
   interface ScreenParams {
-    PmPlans: { q?: string; week?: string; active?: 'false' };
+    PmPlans: { q?: string; week?: string; active?: 'false'; archived?: 'true' };
     NewPmPlan: undefined;
     PmPlan: { id: string };
     CopyPmPlan: { id: string };

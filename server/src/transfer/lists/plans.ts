@@ -55,7 +55,8 @@ export const plans: List<Plan, Fields> = {
         .selectFrom('pm_plans')
         .select(['org_id', 'id', 'asset_id', 'task', 'interval_count', 'interval_unit', 'next_due'])
         .select(['assignee_id', 'priority', 'active'])
-        .where(inOrganization(caller, 'pm_plans')),
+        .where(inOrganization(caller, 'pm_plans'))
+        .where('archived', '=', false),
       { by: ['asset_id', 'id'] },
     ),
   keyOf: ({ asset_id, task }) => `${asset_id} ${asKey(task).replace(/\n.*/s, '')}`,

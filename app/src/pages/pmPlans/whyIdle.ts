@@ -1,0 +1,8 @@
+import type { PmPlan } from '@keyround/core/pmPlans/contract';
+
+/** Why a plan makes no orders. Nothing while it does. */
+export function whyIdle({ archived, active, asset_retired }: PmPlan) {
+  if (archived) return 'archived';
+  if (!active) return 'paused';
+  return asset_retired ? 'assetRetired' : undefined;
+}
