@@ -127,7 +127,7 @@ export const requestEndpoints = {
     records: ['request'],
   },
   rateRequest: {
-    summary: 'Rate one’s own resolved request, once',
+    summary: 'Rate one’s own resolved request, or change that rating within a week',
     method: 'POST',
     path: '/requests/{id}/feedback',
     permission: 'requests.rate',

@@ -67,6 +67,18 @@ export const posterEndpoints = {
     method: 'GET',
     path: '/public/requests/{token}',
   },
+  editPublicRequest: {
+    ...byLink,
+    summary: 'Correct that request while it waits for triage',
+    method: 'PATCH',
+    path: '/public/requests/{token}',
+    input: requestWords.partial(),
+  },
+  withdrawPublicRequest: {
+    ...byLink,
+    summary: 'Take that request back while it waits for triage',
+    path: '/public/requests/{token}/withdraw',
+  },
   replyToPublicRequest: {
     ...byLink,
     summary: 'Write to the team about that request',

@@ -13,8 +13,8 @@ export const requestProblems = {
   },
   already_rated: {
     status: 409,
-    en: 'You have already rated this request.',
-    es: 'Ya has valorado esta solicitud.',
+    en: 'You have rated this request, and it is too late to change that.',
+    es: 'Ya has valorado esta solicitud y es tarde para cambiarlo.',
   },
   order_at_other_site: {
     status: 422,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import * as reply from '../api/replies';
 import { photo } from '../photos/contract';
+import { DAY_MS, isBefore, plusMs, type Instant } from '../values/time';
 import { orderStatuses } from '../workOrders/transitions';
 
 export const requestStatuses = ['submitted', 'accepted', 'rejected', 'resolved', 'withdrawn'] as const;
@@ -11,6 +12,10 @@ export const suggestedPriority = ({ urgent }: { urgent: boolean }) => (urgent ? 
 export const MAX_RATING = 5;
 /** These notify the site's supervisors. */
 export const isPoorRating = (rating: number) => rating <= 2;
+
+const DAYS_TO_CHANGE_RATING = 7;
+export const isRatingFinal = ({ rated_at }: { rated_at: Instant | null }, now: Instant) =>
+  rated_at ? !isBefore(now, plusMs(rated_at, DAYS_TO_CHANGE_RATING * DAY_MS)) : false;
 
 const step = z.object({
   kind: z.enum([
@@ -44,6 +49,7 @@ const sendersFields = z.object({
   reject_reason: z.string().nullable(),
   rating: z.number().nullable(),
   feedback: z.string().nullable(),
+  rated_at: reply.instant.nullable().meta({ description: 'When it was first rated' }),
   created_at: reply.instant,
   resolved_at: reply.instant.nullable(),
 });

@@ -1,6 +1,7 @@
 import { isManager } from '@keyround/core/access/roles';
 import type { Received } from '@keyround/core/api/contract';
 import { Problem } from '@keyround/core/problems/problem';
+import { isRatingFinal } from '@keyround/core/requests/records';
 import { emit, type Context, type MemberContext } from '../platform/context';
 import { announceRequest } from './events';
 import { addStep } from './timeline';
@@ -21,9 +22,13 @@ export async function recordRating(
   const feedback = given.feedback === '' ? null : (given.feedback ?? null);
   if (before.status !== 'resolved') throw new Problem('not_resolved');
   if (before.rating === rating && before.feedback === feedback) return;
-  if (before.rating !== null) throw new Problem('already_rated');
-  const request = await updateRequest(ctx, before, { rating, feedback, rated_at: ctx.now });
-  await emit(ctx, 'request.rated', { request, rating });
+  if (isRatingFinal(before, ctx.now)) throw new Problem('already_rated');
+  const request = await updateRequest(ctx, before, {
+    rating,
+    feedback,
+    rated_at: before.rated_at ?? ctx.now,
+  });
+  if (rating !== before.rating) await emit(ctx, 'request.rated', { request, rating });
   await announceRequest(ctx, request);
 }
 

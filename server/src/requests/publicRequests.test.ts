@@ -141,3 +141,19 @@ test('an occupant who scans a label at their own site sends the request from the
   const foreign = await addAsset(await server.organization());
   expect((await sendRequest(occupant, site, { label: foreign.qr_value })).asset_id).toBeNull();
 });
+
+test('the private link corrects or withdraws its request, until triage', async () => {
+  const organization = await building();
+  const { supervisor } = organization;
+  const code = await issuePoster(organization);
+  const [mistyped, needless] = [await send(code), await send(code)];
+  await visitor.call('editPublicRequest', { ...mistyped, location: 'Side door', status: 'resolved' });
+  for (let attempt = 0; attempt < 2; attempt++)
+    expect((await visitor.call('withdrawPublicRequest', needless)).status).toBe('withdrawn');
+  const { items } = await supervisor.call('listRequests', { status: 'submitted' });
+  expect(items).toMatchObject([{ location: 'Side door', description: 'The door slams' }]);
+
+  await supervisor.call('convertRequest', { id: items[0].id });
+  expect(await visitor.outcome('editPublicRequest', { ...mistyped, ...words })).toBe('409 already_triaged');
+  expect(await visitor.outcome('withdrawPublicRequest', mistyped)).toBe('409 already_triaged');
+});

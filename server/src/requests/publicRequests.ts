@@ -18,7 +18,7 @@ import { announceRequest } from './events';
 import { findPublicPlace } from './places';
 import { linkForForm, requestOfLink } from './privateLinks';
 import { sendersColumns } from './readRequests';
-import { correctRequest, receiveRequest } from './submitRequest';
+import { correctRequest, receiveRequest, takeBack } from './submitRequest';
 import { addStep, stepsOfRequest } from './timeline';
 import type { RequestRow } from './visibleRequests';
 
@@ -88,6 +88,22 @@ async function admit(ctx: RequestContext, token: string) {
       await change(tx, await lockLinked(tx, token));
       return getPublicRequest(tx, { token });
     });
+}
+
+export async function editPublicRequest(ctx: RequestContext, input: Received<'editPublicRequest'>) {
+  const { token, ...words } = columnsOf(input);
+  const change = await admit(ctx, token);
+  return change((tx, request) => correctRequest(tx, request, words, null));
+}
+
+export async function withdrawPublicRequest(
+  ctx: RequestContext,
+  { token }: Received<'withdrawPublicRequest'>,
+) {
+  const change = await admit(ctx, token);
+  return change(async (tx, request) => {
+    if (request.status !== 'withdrawn') await takeBack(tx, request, null);
+  });
 }
 
 export async function replyToPublicRequest(ctx: RequestContext, input: Received<'replyToPublicRequest'>) {

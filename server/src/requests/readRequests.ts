@@ -29,6 +29,7 @@ export const sendersColumns = [
   'reject_reason',
   'rating',
   'feedback',
+  'rated_at',
   'created_at',
   'resolved_at',
   progressOfRequest.as('progress'),

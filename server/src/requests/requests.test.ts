@@ -236,7 +236,18 @@ test('only the requester rates, 1 to 5, once it is resolved, and a 1 or 2 notifi
     feedback: 'Still drips',
   });
   expect(await newsFor(supervisor)).toContain('request_rated_poorly');
-  expect(await rate(occupant, poor, 5)).toBe('409 already_rated');
+});
+
+test('a rating can be changed for a week from when it was first given', async () => {
+  const organization = await building();
+  const { occupant, site } = organization;
+  const { id } = await sendRequest(occupant, site);
+  await resolveRequest(organization, { id });
+  await occupant.call('rateRequest', { id, rating: 1, feedback: 'A slip of the thumb' });
+  server.clock.set('2027-01-19T13:59:59Z');
+  expect(await occupant.call('rateRequest', { id, rating: 5 })).toMatchObject({ rating: 5, feedback: null });
+  server.clock.set('2027-01-19T14:00:00Z');
+  expect(await occupant.outcome('rateRequest', { id, rating: 4 })).toBe('409 already_rated');
 });
 
 test('a manager enters a request that came by phone, for an occupant or for a caller with no account', async () => {

@@ -77,10 +77,13 @@ export async function editRequest(ctx: MemberContext, input: Received<'editReque
   return input.id;
 }
 
-export async function withdrawRequest(ctx: MemberContext, { id }: Received<'withdrawRequest'>) {
-  const waiting = await lockRequest(ctx, { id });
+export async function takeBack(ctx: Context, waiting: RequestRow, actorId: string | null) {
   if (waiting.status !== 'submitted') throw new Problem('already_triaged');
   const request = await updateRequest(ctx, waiting, { status: 'withdrawn' });
-  await addStep(ctx, request, { kind: 'withdrawn', actorId: ctx.caller.id });
+  await addStep(ctx, request, { kind: 'withdrawn', actorId });
+}
+
+export async function withdrawRequest(ctx: MemberContext, { id }: Received<'withdrawRequest'>) {
+  await takeBack(ctx, await lockRequest(ctx, { id }), ctx.caller.id);
   return id;
 }

@@ -91,6 +91,8 @@ export default {
   getPublicPlace: { roles: 'public' },
   submitPublicRequest: { roles: 'public' },
   getPublicRequest: { roles: 'public' },
+  editPublicRequest: { roles: 'public' },
+  withdrawPublicRequest: { roles: 'public' },
   replyToPublicRequest: { roles: 'public' },
   ratePublicRequest: { roles: 'public' },
   addPublicRequestPhoto: { roles: 'public' },

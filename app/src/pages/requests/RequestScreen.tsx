@@ -15,6 +15,7 @@ import { Following } from './following/Following';
 import { SendersMenu } from './following/SendersMenu';
 import { ConvertButton } from './triage/ConvertSheet';
 import { TriageDetail } from './triage/TriageDetail';
+import { useRequestEditing } from './useRequestEditing';
 
 export function RequestScreen() {
   const t = useTexts('requests');
@@ -40,6 +41,7 @@ function OwnRequest({ request }: { request: ServiceRequest }) {
   const { id, site_id, status } = request;
   const write = useWrite();
   const sendPhoto = useSendPhoto();
+  const editing = useRequestEditing(id);
   const isOpen = status === 'submitted' || status === 'accepted';
   return (
     <Following
@@ -52,7 +54,9 @@ function OwnRequest({ request }: { request: ServiceRequest }) {
           onAdd={isOpen && ((photo) => sendPhoto('addRequestPhoto', id, photo))}
         />
       }
-      menu={status === 'submitted' && <SendersMenu request={request} />}
+      menu={
+        <SendersMenu {...editing} request={request} onWithdraw={() => write('withdrawRequest', { id })} />
+      }
       onReply={(reply) => write('replyToRequest', { ...reply, id })}
       onRate={(rating) => write('rateRequest', { ...rating, id })}
     />

@@ -7,7 +7,7 @@ import { useTexts } from '../../../i18n/useTexts';
 import { useRequestWords } from '../useRequestWords';
 import { Conversation, type OnReply } from './Conversation';
 import { ProgressCard } from './ProgressCard';
-import { GivenRating, RatingForm, type OnRate } from './Rating';
+import { OwnRating, type OnRate } from './Rating';
 
 type Props = {
   request: FollowedRequest;
@@ -16,7 +16,7 @@ type Props = {
   notice: ReactNode;
   photos: ReactNode;
   /** Stands under the request's own words. */
-  menu?: ReactNode;
+  menu: ReactNode;
   onReply: OnReply;
   onRate: OnRate;
 };
@@ -28,8 +28,7 @@ export function Following({ request, timeZone, notice, photos, menu, onReply, on
   return (
     <>
       <ProgressCard request={request} />
-      {request.status === 'resolved' && request.rating === null && <RatingForm onRate={onRate} />}
-      <GivenRating title={t('rating.thanks')} request={request} />
+      {request.status === 'resolved' && <OwnRating request={request} onRate={onRate} />}
       {notice}
       <SummaryCard
         icon={icon}

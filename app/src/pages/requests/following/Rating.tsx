@@ -1,8 +1,11 @@
 import { ratingInput } from '@keyround/core/requests/inputs';
-import type { FollowedRequest } from '@keyround/core/requests/records';
+import { isRatingFinal, type FollowedRequest } from '@keyround/core/requests/records';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import Svg, { Path } from 'react-native-svg';
+import type { z } from 'zod';
+import type { Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FieldNote } from '../../../components/form/Field';
 import { FormCard } from '../../../components/form/FormCard';
@@ -13,12 +16,14 @@ import { useSubmitForm } from '../../../components/form/useSubmitForm';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useDevice } from '../../../domain/device';
 import { useTexts } from '../../../i18n/useTexts';
 import { height } from '../../../theme/measures';
 import { useTheme } from '../../../theme/useTheme';
-import Svg, { Path } from 'react-native-svg';
 
 export type OnRate = (rating: z.output<typeof ratingInput>) => Promise<unknown>;
+
+type Props = { request: FollowedRequest; onRate: OnRate };
 
 const scores = [1, 2, 3, 4, 5] as const;
 
@@ -37,9 +42,32 @@ function Star({ lit, size }: { lit: boolean; size: number }) {
   );
 }
 
-export function RatingForm({ onRate }: { onRate: OnRate }) {
+/** The sender's rating: asked for, and then shown with the way to change it. */
+export function OwnRating({ request, onRate }: Props) {
   const t = useTexts('requests');
-  const form = useSubmitForm({ schema: ratingInput, defaults: {}, onSubmit: onRate });
+  const { clock } = useDevice();
+  const [isChanging, setChanging] = useState(false);
+  if (request.rating === null || isChanging)
+    return (
+      <RatingForm request={request} onRate={(rating) => onRate(rating).then(() => setChanging(false))} />
+    );
+  const change = { label: t('rating.change'), onPress: () => setChanging(true) };
+  return (
+    <GivenRating
+      title={t('rating.thanks')}
+      request={request}
+      action={!isRatingFinal(request, clock.now()) && change}
+    />
+  );
+}
+
+function RatingForm({ request: { rating, feedback }, onRate }: Props) {
+  const t = useTexts('requests');
+  const form = useSubmitForm({
+    schema: ratingInput,
+    defaults: rating ? { rating, feedback } : {},
+    onSubmit: onRate,
+  });
   const { value, onChange, focusRef, error } = useField(form, 'rating');
   const chosen = scores.find((score) => score === value);
 
@@ -79,13 +107,15 @@ export function RatingForm({ onRate }: { onRate: OnRate }) {
 export function GivenRating({
   title,
   request: { rating, feedback },
+  action,
 }: {
   title: string;
   request: FollowedRequest;
+  action?: Action | false;
 }) {
   if (rating === null) return null;
   return (
-    <Card title={title}>
+    <Card title={title} action={action}>
       <Stars rating={rating} size={26} />
       {feedback ? <Text selectable>{feedback}</Text> : null}
     </Card>

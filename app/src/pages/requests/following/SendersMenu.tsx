@@ -1,16 +1,17 @@
-import type { ListedRequest } from '@keyround/core/requests/records';
+import type { FollowedRequest } from '@keyround/core/requests/records';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import { useState } from 'react';
 import { Menu, MenuItem } from '../../../components/detail/Menu';
 import { confirm } from '../../../feedback/confirm';
 import { useTexts } from '../../../i18n/useTexts';
-import { useAction, useWrite } from '../../../services/useWrite';
-import { EditSheet } from '../EditSheet';
+import { useAction } from '../../../services/useWrite';
+import { EditSheet, type Editing } from '../EditSheet';
 
-export function SendersMenu({ request }: { request: ListedRequest }) {
+type Props = Editing & { request: FollowedRequest; onWithdraw: () => Promise<unknown> };
+
+export function SendersMenu({ request, onWithdraw, ...editing }: Props) {
   const t = useTexts('requests');
-  const write = useWrite();
   const [isEditing, setEditing] = useState(false);
   const withdraw = useAction(async () => {
     const question = {
@@ -18,8 +19,9 @@ export function SendersMenu({ request }: { request: ListedRequest }) {
       message: t('withdraw.message'),
       confirmLabel: t('withdraw'),
     };
-    if (await confirm({ ...question, destructive: true })) await write('withdrawRequest', { id: request.id });
+    if (await confirm({ ...question, destructive: true })) await onWithdraw();
   });
+  if (request.status !== 'submitted') return null;
   return (
     <>
       <Menu>
@@ -32,7 +34,7 @@ export function SendersMenu({ request }: { request: ListedRequest }) {
           onPress={withdraw.run}
         />
       </Menu>
-      {isEditing && <EditSheet request={request} onClose={() => setEditing(false)} />}
+      {isEditing && <EditSheet {...editing} request={request} onClose={() => setEditing(false)} />}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { useListOptions } from '../../../services/useListOptions';
 import { useRead } from '../../../services/useRead';
 import { useAction, useWrite } from '../../../services/useWrite';
 import { EditSheet } from '../EditSheet';
+import { useRequestEditing } from '../useRequestEditing';
 import { useRequestWords } from '../useRequestWords';
 import { useAttach } from './useAttach';
 
@@ -27,6 +28,7 @@ export function TriageMenu({ request }: Props) {
   const write = useWrite();
   const [sheet, setSheet] = useState<'attach' | 'edit' | 'reject' | null>(null);
   const close = () => setSheet(null);
+  const editing = useRequestEditing(request.id);
   return (
     <>
       <Menu>
@@ -38,7 +40,7 @@ export function TriageMenu({ request }: Props) {
         <MenuItem icon={CloseCircle} label={t('reject')} tone="danger" onPress={() => setSheet('reject')} />
       </Menu>
       {sheet === 'attach' && <AttachSheet request={request} onClose={close} />}
-      {sheet === 'edit' && <EditSheet request={request} onClose={close} />}
+      {sheet === 'edit' && <EditSheet {...editing} request={request} onClose={close} />}
       {sheet === 'reject' && (
         <NoteSheet
           title={t('reject')}

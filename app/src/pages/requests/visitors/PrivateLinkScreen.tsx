@@ -15,6 +15,7 @@ import { useAction } from '../../../services/useWrite';
 import { usePublicApi } from '../../../session/useSession';
 import { PhotoTiles } from '../../photos/PhotoTiles';
 import { Following } from '../following/Following';
+import { SendersMenu } from '../following/SendersMenu';
 import { DeadEnd } from './DeadEnd';
 
 /** The live channel is for accounts, so this page asks. */
@@ -45,8 +46,18 @@ export function PrivateLinkScreen() {
       <Following
         request={request}
         timeZone={request.timezone}
-        notice={request.rating === null && <KeepLink url={`${api.serverUrl}/r/${token}`} />}
+        notice={
+          request.rating === null &&
+          request.status !== 'withdrawn' && <KeepLink url={`${api.serverUrl}/r/${token}`} />
+        }
         photos={photos.length > 0 && <PhotoTiles photos={photos} limit={photos.length} />}
+        menu={
+          <SendersMenu
+            request={request}
+            onSave={(words) => api.call('editPublicRequest', { ...words, token }).then(show)}
+            onWithdraw={() => api.call('withdrawPublicRequest', { token }).then(show)}
+          />
+        }
         onReply={async (reply) => {
           show(await api.call('replyToPublicRequest', { ...reply, token, client_id: replyId }));
           setReplyId(newId());
