@@ -8,6 +8,7 @@ import { afterReturn, costOf } from '@keyround/core/workOrders/cost';
 import type { OrderEvent, WorkOrder } from '@keyround/core/workOrders/records';
 import { transitionProblem } from '@keyround/core/workOrders/transitions';
 import type { LookUpKept, Stamped } from '../outbox/queuedWrite';
+import { changedFields } from '../utils/changedFields';
 import { keptSite } from './sitesOffline';
 
 // How a technician's orders look while their writes wait in the outbox.
@@ -15,6 +16,9 @@ import { keptSite } from './sitesOffline';
 type Mine = Reply<'getMyWorkOrders'>;
 type Stamp = { client_id: string; at: string };
 type Entry = Pick<OrderEvent, 'kind'> & Partial<OrderEvent>;
+
+/** Until the server has given the names. */
+const unnamedAsset = { asset_code: null, asset_name: null, asset_location: null };
 
 const eventOf = ({ client_id, at }: Stamp, me: Me, entry: Entry): OrderEvent => ({
   id: client_id,
@@ -57,9 +61,25 @@ export const withStatus = progress<Stamped<'setWorkOrderStatus'>>((order, { stat
   return [{ kind: status, note }, moved];
 });
 
-export const withComment = progress<Stamped<'commentOnWorkOrder'>>((_order, { note }) => [
-  { kind: 'comment', note },
+export const withComment = progress<Stamped<'commentOnWorkOrder'>>((_order, { note, corrects_id }) => [
+  { kind: 'comment', note, detail: { corrects_id } },
 ]);
+
+export const withRewording = progress<Stamped<'rewordWorkOrder'>>((order, input) => {
+  const {
+    title = order.title,
+    description = order.description,
+    priority = order.priority,
+    asset_id = order.asset_id,
+  } = input;
+  const changes = changedFields(order, { title, description, priority, asset_id });
+  const fields = Object.keys(changes);
+  if (fields.length === 0) return undefined;
+  return [
+    { kind: 'edited', detail: { fields } },
+    { ...changes, ...(asset_id !== order.asset_id && unnamedAsset) },
+  ];
+});
 
 export const withHours = progress<Stamped<'logHours'>>((order, { hours }) => [
   { kind: 'hours', detail: { amount: String(hours) } },
@@ -106,12 +126,10 @@ export function withNewOrder(mine: Mine, input: Stamped<'createWorkOrder'>, me: 
     title: input.title,
     description: input.description ?? '',
     priority: input.priority,
-    // The server gives it its number, and its asset's names.
+    // The server gives it its number.
     number: 0,
     asset_id: input.asset_id ?? null,
-    asset_code: null,
-    asset_name: null,
-    asset_location: null,
+    ...unnamedAsset,
     status: 'assigned',
     assignee_id: me.id,
     assignee_name: me.name,

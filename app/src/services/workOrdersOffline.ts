@@ -37,6 +37,11 @@ export const workOrdersOffline = {
       shows: { ...inMine, waiting: shown.withNewOrder },
     }),
     queuedWrite({
+      endpoint: 'rewordWorkOrder',
+      describe: (input, mine: Mine) => onOrder(mine, input, t('corrected'), input.title, input.description),
+      shows: { ...inMine, waiting: shown.withRewording },
+    }),
+    queuedWrite({
       endpoint: 'setWorkOrderStatus',
       describe: (input, mine: Mine) => onOrder(mine, input, t(`status.${input.status}`), input.note),
       shows: { ...inMine, waiting: shown.withStatus },

@@ -161,6 +161,13 @@ export const workOrderEndpoints = {
     reply: workOrder,
     records: ['work_order', 'asset'],
   },
+  rewordWorkOrder: {
+    ...progress,
+    summary: 'Correct an open work order that one logged oneself',
+    path: '/work-orders/{id}/reword',
+    input: orderFields.pick({ title: true, description: true, priority: true, asset_id: true }).partial(),
+    records: ['work_order', 'asset'],
+  },
   assignWorkOrders: {
     summary: 'Assign many work orders to one person. Closed ones are passed over',
     method: 'POST',
@@ -179,9 +186,9 @@ export const workOrderEndpoints = {
   },
   commentOnWorkOrder: {
     ...progress,
-    summary: 'Comment on a work order',
+    summary: 'Comment on a work order, or correct a note of one’s own on its timeline',
     path: '/work-orders/{id}/comments',
-    input: z.object({ note: input.note }),
+    input: z.object({ note: input.note, corrects_id: input.id.optional() }),
     records: ['work_order'],
   },
   logHours: {

@@ -81,6 +81,8 @@ const orderEvent = z.object({
       unit: z.string(),
       result: stepResult,
       fields: z.array(z.string()),
+      /** The entry whose note this comment takes the place of. */
+      corrects_id: reply.id,
     })
     .partial(),
   /** It reached the server after the order was closed. */

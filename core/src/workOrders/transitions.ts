@@ -35,6 +35,6 @@ export function transitionProblem(
   return missing && new Problem('checklist_incomplete', { step: missing.label });
 }
 
-/** A technician can withdraw only what they logged themselves. */
-export const mayCancel = (person: { id: string; role: Role }, order: { created_by: string }) =>
+/** A technician can cancel or reword only what they logged themselves. */
+export const mayTakeBack = (person: { id: string; role: Role }, order: { created_by: string }) =>
   isManager(person.role) || order.created_by === person.id;

@@ -35,7 +35,12 @@ export async function listAssetHistory(ctx: MemberContext, input: Received<'list
     .select([
       lookUp('users', 'name', 'work_orders.assignee_id').as('assignee_name'),
       sql<string | null>`(
-        select note from work_order_events event
+        select coalesce((
+          select note from work_order_events correction
+          where (org_id, work_order_id) = (event.org_id, event.work_order_id) and detail->>'corrects_id' = event.id::text
+          order by at desc, position desc limit 1
+        ), note)
+        from work_order_events event
         where event.org_id = work_orders.org_id and work_order_id = work_orders.id and kind = 'done' limit 1
       )`.as('completion_note'),
     ])

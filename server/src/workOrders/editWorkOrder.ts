@@ -1,5 +1,6 @@
 import type { Received } from '@keyround/core/api/contract';
 import { Problem } from '@keyround/core/problems/problem';
+import { mayTakeBack } from '@keyround/core/workOrders/transitions';
 import { isDeepStrictEqual } from 'node:util';
 import type { MemberContext } from '../platform/context';
 import { getSite } from '../sites/readSites';
@@ -11,9 +12,13 @@ import { assetAt, checklistFrom, dueColumns, getAssignee } from './references';
 
 type Input = Received<'editWorkOrder'>;
 
-async function fieldEdit(ctx: MemberContext, order: OrderRow, input: Input): Promise<Change | undefined> {
+async function fieldEdit(
+  ctx: MemberContext,
+  order: OrderRow,
+  input: Input,
+  due = {},
+): Promise<Change | undefined> {
   const { title, description, priority, asset_id } = input;
-  const { timezone } = await getSite(ctx, { id: order.site_id });
   const checklist = input.checklist && checklistFrom(input.checklist, order.checklist);
   const changed = Object.entries({
     title,
@@ -21,7 +26,7 @@ async function fieldEdit(ctx: MemberContext, order: OrderRow, input: Input): Pro
     priority,
     asset_id,
     checklist,
-    ...dueColumns(input, timezone),
+    ...due,
   }).filter(
     ([field, value]) => value !== undefined && !isDeepStrictEqual(value, order[field as keyof OrderRow]),
   );
@@ -39,7 +44,11 @@ async function reassignment(ctx: MemberContext, order: OrderRow, { assignee_id }
 
 export async function editWorkOrder(ctx: MemberContext, input: Input) {
   const order = await lockOrder(ctx, input.id);
-  const edits = [await fieldEdit(ctx, order, input), await reassignment(ctx, order, input)];
+  const { timezone } = await getSite(ctx, { id: order.site_id });
+  const edits = [
+    await fieldEdit(ctx, order, input, dueColumns(input, timezone)),
+    await reassignment(ctx, order, input),
+  ];
   if (order.closed_at && edits.some(Boolean)) throw new Problem('order_closed');
   const changes = [...edits, await labourCorrection(ctx, order, input)].filter(
     (change) => change !== undefined,
@@ -49,5 +58,18 @@ export async function editWorkOrder(ctx: MemberContext, input: Input) {
     set: changes.reduce((all, { set }) => ({ ...all, ...set }), {}),
     entries: changes.flatMap(({ entries }) => entries),
   });
+  return order.id;
+}
+
+export async function rewordWorkOrder(ctx: MemberContext, input: Received<'rewordWorkOrder'>) {
+  const { client_id, at } = input;
+  const order = await lockOrder(ctx, input.id, at);
+  if (!mayTakeBack(ctx.caller, order)) throw new Problem('forbidden');
+  const edit = await fieldEdit(ctx, order, input);
+  if (!edit) return order.id;
+  if (order.closed_at) throw new Problem('order_closed');
+  if (edit.set?.asset_id === null) throw new Problem('own_work_needs_asset');
+  const entries = edit.entries.map((entry) => ({ ...entry, client_id, at }));
+  await changeOrder(ctx, ctx.caller.id, order, { ...edit, entries });
   return order.id;
 }

@@ -2,13 +2,14 @@ import type { Feature } from '../platform/feature';
 import { write, writeRecord } from '../platform/http/handler';
 import { getAssetReadings, listAssetHistory } from './assetWork';
 import { assignWorkOrders, handOverOrders } from './assign';
+import { commentOnWorkOrder } from './comments';
 import { createWorkOrder } from './createWorkOrder';
-import { editWorkOrder } from './editWorkOrder';
+import { editWorkOrder, rewordWorkOrder } from './editWorkOrder';
 import { followTimeZone } from './followTimeZone';
 import { logHours } from './labour';
 import { countWorkOrders, listWorkOrders } from './listOrders';
 import { eventPhotos, orderPhotos } from './photos';
-import { answerStep, commentOnWorkOrder, setWorkOrderStatus } from './progress';
+import { answerStep, setWorkOrderStatus } from './progress';
 import { getMyWorkOrders, getOrderWrittenTo, getWorkOrder } from './readOrders';
 import { listStockMoves, returnPart, takePart } from './usedParts';
 
@@ -23,6 +24,7 @@ export const workOrders: Feature = {
     listStockMoves,
     createWorkOrder: writeRecord(createWorkOrder, getOrderWrittenTo),
     editWorkOrder: writeRecord(editWorkOrder, getWorkOrder),
+    rewordWorkOrder: writeRecord(rewordWorkOrder, getOrderWrittenTo),
     assignWorkOrders: write(assignWorkOrders),
     setWorkOrderStatus: writeRecord(setWorkOrderStatus, getOrderWrittenTo),
     commentOnWorkOrder: writeRecord(commentOnWorkOrder, getOrderWrittenTo),

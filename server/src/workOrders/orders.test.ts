@@ -1,5 +1,6 @@
 import { orderStatuses } from '@keyround/core/workOrders/transitions';
 import { addAsset } from '@keyround/test/support/assets';
+import { byDepth } from '@keyround/test/support/depth';
 import { addOrder, addPlan, addStartedOrder, finishOrder } from '@keyround/test/support/maintenance';
 import { addPhoto } from '@keyround/test/support/photos';
 import { serverForFile } from '@keyround/test/support/serverForFile';
@@ -83,7 +84,7 @@ test('no sequence of actions makes a forbidden transition', async () => {
         }
       },
     ),
-    { numRuns: 25 },
+    { numRuns: byDepth({ quick: 8, thorough: 25 }) },
   );
   expect(seen.size).toBeGreaterThan(3);
 });

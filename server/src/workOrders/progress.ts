@@ -1,8 +1,8 @@
 import type { Received } from '@keyround/core/api/contract';
 import { Problem } from '@keyround/core/problems/problem';
 import { answeredStep, stepDetail, withStep } from '@keyround/core/workOrders/checklist';
-import { isClosed, mayCancel, transitionProblem } from '@keyround/core/workOrders/transitions';
-import { emit, type MemberContext } from '../platform/context';
+import { isClosed, mayTakeBack, transitionProblem } from '@keyround/core/workOrders/transitions';
+import type { MemberContext } from '../platform/context';
 import { madeAt } from '../platform/deviceClock';
 import { admitWorkAfterCancel, changeOrder, lockOrder } from './changeOrder';
 
@@ -10,7 +10,7 @@ export async function setWorkOrderStatus(ctx: MemberContext, input: Received<'se
   const { status } = input;
   const order = await lockOrder(ctx, input.id, input.at);
   const entries = [{ ...input, kind: status as Exclude<typeof status, 'open'> }];
-  if (status === 'cancelled' && !mayCancel(ctx.caller, order)) throw new Problem('forbidden');
+  if (status === 'cancelled' && !mayTakeBack(ctx.caller, order)) throw new Problem('forbidden');
   const isWork = status === 'in_progress' || status === 'on_hold' || status === 'done';
   if (isWork && (await admitWorkAfterCancel(ctx, order, input))) {
     await changeOrder(ctx, ctx.caller.id, order, { entries });
@@ -37,12 +37,5 @@ export async function answerStep(ctx: MemberContext, input: Received<'answerStep
     set: { checklist: withStep(order.checklist, step.key, step) },
     entries: [{ ...input, kind: 'step', detail: stepDetail(step) }],
   });
-  return order.id;
-}
-
-export async function commentOnWorkOrder(ctx: MemberContext, input: Received<'commentOnWorkOrder'>) {
-  const order = await lockOrder(ctx, input.id, input.at);
-  await changeOrder(ctx, ctx.caller.id, order, { entries: [{ ...input, kind: 'comment' }] });
-  await emit(ctx, 'work_order.commented', { order, actorId: ctx.caller.id, note: input.note });
   return order.id;
 }

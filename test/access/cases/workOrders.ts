@@ -99,11 +99,27 @@ export default {
     asset_id,
     assignee_id,
   })),
+  rewordWorkOrder: {
+    roles: WORKERS,
+    personalTo: ['technician'],
+    async arrange(place) {
+      const asset_id = (await addAsset(place)).id;
+      const { id } = await addOrder({ ...place, admin: place.technician }, { asset_id });
+      return { input: { id, asset_id, title: 'Reworded' }, shows: id };
+    },
+  },
   assignWorkOrders: onAnOrder(MANAGERS, async ({ id, assignee_id }) => ({ ids: [id], assignee_id }), {
     shown: null,
   }),
   setWorkOrderStatus: atWork(async () => ({ status: 'in_progress' })),
-  commentOnWorkOrder: atWork(async () => ({ note: 'On my way' })),
+  commentOnWorkOrder: [
+    ...atWork(async () => ({ note: 'On my way' })),
+    onAnOrder(['technician'], async (order, _place, caller) => ({
+      id: order.id,
+      corrects_id: (await ownComment(order, caller)).id,
+      note: 'See both photos',
+    })),
+  ],
   logHours: atWork(async () => ({ hours: 1 })),
   answerStep: atWork(async () => ({ step: 'belt', result: 'done' })),
   takePart: atWork(async (_order, place) => ({ part_id: (await addPart(place)).id, qty: 1 })),

@@ -1,7 +1,5 @@
 import type { WorkOrder } from '@keyround/core/workOrders/records';
 import { useState } from 'react';
-import { Screen } from '../../components/screen/Screen';
-import { NotLoaded } from '../../components/states/QueryState';
 import { useDevice } from '../../domain/device';
 import { useTexts } from '../../i18n/useTexts';
 import { useQueue } from '../../outbox/useOutbox';
@@ -13,6 +11,7 @@ import { useAddOrderPhoto, useWorksOffline } from '../../services/workOrders';
 import { changedFields } from '../../utils/changedFields';
 import { wallClock } from '../../utils/wallClock';
 import { usePickedPhotos } from '../photos/usePhotoDraft';
+import { KeptOrder, OnceLoaded } from './loading';
 import { OrderForm } from './OrderForm';
 import { useOnce } from './useOnce';
 
@@ -46,15 +45,12 @@ export function NewWorkOrderScreen() {
 }
 
 export function WorkOrderEditorScreen() {
-  const t = useTexts('workOrders');
   const [{ id }] = useParams<'WorkOrderEditor'>();
-  const order = useFreshRead('getWorkOrder', { id });
-  if (order.data) return <OrderEditor order={order.data} />;
-  return (
-    <Screen title={t('one')}>
-      <NotLoaded query={order} />
-    </Screen>
-  );
+  return useWorksOffline() ? <KeptOrder id={id} show={OrderEditor} /> : <FreshOrder id={id} />;
+}
+
+function FreshOrder({ id }: { id: string }) {
+  return <OnceLoaded query={useFreshRead('getWorkOrder', { id })} show={OrderEditor} />;
 }
 
 function draftOf({ due_at, due_date, timezone, ...order }: WorkOrder) {
@@ -75,21 +71,19 @@ function draftOf({ due_at, due_date, timezone, ...order }: WorkOrder) {
 
 function OrderEditor({ order }: { order: WorkOrder }) {
   const t = useTexts('workOrders');
-  const write = useWrite();
+  const [write, queue, worksOffline] = [useWrite(), useQueue(), useWorksOffline()];
   const [opening] = useState(() => draftOf(order));
   return (
     <OrderForm
-      title={t('numbered', { number: order.number })}
+      title={order.number ? t('numbered', { number: order.number }) : t('one')}
       order={order}
       assetName={order.asset_name}
       defaults={opening}
       onSubmit={async ({ due_date, due_time, ...values }) => {
         const dueChanged = due_date !== opening.due_date || due_time !== opening.due_time;
-        await write('editWorkOrder', {
-          id: order.id,
-          ...changedFields(opening, values),
-          ...(dueChanged && { due_date, due_time }),
-        });
+        const changes = { id: order.id, ...changedFields(opening, values) };
+        if (worksOffline) await queue('rewordWorkOrder', changes);
+        else await write('editWorkOrder', { ...changes, ...(dueChanged && { due_date, due_time }) });
         goBack();
       }}
     />

@@ -38,6 +38,6 @@ export const workOrderScreens = {
   WorkOrderEditor: {
     path: 'work-orders/:id/edit',
     component: later('WorkOrderEditorScreen'),
-    for: 'work_orders.manage',
+    for: 'work_orders.work',
   },
 } satisfies Screens;

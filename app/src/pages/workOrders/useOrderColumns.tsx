@@ -14,7 +14,7 @@ export function useOrderColumns({ withAssignee }: { withAssignee: boolean }) {
   const words = useOrderWords();
   const sites = useSites();
   const columns: (Column<OrderSummary, OrderSort> | false)[] = [
-    { label: t('field.title'), cell: (order) => order.title, flex: 2.6, sortKey: 'title' },
+    { label: t('field.title'), cell: (order) => order.title, flex: 2.4, sortKey: 'title' },
     { label: t('number'), cell: (order) => order.number || '', flex: 0.6, sortKey: 'number' },
     { label: t('asset'), sortKey: 'asset', cell: (order) => order.asset_code, flex: 0.9 },
     !sites.chosen && {
@@ -36,7 +36,7 @@ export function useOrderColumns({ withAssignee }: { withAssignee: boolean }) {
           {t(`priority.${priority}`)}
         </Text>
       ),
-      flex: 0.8,
+      flex: 1,
       sortKey: 'priority',
     },
     { label: t('due'), cell: words.due, flex: 1.2, sortKey: 'due' },

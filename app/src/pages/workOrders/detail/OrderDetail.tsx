@@ -1,5 +1,5 @@
 import type { WorkOrder } from '@keyround/core/workOrders/records';
-import { isClosed } from '@keyround/core/workOrders/transitions';
+import { isClosed, mayTakeBack } from '@keyround/core/workOrders/transitions';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import { AfterFirstFrame } from '../../../components/AfterFirstFrame';
 import { Button } from '../../../components/Button';
@@ -10,7 +10,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { RefreshFailure, type Loadable } from '../../../components/states/QueryState';
 import { useTexts } from '../../../i18n/useTexts';
 import { go } from '../../../routes/navigate';
-import { useCan } from '../../../session/useSession';
+import { useMember } from '../../../session/useSession';
 import { OrderThread } from '../../incidents/faults/Thread';
 import { ChecklistCard } from '../checklist/ChecklistCard';
 import { CostCard } from './CostCard';
@@ -26,7 +26,7 @@ type Props = { order: WorkOrder; query: Loadable<unknown> };
 export function OrderDetail({ order, query }: Props) {
   const t = useTexts('workOrders');
   const common = useTexts('common');
-  const editable = useCan('work_orders.manage') && !isClosed(order.status);
+  const editable = mayTakeBack(useMember(), order) && !isClosed(order.status);
   const { main, lesser, cancel, sheet } = useStatusActions(order);
 
   return (
@@ -70,7 +70,7 @@ export function OrderDetail({ order, query }: Props) {
         <AfterFirstFrame>
           <CostCard order={order} />
           <OrderThread thread={order.thread} zone={order.timezone} />
-        </AfterFirstFrame>{' '}
+        </AfterFirstFrame>
       </Columns>
     </Screen>
   );

@@ -2,14 +2,12 @@ import type { OrderEvent, WorkOrder } from '@keyround/core/workOrders/records';
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { Timeline, type TimelineEvent } from '../../../components/detail/Timeline';
-import { Pill } from '../../../components/Pill';
 import type { TextKey } from '../../../i18n/i18n';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
-import { useUnsent } from '../../../outbox/useOutbox';
 import type { Tone } from '../../../theme/palette';
-import { PhotoGrid } from '../../photos/PhotoGrid';
 import { CommentSheet } from './CommentSheet';
+import { EventExtras } from './EventExtras';
 
 const tones: Partial<Record<OrderEvent['kind'], Tone>> = {
   created: 'good',
@@ -30,8 +28,9 @@ const fieldNames: Partial<Record<string, TextKey<'workOrders'>>> = {
   labour_rate: 'rate',
 };
 
-/** The checklist shows the answers. The timeline tells only of a step that failed, and of what became of it. */
+/** A correction shows in the entry that it corrects, and an answer on the checklist, unless its step has ever failed. */
 function worthTelling(event: OrderEvent, index: number, events: OrderEvent[]) {
+  if (event.detail.corrects_id) return false;
   if (event.kind !== 'step' || event.after_close) return true;
   return events
     .slice(0, index + 1)
@@ -69,37 +68,31 @@ export function TimelineCard({ order }: { order: WorkOrder }) {
     }
   }
 
-  const events = order.events.filter(worthTelling).map((event): TimelineEvent => ({
-    title: titleOf(event),
-    meta: [
-      format.when(event.at, order.timezone),
-      event.user_name,
-      event.after_close && t('afterClose'),
-      event.flags.includes('received_late') &&
-        t('syncedAt', { when: format.when(event.received_at, order.timezone) }),
-      event.flags.includes('clock_skew') && t('clockSkew'),
-    ],
-    note: event.note,
-    tone: event.detail.result === 'fail' ? 'danger' : (tones[event.kind] ?? 'neutral'),
-    extra: <EventExtras event={event} />,
-  }));
+  function entryOf(event: OrderEvent): TimelineEvent {
+    const corrections = order.events.filter(({ detail }) => detail.corrects_id === event.id);
+    const latest = corrections.at(-1);
+    return {
+      title: titleOf(event),
+      meta: [
+        format.when(event.at, order.timezone),
+        event.user_name,
+        event.after_close && t('afterClose'),
+        event.flags.includes('received_late') &&
+          t('syncedAt', { when: format.when(event.received_at, order.timezone) }),
+        event.flags.includes('clock_skew') && t('clockSkew'),
+        latest && `${t('corrected')}: ${format.when(latest.at, order.timezone)}`,
+      ],
+      note: (latest ?? event).note,
+      tone: event.detail.result === 'fail' ? 'danger' : (tones[event.kind] ?? 'neutral'),
+      extra: <EventExtras orderId={order.id} event={event} corrections={corrections} />,
+    };
+  }
+  const events = order.events.filter(worthTelling).map(entryOf);
 
   return (
     <Card title={t('timeline')} action={{ label: t('addComment'), onPress: () => setCommenting(true) }}>
       <Timeline events={events} />
       {commenting && <CommentSheet orderId={order.id} onClose={() => setCommenting(false)} />}
     </Card>
-  );
-}
-
-function EventExtras({ event }: { event: OrderEvent }) {
-  const t = useTexts('workOrders');
-  const unsent = useUnsent(event.id);
-  return (
-    <>
-      {unsent && <Pill label={t('unsent')} tone="warning" />}
-      {/* The first event shares its id with the order, whose photos have a card of their own. */}
-      {event.kind !== 'created' && <PhotoGrid photos={event.photos} ownerId={event.id} />}
-    </>
   );
 }

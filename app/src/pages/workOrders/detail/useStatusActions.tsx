@@ -1,7 +1,7 @@
 import { Problem } from '@keyround/core/problems/problem';
 import { stepsStillRequired } from '@keyround/core/workOrders/checklist';
 import type { WorkOrder } from '@keyround/core/workOrders/records';
-import { isClosed, mayCancel } from '@keyround/core/workOrders/transitions';
+import { isClosed, mayTakeBack } from '@keyround/core/workOrders/transitions';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Pause from 'iconsax-react-nativejs/dist/esm/Pause';
 import Play from 'iconsax-react-nativejs/dist/esm/Play';
@@ -47,7 +47,7 @@ export function useStatusActions(order: WorkOrder) {
   const finish = { label: t('markDone'), icon: TickCircle, onPress: askIfDone };
   const hold = { label: t('to.on_hold'), icon: Pause, onPress: () => setAsking('on_hold') };
   const cancel = !isClosed(status) &&
-    mayCancel(me, order) && {
+    mayTakeBack(me, order) && {
       label: t('to.cancelled'),
       icon: CloseCircle,
       tone: 'danger' as const,
