@@ -43,6 +43,10 @@ export const tags = defineTexts({
     'unbind.message': 'Scanning it will show “Not registered”, and it can be bound to something else.',
     label: 'Label',
     labels: 'Labels',
+    'fields.hint':
+      'It has a QR label of its own to print. A tag or code that is already in place can be bound too.',
+    'fields.code': 'Other QR code or barcode',
+    'fields.scan': 'Scan a tag or code',
     qrOf: 'QR code of {{name}}',
     share: 'Share',
     sharePdf: 'Share as PDF',
@@ -104,6 +108,10 @@ export const tags = defineTexts({
     'unbind.message': 'Al escanearlo aparecerá «No registrado», y se podrá vincular a otra cosa.',
     label: 'Etiqueta',
     labels: 'Etiquetas',
+    'fields.hint':
+      'Tiene su propia etiqueta QR para imprimir. También puedes vincular una que ya esté colocada.',
+    'fields.code': 'Otro código QR o de barras',
+    'fields.scan': 'Escanear una etiqueta',
     qrOf: 'Código QR de {{name}}',
     share: 'Compartir',
     sharePdf: 'Compartir como PDF',

@@ -15,8 +15,9 @@ import { useFreshRead } from '../../services/useRead';
 import { useSave } from '../../services/useWrite';
 import { PlaceField } from '../sites/PlaceField';
 import { SiteField } from '../sites/SiteField';
+import { LabelFields } from '../tags/LabelFields';
 
-const schema = checkpointEndpoints.createCheckpoint.input.omit({ barcode: true, nfc_uid: true });
+const schema = checkpointEndpoints.createCheckpoint.input;
 
 export function NewCheckpointScreen() {
   const [{ site_id }] = useParams<'NewCheckpoint'>();
@@ -73,6 +74,7 @@ function CheckpointEditor({ checkpoint, siteId }: { checkpoint?: Checkpoint; sit
           draw={(point) => ({ fence: site, pins: point && [{ ...point, id: 'checkpoint', tone: 'good' }] })}
         />
       </FormCard>
+      <LabelFields form={form} names={{ nfc: 'nfc_uid', qr: 'barcode' }} />
     </FormScreen>
   );
 }
