@@ -15,6 +15,14 @@ export default defineConfig(
     rules: {
       eqeqeq: ['error', 'smart'],
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal',
+          message: 'A phone draws text only inside <Text>, though a browser does not mind.',
+        },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

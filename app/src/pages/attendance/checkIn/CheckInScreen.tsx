@@ -88,7 +88,6 @@ function Checking({ type, mine }: Props & { mine: MyAttendance }) {
     >
       {made ? (
         <>
-          {' '}
           <OutcomeCard made={made} stays={mine.stays} />
           <AtTheGate made={made} />
         </>
