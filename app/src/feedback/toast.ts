@@ -8,10 +8,13 @@ const BRIEF_MS = 3000;
 const LONG_MS = 6000;
 
 let current: ToastShowParams | null = null;
+let endsAtMs = 0;
 
-/** Shows it in the newest `ToastHost`. */
+/** Shows it in the newest `ToastHost`, for the time that it has left. */
 export function showCurrentToast() {
-  if (current) Toast.show({ ...current, ...(Keyboard.isVisible() && { position: 'top' }) });
+  const visibilityTime = endsAtMs - performance.now();
+  if (current && visibilityTime > 0)
+    Toast.show({ ...current, visibilityTime, ...(Keyboard.isVisible() && { position: 'top' }) });
 }
 
 function show(tone: Tone, message: string) {
@@ -19,12 +22,12 @@ function show(tone: Tone, message: string) {
     type: 'note',
     text1: message,
     props: { tone },
-    visibilityTime: tone === 'good' ? BRIEF_MS : LONG_MS,
     onHide() {
       if (current === note) current = null;
     },
   };
   current = note;
+  endsAtMs = performance.now() + (tone === 'good' ? BRIEF_MS : LONG_MS);
   showCurrentToast();
   AccessibilityInfo.announceForAccessibility(message);
 }

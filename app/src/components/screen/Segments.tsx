@@ -25,10 +25,10 @@ export function Segments<Key extends string>({ items, selected, onSelect, label 
   const isWide = useIsWide();
   const scroller = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = offsets[selected ?? ''] ?? 0;
+  const x = Math.max(0, (offsets[selected ?? ''] ?? 0) - NEIGHBOUR_PEEK_PT);
   useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, selectedOffset - NEIGHBOUR_PEEK_PT), animated: false });
-  }, [selectedOffset]);
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [x]);
 
   return (
     <View style={[styles.track, isWide && styles.hug]}>
