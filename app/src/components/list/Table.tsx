@@ -8,7 +8,7 @@ import { makeStyles } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import type { ListDeclaration } from './declaration';
+import type { Column, ListDeclaration } from './declaration';
 import { shareOf, tableStyles, type TableLayout } from './tableLayout';
 
 type HeadProps<Item, SortKey extends string> = TableLayout<Item, SortKey> &
@@ -31,11 +31,15 @@ export function TableHead<Item, SortKey extends string>({
   const styles = useStyles();
   const t = useTexts('common');
 
-  function heading(label: string, sortKey: SortKey | undefined, style: StyleProp<ViewStyle>, key?: number) {
+  function heading(
+    { label, sortKey, align }: Omit<Column<Item, SortKey>, 'cell'>,
+    style: StyleProp<ViewStyle>,
+    key?: number,
+  ) {
     const direction = sort && sort.key === sortKey ? sort.direction : 'none';
     const ink = direction === 'none' ? 'secondary' : 'text';
     const name = (
-      <Text variant="label" color={ink}>
+      <Text variant="label" color={ink} align={align}>
         {label}
       </Text>
     );
@@ -63,8 +67,8 @@ export function TableHead<Item, SortKey extends string>({
 
   return (
     <View role="row" style={[tableStyles.line, styles.head]}>
-      {columns.map((column, index) => heading(column.label, column.sortKey, shareOf(column, index), index))}
-      {hasPills && heading(t('status'), statusSortKey, tableStyles.pills)}
+      {columns.map((column, index) => heading(column, shareOf(column, index), index))}
+      {hasPills && heading({ label: t('status'), sortKey: statusSortKey }, tableStyles.pills)}
       {hasControls && (
         <View role="columnheader" style={tableStyles.controls}>
           <Text variant="label">{t('actions')}</Text>

@@ -39,7 +39,7 @@ export function ProfileHead() {
       <Row gap="none" align="stretch">
         {facts.map(({ label, value }, index) => (
           <View key={label} style={[styles.fact, index > 0 && styles.ruled]}>
-            <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="value" align="center" numberOfLines={2}>
+            <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="value" align="center" numberOfLines={3}>
               {value}
             </Text>
             <Text maxFontSizeMultiplier={IN_COLUMN_SCALE} variant="meta" align="center">
@@ -54,6 +54,6 @@ export function ProfileHead() {
 
 const useStyles = makeStyles(({ colors }) => ({
   identity: { alignSelf: 'stretch' },
-  fact: { flexGrow: 1, minWidth: 60, justifyContent: 'flex-end', paddingHorizontal: space.small },
+  fact: { flexGrow: 1, minWidth: 76, justifyContent: 'flex-end', paddingHorizontal: space.tight },
   ruled: { flexShrink: 1, borderLeftWidth: 1, borderColor: colors.hairline },
 }));

@@ -11,6 +11,7 @@ import { useDevice } from '../../domain/device';
 import { toast } from '../../feedback/toast';
 import { useTexts } from '../../i18n/useTexts';
 import { useQueue } from '../../outbox/useOutbox';
+import { useSearch } from '../../routes/useFilters';
 import { height, radius, space } from '../../theme/measures';
 import { makeStyles } from '../../theme/useTheme';
 import { joinMeta } from '../../utils/joinMeta';
@@ -27,10 +28,10 @@ export function Roll({ evacuation }: { evacuation: Evacuation }) {
   const { vibrate } = useDevice();
   const { id, people, site_id, ended_at } = evacuation;
   const words = useRollWords(site_id, ended_at);
-  const [typed, setTyped] = useState('');
+  const search = useSearch(t('search'));
   // Fixed at the tap: if others' ticks took rows away, the wrong person would slide under a finger.
   const [hiddenIds, setHiddenIds] = useState<string[]>();
-  const shown = namedLike(people, typed).filter(
+  const shown = namedLike(people, search.value ?? '').filter(
     (each) => !each.accounted_for || !hiddenIds?.includes(each.user_id),
   );
 
@@ -47,7 +48,7 @@ export function Roll({ evacuation }: { evacuation: Evacuation }) {
   return (
     <>
       {people.length > MAX_UNSEARCHED_PEOPLE && (
-        <FilterBar search={{ placeholder: t('search'), value: typed, onChange: setTyped }}>
+        <FilterBar search={search}>
           <Chip
             label={common('all')}
             count={people.length}

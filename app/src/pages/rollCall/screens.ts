@@ -6,7 +6,7 @@ import type { Screens } from '../../routes/screen';
 declare module '../../routes/screen' {
   interface ScreenParams {
     RollCall: { view?: 'evacuations'; q?: string };
-    Evacuation: { id: string };
+    Evacuation: { id: string; q?: string };
   }
 }
 

@@ -152,7 +152,7 @@ export function TimesheetsScreen() {
           {
             label: t('leave'),
             sortKey: 'leave_days',
-            flex: 0.85,
+            flex: 1.1,
             cell: (sheet) => (sheet.leave_days ? common('days', { count: sheet.leave_days }) : null),
             align: 'right',
           },
