@@ -7,6 +7,12 @@ import type { Settings } from '../settings';
 const HASH_IN_NAME = /[.-][0-9a-f]{32}\./;
 const NOT_A_SCREEN = /^\/(api|_expo|assets)\//;
 
+function cacheControlOf(path: string) {
+  if (HASH_IN_NAME.test(path)) return 'public, max-age=31536000, immutable';
+  // A browser would otherwise ask for the tab's icon again with each screen that is opened.
+  return /favicon\.\w+/.test(path) ? 'public, max-age=86400' : 'no-cache';
+}
+
 export async function serveBrowserApp(http: FastifyInstance, settings: Settings) {
   http.get('/config.json', () => ({ google_maps_key: settings.GOOGLE_MAPS_KEY ?? null }));
   await http.register(fastifyStatic, {
@@ -17,7 +23,7 @@ export async function serveBrowserApp(http: FastifyInstance, settings: Settings)
     cacheControl: false,
     setHeaders: (response, path) =>
       void response.headers({
-        'cache-control': HASH_IN_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        'cache-control': cacheControlOf(path),
         'permissions-policy': 'camera=(self), geolocation=(self), microphone=()',
       }),
   });
