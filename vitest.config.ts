@@ -10,7 +10,7 @@ export default defineConfig({
     // Files share no state but loaded modules, and loading the server for each one would take longer than its tests.
     isolate: false,
     // Each worker's server takes up to 16 of PostgreSQL's default 100 connections.
-    maxWorkers: 3,
+    maxWorkers: 2,
     setupFiles: ['test/support/seedProperties.ts'],
     projects: [
       {

@@ -1,6 +1,9 @@
+// Each platform compiles React Native afresh, which takes most of the time.
+const platforms = process.env.THOROUGH ? ['android', 'ios'] : ['android'];
+
 module.exports = {
   testTimeout: 60_000,
-  projects: ['android', 'ios'].map((platform) => ({
+  projects: platforms.map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
     clearMocks: true,

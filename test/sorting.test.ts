@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { addAsset } from './support/assets';
 import { checkOut, siteTime } from './support/attendance';
 import { busyMorning } from './support/busyMorning';
+import { byDepth } from './support/depth';
 import { addStartedOrder, finishOrder } from './support/maintenance';
 import { sendRequest } from './support/requests';
 import { serverForFile } from './support/serverForFile';
@@ -57,7 +58,7 @@ test.each(sortsOfLists)('%s by %s pages through every row once, up and down', as
   const up = await readAll(list, { sort, direction: 'asc', limit: 200 });
   expect(up.length).toBeGreaterThan(1);
   expect(idsIn(up)).toEqual(idsIn(await readAll(list, { limit: 200 })));
-  const limit = Math.ceil(up.length / 6);
+  const limit = Math.ceil(up.length / byDepth({ quick: 2, thorough: 6 }));
   expect(await readAll(list, { sort, direction: 'asc', limit })).toEqual(up);
   expect(await readAll(list, { sort, direction: 'desc', limit })).toEqual(up.toReversed());
 });

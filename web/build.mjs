@@ -1,4 +1,5 @@
 // Exports the browser app to dist/, and moves its source maps to source-maps/, which is never served.
+import { build } from 'esbuild';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -11,7 +12,7 @@ const served = join(import.meta.dirname, 'dist');
 const sourceMaps = join(import.meta.dirname, 'source-maps');
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-// Brotli's top quality takes longer than the rest of the build, so a build for tests does without it.
+// Expo's minifier and Brotli's top quality take longer than the rest of the build, so a build for tests does without them.
 const { smallest } = parseArgs({ options: { smallest: { type: 'boolean' } } }).values;
 const params = { [constants.BROTLI_PARAM_QUALITY]: smallest ? constants.BROTLI_MAX_QUALITY : 4 };
 
@@ -24,7 +25,7 @@ async function compressBeside(path) {
 
 const { status } = spawnSync(
   process.execPath,
-  [expo, 'export', '--platform', 'web', '--source-maps', 'external'],
+  [expo, 'export', '--platform', 'web', '--source-maps', 'external', ...(smallest ? [] : ['--no-minify'])],
   {
     cwd: import.meta.dirname,
     env: {
@@ -47,5 +48,14 @@ const filesLike = (pattern) =>
     .filter((file) => pattern.test(file))
     .map((file) => join(served, file));
 for (const path of filesLike(/\.map$/)) renameSync(path, join(sourceMaps, basename(path)));
+if (!smallest)
+  await build({
+    entryPoints: filesLike(/\.js$/),
+    outbase: served,
+    outdir: served,
+    allowOverwrite: true,
+    minify: true,
+    logLevel: 'error',
+  });
 await buildServiceWorker(served);
 await Promise.all(filesLike(/\.(js|wasm|ico)$/).map(compressBeside));

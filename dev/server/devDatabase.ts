@@ -2,7 +2,6 @@ import { systemClock } from '@keyround/core/values/time';
 import { migrate } from '@keyround/server/platform/database/migrate';
 import { findPostgres, ownDatabase, scratchDatabase } from './databases';
 import { loadSample } from './sample/load';
-import { SAMPLE_DAYS } from './sample/sample';
 
 /** The development database's address. The first run creates it, with the sample organization. */
 export async function prepareDevDatabase(environment: { FILES_DIR: string; TOKEN_SECRET: string }) {
@@ -12,7 +11,7 @@ export async function prepareDevDatabase(environment: { FILES_DIR: string; TOKEN
     // It takes its name only once whole, so an interrupted load leaves no half of a sample.
     const draft = await scratchDatabase();
     try {
-      await loadSample({ ...environment, DATABASE_URL: draft.url }, systemClock.now(), SAMPLE_DAYS);
+      await loadSample({ ...environment, DATABASE_URL: draft.url }, systemClock.now());
       await draft.renameTo(database.name);
     } finally {
       await draft.drop();

@@ -3,6 +3,7 @@ import { inputSchema, pathParameters } from '@keyround/core/api/endpoint';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { byDepth } from '../support/depth';
 import { serverForFile } from '../support/serverForFile';
 import { EVERYONE, type Expectation } from './expectations';
 import { expectations, staffed } from './places';
@@ -40,9 +41,11 @@ function expectNoAccess(reply, { endpoint, shows, namesRecord, who }) {
 
 const textOf = ({ body }) => (Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body));
 
+/** Gives the id fields that it tried. `strangers` keeps the records made elsewhere, which serve the next role too. */
 async function checkScope(
   name,
   role,
+  strangers,
   { arrange = async () => ({}), personalTo = [], siteless = [], dropped = [], sameForAll }: Expectation,
 ) {
   const endpoint = contract[name];
@@ -68,7 +71,7 @@ async function checkScope(
     expectNoAccess(await attempt(place[role]), { endpoint, shows, namesRecord, who: `${role} of ${where}` });
     if (ids.length === 0 || place === colleagues) continue;
 
-    const foreign = await arrange(place, place[role]);
+    const foreign = (strangers[where] ??= await arrange(place, place[role]));
     for (const field of ids.filter((each) => place === otherOrganization || !siteless.includes(each))) {
       const reply = await attempt(home[role], { [field]: foreign.input[field] });
       const who = `${role} with the ${field} of ${where}`;
@@ -80,6 +83,7 @@ async function checkScope(
   const reply = await attempt(home[role]);
   expect(reply.status, `${role} at home: ${textOf(reply).slice(0, 300)}`).toBeLessThan(300);
   if (shows) expect(textOf(reply)).toContain(shows);
+  return ids;
 }
 
 test('every endpoint has an expectation, and every expectation an endpoint', () => {
@@ -106,14 +110,14 @@ describe.each(Object.keys(contract).filter((name) => name in expectations))('%s'
   });
   if (typeof audience === 'string') return;
 
-  test('keeps each role to its own records', async () => {
-    for (const each of cases) for (const role of each.roles) await checkScope(name, role, each);
-  });
-
-  test('has a case for every id that it takes', async () => {
-    const covered = [];
-    for (const { arrange, roles } of cases)
-      covered.push(...Object.keys((await arrange?.(home, home[roles[0]]))?.input ?? {}));
-    expect(idFields(contract[name]).filter((field) => !covered.includes(field))).toEqual([]);
+  test('keeps each role to its own records, by every id that it takes', async () => {
+    const tried = [];
+    for (const each of cases) {
+      const strangers = {};
+      // The last role sees the least, and so meets every kind of stranger.
+      for (const role of byDepth({ quick: each.roles.slice(-1), thorough: each.roles }))
+        tried.push(...(await checkScope(name, role, strangers, each)));
+    }
+    expect(idFields(contract[name]).filter((field) => !tried.includes(field))).toEqual([]);
   });
 });

@@ -2,6 +2,7 @@ import { MINUTE_MS, plusMs, SECOND_MS } from '@keyround/core/values/time';
 import { expect } from '@playwright/test';
 import { checkIn } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
+import { installApp } from '../support/installation';
 import { addRoute, startWalk } from '../support/patrols';
 import { button, field, heading, inspect, screen, sheet, tab } from '../support/screen';
 import { loseSignal, regainSignal } from '../support/signal';
@@ -93,6 +94,7 @@ test('with no signal an SOS says so, offers calls, and keeps them through a forc
 }) => {
   const { guard, admin } = await nightShift(server);
   const page = await openApp(guard, { permissions: [] });
+  await installApp(page);
   await loseSignal(page);
   await button(page, 'Profile').click();
   await button(page, /^Language/).click();

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { addAsset } from '../support/assets';
 import { DESKTOP, test } from '../support/browser';
 import { printedPages } from '../support/printout';
-import { button, field, heading, inspect, screen, sheet, tab } from '../support/screen';
-import { loseSignal } from '../support/signal';
+import { button, field, goTo, heading, inspect, screen, sheet, tab } from '../support/screen';
+import { loseSignal, restartWithNoSignal } from '../support/signal';
 
 const PLANT_ROOM = 'dev/device/pictures/plant-room.jpg';
 
@@ -92,7 +92,7 @@ test('a label cut from the printed sheet scans, until it is replaced', async ({
   await camera.showPicture(lastOfLetter);
   await expect(heading(page, 'Fan coil 19')).toBeVisible();
   await camera.showPicture(lastOfA4);
-  await page.goto('/scan');
+  await goTo(page, '/scan');
   await expect(heading(page, 'Fan coil 23')).toBeVisible();
 
   await button(page, 'Bind NFC tag').click();
@@ -108,13 +108,13 @@ test('a label cut from the printed sheet scans, until it is replaced', async ({
   await button(page, 'Share').click();
   const shared = await readFile(await (await sharing).path());
 
-  await page.goto('/scan');
+  await goTo(page, '/scan');
   await expect(screen(page)).toContainText('Not registered');
   await camera.showPicture(shared);
   await expect(heading(page, 'Fan coil 23')).toBeVisible();
 
   await camera.show('MAKER-0042');
-  await page.goto('/scan');
+  await goTo(page, '/scan');
   await expect(screen(page)).toContainText('Not registered');
   await inspect(page, 'not-registered');
   await button(page, 'Bind to an asset').click();
@@ -133,8 +133,7 @@ test('with no signal a technician scans and searches assets, and a guard gets on
   await addAsset(ours, { code: 'AHU-03', name: 'Air handler', location: 'Ático' });
 
   const technician = await openApp(await ours.add('technician'));
-  await loseSignal(technician);
-  await technician.reload();
+  await restartWithNoSignal(technician);
   await button(technician, 'Scan').click();
   await field(technician, 'Or type an asset’s code').fill('nothing');
   await button(technician, 'Find').click();
@@ -153,7 +152,7 @@ test('with no signal a technician scans and searches assets, and a guard gets on
   await expect(screen(guard)).toContainText('Not registered');
   await expect(screen(guard)).not.toContainText('Bind');
   await loseSignal(guard);
-  await guard.goto(pump.label_url);
+  await goTo(guard, pump.label_url);
   await expect(heading(guard, 'Booster pump')).toBeVisible();
   await expect(screen(guard)).not.toContainText('PUMP-01');
   await inspect(guard, 'label-for-a-guard');

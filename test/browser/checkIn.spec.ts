@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { addShift, putOnShift, siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
-import { button, field, heading, inspect, screen, sheet } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import { button, field, goTo, heading, inspect, screen, sheet } from '../support/screen';
+import { regainSignal, restartWithNoSignal } from '../support/signal';
 
 const standAt = (page, latitude, accuracy = 12) =>
   page.context().setGeolocation({ latitude, longitude: -74, accuracy });
@@ -69,7 +69,7 @@ test('Acceptance check 3: with the camera denied, a site that needs a selfie blo
   expect((await admin.call('listAttendance')).items).toMatchObject([
     { selfie_path: expect.stringMatching(/1\.jpg$/), flags: ['browser'] },
   ]);
-  await page.goto('/my-shifts');
+  await goTo(page, '/my-shifts');
   await button(page, /^Today.*Late/).click();
   await expect(screen(page)).toContainText('From a browser');
   await expect(screen(page).locator('img')).toHaveCount(1);
@@ -83,10 +83,8 @@ test('with no signal the verdict comes at once, and a refused check-in goes on a
   const { admin, guard, site } = await guardOnShift(server);
   const page = await openApp(guard);
   await expect(heading(page, 'Day shift')).toBeVisible();
-  await loseSignal(page);
+  await restartWithNoSignal(page, () => server.moveClocks(siteTime('01-13 08:20')));
   await admin.call('editSite', { id: site.id, selfie_required: true });
-  await server.moveClocks(siteTime('01-13 08:20'));
-  await page.reload();
 
   await button(page, 'Check in').click();
   await expect(screen(page)).toContainText('Inside site area');
@@ -95,7 +93,6 @@ test('with no signal the verdict comes at once, and a refused check-in goes on a
   await inspect(page, 'checked-in-offline');
   await button(page, 'Done').click();
   await server.moveClocks(siteTime('01-13 15:00'));
-  await page.reload();
   await button(page, 'Check out').click();
   await expect(screen(page)).toContainText('Inside site area');
   await button(page, 'Check out').click();

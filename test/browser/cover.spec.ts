@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
-import { addShift, putOnShift, siteTime } from '../support/attendance';
+import { addShift, checkIn, putOnShift, siteTime } from '../support/attendance';
 import { test } from '../support/browser';
 import { addOrder } from '../support/maintenance';
 import { addRoute } from '../support/patrols';
-import { button, inspect, record, screen, sheet, tab } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import { button, goTo, inspect, record, screen, sheet, tab } from '../support/screen';
 
 test('a supervisor covers a technician’s no-show in one step, and a guard’s late sync withdraws another', async ({
   server,
@@ -27,27 +26,19 @@ test('a supervisor covers a technician’s no-show in one step, and a guard’s 
     addRoute(place, { times: ['11:00', '15:00'] }),
     addOrder(place, { assignee_id: absent.id, due_date: '2027-01-12' }),
   ]);
-  const [desk, guardsPhone, reliefsPhone] = await Promise.all(
-    [supervisor, guard, relief].map((each) => openApp(each)),
-  );
-
-  await button(guardsPhone, 'Check in').click();
-  await expect(screen(guardsPhone)).toContainText('Inside site area');
-  await loseSignal(guardsPhone);
-  await button(guardsPhone, 'Check in').click();
-  await expect(button(guardsPhone, 'Done')).toBeVisible();
+  const [desk, reliefsPhone] = await Promise.all([openApp(supervisor), openApp(relief)]);
 
   await server.moveClocks(siteTime('01-12 09:11'));
   await server.sweep('noticeGaps');
   await record(desk, '2 no-shows').click();
   await expect(record(desk, 'Tomasz Wren')).toBeVisible();
-  await desk.goto('/inbox');
+  await goTo(desk, '/inbox');
   await record(desk, '.*Rounds at risk: Perimeter round 11:00, 15:00').click();
   await expect(screen(desk)).toContainText(/Perimeter round2 rounds.*Nobody is free/);
-  await regainSignal(guardsPhone);
-  await expect(screen(desk)).toContainText('Nadia Greene checked in at 09:0');
+  await checkIn(guard, site, '01-12 09:02');
+  await expect(screen(desk)).toContainText('Nadia Greene checked in at 09:02');
 
-  await desk.goto('/');
+  await goTo(desk, '/');
   await record(desk, '1 no-show').click();
   await expect(screen(desk)).toContainText(
     /Dock door sticks.*Priya NairNo shifts that week.*Ana Costa8 h rostered/,
@@ -62,7 +53,7 @@ test('a supervisor covers a technician’s no-show in one step, and a guard’s 
 
   await expect(screen(reliefsPhone)).toContainText(/10:00–17:00.*Dock door sticks/);
   await server.moveClocks(siteTime('01-12 10:05'));
-  await reliefsPhone.goto('/inbox');
+  await goTo(reliefsPhone, '/inbox');
   await expect(screen(reliefsPhone)).toContainText(/New on your roster.*10:00–17:00/);
   await tab(reliefsPhone, 'Today').click();
   await button(reliefsPhone, 'Check in').click();

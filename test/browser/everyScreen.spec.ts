@@ -23,21 +23,22 @@ const ONLY_LOSE_HINTS = ['NewAsset', 'AssetEditor', 'NewPmPlan', 'CopyPmPlan', '
 /** Clocks tick between two readings of a screen. */
 const withoutDigits = (text) => text.replace(/\d/g, '');
 
-const onSample = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, use) => {
-    const stores = await scratchStores();
-    try {
-      await loadSample(stores.settings, LOADED_AT);
-      const stage = await startStage(LOADED_AT, stores.settings);
-      stage.clock.letRun();
-      await use(stage);
-      await stage.stop();
-    } finally {
-      await stores.drop();
-    }
-  },
-});
+const onSample = ({ routineDays }) =>
+  test.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    server: async ({}, use) => {
+      const stores = await scratchStores();
+      try {
+        await loadSample(stores.settings, LOADED_AT, routineDays);
+        const stage = await startStage(LOADED_AT, stores.settings);
+        stage.clock.letRun();
+        await use(stage);
+        await stage.stop();
+      } finally {
+        await stores.drop();
+      }
+    },
+  });
 
 async function expectWaitingFor(guard) {
   expect((await guard.call('getMyIncidents')).items.map(faultStage)).toEqual(
@@ -55,6 +56,13 @@ async function showEach(device, stops, state) {
     await visit(device.page, stop);
     await expectFinished(device, `${stop.name}-${state}`);
   }
+}
+
+async function showOffline(device, stops) {
+  await loseSignal(device.page);
+  await showEach(device, stops, 'offline');
+  await regainSignal(device.page);
+  await whenQuiet(device.page);
 }
 
 async function showFailingThenFull(device, stop, outage) {
@@ -97,42 +105,39 @@ test.describe.configure({ timeout: 1_200_000 });
 
 for (const look of looks) {
   // One test, so that the sample is loaded once.
-  onSample(
-    `every screen offline, failing, full and with its sheets, in ${look.name}`,
-    async ({ server, openApp }) => {
-      await expectWaitingFor(await sampleActor(server, 'guard'));
-      const tour = planTour(await sampleRecords(server));
-      const toured = new Set(tour.flatMap(({ stops }) => stops.map(({ name }) => name)));
-      expect(toured, 'a new screen needs a stop in planTour').toEqual(new Set(Object.keys(registeredPaths)));
+  onSample(look)(`every screen of the sample organization, in ${look.name}`, async ({ server, openApp }) => {
+    await expectWaitingFor(await sampleActor(server, 'guard'));
+    const tour = planTour(await sampleRecords(server));
+    const toured = new Set(tour.flatMap(({ stops }) => stops.map(({ name }) => name)));
+    expect(toured, 'a new screen needs a stop in planTour').toEqual(new Set(Object.keys(registeredPaths)));
 
-      const openDevice = devicesIn(look, openApp);
-      for (const { role, stops } of tour) {
-        const device = await openDevice(role, role === 'visitor' ? null : { email: sampleLogin(role) });
-        const { page, language } = device;
-        // First, while the device holds only what it keeps for a shift.
-        await loseSignal(page);
-        await showEach(device, look.shareOf(stops, 'offline'), 'offline');
-        await regainSignal(page);
-        await whenQuiet(page);
+    const openDevice = devicesIn(look, openApp);
+    for (const { role, stops } of tour) {
+      const device = await openDevice(role, role === 'visitor' ? null : { email: sampleLogin(role) });
+      const { page } = device;
+      const inEveryState = stops.filter((stop) => look.showsEveryState(role, stop));
+      // First, while the device holds only what it keeps for a shift.
+      if (inEveryState.length > 0) await showOffline(device, inEveryState);
 
-        const outage = await prepareOutage(page, language);
-        for (const stop of stops) {
-          if (look.shareOf(stops, 'failing').includes(stop)) await showFailingThenFull(device, stop, outage);
-          else await showEach(device, [stop], 'full');
-          expect.soft(page.url()).toContain(stop.endsAt);
-          if (look.shareOf(stops, 'sheets').includes(stop)) await showSheets(device, stop);
-        }
-        await page.context().close();
+      const outage = inEveryState.length > 0 && (await prepareOutage(page, device.language));
+      for (const stop of stops) {
+        if (inEveryState.includes(stop)) await showFailingThenFull(device, stop, outage);
+        else await showEach(device, [stop], 'full');
+        expect.soft(page.url()).toContain(stop.endsAt);
+        if (inEveryState.includes(stop)) await showSheets(device, stop);
       }
-    },
-  );
+      await page.context().close();
+    }
+  });
 
-  test(`every screen of an empty organization, in ${look.name}`, async ({ server, openApp }) => {
+  test(`the screens of an empty organization, in ${look.name}`, async ({ server, openApp }) => {
     const { admin, add } = await server.organization();
     const openDevice = devicesIn(look, openApp);
-    for (const { role, stops } of planTour().filter(({ stops }) => stops.length > 0)) {
+    for (const { role, stops } of planTour()) {
+      const shown = stops.filter((stop) => look.showsEveryState(role, stop));
+      if (shown.length === 0) continue;
       const device = await openDevice(role, role === 'admin' ? admin : await add(role));
-      await showEach(device, look.shareOf(stops, 'empty'), 'empty');
+      await showEach(device, shown, 'empty');
       await device.page.context().close();
     }
   });

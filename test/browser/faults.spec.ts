@@ -7,8 +7,19 @@ import { finishOrder } from '../support/maintenance';
 import { noticesOf } from '../support/notices';
 import { addRoute } from '../support/patrols';
 import { staffedWith } from '../support/people';
-import { button, field, heading, inspect, record, screen, sheet, slideToStart, tab } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import {
+  button,
+  field,
+  goTo,
+  heading,
+  inspect,
+  record,
+  screen,
+  sheet,
+  slideToStart,
+  tab,
+} from '../support/screen';
+import { regainSignal, restartWithNoSignal } from '../support/signal';
 
 test('a fault is shown where it was found, repaired twice, and verified with no signal', async ({
   server,
@@ -62,8 +73,7 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   await button(phone, 'Finish patrol').click();
   await button(phone, 'Done').click();
 
-  await loseSignal(phone);
-  await phone.reload();
+  await restartWithNoSignal(phone);
   await walkToDock();
   await inspect(phone, 'is-it-fixed');
   await button(phone, 'Not fixed').click();
@@ -98,7 +108,7 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   const workshop = await openApp(technician, { path: `/work-orders/${followUp.id}` });
   await expect(screen(workshop)).toContainText(thread);
   await inspect(workshop, 'order-thread');
-  await workshop.goto(`/equipment/${asset.id}`);
+  await goTo(workshop, `/equipment/${asset.id}`);
   await expect(screen(workshop)).toContainText(thread);
   await inspect(workshop, 'asset-thread');
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
 import { addOrder, finishOrder } from '../support/maintenance';
 import { staffedWith } from '../support/people';
-import { button, screen, tab } from '../support/screen';
+import { button, goTo, screen, tab } from '../support/screen';
 import { recordSignals, tapLatestNotice } from '../support/systemSignals';
 
 test('a notice arrives with its badge and a system notification, opens its record, and can be muted', async ({
@@ -25,7 +25,7 @@ test('a notice arrives with its badge and a system notification, opens its recor
   await expect(page).toHaveURL(new RegExp(door.id));
   await button(page, 'Back').click();
   await expect(tab(page, 'Inbox (1)')).toBeVisible();
-  await page.goto(`/inbox/work_order/${lift.id}`);
+  await goTo(page, `/inbox/work_order/${lift.id}`);
   await expect(page).toHaveURL(new RegExp(`orders/${lift.id}`));
   await button(page, 'Back').click();
   await expect(screen(page)).toContainText('You’re up to date');

@@ -6,7 +6,7 @@ import { addRoute, startWalk } from '../support/patrols';
 import { staffedWith } from '../support/people';
 import { printedPages } from '../support/printout';
 import { button, field, radio, record, screen, sheet, tab, takePhoto } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import { loseSignal, regainSignal, restartWithNoSignal } from '../support/signal';
 
 test('a fault goes from a patrol to a work order, with its text and photo', async ({
   server,
@@ -94,8 +94,7 @@ test('an incident and its photo are reported from a cold start, with no signal a
   const door = await addAsset(place, { name: 'Fire door' });
   await reportIncident(server, admin, site, { category: 'hazard', description: 'Ice on the ramp' });
   const page = await openApp(guard, { permissions: ['camera'] });
-  await loseSignal(page);
-  await page.reload();
+  await restartWithNoSignal(page);
   await tab(page, 'Incidents').click();
   await expect(record(page, 'Ice on the ramp')).toBeVisible();
   await button(page, 'Report incident').click();

@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { DESKTOP, test } from '../support/browser';
+import { byDepth } from '../support/depth';
 import { button, heading, inspect, record, screen } from '../support/screen';
 
 const PUMPS = 1000;
+const TAB_STOPS = byDepth({ quick: 35, thorough: 70 });
 const pump = (n) => `Pump ${String(n).padStart(4, '0')}`;
 
 async function wheelDownTo(page, n) {
@@ -43,11 +45,11 @@ test('a long list draws and refetches only what is near the reader, and stays in
   const page = await openApp(admin, { path: '/equipment', viewport: DESKTOP });
 
   await record(page, pump(1)).focus();
-  for (let n = 2; n <= 70; n++) {
+  for (let n = 2; n <= TAB_STOPS; n++) {
     await expect(record(page, pump(n))).toBeAttached();
     await page.keyboard.press('Tab');
   }
-  await expect(record(page, pump(70))).toBeFocused();
+  await expect(record(page, pump(TAB_STOPS))).toBeFocused();
 
   await wheelDownTo(page, PUMPS);
   await record(page, pump(PUMPS)).scrollIntoViewIfNeeded();

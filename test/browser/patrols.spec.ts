@@ -3,7 +3,7 @@ import { siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
 import { addRoute, northOf, startWalk } from '../support/patrols';
 import { button, field, heading, inspect, screen, sheet, slideToStart, tab } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import { regainSignal, restartWithNoSignal } from '../support/signal';
 
 /** New York time on the day that tests start, at 09:00. */
 const at = (time) => siteTime(`01-12 ${time}`);
@@ -46,6 +46,7 @@ test('Acceptance check 8: a strict route scanned A, C, B is out of order. Accept
   await scan(C, '09:08', 'Pump room, B2 scanned out of order');
   await scan(A, '09:12', 'Main lobby was already scanned');
   await scan(B, '09:19', 'Loading dock scanned');
+  camera.clear();
   await button(page, 'Finish patrol').click();
   await expect(screen(page).getByText('Out of order', { exact: true })).toBeVisible();
   await expect(screen(page)).toContainText(/Pump room, B2\s*09:08 · QR[^A-Z]*(GPS · )?out of order/);
@@ -81,8 +82,7 @@ test('Acceptance check 10: scans made with no signal outlive a restart, and sync
   const [A, B] = checkpoints;
   const page = await openApp(guard);
   await expect(button(page, 'Start Perimeter round')).toBeVisible();
-  await loseSignal(page);
-  await page.reload();
+  await restartWithNoSignal(page);
 
   await slideToStart(page, 'Perimeter round');
   await camera.show(A.qr_value);
@@ -133,7 +133,11 @@ test('a patrol cannot be started with location refused', async ({ server, openAp
   expect((await admin.call('listRuns')).items).toEqual([]);
 });
 
-test('an admin builds a route, and reads why a round on it is suspect', async ({ server, openApp }) => {
+test('an admin builds a route, and reads why a round on it is suspect', async ({
+  server,
+  openApp,
+  camera,
+}) => {
   const { admin, site, add } = await server.organization();
   const gate = await admin.call('createCheckpoint', {
     site_id: site.id,
@@ -151,6 +155,11 @@ test('an admin builds a route, and reads why a round on it is suspect', async ({
   await field(page, 'Instruction for the guard').fill('Try both street doors.');
   await button(page, 'Use my position').click();
   await expect(field(page, 'Coordinates')).toHaveValue('40.000000, -74.000000');
+  await field(page, 'NFC tag').fill('04:0a:1b');
+  await camera.show('OLD-SYSTEM-7');
+  await button(page, 'Scan a tag or code').click();
+  await expect(field(page, 'Other QR code or barcode')).toHaveValue('OLD-SYSTEM-7');
+  await inspect(page, 'checkpoint-labels');
   await button(page, 'Save checkpoint').click();
 
   await button(page, 'Choose checkpoints').click();
@@ -171,6 +180,7 @@ test('an admin builds a route, and reads why a round on it is suspect', async ({
   const [route] = (await admin.call('listRoutes')).items;
   expect(route.weekdays).toEqual([1, 2, 3, 4, 5, 6]);
   const lobby = await admin.call('getCheckpoint', { id: route.checkpoint_ids[0] });
+  expect(lobby).toMatchObject({ nfc_uid: '040A1B', barcode: 'OLD-SYSTEM-7' });
   const guard = await add('guard', { name: 'Marcus Bell' });
   await server.moveClocks(at('22:10'));
   const { scan, finish } = await startWalk(guard, route, at('22:01'));

@@ -2,7 +2,7 @@ import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
 import { addOrder } from '../support/maintenance';
-import { button, field, radio, screen, sheet } from '../support/screen';
+import { button, field, goTo, radio, screen, sheet } from '../support/screen';
 
 test('an invite, from a pasted list to the guard’s first screen and settings', async ({
   server,
@@ -75,7 +75,7 @@ test('an admin edits a technician, hands their work over, and finds both in the 
   await button(page, 'Save').click();
   await expect(screen(page)).toContainText('€20.00 an hour');
 
-  await page.goto('/people');
+  await goTo(page, '/people');
   await expect(button(page, /^Priya Nair/)).toBeVisible();
   await page.getByPlaceholder('Name, e-mail').fill('inigo');
   await expect(button(page, /^Priya Nair/)).toBeHidden();

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { DESKTOP, test } from '../support/browser';
 import { addManyIncidents } from '../support/incidents';
 import { printedPages } from '../support/printout';
-import { button, heading, inspect, radio, record, screen, sheet } from '../support/screen';
+import { button, goTo, heading, inspect, radio, record, screen, sheet } from '../support/screen';
 import { AWKWARD, smallMonth } from '../support/smallMonth';
 
 const show = (page, name) => screen(page).getByRole('tab', { name }).click();
@@ -56,7 +56,6 @@ test('a supervisor previews last month’s four reports, and exports them with e
 
   await show(page, 'Maintenance cost');
   await expect(page).toHaveURL(/maintenance-cost/);
-  await page.reload();
   await expect(screen(page)).toContainText('$90.56Total cost');
   await exportPdf(page, 'cost', [...filters, AWKWARD.order, 'Total 3.5 $70.23 $20.33 $90.56']);
   await record(page, '#1001').click();
@@ -117,7 +116,7 @@ test('a long report is paged and never cut: past its limit a PDF says to use CSV
     if (words.includes('Case')) expect(words).toContain('DescriptionWhen');
   }
 
-  await page.goto(until('2027-01-11'));
+  await goTo(page, until('2027-01-11'));
   await button(page, 'Export PDF').click();
   await expect(sheet(page)).toContainText('This report has 2,001 rows, and a PDF holds up to 2,000');
   const [file] = await Promise.all([
@@ -126,7 +125,7 @@ test('a long report is paged and never cut: past its limit a PDF says to use CSV
   ]);
   expect((await text(await file.createReadStream())).match(/Case/g)).toHaveLength(2001);
 
-  await page.goto(until('2028-01-11'));
+  await goTo(page, until('2028-01-11'));
   await expect(screen(page).getByRole('alert')).toHaveText('Choose a period of at most 366 days.');
   await expect(button(page, 'Export CSV')).toBeHidden();
 });

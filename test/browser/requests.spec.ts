@@ -9,6 +9,7 @@ import { resolveRequest, sendRequest } from '../support/requests';
 import {
   button,
   field,
+  goTo,
   heading,
   inspect,
   radio,
@@ -63,10 +64,13 @@ test('Acceptance check 12: a request becomes a work order, is resolved with it, 
 
   await expect(heading(occupant, 'All sorted')).toBeVisible();
   await expect(screen(occupant)).not.toContainText('washer');
-  await occupant.goto(linkIn(await server.mailbox.take(people.occupant.email, /resolved/)));
-  await radio(occupant, '4 stars').click();
+  await goTo(occupant, linkIn(await server.mailbox.take(people.occupant.email, /resolved/)));
+  await radio(occupant, '3 stars').click();
   await field(occupant, 'Anything to add?').fill('Quick work');
   await inspect(occupant, 'rate-request');
+  await button(occupant, 'Send rating').click();
+  await button(occupant, 'Change').click();
+  await radio(occupant, '4 stars').click();
   await button(occupant, 'Send rating').click();
   await expect(heading(occupant, 'Thanks for your rating')).toBeVisible();
   await button(occupant, 'Back').click();
@@ -82,10 +86,7 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   openApp,
 }) => {
   const people = await staffedWith(server, 'supervisor', 'technician');
-  const [admin, visitor] = await Promise.all([
-    openApp(people.admin, { path: '/requests', viewport: DESKTOP }),
-    openApp(),
-  ]);
+  const admin = await openApp(people.admin, { path: '/requests', viewport: DESKTOP });
   await button(admin, 'Categories and posters').click();
   await button(admin, 'Add category').click();
   await field(admin, 'Name').fill('Lifts');
@@ -98,7 +99,7 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   expect(overflow).toEqual([]);
   const address = await readQrCode(await poster.cut({ left: 0, top: 0, width: 205, height: 290 }));
 
-  await visitor.goto(address);
+  const visitor = await openApp(null, { path: address });
   await expect(heading(visitor, 'Harbour Tower')).toBeVisible();
   await radio(visitor, 'Lifts').click();
   await field(visitor, 'What’s wrong?').fill('The front door slams');
@@ -107,16 +108,20 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   await button(visitor, 'Send request').click();
   await expect(heading(visitor, 'Keep this link')).toBeVisible();
   const privateLink = visitor.url();
+  await button(visitor, 'Edit request').click();
+  await field(visitor, 'Where is it?').fill('North lobby');
+  await button(sheet(visitor), 'Save').click();
+  await expect(heading(visitor, 'North lobby')).toBeVisible();
   await field(visitor, 'Message the team').fill('Mostly in the wind');
   await button(visitor, 'Send message').click();
   await expect(screen(visitor)).toContainText('You wrote');
 
-  await visitor.goto(`/t/${(await addAsset(people)).qr_value}`);
+  await goTo(visitor, `/t/${(await addAsset(people)).qr_value}`);
   await expect(heading(visitor, 'Booster pump')).toBeVisible();
   await admin.getByRole('switch', { checked: true }).click();
   await button(sheet(admin), 'Switch off').click();
   await expect(button(admin, 'Print poster')).toBeHidden();
-  await visitor.goto(address);
+  await goTo(visitor, address);
   await expect(heading(visitor, 'This code isn’t taking requests')).toBeVisible();
 
   const [{ id }] = (await people.admin.call('listRequests')).items;
@@ -127,7 +132,7 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   await expect(heading(visitor, 'Thanks for your rating')).toBeVisible();
   expect(await people.admin.call('getRequest', { id })).toMatchObject({
     category: 'Lifts',
-    location: 'Lobby',
+    location: 'North lobby',
     rating: 5,
     photos: [{}],
   });

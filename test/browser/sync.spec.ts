@@ -2,12 +2,24 @@ import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { siteTime } from '../support/attendance';
 import { test } from '../support/browser';
+import { installApp } from '../support/installation';
 import { addPart, addStartedOrder } from '../support/maintenance';
-import { button, field, heading, inspect, radio, record, screen, sheet, takePhoto } from '../support/screen';
-import { connectionBanner, loseSignal, regainSignal } from '../support/signal';
+import {
+  button,
+  field,
+  goTo,
+  heading,
+  inspect,
+  radio,
+  record,
+  screen,
+  sheet,
+  takePhoto,
+} from '../support/screen';
+import { connectionBanner, loseSignal, regainSignal, restartWithNoSignal } from '../support/signal';
 
 async function fillReport(page, description) {
-  await page.goto('/incidents/new');
+  await goTo(page, '/incidents/new');
   await radio(page, 'Hazard').click();
   await field(page, 'What did you find?').fill(description);
 }
@@ -20,7 +32,7 @@ async function signIn(server, page, { email }) {
 }
 
 async function askToSignOut(page) {
-  await page.goto('/profile');
+  await goTo(page, '/profile');
   await button(page, 'Sign out').click();
 }
 
@@ -42,9 +54,7 @@ test('a part refused for lack of stock needs attention, and goes after the order
   const [bearing, belt] = [await addPart(place), await addPart(place, { name: 'Fan belt' })];
   const { id } = await addStartedOrder(place, technician);
   const page = await openApp(technician);
-  await loseSignal(page);
-  await server.moveClocks(siteTime('01-12 09:25:30'));
-  await page.reload();
+  await restartWithNoSignal(page, () => server.moveClocks(siteTime('01-12 09:25:30')));
   await expect(connectionBanner(page)).toContainText(/No signal\.\s*Updated 2\d min ago/);
 
   await record(page, 'Dock door sticks').click();
@@ -84,6 +94,7 @@ test('a part refused for lack of stock needs attention, and goes after the order
 test('a full disk gives no tick, and two tabs share one outbox', async ({ server, openApp }) => {
   const { admin, add } = await server.organization();
   const page = await openApp(await add('guard'));
+  await installApp(page);
   await loseSignal(page);
   await fillReport(page, 'Ice on the ramp');
   const freeSpace = await page.evaluateHandle(() => {
@@ -101,10 +112,12 @@ test('a full disk gives no tick, and two tabs share one outbox', async ({ server
   await expect(connectionBanner(page)).toContainText('1 record saved');
 
   const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await expect(connectionBanner(otherTab)).toContainText('1 record saved');
   await fillReport(otherTab, 'Loose cable');
   await button(otherTab, 'Send report').click();
   for (const tab of [page, otherTab]) await expect(connectionBanner(tab)).toContainText('2 records saved');
-  await otherTab.goto('/inbox');
+  await goTo(otherTab, '/inbox');
   await expect(heading(otherTab, 'No connection')).toBeVisible();
 
   const sent = [];
@@ -143,7 +156,7 @@ test('unsent records are hidden from the next person, and readable once their ow
   await inspect(page, 'left-behind');
 
   await signIn(server, page, second);
-  await page.goto('/sync');
+  await goTo(page, '/sync');
   await expect(heading(page, 'Everything is sent')).toBeVisible();
   await loseSignal(page);
   await expect(screen(page)).not.toContainText(/Nadia|unsent|Ice/);
@@ -159,7 +172,7 @@ test('unsent records are hidden from the next person, and readable once their ow
 
   await regainSignal(page);
   await signIn(server, page, supervisor);
-  await page.goto('/sync');
+  await goTo(page, '/sync');
   await expect(button(page, /unsent record/)).toHaveText([/^2 unsent records\s*Nadia Greene/]);
   expect((await admin.call('listIncidents')).items).toEqual([]);
 });

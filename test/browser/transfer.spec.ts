@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { DESKTOP, test } from '../support/browser';
 import { printedPages } from '../support/printout';
-import { button, heading, inspect, radio, record, screen, sheet } from '../support/screen';
+import { button, goTo, heading, inspect, radio, record, screen, sheet } from '../support/screen';
 import { csvBytes, workbookBytes } from '../support/spreadsheets';
 
 async function chooseFile(page, label, name, buffer) {
@@ -71,7 +71,7 @@ test('an empty organization goes from a messy file to printed labels', async ({
   const [labels] = await printedPages(page, 'imported-labels');
   expect(labels.text).toContain('00082');
   await camera.showPicture(await labels.cut({ left: 4.7, top: 15.2, width: 99.1, height: 38.1 }));
-  await page.goto('/scan');
+  await goTo(page, '/scan');
   await expect(heading(page, 'Bomba de 2"')).toBeVisible();
 });
 
@@ -107,7 +107,7 @@ test('a workbook updates the stock, which exports and imports back unchanged', a
   await chooseFile(page, /^Choose a file/, 'parts.csv', exported);
   await expect(screen(page)).toContainText('Everything in this file is in Keyround already.');
 
-  await page.goto('/import-export');
+  await goTo(page, '/import-export');
   expect(Object.keys(unzipSync(await download(page, 'Download archive')))).toContain(
     'tables/stock_moves.csv',
   );

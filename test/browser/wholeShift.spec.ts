@@ -4,8 +4,19 @@ import { addShift, putOnShift, siteTime } from '../support/attendance';
 import { test } from '../support/browser';
 import { addOrder, addPart } from '../support/maintenance';
 import { addRoute } from '../support/patrols';
-import { button, field, heading, radio, record, screen, sheet, tab, takePhoto } from '../support/screen';
-import { connectionBanner, loseSignal, regainSignal } from '../support/signal';
+import {
+  button,
+  field,
+  goTo,
+  heading,
+  radio,
+  record,
+  screen,
+  sheet,
+  tab,
+  takePhoto,
+} from '../support/screen';
+import { connectionBanner, regainSignal, restartWithNoSignal } from '../support/signal';
 
 const onTheDay = (time) => siteTime(`01-12 ${time}`);
 /** Clocks run on during a step, so a record falls somewhere in its minute. */
@@ -94,7 +105,7 @@ async function expectCommonRecords({ admin }) {
 
 async function expectNothingLeft(page) {
   await expect(heading(page, /^Sent$/)).toBeVisible();
-  await page.goto('/sync');
+  await goTo(page, '/sync');
   await expect(page.getByText('Everything is sent')).toBeAttached();
 }
 
@@ -114,9 +125,7 @@ test('a guard works a whole shift with no signal, and the missed run becomes com
     camera.clear();
   }
 
-  await loseSignal(page);
-  await itIs('09:58');
-  await page.reload();
+  await restartWithNoSignal(page, () => itIs('09:58'));
   await punch(page, 'Check in');
 
   await itIs('11:05');
@@ -136,7 +145,7 @@ test('a guard works a whole shift with no signal, and the missed run becomes com
   await tab(page, 'Today').click();
   await scanAsset(page, camera, shift.pump);
   await itIs('18:00');
-  await page.goto('/');
+  await goTo(page, '/');
   await punch(page, 'Check out');
   await expect(connectionBanner(page)).toContainText('8 records saved on this phone');
   await itIs('18:05');
@@ -178,9 +187,7 @@ test('a technician works a whole shift with no signal', async ({ server, openApp
   });
   const page = await openApp(person);
 
-  await loseSignal(page);
-  await itIs('09:58');
-  await page.reload();
+  await restartWithNoSignal(page, () => itIs('09:58'));
   await punch(page, 'Check in');
   await itIs('11:15');
   await reportHazard(page, 'Oil on the stairs');
@@ -188,7 +195,7 @@ test('a technician works a whole shift with no signal', async ({ server, openApp
   await expect(screen(page)).toContainText('PUMP-01');
 
   await itIs('12:00');
-  await page.goto('/');
+  await goTo(page, '/');
   await record(page, 'Pump leaks').click();
   await button(page, 'Start work').click();
   await expect(button(page, 'Mark done')).toBeVisible();

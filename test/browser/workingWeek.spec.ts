@@ -40,6 +40,7 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await button(phone, 'Say when you left').click();
   await expect(screen(phone).getByLabel('Time out')).toHaveValue('16:00');
   await screen(phone).getByLabel('Time out').fill('17:00');
+  await expect(screen(phone).getByText('18 Jan 2027').last()).toBeVisible();
   await field(phone, 'Reason').fill('Stayed for a delivery and forgot');
   await button(phone, 'Send claim').click();
   await button(phone, 'Check in').click();

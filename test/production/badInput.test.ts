@@ -5,17 +5,25 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { arrangeCall, isForMembers, staffed } from '../access/places';
+import { byDepth } from '../support/depth';
 import { photoFile } from '../support/photos';
 import { serverForFile } from '../support/serverForFile';
 import { badValues, plausibleValue } from './badValues';
 
 // The seed picks this many for each endpoint. Values that the schema refuses all take one path, so they need fewer.
-const REFUSED_BY_SCHEMA = 4;
-const REACHING_HANDLER = Number(process.env.BAD_VALUES ?? 10);
+const REFUSED_BY_SCHEMA = byDepth({ quick: 1, thorough: 4 });
+const REACHING_HANDLER = Number(process.env.BAD_VALUES ?? byDepth({ quick: 3, thorough: 10 }));
 
+const BAD_PATHS = ['%00', '%ED%A0%80', 'x'.repeat(5000)];
+
+// A seed for each pick, or endpoints that are alike would all be sent the same values.
+let { seed } = fc.readConfigureGlobal();
 function pick(values, most) {
   const length = Math.min(values.length, most);
-  return fc.sample(fc.shuffledSubarray(values, { minLength: length, maxLength: length }), 1)[0];
+  return fc.sample(fc.shuffledSubarray(values, { minLength: length, maxLength: length }), {
+    numRuns: 1,
+    seed: seed++,
+  })[0];
 }
 
 const server = await serverForFile();
@@ -64,7 +72,7 @@ test.each(Object.keys(contract))('%s answers no bad input with a 500', async (na
   }
   await Promise.all([...pick(refused, REFUSED_BY_SCHEMA), ...pick([...passing], REACHING_HANDLER)].map(send));
 
-  for (const text of pathParameters(endpoint).length > 0 ? ['%00', '%ED%A0%80', 'x'.repeat(5000)] : []) {
+  for (const text of pathParameters(endpoint).length > 0 ? pick(BAD_PATHS, REFUSED_BY_SCHEMA) : []) {
     const { status } = await fetch(server.url + API_PREFIX + fillPath(endpoint, () => text), {
       method: endpoint.method,
       headers: { authorization: `Bearer ${person.tokens?.access_token}` },

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { findChromium, LAUNCH_ARGS, SHORT_VISIT_ARGS } from './chromium';
+import { findChromium, HEADLESS_SHELL, LAUNCH_ARGS, SHORT_VISIT_ARGS } from './chromium';
 import { createFakeCamera } from './fakeCamera';
 import { putOffInstalling } from './installation';
 import { watchTraffic } from './signal';
@@ -9,10 +9,8 @@ import { SITE_CENTRE, startTestServer } from './testServer';
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1440, height: 900 };
 
-/** The production build of the app in Chromium, with a server and database of its own for each test. */
+/** The built app in Chromium, with a server and database of its own for each test. */
 export const test = base.extend({
-  settings: [{}, { option: true }],
-
   camera: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
@@ -26,14 +24,15 @@ export const test = base.extend({
   launchOptions: [
     ({ camera }, use) =>
       use({
-        executablePath: findChromium(),
+        executablePath: findChromium(HEADLESS_SHELL),
         args: [...LAUNCH_ARGS, ...SHORT_VISIT_ARGS, ...camera.launchArgs],
       }),
     { scope: 'worker' },
   ],
 
-  server: async ({ settings, browser }, use) => {
-    const server = await startTestServer(settings);
+  server: async ({ browser }, use) => {
+    // With the API tests' servers beside them, they must fit in PostgreSQL's default 100 connections.
+    const server = await startTestServer({ DATABASE_POOL_SIZE: '4' });
     server.clock.letRun();
     await use({
       ...server,

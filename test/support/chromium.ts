@@ -3,8 +3,11 @@ import { delimiter, join } from 'node:path';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium() {
-  const onPath = PROGRAM_NAMES.flatMap((name) =>
+/** It has no windows of its own to draw, which makes the tests quicker where it is installed. */
+export const HEADLESS_SHELL = 'chromium-headless-shell';
+
+export function findChromium(...preferred: string[]) {
+  const onPath = [...preferred, ...PROGRAM_NAMES].flatMap((name) =>
     (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)),
   );
   const found = process.env.CHROMIUM_PATH || onPath.find((path) => existsSync(path));
@@ -33,12 +36,13 @@ const DISABLED_FEATURES = [
 export const LAUNCH_ARGS = ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`];
 
 /**
- * A test's page lives for seconds, so optimizing its code, tidying its heap and giving each service a process cost
- * more than they save. Not for the benchmark, which measures the browser that people have.
+ * A test's page lives for seconds, so optimizing its code, tidying its heap, giving each service a process and drawing
+ * a toolbar cost more than they save. Not for the benchmark, which measures the browser that people have.
  */
 export const SHORT_VISIT_ARGS = [
   '--js-flags=--no-maglev --no-turbofan --single-threaded-gc --no-memory-reducer --min-semi-space-size=16 --initial-old-space-size=256',
   '--disable-site-isolation-trials',
   '--in-process-gpu',
+  '--kiosk',
   '--enable-features=NetworkServiceInProcess2,CDPScreenshotNewSurface,SkipListAccountsWithoutGaiaCookies',
 ];

@@ -53,7 +53,11 @@ export function createFakeCamera() {
   }
 
   return {
-    launchArgs: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+    launchArgs: [
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${film}`,
+    ],
     show: async (text: string) => showPicture(await QRCode.toBuffer(text, { width: HEIGHT, margin: 16 })),
     showPicture,
     clear,

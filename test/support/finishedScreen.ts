@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { join } from 'node:path';
 import { fitFaults } from './fit';
-import { expectUsable, foremost } from './screen';
+import { expectUsable, foremost, goTo } from './screen';
 import { whenQuiet } from './signal';
 import { wordingFaults, wordsOf } from './wording';
 
@@ -25,13 +25,8 @@ export async function whenSettled(page, name) {
   return before.text;
 }
 
-/** Opens a screen without a reload, as the browser's back button would. */
 export async function visit(page, { name, path }) {
-  await page.evaluate(async (url) => {
-    history.replaceState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
-  }, path);
+  await goTo(page, path);
   return whenSettled(page, name);
 }
 
@@ -40,13 +35,13 @@ export const control = ({ page, language }, words) =>
   foremost(page).getByRole('button', { name: wordsOf(words, language) });
 
 /** Checks what is in front. With SCREENSHOTS set to a folder, saves it there under its look's name. */
-export function expectFinished({ page, role, language, isThorough, lookName }, state) {
+export function expectFinished({ page, role, language, checksFit, lookName }, state) {
   const name = `${lookName()}/${role}-${state}`;
   return test.step(name, async () => {
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
     expect.soft(await wordingFaults(foremost(page), language), `wording on ${name}`).toEqual([]);
-    if (isThorough) expect.soft(await fitFaults(foremost(page)), `fit on ${name}`).toEqual([]);
+    if (checksFit) expect.soft(await fitFaults(foremost(page)), `fit on ${name}`).toEqual([]);
     await expectUsable(page, name);
   });
 }

@@ -6,26 +6,24 @@ import sharp from 'sharp';
 const PIXELS_PER_MM = 8;
 const MM_PER_PT = 25.4 / 72;
 
-async function readSheet(sheet) {
-  // Rendering closes the page.
-  const text = sheet.getText();
-  const { data, width, height, originalWidth, originalHeight } = await sheet.render({
-    scale: PIXELS_PER_MM * MM_PER_PT,
-    render: 'bitmap',
-  });
-  const inPixels = (box) =>
-    Object.fromEntries(Object.entries(box).map(([side, mm]) => [side, Math.round(mm * PIXELS_PER_MM)]));
-  return {
-    /** PDFium guesses the spaces and line breaks, and on a nearly empty page may guess wrong. */
-    text,
-    sizePt: [Math.round(originalWidth), Math.round(originalHeight)],
-    /** A picture of the part at `left`, `top`, `width` and `height`, in millimetres. */
-    cut: (box) =>
-      sharp(data, { raw: { width, height, channels: 4 } })
-        .extract(inPixels(box))
-        .png()
-        .toBuffer(),
-  };
+let library;
+
+async function readPdf(pdf, read) {
+  const document = await (await (library ??= PDFiumLibrary.init())).loadDocument(pdf);
+  try {
+    return await read(document);
+  } finally {
+    document.destroy();
+  }
+}
+
+async function cutOut(sheet, box) {
+  const { data, width, height } = await sheet.render({ scale: PIXELS_PER_MM * MM_PER_PT, render: 'bitmap' });
+  const inPixels = Object.entries(box).map(([side, mm]) => [side, Math.round(mm * PIXELS_PER_MM)]);
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .extract(Object.fromEntries(inPixels))
+    .png()
+    .toBuffer();
 }
 
 /** Takes what the app last sent to the print dialog, and gives the pages of its PDF. With SCREENSHOTS set, saves that too. */
@@ -38,11 +36,15 @@ export async function printedPages(page, name) {
   await frame.evaluate((element) => element.remove());
   if (process.env.SCREENSHOTS) await writeFile(join(process.env.SCREENSHOTS, `${name}.pdf`), pdf);
 
-  const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(pdf);
-  const sheets = [];
-  for (const sheet of document.pages()) sheets.push(await readSheet(sheet));
-  document.destroy();
-  library.destroy();
-  return sheets;
+  function describe(sheet, index) {
+    const { originalWidth, originalHeight } = sheet.getOriginalSize();
+    return {
+      /** PDFium guesses the spaces and line breaks, and on a nearly empty page may guess wrong. */
+      text: sheet.getText(),
+      sizePt: [Math.round(originalWidth), Math.round(originalHeight)],
+      /** A picture of the part at `left`, `top`, `width` and `height`, in millimetres. */
+      cut: (box) => readPdf(pdf, (document) => cutOut(document.getPage(index), box)),
+    };
+  }
+  return readPdf(pdf, (document) => [...document.pages()].map(describe));
 }

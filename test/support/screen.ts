@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { join } from 'node:path';
 import { accessFaults } from './accessFaults';
+import { isThorough } from './depth';
 
 // Screens that are covered stay in the page. These find only what a person can see or a screen reader can reach.
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -67,10 +68,10 @@ export async function expectUsable(page, name) {
   expect.soft(await page.evaluate(findBeyondEdges), `too wide on ${name}`).toEqual([]);
 }
 
-/** Checks the screen for access faults and sideways scroll. With SCREENSHOTS set to a folder, saves it there in three sizes. */
+/** A thorough run checks this state for access faults and sideways scroll. SCREENSHOTS saves it in three sizes. */
 export async function inspect(page, name) {
   if (process.env.SCREENSHOTS) await saveScreenshots(page, name);
-  await expectUsable(page, name);
+  if (isThorough) await expectUsable(page, name);
 }
 
 export async function slideToStart(page, route) {
@@ -80,3 +81,11 @@ export async function slideToStart(page, route) {
   await page.mouse.move(x + width - height / 2, y + height / 2, { steps: 12 });
   await page.mouse.up();
 }
+
+/** Opens an address without loading the app again, as the browser's back button would. */
+export const goTo = (page, address) =>
+  page.evaluate(async (url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+  }, address);

@@ -10,7 +10,7 @@ export const connectionBanner = (page) => button(page, /Open sync$/);
 export function watchTraffic(context) {
   const seen = { inTheAir: new Set(), lastMs: performance.now() };
   const note = (change) => (request) => {
-    if (!request.url().includes('/api/')) return;
+    if (!/\/api\/|\.(js|wasm)$/.test(request.url()) || request.serviceWorker()) return;
     seen.inTheAir[change](request);
     seen.lastMs = performance.now();
   };
@@ -32,12 +32,19 @@ export async function whenQuiet(page, quietMs = QUIET_MS) {
     .toBe(true);
 }
 
-/** Cuts the device off, once the app and what it keeps for a shift are stored on it. */
+/** Cuts the device off, once it has what it keeps for a shift. */
 export async function loseSignal(page) {
-  await installApp(page);
   await page.getByRole('main').or(page.getByRole('dialog')).first().waitFor();
   await whenQuiet(page);
   await page.context().setOffline(true);
+}
+
+/** Cuts the device off, and opens the app afresh from what is stored on it. */
+export async function restartWithNoSignal(page, meanwhile = () => {}) {
+  await installApp(page);
+  await loseSignal(page);
+  await meanwhile();
+  await page.reload();
 }
 
 export const regainSignal = (page) => page.context().setOffline(false);

@@ -75,7 +75,7 @@ export function planTour(the = {}) {
       'People', 'Invites', ['PersonEditor', the.person], ['Deactivation', the.person], 'Audit', 'Transfer',
       ['Import', { kind: 'assets' }], 'NewAsset', ['AssetEditor', the.asset], 'NewPart', ['PartEditor', the.part],
       'NewRoute', ['RouteEditor', the.route], 'NewCheckpoint', ['CheckpointEditor', the.checkpoint],
-      'RequestSettings', ['Poster', the.site], 'Drill', 'Profile', ['Part', the.part],
+      'RequestSettings', ['Poster', the.site], 'Drill', 'Profile', ['Part', the.part], ['Asset', the.asset],
     ],
     supervisor: [
       'Overview', 'Trends', 'Search', 'WorkOrders', ['WorkOrderEditor', the.order], 'Requests', 'PmPlans',

@@ -9,6 +9,8 @@ export const sheetOpeners = {
     Audit: ['Perimeter round'],
     Profile: ['profile:language'],
     Transfer: ['transfer:list.assets'],
+    Asset: ['tags:bindNfc', 'tags:replace'],
+    NewCheckpoint: ['tags:fields.scan'],
     NewRoute: ['patrolRoutes:times.add'],
     RequestSettings: ['requests:category.add'],
   },
@@ -17,6 +19,7 @@ export const sheetOpeners = {
     WorkOrder: ['workOrders:reassign', 'workOrders:correctLabour', 'workOrders:to.cancelled'],
     Request: ['requests:convert', 'requests:attach', 'requests:reject'],
     NewPmPlan: ['checklists:step.add'],
+    PmPlan: ['pmPlans:archive'],
     Stay: ['attendance:edit.correct', 'attendance:edit.cancel'],
     Roster: ['roster:assign', 'roster:copy', 'Nadia Greene,'],
     ShiftTemplates: ['roster:template.new'],
@@ -40,6 +43,9 @@ export const sheetOpeners = {
       'workOrders:addHours', 'workOrders:addComment',
     ],
     NewWorkOrder: ['assets:scan'],
+  },
+  visitor: {
+    PrivateLink: ['requests:edit', 'requests:withdraw'],
   },
   occupant: {
     Account: ['profile:signOutEverywhere', 'profile:deleteAccount'],

@@ -40,8 +40,11 @@ const chapters: ((sample: Sample) => Promise<void> | void)[] = [
   sampleCover,
 ];
 
-/** Two full weeks are enough for a test, and load several times faster than three months. */
-export async function loadSample(environment: Parameters<typeof startStage>[1], now: Instant, fullDays = 14) {
+export async function loadSample(
+  environment: Parameters<typeof startStage>[1],
+  now: Instant,
+  fullDays = SAMPLE_DAYS,
+) {
   const stage = await startStage(plusDays(now, -SAMPLE_DAYS - 2), environment);
   try {
     const cast = await sampleOrganization(stage);

@@ -1,5 +1,4 @@
 import type { Sent } from '@keyround/core/api/contract';
-import { everyWeekday } from '@keyround/core/patrolRoutes/contract';
 import { MISSED_AFTER_MS } from '@keyround/core/patrols/slots';
 import {
   HOUR_MS,
@@ -13,7 +12,7 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import type { Person } from '../cast';
 import { movedBy, sampleRoutes, type SampleRoute } from './patrolRoutes';
-import { SAMPLE_DAYS, type Sample } from './sample';
+import type { Sample } from './sample';
 
 const DOUBLED_DAYS = 14;
 const BUSY_DAYS = 3;
@@ -149,19 +148,17 @@ export async function samplePatrols(sample: Sample) {
     },
   ];
 
-  const weekday = new Date(sample.day(0)).getUTCDay() || 7;
   for (const { route, by, times, added, mishaps } of duties) {
     const lately = [...times, ...added];
     const atFirst = times.slice(0, 1);
     const change = (daysAgo: number, schedule: Omit<Sent<'editRoute'>, 'id'>) =>
-      sample.at(sample.timeOn(-daysAgo, '00:00'), () =>
+      sample.at(sample.timeOn(-Math.min(daysAgo, fullDays), '00:00'), () =>
         admin.call('editRoute', { ...schedule, id: route.id }),
       );
-    change(SAMPLE_DAYS, { times: atFirst, weekdays: [weekday] });
-    change(fullDays, { weekdays: everyWeekday });
+    change(fullDays, { times: atFirst });
     change(DOUBLED_DAYS, { times });
     change(BUSY_DAYS, { times: lately });
-    for (let daysAgo = SAMPLE_DAYS; daysAgo >= 0; daysAgo -= daysAgo > fullDays ? 7 : 1) {
+    for (let daysAgo = fullDays; daysAgo >= 0; daysAgo--) {
       sample.at(sample.timeOn(-daysAgo, '00:00'), () => stage.sweep('planRuns'));
       const daily = daysAgo > BUSY_DAYS ? times : lately;
       (daysAgo > DOUBLED_DAYS ? atFirst : daily).forEach((time, index) => {

@@ -120,7 +120,7 @@ export async function samplePmPlans(sample: Sample) {
     }
   }
 
-  for (let day = FIRST_DAY; day <= 0; day++) {
+  for (let day = Math.max(FIRST_DAY, -sample.fullDays); day <= 0; day++) {
     sample.at(sample.timeOn(day, '00:00'), () => stage.sweep('createDueOrders'));
     // Some days are too busy, which leaves some orders late, and today's still open.
     if (day % 8 !== 0 && day % 21 !== 0) sample.at(sample.timeOn(day, '14:30'), () => workWhatIsDue(day));

@@ -31,7 +31,7 @@ export async function sampleRoster(sample: Sample) {
   const offsets = Array.from({ length: LAST_DAY - FIRST_DAY + 1 }, (_, n) => FIRST_DAY + n);
   for (const { person, template, off } of patterns) {
     const working = offsets.filter((offset) => !off.includes(weekdayOf(sample.day(offset))));
-    const dates = working.filter((offset, n) => offset >= -sample.fullDays || n % 5 === 0).map(sample.day);
+    const dates = working.filter((offset) => offset >= -sample.fullDays).map(sample.day);
     await supervisor.call('assignShifts', { template_id: template.id, user_ids: [person.id], dates });
   }
 

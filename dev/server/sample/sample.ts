@@ -7,7 +7,7 @@ export type Sample = Awaited<ReturnType<typeof sampleOrganization>> & {
   stage: Stage;
   /** The real time at which the sample is being loaded. */
   now: Instant;
-  /** How many past days hold all their routine shifts, rounds and jobs. Earlier weeks hold one of each. */
+  /** How many past days hold routine shifts, rounds and jobs. Earlier ones hold only the larger stories. */
   fullDays: number;
   /** The date so many days from today. */
   day(offset: number): CalendarDate;

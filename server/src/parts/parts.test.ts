@@ -1,3 +1,4 @@
+import { byDepth } from '@keyround/test/support/depth';
 import { addOrder, addPart } from '@keyround/test/support/maintenance';
 import { serverForFile } from '@keyround/test/support/serverForFile';
 import fc from 'fast-check';
@@ -108,7 +109,7 @@ test('stock equals the sum of its moves, whatever happens at once', async () => 
       const onOrders = total(held.filter(({ part_id }) => part_id === part.id).map(({ qty }) => qty));
       expect(onOrders + total(moves.filter((move) => move.work_order_id).map(({ delta }) => delta))).toBe(0);
     }),
-    { numRuns: 15 },
+    { numRuns: byDepth({ quick: 5, thorough: 15 }) },
   );
 });
 

@@ -1,4 +1,5 @@
 import { siteTime } from '@keyround/test/support/attendance';
+import { byDepth } from '@keyround/test/support/depth';
 import { addRoute, northOf, startWalk } from '@keyround/test/support/patrols';
 import { addPhoto } from '@keyround/test/support/photos';
 import { serverForFile } from '@keyround/test/support/serverForFile';
@@ -78,7 +79,7 @@ test('the result is the same in whatever order the scans and the finish arrive',
     fc.asyncProperty(writes, async ([one, another]) => {
       expect(await resultOf(another)).toEqual(await resultOf(one));
     }),
-    { numRuns: 12 },
+    { numRuns: byDepth({ quick: 4, thorough: 12 }) },
   );
 });
 

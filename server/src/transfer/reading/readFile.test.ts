@@ -1,3 +1,4 @@
+import { byDepth } from '@keyround/test/support/depth';
 import { csvBytes, workbookBytes } from '@keyround/test/support/spreadsheets';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
@@ -91,7 +92,7 @@ describe('however a table is saved, it reads the same', () => {
           unused: [],
         });
       }),
-      { numRuns: 300 },
+      { numRuns: byDepth({ quick: 100, thorough: 300 }) },
     ));
 
   test('as XLSX', () =>
@@ -104,7 +105,7 @@ describe('however a table is saved, it reads the same', () => {
           layout: { sheet: 'Plant' },
         });
       }),
-      { numRuns: 25 },
+      { numRuns: byDepth({ quick: 10, thorough: 25 }) },
     ));
 
   test.each(['utf8', 'windows-1252'])('in %s with a single accent, far down', async (encoding) => {
