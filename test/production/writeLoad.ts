@@ -1,10 +1,11 @@
 import { Actor } from '@keyround/dev/server/actor';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { byDepth } from '../support/depth';
 import { photoFile } from '../support/photos';
 
 const WRITERS = 4;
-const PAUSE_MS = 40;
+const PAUSE_MS = byDepth({ quick: 120, thorough: 40 });
 
 /** Writers that behave like outboxes behind a balancer: each write goes to the instances in turn until one confirms it. */
 export async function startWriteLoad(instances, { tokens, site, part }) {

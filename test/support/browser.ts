@@ -31,7 +31,7 @@ export const test = base.extend({
   ],
 
   server: async ({ browser }, use) => {
-    // With the API tests' servers beside them, they must fit in PostgreSQL's default 100 connections.
+    // Each new connection costs PostgreSQL more than a short test gains from it.
     const server = await startTestServer({ DATABASE_POOL_SIZE: '4' });
     server.clock.letRun();
     await use({

@@ -1,5 +1,5 @@
 import { Actor } from '@keyround/dev/server/actor';
-import { tokenIn } from '@keyround/dev/server/mailbox';
+import { startSession } from '@keyround/server/auth/sessions';
 
 /** Runs before each page's own scripts, and writes only when it finds no database. */
 function storeOnce({ origin, me, tokens }) {
@@ -15,9 +15,12 @@ function storeOnce({ origin, me, tokens }) {
 
 /** Leaves a session of its own on a new device, as signing in there would, without loading the app twice for it. */
 export async function storeSession(context, server, { email }) {
-  await server.visitor.call('sendMagicLink', { email });
-  const token = tokenIn(await server.mailbox.take(email, /^(Sign in|Inicia sesión)/));
-  const tokens = await server.visitor.call('verifySignIn', { token });
+  const { id } = await server.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  const tokens = await startSession(server.newContext(), id, { byMail: true });
   const me = await new Actor(server.url, tokens).call('getMe');
   await context.addInitScript(storeOnce, { origin: server.url, me, tokens });
 }
