@@ -103,7 +103,7 @@ export function TimesheetsScreen() {
         {...sortable}
         statusSortKey="to_settle"
         columns={[
-          { label: common('name'), sortKey: 'name', flex: 1.7, cell: (sheet) => sheet.name },
+          { label: common('name'), sortKey: 'name', flex: 1.9, cell: (sheet) => sheet.name },
           {
             label: t('scheduled'),
             sortKey: 'scheduled_min',
@@ -121,7 +121,7 @@ export function TimesheetsScreen() {
           {
             label: t('outside'),
             sortKey: 'outside_min',
-            flex: 1.45,
+            flex: 1.3,
             cell: (sheet) => (sheet.outside_min ? time(sheet.outside_min) : null),
             align: 'right',
           },
