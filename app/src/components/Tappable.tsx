@@ -91,8 +91,8 @@ const pressOnSpace = (onPress?: () => void): object => ({
 const useStyles = makeStyles(({ colors }) => ({
   // The browser draws the ring, and only for the keyboard. With no width set, phones draw none.
   focusRing: { outlineColor: colors.accent },
-  // Any fainter, and accent text on its wash falls under a contrast of 4.5.
-  hovered: { opacity: 0.93 },
+  // Fading it would take warning text on its wash under a contrast of 4.5.
+  hovered: browserOnly({ filter: 'brightness(0.97)' }),
   pressed: { opacity: 0.76 },
   eased: browserOnly({ transitionProperty: 'transform', transitionDuration: `${motion.pressMs}ms` }),
   shrunk: { transform: [{ scale: motion.pressedScale }] },
