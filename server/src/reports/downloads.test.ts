@@ -1,10 +1,11 @@
 import { describeRequest } from '@keyround/core/api/request';
 import { addManyIncidents } from '@keyround/test/support/incidents';
 import { serverForFile } from '@keyround/test/support/serverForFile';
+import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { once } from 'node:events';
 import { get } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 
 const ROWS = 4500;
@@ -39,4 +40,29 @@ test('stalled downloads hold no connection, and one that resumes gets each row o
   for (const response of abandoned) response.destroy();
   const cases = (await text(resumed)).match(/Case \d+/g);
   expect([cases.length, new Set(cases).size]).toEqual([ROWS, ROWS]);
+});
+
+test('a stalled archive holds no transaction, and an abandoned one holds up no other', async () => {
+  const organization = await server.organization();
+  const { admin } = organization;
+  await addManyIncidents(server, organization, 2000, { date: '2027-01-12' });
+  // Text that does not compress, and so fills the sockets' buffers.
+  await sql`update incidents set description = (select string_agg(md5(id::text || n), '') from generate_series(1, 300) n)
+    where org_id = ${organization.id}`.execute(server.db);
+  const headers = { authorization: `Bearer ${admin.tokens.access_token}` };
+  const begin = async () =>
+    (
+      await once(
+        get(server.url + describeRequest('exportOrganization').path, { headers, agent: false }),
+        'response',
+      )
+    )[0];
+
+  (await begin()).destroy();
+  const stalled = await begin();
+  const inSnapshot = sql`select from pg_stat_activity where datname = current_database()
+    and xact_start is not null and backend_type = 'client backend' and pid <> pg_backend_pid()`;
+  await expect.poll(async () => (await inSnapshot.execute(server.db)).rows, { timeout: 20_000 }).toEqual([]);
+  const incidents = Buffer.from(unzipSync(await buffer(stalled))['tables/incidents.csv']).toString();
+  expect(incidents.match(new RegExp(organization.id, 'g'))).toHaveLength(2000);
 });

@@ -1,6 +1,7 @@
 import { listKinds } from '@keyround/core/transfer/fields';
 import type { Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
+import pLimit from 'p-limit';
 import { ZipFile } from 'yazl';
 import type { MemberContext } from '../../platform/context';
 import { inSnapshot } from '../../platform/csv/fromSnapshot';
@@ -10,6 +11,9 @@ import { Download } from '../../platform/http/download';
 import { inOrganization } from '../../platform/scope';
 import { listFile } from '../exportList';
 import { tableFiles } from './tables';
+
+/** A large organization's snapshot lasts long, and the other downloads need one too. */
+const oneAtATime = pLimit(1);
 
 const readMe = (now: string, lostPhotos: string[]) =>
   [
@@ -43,10 +47,12 @@ async function fill(ctx: MemberContext, zip: ZipFile, output: Readable) {
     await pipeline(content as Readable, spool);
   }
 
-  await inSnapshot(ctx, async (snapshot) => {
+  async function addRecords(snapshot: MemberContext) {
     for (const kind of listKinds) await addBySpool(`lists/${kind}.csv`, await listFile(snapshot, { kind }));
     for (const { name, open } of await tableFiles(snapshot)) await addBySpool(`tables/${name}`, open());
-  });
+  }
+
+  await oneAtATime(() => inSnapshot(ctx, addRecords));
   await Promise.all([...unsent].map((content) => finished(content)));
 
   const photos = ctx.db
