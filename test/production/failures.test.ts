@@ -6,6 +6,7 @@ import { startMailbox } from '@keyround/dev/server/mailbox';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { hungServer } from '../support/instances';
 import { listenAs } from '../support/liveSocket';
@@ -124,6 +125,11 @@ test(
     await askForMails(8);
     await eventually(() => expect(mail.server.links.length).toBeGreaterThanOrEqual(8));
     await database.cutDatabase();
+    // One after another, so that each failure is recorded by itself.
+    for (const link of [...mail.server.links]) {
+      link.destroy();
+      await sleep(50);
+    }
     mail.server.stop();
     await eventually(() =>
       instances.forEach(({ log }) => expect(log).toContain('job queue could not start again')),

@@ -5,6 +5,7 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const RESTART_PAUSE_MS = SECOND_MS;
+const LAST_OUTCOMES_MS = 3 * SECOND_MS;
 
 // Unbatched, the statement that records a job's outcome is never awaited, so a lost connection ends the process.
 // Batched, it ends only the runner.
@@ -17,19 +18,29 @@ const loggerFor = (log: FastifyBaseLogger) =>
     else log.warn({ err: meta?.error ?? meta?.fatalError ?? message }, 'the job queue met an error');
   });
 
+/** A pool that has failed twice to record outcomes waits for them for ever, and so is never released (0.17.3). */
+const whenEnded = (events: WorkerEvents) =>
+  new Promise<void>((resolve) => {
+    const resolveSoon = () => void setTimeout(resolve, LAST_OUTCOMES_MS).unref();
+    events.once('pool:release', () => resolve());
+    events.once('pool:gracefulShutdown:complete', resolveSoon);
+    events.once('pool:gracefulShutdown:error', resolveSoon);
+  });
+
 async function startRunner(options: RunnerOptions, log: FastifyBaseLogger) {
   const events: WorkerEvents = new EventEmitter();
   const id = new Promise<string>((resolve) =>
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id)),
   );
-  const ended = new Promise<void>((resolve) => events.once('pool:release', () => resolve()));
+  const ended = whenEnded(events);
   const runner = await run({ ...options, preset, events, noHandleSignals: true, logger: loggerFor(log) });
   // It rejects if it has stopped already.
   const stop = () => void runner.stop().catch(() => {});
   // A runner whose very first query fails keeps that failure, and would never take a job.
   events.once('worker:getJob:error', stop);
   events.once('worker:getJob:empty', () => events.off('worker:getJob:error', stop));
-  return { id: await id, ended, stop };
+  // Its schedule of sweeps would otherwise outlive it.
+  return { id: await id, ended: ended.then(stop), stop };
 }
 
 /** A graphile-worker runner that is replaced whenever it gives up. */
