@@ -38,7 +38,7 @@ export const inbox = defineTexts({
     markAll: 'Marcar como leídos',
     'empty.title': 'Aún no hay avisos',
     'empty.message': 'Las novedades que te afectan llegan aquí en el momento.',
-    settings: 'Notificaciones',
+    settings: 'Ajustes de avisos',
     'settings.subtitle': 'Elige qué te interrumpe',
     sos: 'Alertas SOS',
     alsoMailed: 'También por correo',

@@ -51,8 +51,8 @@ export const sync = defineTexts({
       'Only {{name}} can send these, by signing in here. If that isn’t possible, record them by hand.',
   },
   es: {
-    title: 'Sincronización',
-    open: 'Abrir sincronización',
+    title: 'Envíos',
+    open: 'Abrir envíos',
     lastSynced: 'Última sincronización: {{ago}}',
     neverSynced: 'Aún sin sincronizar',
     syncNow: 'Sincronizar ahora',
