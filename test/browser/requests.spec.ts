@@ -114,7 +114,12 @@ test('a visitor goes from the printed poster’s QR code to a rating, until the 
   await expect(heading(visitor, 'North lobby')).toBeVisible();
   await field(visitor, 'Message the team').fill('Mostly in the wind');
   await button(visitor, 'Send message').click();
-  await expect(screen(visitor)).toContainText('You wrote');
+  await button(visitor, 'Edit message: Mostly in the wind').click();
+  await field(visitor, 'Message').fill('Only in the wind');
+  await button(sheet(visitor), 'Save').click();
+  await expect(screen(visitor)).toContainText(/You wrote.*edited\s*Only in the wind/);
+  await expect(screen(visitor)).not.toContainText('Mostly');
+  await inspect(visitor, 'edited-message');
 
   await goTo(visitor, `/t/${(await addAsset(people)).qr_value}`);
   await expect(heading(visitor, 'Booster pump')).toBeVisible();

@@ -118,7 +118,7 @@ export const requestEndpoints = {
     records: ['request'],
   },
   replyToRequest: {
-    summary: 'Write to the team, or as a manager to the sender',
+    summary: 'Write to the team, or as a manager to the sender, or correct such a message',
     method: 'POST',
     path: '/requests/{id}/replies',
     permission: 'requests.submit',

@@ -13,7 +13,10 @@ export const requestWords = z.object({
 /** Whom the team can ask, where that isn't the requester's own name and number. */
 export const contactInput = z.object({ contact_name: input.text(), contact_phone: input.phone }).partial();
 
-export const replyInput = z.object({ note: input.note });
+export const replyInput = z.object({
+  note: input.note,
+  corrects_id: input.id.optional().meta({ description: 'A message of one’s own that this one replaces' }),
+});
 
 export const ratingInput = z.object({
   rating: z.int().min(1).max(MAX_RATING),

@@ -81,7 +81,7 @@ export const posterEndpoints = {
   },
   replyToPublicRequest: {
     ...byLink,
-    summary: 'Write to the team about that request',
+    summary: 'Write to the team about that request, or correct such a message',
     path: '/public/requests/{token}/replies',
     input: replyInput,
   },

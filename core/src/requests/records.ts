@@ -18,6 +18,7 @@ export const isRatingFinal = ({ rated_at }: { rated_at: Instant | null }, now: I
   rated_at ? !isBefore(now, plusMs(rated_at, DAYS_TO_CHANGE_RATING * DAY_MS)) : false;
 
 const step = z.object({
+  id: reply.id,
   kind: z.enum([
     'received',
     'accepted',
@@ -33,6 +34,8 @@ const step = z.object({
   at: reply.instant,
   note: z.string(),
   user_name: z.string().nullable().meta({ description: 'Null for all but managers' }),
+  corrects_id: reply.id.nullable().meta({ description: 'The message that this one replaces' }),
+  correctable: z.boolean().meta({ description: 'Whether it is a message of the reader’s own' }),
 });
 export type RequestStep = z.output<typeof step>;
 

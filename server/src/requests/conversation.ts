@@ -7,9 +7,10 @@ import { announceRequest } from './events';
 import { addStep } from './timeline';
 import { lockRequest, updateRequest, type RequestRow } from './visibleRequests';
 
-export async function replyToRequest(ctx: MemberContext, { id, note }: Received<'replyToRequest'>) {
+export async function replyToRequest(ctx: MemberContext, input: Received<'replyToRequest'>) {
+  const { id, note, corrects_id } = input;
   const kind = isManager(ctx.caller.role) ? 'team_reply' : 'requester_reply';
-  await addStep(ctx, await lockRequest(ctx, { id }), { kind, note, actorId: ctx.caller.id });
+  await addStep(ctx, await lockRequest(ctx, { id }), { kind, note, corrects_id, actorId: ctx.caller.id });
   return id;
 }
 

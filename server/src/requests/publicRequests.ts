@@ -69,7 +69,7 @@ export async function getPublicRequest(ctx: RequestContext, { token }: { token: 
     .select([
       ...sendersColumns,
       lookUp('sites', 'timezone', 'request.site_id').$notNull().as('timezone'),
-      stepsOfRequest({ named: false }).as('steps'),
+      stepsOfRequest({ readerId: null, named: false }).as('steps'),
       photosOf('request', 'request').as('photos'),
     ])
     .executeTakeFirstOrThrow(notFound);
@@ -107,7 +107,7 @@ export async function withdrawPublicRequest(
 }
 
 export async function replyToPublicRequest(ctx: RequestContext, input: Received<'replyToPublicRequest'>) {
-  const { token, note, client_id } = input;
+  const { token, note, client_id, corrects_id } = input;
   const change = await admit(ctx, token);
   return change(async (tx, request) => {
     const twin = { org_id: request.org_id, request_id: request.id, note, client_id };
@@ -116,7 +116,7 @@ export async function replyToPublicRequest(ctx: RequestContext, input: Received<
       .select('at')
       .where((eb) => eb.and(twin));
     if (client_id && (await sent.executeTakeFirst())) return;
-    await addStep(tx, request, { kind: 'requester_reply', note, client_id, actorId: null });
+    await addStep(tx, request, { kind: 'requester_reply', note, client_id, corrects_id, actorId: null });
   });
 }
 

@@ -62,7 +62,7 @@ export function getRequest(ctx: MemberContext, { id }: { id: string }) {
     .select(listedColumns(ctx))
     .select([
       photosOf('request', 'request').as('photos'),
-      stepsOfRequest({ named: manages }).as('steps'),
+      stepsOfRequest({ readerId: ctx.caller.id, named: manages }).as('steps'),
       (manages ? servingOrder : sql<ServingOrder | null>`null`).as('work_order'),
     ])
     .where('id', '=', id)

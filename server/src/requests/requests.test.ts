@@ -302,3 +302,25 @@ test('a withdrawn request leaves the queue, the managers’ inbox and the servic
   await supervisor.call('convertRequest', { id: kept.id });
   expect(await occupant.outcome('withdrawRequest', { id: kept.id })).toBe('409 already_triaged');
 });
+
+test('only its author corrects a message, and its reader is told the new wording', async () => {
+  const { admin, supervisor, occupant, site } = await building();
+  const [{ id }, other] = [await sendRequest(occupant, site), await sendRequest(occupant, site)];
+  const [received, message] = (await supervisor.call('replyToRequest', { id, note: 'We come at 9' })).steps;
+  const correction = { id, note: 'We come at 11', corrects_id: message.id };
+  for (const [person, input] of [
+    [admin, correction],
+    [occupant, correction],
+    [occupant, { ...correction, corrects_id: received.id }],
+    [supervisor, { ...correction, id: other.id }],
+  ])
+    expect(await person.outcome('replyToRequest', input)).toBe('404 not_found');
+
+  expect((await supervisor.call('replyToRequest', correction)).steps).toMatchObject([
+    { correctable: false },
+    { note: 'We come at 9', correctable: true },
+    { note: 'We come at 11', corrects_id: message.id, correctable: false },
+  ]);
+  expect((await occupant.call('getRequest', { id })).steps.filter((step) => step.correctable)).toEqual([]);
+  expect((await requestMailsTo(occupant)).map(({ text }) => text).join()).toContain('We come at 11');
+});

@@ -54,7 +54,17 @@ export default {
     })),
   },
   rejectRequest: { roles: MANAGERS, arrange: onRequest(async () => ({ reason: 'Not ours' })) },
-  replyToRequest: { ...personal, arrange: onRequest(async () => ({ note: 'Any news?' })) },
+  replyToRequest: [
+    { ...personal, arrange: onRequest(async () => ({ note: 'Any news?' })) },
+    {
+      ...personal,
+      roles: ['occupant'],
+      arrange: onRequest(async ({ occupant }, request) => {
+        const { steps } = await occupant.call('replyToRequest', { ...request, note: 'Any mews?' });
+        return { note: 'Any news?', corrects_id: steps.at(-1).id };
+      }),
+    },
+  ],
   rateRequest: {
     ...personal,
     roles: ['occupant'],
