@@ -107,6 +107,8 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   await expect(screen(desk)).toContainText(thread);
   const workshop = await openApp(technician, { path: `/work-orders/${followUp.id}` });
   await expect(screen(workshop)).toContainText(thread);
+  await finder.call('addToIncident', { id: fault.id, ...server.stamp(), note: 'It is the east door' });
+  await expect(screen(workshop)).toContainText(/Loading dock\s*Added later: It is the east door/);
   await inspect(workshop, 'order-thread');
   await goTo(workshop, `/equipment/${asset.id}`);
   await expect(screen(workshop)).toContainText(thread);

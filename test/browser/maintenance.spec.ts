@@ -48,12 +48,14 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   await choose(page, /^Asset:/, 'Dock door');
   await button(page, 'Create work order').click();
   await expect(heading(page, 'Work order 1001')).toBeVisible();
+  await answer(page, 'Edit labour', {});
   await answer(page, 'Edit labour', { 'Total hours': '2', 'Hourly rate': '20' });
   await answer(page, 'Add part', { Part: 'Roller bearing', Quantity: '6' });
   await expect(field(page, 'Quantity')).toHaveAccessibleDescription(/5 pcs left/);
   await field(page, 'Quantity').fill('2');
   await button(sheet(page), 'Save').click();
   await expect(screen(page)).toContainText(/Cost\D*60\.00/);
+  await expect(screen(page).getByText('Changed: Hourly rate')).toHaveCount(1);
 
   await addOrder(org, { title: 'Annex lights' });
   await tab(page, 'Overview').click();

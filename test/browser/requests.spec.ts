@@ -189,7 +189,9 @@ test('a supervisor attaches a repeat, replies, rejects, and enters a request tha
   await button(page, 'Work order: Choose').click();
   await page.getByRole('radio', { name: /The tap keeps dripping/ }).click();
   await button(sheet(page), 'Attach').click();
-  await expect(record(page, 'Work order 1001')).toBeVisible();
+  await record(page, 'Work order 1001').click();
+  await expect(screen(page)).toContainText(/Request attached: Lift 2.*Coffee on the carpet/);
+  await inspect(page, 'shared-order');
 
   expect((await supervisor.call('listRequests', { sort: 'newest' })).items).toMatchObject([
     { channel: 'phone', contact_name: 'Café manager', work_order_id },

@@ -4,11 +4,11 @@ import type { OrderStatus } from '../workOrders/transitions';
 import { isRepairable, type IncidentCategory, type IncidentStatus } from './rules';
 
 const threadStep = z.object({
-  kind: z.enum(['reported', 'ordered', 'cancelled', 'done', 'fixed', 'not_fixed']),
+  kind: z.enum(['reported', 'added', 'ordered', 'cancelled', 'done', 'fixed', 'not_fixed']),
   at: reply.instant,
   user_name: z.string().nullable(),
   order_number: z.number().nullable(),
-  /** What the person who checked the repair saw. */
+  /** What the reporter added, or the person who checked the repair saw. */
   note: z.string(),
 });
 export type ThreadStep = z.output<typeof threadStep>;

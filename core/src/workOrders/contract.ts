@@ -239,7 +239,7 @@ export const workOrderEndpoints = {
     permission: 'assets.read',
     input: z.object(input.paging),
     reply: reply.pageOf(assetHistoryEntry),
-    records: ['work_order'],
+    records: ['work_order', 'asset'],
   },
   getAssetReadings: {
     summary: 'Read the readings that checklists have taken on an asset',

@@ -51,6 +51,8 @@ const origin = z.object({
   contact_phone: z.string(),
   lat: z.number().nullish(),
   lng: z.number().nullish(),
+  /** The timeline entry with its words and photos, where it joined an order that was already open. */
+  event_id: reply.id.optional(),
 });
 export type Origin = z.output<typeof origin>;
 
@@ -70,11 +72,12 @@ const orderEvent = z.object({
     'part',
     'step',
     'follow_up',
+    'attached',
   ]),
   note: z.string(),
   detail: z
     .object({
-      /** The assignee, part, step or follow-up order, as it was called then. */
+      /** The assignee, part, step, follow-up order or attached request's place, as it was called then. */
       name: z.string(),
       /** Hours, a quantity or a reading. Negative for hours taken off and parts returned. */
       amount: reply.decimal,

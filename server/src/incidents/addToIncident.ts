@@ -2,6 +2,8 @@ import type { Received } from '@keyround/core/api/contract';
 import { emit, type MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
 import { madeAt } from '../platform/deviceClock';
+import { announceContents } from '../workOrders/events';
+import { orderServing } from '../workOrders/origins';
 import { announceIncident } from './events';
 import { ownReports } from './visibleIncidents';
 
@@ -21,6 +23,8 @@ export async function addToIncident(ctx: MemberContext, input: Received<'addToIn
     })
     .execute();
   await announceIncident(ctx, incident);
+  const order = await orderServing(ctx, incident);
+  if (order) await announceContents(ctx, order);
   await emit(ctx, 'incident.added_to', { incident, reporterName: caller.name, note });
   return id;
 }

@@ -1,6 +1,6 @@
 import { photoHandlers } from '../photos/photoHandlers';
 import { notFound } from '../platform/database/conditions';
-import { carryPhotos } from '../workOrders/carryPhotos';
+import { carryPhotos } from '../workOrders/origins';
 import { announceIncident } from './events';
 import { findIncident, ownReports } from './visibleIncidents';
 

@@ -6,7 +6,7 @@ import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
 import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
 import { AlreadyStored } from '../platform/http/handler';
-import { carryPhotos } from '../workOrders/carryPhotos';
+import { carryPhotos } from '../workOrders/origins';
 import { createOrderFromSource } from '../workOrders/createWorkOrder';
 import { getIncident } from './readIncidents';
 import { recordReview } from './reviewIncident';

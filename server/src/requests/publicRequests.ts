@@ -11,7 +11,7 @@ import { lookUp } from '../platform/database/lookUp';
 import { transact } from '../platform/database/transact';
 import { AlreadyStored, writeRecord } from '../platform/http/handler';
 import { spend } from '../platform/throttle';
-import { carryPhotos } from '../workOrders/carryPhotos';
+import { carryPhotos } from '../workOrders/origins';
 import { categoriesOf } from './categories';
 import { recordRating } from './conversation';
 import { announceRequest } from './events';

@@ -1,5 +1,5 @@
 import { photoHandlers } from '../photos/photoHandlers';
-import { carryPhotos } from '../workOrders/carryPhotos';
+import { carryPhotos } from '../workOrders/origins';
 import { announceRequest } from './events';
 import { findRequest, lockRequest } from './visibleRequests';
 

@@ -324,3 +324,20 @@ test('only its author corrects a message, and its reader is told the new wording
   expect((await occupant.call('getRequest', { id })).steps.filter((step) => step.correctable)).toEqual([]);
   expect((await requestMailsTo(occupant)).map(({ text }) => text).join()).toContain('We come at 11');
 });
+
+test('an attached request brings its words and every photo, even to an order that has five', async () => {
+  const place = await building();
+  const { supervisor, technician, occupant, site } = place;
+  const order = await addOrder(place, { assignee_id: technician.id });
+  for (let count = 0; count < 5; count++) await addPhoto(supervisor, 'addWorkOrderPhoto', order);
+  const request = await sendRequest(occupant, site, { description: 'The key is with reception' });
+  await addPhoto(occupant, 'addRequestPhoto', request);
+  await supervisor.call('attachRequest', { id: request.id, work_order_id: order.id });
+  await addPhoto(occupant, 'addRequestPhoto', request);
+  expect((await technician.call('getWorkOrder', { id: order.id })).events.at(-1)).toMatchObject({
+    kind: 'attached',
+    note: 'The key is with reception',
+    detail: { name: TAP.location },
+    photos: [{}, {}],
+  });
+});

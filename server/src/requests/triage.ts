@@ -4,8 +4,8 @@ import { suggestedPriority } from '@keyround/core/requests/records';
 import { titleAndBody } from '@keyround/core/workOrders/titleAndBody';
 import type { MemberContext } from '../platform/context';
 import { lookUp } from '../platform/database/lookUp';
-import { carryPhotos } from '../workOrders/carryPhotos';
-import { attachOrigin, createOrderFromSource } from '../workOrders/createWorkOrder';
+import { attachOrigin, carryPhotos } from '../workOrders/origins';
+import { createOrderFromSource } from '../workOrders/createWorkOrder';
 import { contactOfRequest } from './readRequests';
 import { addStep } from './timeline';
 import { lockRequest, updateRequest, visibleRequests, type RequestRow } from './visibleRequests';
@@ -49,8 +49,9 @@ export async function attachRequest(ctx: MemberContext, { id, work_order_id }: R
   const request = await lockRequest(ctx, { id });
   if (request.work_order_id === work_order_id) return id;
   if (request.status !== 'submitted') throw new Problem('already_triaged');
+  const { origin } = await briefingOn(ctx, request);
   // This locks the order, so that it can't be closed without its new request.
-  const order = await attachOrigin(ctx, work_order_id, (await briefingOn(ctx, request)).origin);
+  const order = await attachOrigin(ctx, work_order_id, origin, request.description);
   if (order.site_id !== request.site_id) throw new Problem('order_at_other_site');
   await accept(ctx, request, work_order_id);
   return id;

@@ -14,6 +14,14 @@ export const rateOfOrder = sql<string>`coalesce(
   (select labour_rate from organizations where id = work_orders.org_id)
 )`;
 
+export const ownRate = ({ db, caller }: MemberContext) =>
+  db
+    .selectFrom('users')
+    .innerJoin('organizations', 'organizations.id', 'users.org_id')
+    .select((eb) => eb.fn.coalesce('users.labour_rate', 'organizations.labour_rate').as('labour_rate'))
+    .where('users.id', '=', caller.id)
+    .executeTakeFirstOrThrow();
+
 export const partsOfOrder = sql<PartUsage[]>`(
   select coalesce(json_agg(json_build_object(
     'id', used.id, 'part_id', part.id, 'name', part.name, 'unit', part.unit,

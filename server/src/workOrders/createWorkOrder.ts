@@ -89,12 +89,3 @@ export async function createWorkOrder(ctx: MemberContext, input: Input) {
 /** An order for a request or an incident. Returns its id. */
 export const createOrderFromSource = (ctx: MemberContext, origin: Origin, input: Input) =>
   create(ctx, input, { origin });
-
-/** Lets an open order serve one more request or incident. */
-export async function attachOrigin(ctx: MemberContext, orderId: string, origin: Origin) {
-  const order = await lockOrder(ctx, orderId);
-  if (order.closed_at) throw new Problem('order_closed');
-  const origins = [...order.origins.filter(({ id }) => id !== origin.id), origin];
-  await changeOrder(ctx, ctx.caller.id, order, { set: { origins }, entries: [] });
-  return order;
-}

@@ -20,6 +20,16 @@ declare module '../platform/events' {
   }
 }
 
+/** For what an order shows but doesn't hold, such as news of its request or incident. */
+export const announceContents = (ctx: Context, order: OrderRow) =>
+  emit(ctx, 'record.changed', {
+    type: 'work_order',
+    id: order.id,
+    orgId: order.org_id,
+    siteId: order.site_id,
+    alsoUsers: [order.assignee_id],
+  });
+
 const assetHeldDown = (order: OrderRow | null) =>
   order?.priority === 'urgent' && order.closed_at === null ? order.asset_id : null;
 

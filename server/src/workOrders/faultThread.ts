@@ -12,6 +12,10 @@ export const threadOf = (table: string, column: string) => sql<ThreadStep[]>`(
     select 0 as rank, 'reported' as kind, fault.at, fault.reporter_id as user_id, '' as note,
       null::integer as number, 0 as position, fault.org_id
     union all
+    select 1, 'added', review.at, review.user_id, review.note, null, review.position, review.org_id
+    from incident_reviews review
+    where (review.org_id, review.incident_id) = (fault.org_id, fault.id) and review.addition
+    union all
     select told.*, repair.number, review.position, review.org_id
     from incident_reviews review
     join work_orders repair on (repair.org_id, repair.id) = (review.org_id, review.work_order_id), lateral (

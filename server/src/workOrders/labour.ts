@@ -4,14 +4,17 @@ import { difference } from '@keyround/core/values/decimals';
 import { costOf, hoursAfter } from '@keyround/core/workOrders/cost';
 import { emit, type MemberContext } from '../platform/context';
 import { changeOrder, lockOrder, type Change } from './changeOrder';
-import { admitCostChange, readCosting } from './costing';
+import { admitCostChange, ownRate, readCosting } from './costing';
 import type { OrderRow } from './orderRow';
 import type { Entry } from './timeline';
 
 export async function logHours(ctx: MemberContext, input: Received<'logHours'>) {
   const order = await lockOrder(ctx, input.id, input.at);
   await admitCostChange(ctx, order, input);
-  const { currency, parts, labour_rate } = await readCosting(ctx, order);
+  const { currency, parts, ...soFar } = await readCosting(ctx, order);
+  // Hours logged with no signal can arrive after the order has changed hands.
+  const wasTheirs = ctx.caller.role === 'technician' && order.assignee_id !== ctx.caller.id;
+  const { labour_rate } = wasTheirs && order.labour_rate === null ? await ownRate(ctx) : soFar;
   const labour_hours = hoursAfter(order.labour_hours, input.hours);
   if (labour_hours instanceof Problem) throw labour_hours;
   const labour = { labour_rate, labour_hours };

@@ -82,6 +82,18 @@ test('work made before a reassignment counts, and its reply shows nothing that c
   expect(await technician.outcome('logHours', { id, hours: 1, ...server.stamp() })).toBe('404 not_found');
 });
 
+test('first hours that were logged before a reassignment take the rate of whoever worked them', async () => {
+  const [first, second] = [await org.add('technician'), await org.add('technician')];
+  await admin.call('editUser', { id: first.id, labour_rate: 20 });
+  await admin.call('editUser', { id: second.id, labour_rate: 50 });
+  const { id } = await addStartedOrder(org, first);
+  const before = server.stamp();
+  server.clock.advance(HOUR_MS);
+  await admin.call('editWorkOrder', { id, assignee_id: second.id });
+  await first.call('logHours', { id, hours: 2, ...before });
+  expect(await admin.call('getWorkOrder', { id })).toMatchObject({ labour_rate: '20', cost: '40.00' });
+});
+
 test('a phone keeps its owner’s open orders, urgent first, and closed ones for a day', async () => {
   const owner = await org.add('technician');
   const mine = (fields) => addOrder(org, { assignee_id: owner.id, ...fields });

@@ -10,7 +10,7 @@ import { found, notFound } from '../platform/database/conditions';
 import { instantAsText, lookUp } from '../platform/database/lookUp';
 import { inOrganization, type Viewing } from '../platform/scope';
 import { isOpenOrder, isOverdueOrder, visibleTo } from './conditions';
-import { partsOfOrder, rateOfOrder } from './costing';
+import { ownRate, partsOfOrder, rateOfOrder } from './costing';
 import { threadOf } from './faultThread';
 
 const MAX_KEPT_ORDERS = 1000;
@@ -114,14 +114,6 @@ export async function getOrderWrittenTo(ctx: MemberContext, { id }: { id: string
   const order = found(await readOrder(ctx, { id }));
   return order.visible ? order : { ...order, ...withheld };
 }
-
-const ownRate = ({ db, caller }: MemberContext) =>
-  db
-    .selectFrom('users')
-    .innerJoin('organizations', 'organizations.id', 'users.org_id')
-    .select((eb) => eb.fn.coalesce('users.labour_rate', 'organizations.labour_rate').as('labour_rate'))
-    .where('users.id', '=', caller.id)
-    .executeTakeFirstOrThrow();
 
 export const getMyWorkOrders = async (ctx: MemberContext) => ({
   ...(await ownRate(ctx)),

@@ -31,6 +31,7 @@ export const statusTones: Record<IncidentStatus, Tone> = {
 const stageTones = { being_fixed: 'accent', to_check: 'good', not_fixed: 'danger' } as const;
 const stepTones: Record<ThreadStep['kind'], Tone> = {
   reported: 'warning',
+  added: 'warning',
   ordered: 'accent',
   cancelled: 'neutral',
   done: 'good',
@@ -106,7 +107,7 @@ export function useIncidentWords() {
     /** All that followed the report: its thread, with the managers' own steps in between. */
     sequel: ({ thread, reviews }: Incident) =>
       [
-        ...thread.filter(({ kind }) => kind !== 'reported').map(step),
+        ...thread.filter(({ kind }) => kind !== 'reported' && kind !== 'added').map(step),
         ...reviews.filter(({ work_order_number }) => !work_order_number).map(review),
       ].sort((a, b) => msBetween(b.at, a.at)),
   };

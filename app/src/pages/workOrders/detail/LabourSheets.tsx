@@ -16,6 +16,7 @@ import { useTexts } from '../../../i18n/useTexts';
 import { useWrite } from '../../../services/useWrite';
 import { useProgress } from '../../../services/workOrders';
 import { useMember } from '../../../session/useSession';
+import { changedFields } from '../../../utils/changedFields';
 import { CorrectionReason } from './CorrectionReason';
 
 type Props = { order: WorkOrder; onClose: () => void };
@@ -83,9 +84,8 @@ export function CorrectLabourSheet({ order, onClose }: Props) {
     schema: correction,
     defaults: opening,
     async onSubmit(values) {
-      // An untouched total must not undo hours that were logged while the sheet was open.
-      const hours = values.labour_hours === opening.labour_hours ? undefined : values.labour_hours;
-      await write('editWorkOrder', { ...values, id: order.id, labour_hours: hours });
+      // What is untouched must neither undo hours that were logged meanwhile, nor fix a rate before there are any.
+      await write('editWorkOrder', { ...changedFields(opening, values), id: order.id });
       onClose();
     },
   });

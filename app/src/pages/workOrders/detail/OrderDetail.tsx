@@ -64,7 +64,7 @@ export function OrderDetail({ order, query }: Props) {
         <RefusedWrites orderId={order.id} />
         <OrderFacts order={order} actions={lesser} />
         {order.origins.map((origin) => (
-          <OriginCard key={origin.id} origin={origin} siteId={order.site_id} />
+          <OriginCard key={origin.id} origin={origin} order={order} />
         ))}
         {order.checklist.length > 0 && <ChecklistCard order={order} />}
         <AfterFirstFrame>

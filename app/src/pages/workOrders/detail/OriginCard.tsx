@@ -1,7 +1,8 @@
-import type { Origin } from '@keyround/core/workOrders/records';
+import type { Origin, WorkOrder } from '@keyround/core/workOrders/records';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import User from 'iconsax-react-nativejs/dist/esm/User';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/detail/Fact';
 import { useDevice } from '../../../domain/device';
@@ -16,14 +17,15 @@ const MAP_HEIGHT_PT = 180;
 const sourceScreens = { request: 'Request', incident: 'Incident' } as const;
 
 /** Where to go and whom to ask. */
-export function OriginCard({ origin, siteId }: { origin: Origin; siteId: string }) {
+export function OriginCard({ origin, order }: { origin: Origin; order: WorkOrder }) {
   const t = useTexts('workOrders');
   const common = useTexts('common');
   const { Map, telephone } = useDevice();
-  const site = useSites().byId(siteId);
+  const site = useSites().byId(order.site_id);
   const manages = useCan('work_orders.manage');
   const { id, source, location, contact_name, contact_phone, lat, lng } = origin;
   const place = lat != null && lng != null && { lat, lng };
+  const additions = id === order.source_id ? order.thread.filter(({ kind }) => kind === 'added') : [];
   if (!manages && !place && !location && !contact_name && !contact_phone) return null;
   return (
     <Card
@@ -31,6 +33,9 @@ export function OriginCard({ origin, siteId }: { origin: Origin; siteId: string 
       action={manages && { label: t(`open.${source}`), onPress: () => go(sourceScreens[source], { id }) }}
     >
       <Fact icon={Location} label={t('where')} value={location} />
+      {additions.map(({ note }, index) => (
+        <Banner key={index} message={t('reporterAdded', { note })} />
+      ))}
       <Fact icon={User} label={t('askFor')} value={contact_name} />
       <Fact
         icon={Call}

@@ -1,0 +1,1 @@
+alter type work_order_event_kind add value 'attached';
