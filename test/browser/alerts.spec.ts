@@ -191,4 +191,13 @@ test('alerts take over on opening the app and over a sheet, several at once, and
   await expect(screen(office)).toContainText(
     /Sofía OrtegaOn screen · [\d.]+ sPush · [\d.]+ sE-mail · [\d.]+ s/,
   );
+
+  await sosButton(sheet(page)).dispatchEvent('click');
+  await button(page, 'Send SOS').click();
+  await expect(heading(page, /^Sent$/)).toBeVisible();
+  await guard.call('raiseAlert', server.stamp());
+  await expect(button(page, 'SOS from Nadia Greene')).toBeVisible();
+  await inspect(page, 'sos-beside-own');
+  await button(page, 'SOS from Nadia Greene').click();
+  await expect(heading(page, 'Nadia Greene needs help')).toBeVisible();
 });

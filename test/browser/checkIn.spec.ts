@@ -107,4 +107,18 @@ test('with no signal the verdict comes at once, and a refused check-in goes on a
   await expect
     .poll(async () => (await admin.call('listStays')).items)
     .toMatchObject([{ in_source: 'claim', out_source: 'device', out_status: 'early_leave' }]);
+
+  await server.moveClocks(siteTime('01-13 15:30'));
+  await page.clock.setSystemTime(siteTime('01-13 15:45'));
+  await goTo(page, '/today');
+  await button(page, /^Check in/).click();
+  await expect(screen(page)).toContainText('Inside site area');
+  await button(page, 'Check in').click();
+  await button(sheet(page), /^Take/).click();
+  await button(page, 'Send as a claim').click();
+  await screen(page).getByLabel('Time in').fill('15:30');
+  await field(page, 'Reason').fill('My phone’s clock is fast');
+  await button(page, 'Send claim').click();
+  await expect(screen(page)).toContainText('Claim waiting');
+  await expect(screen(page)).not.toContainText('Confirmed');
 });

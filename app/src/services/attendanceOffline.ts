@@ -9,10 +9,10 @@ import { withClaimWaiting, withRecordWaiting } from './attendanceOverlays';
 import { keptSite } from './sitesOffline';
 
 /** A refused check-in or check-out can be sent on for a manager to judge, unless its position was simulated. */
-export const claimInstead = ({ id, input }: OutboxItem) =>
+export const claimInstead = ({ id, input }: OutboxItem, open = go) =>
   input.mocked
     ? undefined
-    : { label: textsOf('attendance')('claim.instead'), onPress: () => go('Claim', { parked: id }) };
+    : { label: textsOf('attendance')('claim.instead'), onPress: () => open('Claim', { parked: id }) };
 
 export const attendanceOffline = {
   kept: { getMyAttendance: staffRoles },
@@ -23,7 +23,7 @@ export const attendanceOffline = {
       shows: { in: 'getMyAttendance', waiting: withRecordWaiting },
       describe: ({ type, site_id }, _data, kept) =>
         joinMeta([textsOf('attendance')(`record.${type}`), keptSite(kept, site_id)?.name]),
-      remedy: claimInstead,
+      remedy: (item) => claimInstead(item),
     }),
     queuedWrite({
       endpoint: 'claimTime',

@@ -11,7 +11,7 @@ export function useSites() {
   const chosenId = useSiteChoice();
   return useMemo(() => {
     const all = new Map(data?.sites.map((site) => [site.id, site]));
-    const active = data?.sites.filter((site) => !site.archived) ?? [];
+    const active = data?.sites.filter((site) => !site.archived && !site.left_at) ?? [];
     const byId = (id: string | null | undefined) => all.get(id ?? '');
     const chosen = active.length === 1 ? active[0] : active.find((site) => site.id === chosenId);
     return {

@@ -3,6 +3,8 @@ import { timeSources, type Stay, type TimeSource } from './records';
 
 /** How far ahead of the server a device's clock may be. The database's `present_from` allows as much. */
 export const MAX_AHEAD_MS = 10 * MINUTE_MS;
+/** How far back a device keeps its person's shifts and stays. */
+export const KEPT_DAYS_BACK = 14;
 /** A check-in this near one that has no check-out is a second try at it, and not a stay of its own. */
 export const SAME_ARRIVAL_MS = 2 * HOUR_MS;
 

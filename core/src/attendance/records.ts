@@ -8,7 +8,14 @@ export const attendanceTypes = ['in', 'out'] as const;
 export const attendanceStatuses = ['on_time', 'late', 'early_leave', 'unscheduled'] as const;
 export type AttendanceStatus = (typeof attendanceStatuses)[number];
 
-const attendanceFlags = ['received_late', 'clock_skew', 'browser', 'site_changed', 'left_site'] as const;
+const attendanceFlags = [
+  'received_late',
+  'clock_skew',
+  'browser',
+  'site_changed',
+  'shift_changed',
+  'left_site',
+] as const;
 export type AttendanceFlag = (typeof attendanceFlags)[number];
 
 /** Where a stay's time comes from. A later one here outranks an earlier one. */

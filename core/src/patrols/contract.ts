@@ -93,6 +93,7 @@ const runFilters = {
   guard_id: input.id.optional(),
   from: input.date.optional(),
   to: input.date.optional(),
+  today: input.flag.optional().describe('Only those of today, at each run’s own site.'),
   extra: input.flag.optional(),
 };
 

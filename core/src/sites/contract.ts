@@ -55,7 +55,15 @@ export const siteEndpoints = {
     method: 'GET',
     path: '/me/sites',
     permission: 'sites.read',
-    reply: z.object({ sites: z.array(site) }),
+    reply: z.object({
+      sites: z.array(
+        site.extend({
+          left_at: reply.instant
+            .nullish()
+            .describe('Set on a site that one has been moved off, and has recent hours at.'),
+        }),
+      ),
+    }),
     records: ['site', 'user'],
   },
   getSite: {

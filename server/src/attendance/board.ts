@@ -1,14 +1,13 @@
 import type { Received } from '@keyround/core/api/contract';
 import { boardStates, type BoardState } from '@keyround/core/attendance/records';
 import { checkRange } from '@keyround/core/values/dateRange';
-import { groupBy } from '@keyround/core/values/groupBy';
 import { sql, type Expression, type NotNull } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { holdsText, matching } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
 import { atOwnSites } from '../platform/scope';
-import { dateAt } from '../platform/wallClock';
 import { datedWithin } from '../roster/scope';
+import { isTodayAtItsSite } from '../sites/today';
 import { isTodaysShift, needsSettling, shiftState } from './conditions';
 
 type Filters = Received<'getBoardCounts'>;
@@ -32,21 +31,8 @@ export function boardShifts({ db, caller, now }: MemberContext, filters: Filters
 const staysAt = ({ db, caller }: MemberContext, { site_id }: Filters) =>
   db.selectFrom('stays').where(atOwnSites(caller, 'stays')).where(matching({ site_id }));
 
-async function isTodaysStay({ db, caller, now }: MemberContext) {
-  const sites = await db
-    .selectFrom('sites')
-    .select(['id', 'timezone'])
-    .where(atOwnSites(caller, 'sites', 'id'))
-    .execute();
-  const days = [...groupBy(sites, (site) => site.timezone)].flatMap(([zone, inZone]) => {
-    const date = dateAt(now, zone);
-    return inZone.map(({ id }) => ({ id, date }));
-  });
-  const dates = days.map(({ date }) => date);
-  return sql<boolean>`(stays.open or (
-    date = any(${[...new Set(dates)]}) and date = (${dates}::date[])[array_position(${days.map(({ id }) => id)}::uuid[], site_id)]
-  ))`;
-}
+const isTodaysStay = async (ctx: MemberContext) =>
+  sql<boolean>`(stays.open or ${await isTodayAtItsSite(ctx, 'stays')})`;
 
 /** One row for each person, site and date, however often they came and went. */
 async function unscheduledStays(ctx: MemberContext, filters: Filters) {

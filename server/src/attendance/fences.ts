@@ -1,10 +1,10 @@
 import { positionProblem, type Position } from '@keyround/core/attendance/geofence';
 import type { Site } from '@keyround/core/sites/contract';
-import { plusMs, type Instant } from '@keyround/core/values/time';
+import type { Instant } from '@keyround/core/values/time';
 import type { Context, MemberContext, RequestContext } from '../platform/context';
 import { compiledOnce, type Blanks } from '../platform/database/compiledOnce';
 import { notFound } from '../platform/database/conditions';
-import { clockBehindMs } from '../platform/deviceClock';
+import { atTheEarliest } from '../platform/deviceClock';
 import type { Events } from '../platform/events';
 
 const FENCE_FIELDS = ['lat', 'lng', 'radius_m', 'selfie_required', 'archived'] as const;
@@ -31,9 +31,7 @@ const readPastFences = compiledOnce((db, given: Blanks<{ orgId: string; siteId: 
 
 /** The fence that was in force when the record was made, and each one since, short of the present one. */
 export function fencesReplacedSince(ctx: MemberContext, { site_id, at }: { site_id: string; at: Instant }) {
-  // A record from a clock that runs ahead was made that much earlier than it says.
-  const since = plusMs(at, Math.min(0, clockBehindMs(ctx)));
-  return readPastFences(ctx, { orgId: ctx.caller.orgId, siteId: site_id, since });
+  return readPastFences(ctx, { orgId: ctx.caller.orgId, siteId: site_id, since: atTheEarliest(ctx, at) });
 }
 
 /** Finds a fence that admits the record, so that no edit made since can refuse it. Throws if none does. */

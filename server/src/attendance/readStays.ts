@@ -1,4 +1,5 @@
 import type { Received } from '@keyround/core/api/contract';
+import { KEPT_DAYS_BACK } from '@keyround/core/attendance/ledger';
 import type { AttendanceFlag } from '@keyround/core/attendance/records';
 import { DAY_MS, plusDays, plusMs } from '@keyround/core/values/time';
 import { sql } from 'kysely';
@@ -16,7 +17,6 @@ import { deviceRecords } from './readRecords';
 import { stayOrders } from './stayOrders';
 import { lastMoment, storedStays } from './storedStays';
 
-const KEPT_DAYS_BACK = 14;
 const KEPT_DAYS_AHEAD = 92;
 
 const namedStays = ({ db, caller, now }: MemberContext, scope = readableBy) =>
@@ -76,7 +76,7 @@ export async function getMyAttendance(ctx: MemberContext) {
       .selectFrom('roster_entries')
       .selectAll()
       .where('user_id', '=', caller.id)
-      .where(atOwnSites(caller, 'roster_entries'))
+      .where((eb) => eb.or([atOwnSites(caller, 'roster_entries'), eb('arrived_at', 'is not', null)]))
       .where(datedWithin('date', range))
       .orderBy('starts_at')
       .orderBy('id')

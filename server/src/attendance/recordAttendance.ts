@@ -4,10 +4,11 @@ import type { AttendanceFlag } from '@keyround/core/attendance/records';
 import { Problem } from '@keyround/core/problems/problem';
 import type { Site } from '@keyround/core/sites/contract';
 import { metresBetween } from '@keyround/core/values/geo';
-import { msBetween } from '@keyround/core/values/time';
+import { isBefore, msBetween } from '@keyround/core/values/time';
 import type { MemberContext } from '../platform/context';
 import { insertRows } from '../platform/database/manyRows';
 import { together } from '../platform/database/together';
+import { atTheEarliest } from '../platform/deviceClock';
 import { JustStored } from '../platform/http/handler';
 import { timingFlags } from '../platform/timingFlags';
 import { checkBelongedAt, getPresentOrPastSite } from '../sites/readSites';
@@ -44,8 +45,9 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
     fencesReplacedSince(ctx, input),
     shiftsUpTo(ctx, userId, at),
   ]);
+  const earliest = atTheEarliest(ctx, at);
   // Someone who was moved off a site in mid-shift can still check out of it.
-  checkBelongedAt(site, (type === 'out' && stayToClose(ledger, input)?.in_at) || at);
+  checkBelongedAt(site, (type === 'out' && stayToClose(ledger, input)?.in_at) || earliest);
 
   const { fence, lacksSelfie, isInDoubt } = admittingFence(ctx, [...pastFences, site], input);
   if (msBetween(ctx.now, at) > MAX_AHEAD_MS) throw new Problem('clock_ahead');
@@ -55,6 +57,8 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
   const flags: AttendanceFlag[] = timingFlags(ctx, at);
   if (ctx.fromBrowser) flags.push('browser');
   if (isInDoubt) flags.push('site_changed');
+  if (shifts.shiftsOf.get(userId)?.some(({ retimed_at }) => retimed_at && isBefore(earliest, retimed_at)))
+    flags.push('shift_changed');
   if (site.left_at) flags.push('left_site');
 
   stay.flags = [...new Set([...stay.flags, ...flags])];

@@ -81,12 +81,18 @@ async function planFrom(ctx: Context, route: SitedRoute, from: Instant) {
 async function replan(ctx: Context, route: SitedRoute) {
   const due = await planFrom(ctx, route, ctx.now);
   const unstarted = { org_id: route.org_id, route_id: route.id, status: 'scheduled' } as const;
-  await ctx.db
+  const { numDeletedRows } = await ctx.db
     .deleteFrom('patrol_runs')
     .where((eb) => eb.and(unstarted))
     .where('scheduled_at', '>', ctx.now)
     .where((eb) => eb.not(isAnyOf('scheduled_at', due)))
-    .execute();
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0)
+    await ctx.db
+      .updateTable('routes')
+      .set({ retimed_at: ctx.now })
+      .where((eb) => eb.and({ org_id: route.org_id, id: route.id }))
+      .execute();
   await ctx.db
     .updateTable('patrol_runs')
     .set({ route_version: route.version })

@@ -8,7 +8,7 @@ import { isAnyOf, matching, notFound } from '../platform/database/conditions';
 import { readPage } from '../platform/database/paging';
 import { byKeys, byNameOf } from '../platform/database/orders';
 import { atOwnSites, inOrganization } from '../platform/scope';
-import { runsBetween } from './completion';
+import { runsInPeriod } from './completion';
 import { guardOfRun, isNamed, readScans, routeOfRun } from './evidence';
 
 const runs = ({ db }: Context) =>
@@ -88,11 +88,11 @@ export const runOrders = {
   status: byKeys([sql.ref('status'), ...byTime]),
 };
 
-export function listRuns(ctx: MemberContext, input: Received<'listRuns'>) {
+export async function listRuns(ctx: MemberContext, input: Received<'listRuns'>) {
   const { site_id, route_id, guard_id, status, suspect, extra } = input;
   let listed = visibleRuns(ctx)
     .where(matching({ site_id, guard_id, status, 'patrol_runs.route_id': route_id }))
-    .where(runsBetween(input));
+    .where(await runsInPeriod(ctx, input));
   // As a literal, so that a prepared plan can use the index of suspect runs.
   if (suspect !== undefined) listed = listed.where('suspect', '=', sql.lit(suspect));
   if (extra !== undefined) listed = listed.where('scheduled_at', extra ? 'is' : 'is not', null);

@@ -4,6 +4,7 @@ import { Problem } from '@keyround/core/problems/problem';
 import type { MemberContext } from '../platform/context';
 import { insertRows } from '../platform/database/manyRows';
 import { together } from '../platform/database/together';
+import { atTheEarliest } from '../platform/deviceClock';
 import { AlreadyStored } from '../platform/http/handler';
 import { timingFlags } from '../platform/timingFlags';
 import { findLabelAsOf } from '../tags/labels';
@@ -12,7 +13,10 @@ import { lockOwnRun, refuseIfFinishedBefore, rejudge } from './evidence';
 /** Gives the scan that counts for the checkpoint, as judged now. */
 export async function scanCheckpoint(ctx: MemberContext, input: Received<'scanCheckpoint'>) {
   const { client_id, at, method, lat = null, lng = null, accuracy_m = null, mocked = false } = input;
-  const [run, label] = await together([lockOwnRun(ctx, input), findLabelAsOf(ctx, input, at)]);
+  const [run, label] = await together([
+    lockOwnRun(ctx, input),
+    findLabelAsOf(ctx, input, atTheEarliest(ctx, at)),
+  ]);
   if (label?.owner_kind !== 'checkpoint' || !run.route.checkpoints.some(({ id }) => id === label.owner_id)) {
     throw new Problem('not_on_route');
   }

@@ -7,6 +7,7 @@ import { DAY_MS, isBefore, MINUTE_MS, plusMs, type Instant } from '@keyround/cor
 import type { RouteRow } from '../patrolRoutes/events';
 import type { MemberContext } from '../platform/context';
 import { notFound } from '../platform/database/conditions';
+import { atTheEarliest } from '../platform/deviceClock';
 import { inOrganization } from '../platform/scope';
 import { timingFlags } from '../platform/timingFlags';
 import { dateAt } from '../platform/wallClock';
@@ -90,6 +91,9 @@ async function storeStart(ctx: MemberContext, route: RouteRow, input: Start, clo
     flags,
   };
   const slot = await slotFor(ctx, start);
+  // Its slot may have been there when it was started.
+  const wasRetimedSince = route.retimed_at && isBefore(atTheEarliest(ctx, input.at), route.retimed_at);
+  if (!slot && wasRetimedSince && !flags.includes('route_changed')) flags.push('route_changed');
   if (slot && !slot.started_at) {
     await ctx.db
       .updateTable('patrol_runs')

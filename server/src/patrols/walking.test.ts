@@ -183,3 +183,15 @@ test('a scan keeps its own time, and is flagged if it comes late or from a wrong
   expect((await send(B, '08:45', '08:58')).flags).toEqual([]);
   expect((await send(C, '08:50', '08:57:59')).flags).toEqual(['clock_skew']);
 });
+
+test('today’s runs are those of each site’s own date', async () => {
+  const { admin, addSite } = await setUp({ times: ['20:00'] });
+  await addRoute({ admin, site: await addSite({ timezone: 'America/Los_Angeles' }) }, { times: ['20:00'] });
+  server.clock.set(siteTime('01-13 00:30'));
+  await server.sweep('sweepRuns');
+  expect((await admin.call('listRuns', { today: true, direction: 'asc' })).items).toMatchObject([
+    { scheduled_at: at('23:00'), status: 'missed' },
+    { scheduled_at: siteTime('01-13 20:00'), status: 'scheduled' },
+  ]);
+  expect(await admin.call('getPatrolCompletion', { today: true })).toMatchObject({ due: 1 });
+});

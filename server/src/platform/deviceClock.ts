@@ -16,3 +16,7 @@ export function onOurClock(ctx: RequestContext, instant: Instant, allowanceMs = 
   const behindMs = clockBehindMs(ctx);
   return earlierOf(ctx.now, Math.abs(behindMs) > allowanceMs ? plusMs(instant, behindMs) : instant);
 }
+
+/** For holding a record against an edit: one from a clock that runs ahead was made that much earlier than it says. */
+export const atTheEarliest = (ctx: RequestContext, at: Instant) =>
+  plusMs(at, Math.min(0, clockBehindMs(ctx)));

@@ -72,7 +72,7 @@ export async function addShifts(
       }
       const on_leave = coversDate(leavesOf.get(user_id), entry.date);
       if (on_leave) outcome.on_leave.push(day);
-      held.push({ ...entry, on_leave });
+      held.push({ ...entry, on_leave, retimed_at: null });
     }
   }
   if (dryRun) return outcome;

@@ -37,7 +37,7 @@ const readShifts = compiledOnce((db, { userIds, ...dates }: Blanks<DateRange & {
   db
     .selectFrom('roster_entries')
     .select(['id', 'user_id', 'site_id', 'template_id', 'date', 'name'])
-    .select(['starts_at', 'ends_at', 'grace_min', 'on_leave'])
+    .select(['starts_at', 'ends_at', 'grace_min', 'on_leave', 'retimed_at'])
     .where(isAnyOf('user_id', idList(userIds)))
     .where(datedWithin('date', dates))
     .orderBy('starts_at')

@@ -1,5 +1,7 @@
-import { isBefore } from '@keyround/core/values/time';
+import { EARLIEST_CHECK_IN_MS } from '@keyround/core/attendance/shiftMatch';
+import { earlierOf, isBefore, plusMs } from '@keyround/core/values/time';
 import type { Context } from '../platform/context';
+import { isAnyOf } from '../platform/database/conditions';
 import { announceRoster } from './events';
 import { lockPeople } from './lockPeople';
 import { isCheckedInto } from './readEntries';
@@ -43,5 +45,21 @@ export async function retimeComingShifts(ctx: Context, template: ZonedTemplate &
     ({ id, starts_at, ends_at }) =>
       starts_at !== before.get(id)?.starts_at || ends_at !== before.get(id)?.ends_at,
   );
+  // A check-in for one of these may be waiting on a phone.
+  const horizon = plusMs(ctx.now, EARLIEST_CHECK_IN_MS);
+  const imminent = moved.filter(({ id, starts_at }) =>
+    isBefore(earlierOf(starts_at, before.get(id)?.starts_at ?? starts_at), horizon),
+  );
+  await ctx.db
+    .updateTable('roster_entries')
+    .set({ retimed_at: ctx.now })
+    .where('org_id', '=', template.org_id)
+    .where(
+      isAnyOf(
+        'id',
+        imminent.map(({ id }) => id),
+      ),
+    )
+    .execute();
   await announceRoster(ctx, { orgId: template.org_id, actorId: null, change: 'retimed', entries: moved });
 }

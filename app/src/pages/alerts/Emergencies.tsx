@@ -22,7 +22,7 @@ export function Emergencies({ children }: { children: ReactNode }) {
   const countdown = sinceMs !== null && <CountdownCover sinceMs={sinceMs} onCancel={callOff} />;
   const cover =
     own.isShown && own.sos && (own.mustStaySilent || !takeover.current) ? (
-      <OwnSosCover sos={own.sos} control={own} />
+      <OwnSosCover sos={own.sos} control={own} waiting={takeover.current} />
     ) : (
       takeover.current && <Takeover alert={takeover.current} control={takeover} />
     );

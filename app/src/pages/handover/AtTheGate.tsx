@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTexts } from '../../i18n/useTexts';
 import { useUnsent } from '../../outbox/useOutbox';
+import { useSites } from '../../services/sites';
 import { useMe, useSession } from '../../session/useSession';
 import { Happenings } from './Happenings';
 import { LeaveNote } from './LeaveNote';
@@ -15,12 +16,14 @@ export function AtTheGate({ made: { id, type, siteId } }: Props) {
   const me = useMe();
   const { cache } = useSession();
   const { standing, handedOver, happenings } = useHandover(siteId);
+  const hasLeft = useSites().byId(siteId)?.left_at;
   const isConfirmed = !useUnsent(id);
   // The record has moved the time that "since your last shift" stands for.
   useEffect(() => {
     if (isConfirmed) void cache.refresh(['site_note']);
   }, [cache, isConfirmed]);
 
+  if (hasLeft) return null;
   const own = handedOver.filter(({ author_id }) => author_id === me.id);
   return type === 'out' ? (
     <>

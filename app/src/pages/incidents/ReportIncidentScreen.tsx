@@ -25,18 +25,20 @@ import { useTexts } from '../../i18n/useTexts';
 import { useKept, useQueue } from '../../outbox/useOutbox';
 import { goBack, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
+import { AssetField } from '../assets/AssetField';
+import { useReportingSite } from '../attendance/useDutySite';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoDraft } from '../photos/usePhotoDraft';
 import { SiteField } from '../sites/SiteField';
 import { KnownFaults, useFaultsAt } from './faults/KnownFaults';
 import { categoryIcons } from './useIncidentWords';
-import { AssetField } from '../assets/AssetField';
 
 export function ReportIncidentScreen() {
   const t = useTexts('incidents');
   const format = useFormat();
   const { newId, vibrate } = useDevice();
-  const { active, current } = useSites();
+  const { active } = useSites();
+  const here = useReportingSite();
   const [{ run_id, asset_name, ...given }] = useParams<'ReportIncident'>();
   const position = useLivePosition({ enabled: useIsFocused() });
   const photos = usePhotoDraft();
@@ -47,7 +49,7 @@ export function ReportIncidentScreen() {
 
   const form = useSubmitForm({
     schema: incidentForm,
-    defaults: { ...given, site_id: given.site_id ?? current?.id, severity: 'medium' },
+    defaults: { ...given, site_id: given.site_id ?? here?.id, severity: 'medium' },
     async onSubmit(report) {
       const { lat, lng, accuracy_m, mocked } = position.fix ?? {};
       if (!stored)

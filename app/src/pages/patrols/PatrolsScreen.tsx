@@ -1,11 +1,9 @@
 import { runSorts, runStatuses, type RunStatus } from '@keyround/core/patrols/contract';
-import { MINUTE_MS } from '@keyround/core/values/time';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import { PagedList } from '../../components/list/PagedList';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/screen/Screen';
 import { Row } from '../../components/Stack';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
 import { go, useParams } from '../../routes/navigate';
@@ -14,7 +12,6 @@ import { useSort } from '../../routes/useSort';
 import { useSites } from '../../services/sites';
 import { usePages, useRead } from '../../services/useRead';
 import { useCan } from '../../session/useSession';
-import { wallClock } from '../../utils/wallClock';
 import { RunFilters } from './RunFilters';
 import { useRunWords } from './useRunWords';
 
@@ -32,11 +29,10 @@ export function PatrolsScreen() {
   const filtered = Object.values(filters).some(Boolean);
   const view = chosenView ?? (filtered ? 'history' : 'today');
   const clearable = useClearable({ view });
-  const today = wallClock(useNow(MINUTE_MS), sites.zoneOf(sites.chosen?.id)).date;
 
-  const { route_id, guard_id, suspect, extra } = filters;
-  const { from, to } = view === 'today' ? { from: today, to: today } : filters;
-  const scope = { site_id: route_id ? undefined : sites.chosen?.id, route_id, from, to };
+  const { route_id, guard_id, suspect, extra, from, to } = filters;
+  const period = view === 'today' ? { today: true } : { from, to };
+  const scope = { site_id: route_id ? undefined : sites.chosen?.id, route_id, ...period };
   const statusesInView = { today: undefined, history: pastStatuses, coming: ['scheduled'] as RunStatus[] }[
     view
   ];

@@ -16,9 +16,9 @@ import { useTexts } from '../../i18n/useTexts';
 import { go, goBack, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useFreshRead } from '../../services/useRead';
+import { useSiteToday } from '../../services/useSiteToday';
 import { useAction, useWrite } from '../../services/useWrite';
 import { changedFields } from '../../utils/changedFields';
-import { wallClock } from '../../utils/wallClock';
 import { ArchiveItem } from '../ArchiveItem';
 import { PlanAssetsField } from './PlanAssetsField';
 import { PlanFields } from './PlanFields';
@@ -45,11 +45,11 @@ function WithPlan({ show: Form }: { show: ComponentType<{ plan: PmPlan }> }) {
 /** One form for any number of assets, blank or filled in from another plan. */
 function NewPlans({ plan }: { plan?: PmPlan }) {
   const t = useTexts('pmPlans');
-  const { clock, newId } = useDevice();
-  const { chosen, zoneOf } = useSites();
+  const { newId } = useDevice();
+  const { chosen } = useSites();
   const write = useWrite();
   const [client_id] = useState(newId);
-  const today = wallClock(clock.now(), zoneOf(chosen?.id)).date;
+  const today = useSiteToday();
   const form = useSubmitForm({
     schema,
     defaults: {

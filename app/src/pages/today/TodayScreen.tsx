@@ -1,16 +1,13 @@
-import { MINUTE_MS } from '@keyround/core/values/time';
 import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/screen/Screen';
 import { TileGrid } from '../../components/tiles/TileGrid';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useTexts } from '../../i18n/useTexts';
-import { useKept } from '../../outbox/useOutbox';
 import { useSites } from '../../services/sites';
 import { useMember, useSession } from '../../session/useSession';
-import { dutyAt } from '../attendance/dutyAt';
 import { MyShiftsTile } from '../attendance/MyShiftsTile';
 import { ShiftCard } from '../attendance/ShiftCard';
+import { useDutySite } from '../attendance/useDutySite';
 import { FromLastShift, SiteNotesTile } from '../handover/OnToday';
 import { ReportTile } from '../incidents/ReportTile';
 import { NextPatrolCard } from '../patrols/walking/NextPatrolCard';
@@ -18,15 +15,6 @@ import { ScanTile } from '../tags/ScanButton';
 import { TodayOrders } from '../workOrders/TodayOrders';
 
 const FOUR_TILES_FROM_PT = 380;
-
-/** Where the person is checked in or next due. */
-function useDutySite() {
-  const { byId, current } = useSites();
-  const mine = useKept('getMyAttendance').data;
-  const now = useNow(MINUTE_MS);
-  const duty = mine && dutyAt(mine, now);
-  return byId((duty?.stay ?? duty?.shift)?.site_id) ?? current;
-}
 
 /** A guard's or technician's first screen. Each card belongs to its feature. */
 export function TodayScreen() {

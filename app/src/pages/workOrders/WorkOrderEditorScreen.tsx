@@ -4,12 +4,12 @@ import { useDevice } from '../../domain/device';
 import { useTexts } from '../../i18n/useTexts';
 import { useQueue } from '../../outbox/useOutbox';
 import { goBack, goInstead, useParams } from '../../routes/navigate';
-import { useSites } from '../../services/sites';
 import { useFreshRead } from '../../services/useRead';
 import { useSave, useWrite } from '../../services/useWrite';
 import { useAddOrderPhoto, useWorksOffline } from '../../services/workOrders';
 import { changedFields } from '../../utils/changedFields';
 import { wallClock } from '../../utils/wallClock';
+import { useReportingSite } from '../attendance/useDutySite';
 import { usePickedPhotos } from '../photos/usePhotoDraft';
 import { KeptOrder, OnceLoaded } from './loading';
 import { OrderForm } from './OrderForm';
@@ -18,7 +18,7 @@ import { useOnce } from './useOnce';
 export function NewWorkOrderScreen() {
   const t = useTexts('workOrders');
   const [given] = useParams<'NewWorkOrder'>();
-  const { current } = useSites();
+  const here = useReportingSite();
   const worksOffline = useWorksOffline();
   const save = useSave('createWorkOrder', 'editWorkOrder');
   const queue = useQueue();
@@ -30,7 +30,7 @@ export function NewWorkOrderScreen() {
   return (
     <OrderForm
       title={t(worksOffline && !given.follows_id ? 'logWork' : 'new')}
-      defaults={{ site_id: current?.id, priority: given.follows_id ? 'high' : 'medium', ...given }}
+      defaults={{ site_id: here?.id, priority: given.follows_id ? 'high' : 'medium', ...given }}
       assetName={given.asset_name}
       photos={photos}
       onSubmit={async (values) => {

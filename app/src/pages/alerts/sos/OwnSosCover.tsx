@@ -1,5 +1,7 @@
+import type { Alert } from '@keyround/core/alerts/contract';
 import { UNANSWERED_MS } from '@keyround/core/alerts/rules';
 import { msBetween, SECOND_MS } from '@keyround/core/values/time';
+import Alarm from 'iconsax-react-nativejs/dist/esm/Alarm';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -19,20 +21,26 @@ import { useSites } from '../../../services/sites';
 import { useSession } from '../../../session/useSession';
 import { useSignal } from '../../../utils/signal';
 import { Cover } from '../Cover';
-import { stageLooks } from '../looks';
+import { alertTitle, stageLooks } from '../looks';
+import { Pin } from '../Pin';
 import { useTelephone } from '../useTelephone';
 import { CallEmergency, CallSupervisor, TextSupervisor } from './HelpActions';
 import type { OwnSos } from './ownSos';
 import { SosButton } from './SosButton';
 import type { OwnSosControl } from './useOwnSos';
 
-type Props = { sos: OwnSos; control: OwnSosControl };
+type Props = {
+  sos: OwnSos;
+  control: OwnSosControl;
+  /** Someone else's, which takes the screen when this one is closed. */
+  waiting?: Alert;
+};
 
 /** Up to this, the three ways to get help need the picture's room. */
 const SHORT_SCREEN_PT = 700;
 
 /** What the sender sees: whether anyone knows, and the ways to get help that need no data. */
-export function OwnSosCover({ sos, control }: Props) {
+export function OwnSosCover({ sos, control, waiting }: Props) {
   const t = useTexts('alerts');
   const common = useTexts('common');
   const format = useFormat();
@@ -71,6 +79,9 @@ export function OwnSosCover({ sos, control }: Props) {
           subtitle={[common('ago', { span: format.stopwatch(elapsedMs) }), nameOf(sos.siteId)]}
           footer={<Button {...lastAction} variant="quiet" />}
         >
+          {waiting && (
+            <Pin tone="danger" icon={Alarm} message={alertTitle(t, waiting)} onPress={control.hide} />
+          )}
           <Card>
             <View role="alert" aria-live="assertive">
               <Stack align="center" gap="small">

@@ -5,6 +5,7 @@ import { useDevice } from '../../../domain/device';
 import { useKept, useOutboxItems, useQueue } from '../../../outbox/useOutbox';
 import { useOpenStay } from '../../../services/attendance';
 import { useMember, useSession } from '../../../session/useSession';
+import { useDutySite } from '../../attendance/useDutySite';
 import { useKeepLifeline } from './lifeline';
 import { contactsFor, ownSosOf } from './ownSos';
 import { sendSos } from './sendSos';
@@ -32,6 +33,7 @@ export function useOwnSos() {
   const { location } = useDevice();
   const queue = useQueue();
   const whereabouts = useWhereabouts();
+  const dutySite = useDutySite();
   const { data } = useKept('getMySos');
   const latest = ownSosOf(data?.alert ?? null, useOutboxItems());
   const [isShown, setIsShown] = useState(latest?.stage === 'not_sent' || latest?.stage === 'sent');
@@ -40,7 +42,7 @@ export function useOwnSos() {
   const sos = latest?.id === finishedId ? null : latest;
   const isOpen = sos !== null && sos.stage !== 'resolved';
   const numbers = {
-    contacts: contactsFor(data?.contacts ?? [], sos?.siteId ?? null),
+    contacts: contactsFor(data?.contacts ?? [], sos?.siteId ?? dutySite?.id ?? null),
     emergencyPhone: data?.emergency_phone ?? organization.emergency_phone,
   };
   useKeepLifeline(data && { ...numbers, hasUnsentSos: sos?.stage === 'not_sent' });

@@ -14,6 +14,7 @@ import { Text } from '../../../components/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTexts } from '../../../i18n/useTexts';
 import { useUnsent } from '../../../outbox/useOutbox';
+import { goInstead } from '../../../routes/navigate';
 import { claimInstead } from '../../../services/attendanceOffline';
 import { useSites } from '../../../services/sites';
 import { radius, space } from '../../../theme/measures';
@@ -44,7 +45,8 @@ export function OutcomeCard({ made, stays }: Props) {
   const status = made.type === 'in' ? stay?.in_status : stay?.out_status;
   const unsentLook = unsent?.refusal ? looks.refused : looks.saved;
   const { icon, tone } = unsent ? unsentLook : looks.confirmed;
-  const remedy = unsent?.refusal && claimInstead(unsent);
+  // The claim takes the record's place, so there is nothing here to come back to.
+  const remedy = unsent?.refusal && claimInstead(unsent, goInstead);
 
   return (
     <>
