@@ -20,8 +20,9 @@ type Entry = Pick<OrderEvent, 'kind'> & Partial<OrderEvent>;
 /** Until the server has given the names. */
 const unnamedAsset = { asset_code: null, asset_name: null, asset_location: null };
 
-const eventOf = ({ client_id, at }: Stamp, me: Me, entry: Entry): OrderEvent => ({
+const eventOf = (work_order_id: string, { client_id, at }: Stamp, me: Me, entry: Entry): OrderEvent => ({
   id: client_id,
+  work_order_id,
   at,
   received_at: at,
   user_id: me.id,
@@ -48,7 +49,11 @@ const progress =
       const [entry, changes] =
         (order.id === input.id && !holdsWrite(order, input) && step(order, input, kept)) || [];
       if (!entry) return order;
-      const changed = { ...order, ...changes, events: [...order.events, eventOf(input, me, entry)] };
+      const changed = {
+        ...order,
+        ...changes,
+        events: [...order.events, eventOf(order.id, input, me, entry)],
+      };
       return me.organization ? { ...changed, cost: costOf(changed, me.organization.currency).cost } : changed;
     }),
   });
@@ -99,7 +104,12 @@ export const withPartTaken = progress<Stamped<'takePart'>>((order, input, kept) 
   const qty = String(input.qty);
   return [
     { kind: 'part', detail: { name, unit, amount: qty } },
-    { parts: [...order.parts, { id: input.client_id, part_id, name, unit, qty, unit_cost }] },
+    {
+      parts: [
+        ...order.parts,
+        { id: input.client_id, work_order_id: order.id, part_id, name, unit, qty, unit_cost },
+      ],
+    },
   ];
 });
 
@@ -150,7 +160,7 @@ export function withNewOrder(mine: Mine, input: Stamped<'createWorkOrder'>, me: 
     checklist: [],
     parts: [],
     photos: [],
-    events: [eventOf(input, me, { kind: 'created' })],
+    events: [eventOf(input.client_id, input, me, { kind: 'created' })],
   };
   const others = mine.orders.map((order) =>
     order.id === follows_id

@@ -80,10 +80,10 @@ export const inviteEndpoints = {
   },
   correctInvite: {
     summary: 'Change an invite’s address, role or sites, and mail it with a new link that replaces the old',
-    method: 'PUT',
+    method: 'PATCH',
     path: '/invites/{id}',
     permission: 'users.manage',
-    input: inviteInput,
+    input: z.object(inviteInput.shape).partial(),
     reply: invite,
     records: ['invite'],
   },

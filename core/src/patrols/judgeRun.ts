@@ -14,6 +14,7 @@ interface RecordedScan {
   id: string;
   checkpoint_id: string;
   at: Instant;
+  received_at?: Instant;
   method: ScanMethod;
   lat: number | null;
   lng: number | null;
@@ -34,6 +35,9 @@ interface Evidence<Scan extends RecordedScan> {
 export const allowedMs = (route: Pick<RouteVersion, 'expected_min' | 'tolerance_min'>) =>
   (route.expected_min + route.tolerance_min) * MINUTE_MS;
 
+/** Of two scans of one instant, the one that arrived first counts. */
+const turnOf = ({ received_at = '', id }: RecordedScan) => received_at + id;
+
 /** Each checkpoint's first scan, in the order made. */
 function visitsOf<Scan extends RecordedScan>({ route, scans, finished_at }: Evidence<Scan>) {
   const firsts = new Map<string, Scan>();
@@ -41,7 +45,8 @@ function visitsOf<Scan extends RecordedScan>({ route, scans, finished_at }: Evid
     if (finished_at && isBefore(finished_at, scan.at)) continue;
     const rival = firsts.get(scan.checkpoint_id);
     const leadMs = rival ? msBetween(scan.at, rival.at) : Infinity;
-    if (leadMs > 0 || (leadMs === 0 && rival && scan.id < rival.id)) firsts.set(scan.checkpoint_id, scan);
+    if (leadMs > 0 || (leadMs === 0 && rival && turnOf(scan) < turnOf(rival)))
+      firsts.set(scan.checkpoint_id, scan);
   }
   // The sort is stable, so scans of one instant stand in the route's order.
   return route.checkpoints

@@ -58,6 +58,7 @@ export type Origin = z.output<typeof origin>;
 
 const orderEvent = z.object({
   id: reply.id,
+  work_order_id: reply.id,
   kind: z.enum([
     'created',
     'assigned',
@@ -101,6 +102,7 @@ export type OrderEvent = z.output<typeof orderEvent>;
 
 const partUsage = z.object({
   id: reply.id,
+  work_order_id: reply.id,
   part_id: reply.id,
   name: z.string(),
   unit: z.string(),

@@ -66,7 +66,10 @@ export async function getSignInState({ db, caller, now }: AccountContext) {
 export async function setPassword(ctx: AccountContext, input: Received<'setPassword'>) {
   const { caller } = ctx;
   const state = await getSignInState(ctx);
-  const guess = () => isRightPassword(state.password_hash, input.current_password ?? '');
+  // After a lost reply, the new password is the current one already.
+  const guess = async () =>
+    (await isRightPassword(state.password_hash, input.current_password ?? '')) ||
+    isRightPassword(state.password_hash, input.password);
   if (state.needs_current_password && !(await throttledGuess(ctx, wrongCurrentPasswords, caller.id, guess)))
     throw new Problem('wrong_current_password');
   const password_hash = await hashPassword(input.password);

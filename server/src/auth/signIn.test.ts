@@ -152,7 +152,8 @@ describe('by password', () => {
       sessions: 1,
     });
     expect(await person.outcome('setPassword', { password })).toBe('422 wrong_current_password');
-    await person.call('setPassword', { password, current_password: 'second cafe\u0301' });
+    for (let attempt = 0; attempt < 2; attempt++)
+      await person.call('setPassword', { password, current_password: 'second cafe\u0301' });
     expect(await visitor.outcome('signIn', { email, password })).toBe('200');
   });
 });

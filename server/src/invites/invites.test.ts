@@ -71,6 +71,13 @@ test('a mistyped invite is corrected in place, and its first link stops working'
     email,
     invite: { role: 'technician' },
   });
+  const { id } = terms;
+  expect(await ours.admin.outcome('correctInvite', { id, site_ids: [] })).toBe('400 invalid_input');
+  expect(await ours.admin.call('correctInvite', { id, role: 'guard' })).toMatchObject({
+    ...terms,
+    email,
+    role: 'guard',
+  });
 });
 
 test('it never signs in or moves another organization’s member, and sending it reveals nothing', async () => {

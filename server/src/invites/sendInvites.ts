@@ -1,6 +1,8 @@
 import type { Received } from '@keyround/core/api/contract';
 import { INVITE_DAYS } from '@keyround/core/invites/contract';
+import { inviteInput } from '@keyround/core/invites/contract';
 import { Problem } from '@keyround/core/problems/problem';
+import { validate } from '@keyround/core/problems/validation';
 import { DAY_MS, plusMs } from '@keyround/core/values/time';
 import { randomUUID } from 'node:crypto';
 import { spendInvites } from '../organizations/inviteAllowance';
@@ -94,9 +96,11 @@ export async function createInvites(ctx: MemberContext, input: Received<'createI
 }
 
 /** The row moves to the new address, and so keeps the name, phone and rate that an import gave it. */
-export async function correctInvite(ctx: MemberContext, input: Received<'correctInvite'>) {
-  const { id, email } = input;
+export async function correctInvite(ctx: MemberContext, { id, ...changes }: Received<'correctInvite'>) {
   const before = await getInvite(ctx, { id });
+  const input = validate(inviteInput, { ...before, ...changes });
+  if (input instanceof Problem) throw input;
+  const { email } = input;
   await checkInvite(ctx, input);
   if (email !== before.email) {
     const ours = inOrganization(ctx.caller, 'invites');

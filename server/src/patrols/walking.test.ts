@@ -195,3 +195,11 @@ test('today’s runs are those of each site’s own date', async () => {
   ]);
   expect(await admin.call('getPatrolCompletion', { today: true })).toMatchObject({ due: 1 });
 });
+
+test('a repeat with the very same time is ignored, whatever its id', async () => {
+  const { walk, A } = await setUp();
+  const { scan } = await walk('08:30');
+  expect(await scan(A, at('08:31'))).toBe('201');
+  server.clock.advance(1);
+  expect(await scan(A, at('08:31'), { client_id: '00000000-0000-4000-8000-000000000000' })).toBe('200');
+});

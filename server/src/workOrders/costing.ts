@@ -24,7 +24,7 @@ export const ownRate = ({ db, caller }: MemberContext) =>
 
 export const partsOfOrder = sql<PartUsage[]>`(
   select coalesce(json_agg(json_build_object(
-    'id', used.id, 'part_id', part.id, 'name', part.name, 'unit', part.unit,
+    'id', used.id, 'work_order_id', used.work_order_id, 'part_id', part.id, 'name', part.name, 'unit', part.unit,
     'qty', used.qty::text, 'unit_cost', used.unit_cost::text
   ) order by used.position), '[]')
   from part_usages used join parts part on part.org_id = used.org_id and part.id = used.part_id

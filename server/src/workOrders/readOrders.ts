@@ -59,7 +59,8 @@ export const orderSummaries = ({ db, now }: Viewing) =>
 
 const eventsOfOrder = sql<OrderEvent[]>`(
   select coalesce(json_agg(json_build_object(
-    'id', event.id, 'kind', kind, 'note', note, 'detail', detail, 'after_close', after_close, 'flags', flags,
+    'id', event.id, 'work_order_id', event.work_order_id,
+    'kind', kind, 'note', note, 'detail', detail, 'after_close', after_close, 'flags', flags,
     'user_id', user_id, 'user_name', ${lookUp('users', 'name', 'event.user_id')},
     'at', ${instantAsText('at')}, 'received_at', ${instantAsText('received_at')},
     'photos', ${photosOf('work_order_event', 'event')}
