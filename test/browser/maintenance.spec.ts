@@ -3,7 +3,7 @@ import { addAsset } from '../support/assets';
 import { DESKTOP, test } from '../support/browser';
 import { addOrder, addPart, addStartedOrder } from '../support/maintenance';
 import { button, choose, field, goTo, heading, inspect, screen, sheet, tab } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import { loseReplyTo, loseSignal, regainSignal } from '../support/signal';
 
 const row = (page, name) => screen(page).getByRole('row', { name });
 
@@ -63,7 +63,15 @@ test('Acceptance check 5: parts and labour make the cost; Acceptance check 6: th
   await expect(row(page, /Roller bearing/)).toContainText(/3 pcs.*Low stock/);
   await expect(button(page, 'Low stock 1')).toBeVisible();
   await button(page, 'Roller bearing').click();
+  await loseReplyTo(page, '**/moves');
   await answer(page, 'Adjust stock', { Quantity: '10', Reason: 'Delivery' });
+  await expect(sheet(page)).toContainText('The server did not answer');
+  await field(page, 'Reason').fill('Delivery 17');
+  await button(sheet(page), 'Save').click();
+  await expect(sheet(page)).toContainText('Your earlier try was saved after all');
+  await inspect(page, 'counted-already');
+  await button(sheet(page), 'Close').click();
+  await button(page, /^Discard/).click();
   await expect(screen(page)).toContainText(/In stock13 pcs.*Delivery.*Used · #1001.*Opening stock/);
 
   await tab(page, 'Work orders').click();
@@ -83,7 +91,7 @@ test('Acceptance check 7: a weekly plan that is due makes one order and moves on
   await addAsset(org, { name: 'Air handler', code: 'AHU-01', category: 'HVAC' });
   const page = await openApp(await org.add('supervisor'), { viewport: DESKTOP, path: '/plans' });
   await button(page, 'Create first plan').click();
-  await field(page, 'Task').fill('Replace filters');
+  await field(page, 'Task').fill('Replace flters');
   await choose(page, 'Add a whole category', 'HVAC');
   await page.getByRole('radio', { name: 'Weeks' }).click();
   await button(page, 'Add step').click();
@@ -92,6 +100,10 @@ test('Acceptance check 7: a weekly plan that is due makes one order and moves on
   await field(page, 'Highest').fill('150');
   await field(page, 'Unit').fill('Pa');
   await button(sheet(page), 'Save').click();
+  await loseReplyTo(page, '**/pm-plans');
+  await button(page, 'Save plan').click();
+  await expect(screen(page)).toContainText('The server did not answer');
+  await field(page, 'Task').fill('Replace filters');
   await button(page, 'Save plan').click();
   await expect(row(page, /Replace filters/)).toContainText(/Weekly.*Today/);
 

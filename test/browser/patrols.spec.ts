@@ -3,7 +3,7 @@ import { siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
 import { addRoute, northOf, startWalk } from '../support/patrols';
 import { button, field, heading, inspect, screen, sheet, slideToStart, tab } from '../support/screen';
-import { regainSignal, restartWithNoSignal } from '../support/signal';
+import { loseReplyTo, regainSignal, restartWithNoSignal } from '../support/signal';
 
 /** New York time on the day that tests start, at 09:00. */
 const at = (time) => siteTime(`01-12 ${time}`);
@@ -111,7 +111,7 @@ test('Acceptance check 10: scans made with no signal outlive a restart, and sync
   await server.moveClocks(at('09:45'));
   await server.sweep('sweepRuns');
   const [missed] = (await admin.call('listRuns', { status: 'missed' })).items;
-  await page.context().route('**/scans', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReplyTo(page.context(), '**/scans');
   await regainSignal(page);
   await expect
     .poll(() => admin.call('getRun', { id: missed.id }))

@@ -2,8 +2,8 @@ import { linkIn } from '@keyround/dev/server/mailbox';
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
 import { addOrder } from '../support/maintenance';
-import { button, field, heading, inspect, record, screen, sheet } from '../support/screen';
-import { loseSignal, regainSignal } from '../support/signal';
+import { button, field, heading, inspect, radio, record, screen, sheet } from '../support/screen';
+import { loseReplyTo, loseSignal, regainSignal } from '../support/signal';
 import { newEmail } from '../support/testServer';
 
 async function signInWith(page, email, password) {
@@ -19,13 +19,16 @@ test('a password, a deep link that waits for it, a forced sign-out and a forgott
   const { admin, add } = await server.organization();
   const guard = await add('guard');
   await guard.call('setPassword', { password: 'correct horse' });
-  const page = await openApp(null, { path: '/profile/recorded' });
+  const page = await openApp(null, { path: '/incidents/new' });
   await expect(button(page, 'Sign in')).toBeVisible();
   await signInWith(page, guard.email, 'a wrong one');
   await expect(screen(page)).toContainText('That e-mail and password do not match.');
   await signInWith(page, ` ${guard.email.toUpperCase()}`, 'correct horse');
-  await expect(heading(page, 'What is recorded')).toBeVisible();
-  await expect(page).toHaveURL('/profile/recorded');
+  await radio(page, 'Hazard').click();
+  await expect(page).toHaveURL('/incidents/new');
+  await field(page, 'What did you find?').fill('Ice on the ramp');
+  await button(page, 'Send report').click();
+  await expect.poll(async () => (await admin.call('listIncidents')).items).toHaveLength(1);
 
   await admin.call('signOutUser', { id: guard.id });
   await expect(screen(page)).toContainText('You were signed out');
@@ -58,6 +61,10 @@ test('a typed code, an organization made by mistake, and the invites that come f
   await field(page, 'Code').fill(code);
   await field(page, 'Code').press('Enter');
 
+  await loseReplyTo(page, '**/organizations');
+  await field(page, 'Organization name').fill('My mistak');
+  await button(page, 'Create organization').click();
+  await expect(screen(page)).toContainText('The server did not answer');
   await field(page, 'Organization name').fill('My mistake');
   await button(page, 'Create organization').click();
   for (const name of ['Quay Estates', 'Strangers']) {

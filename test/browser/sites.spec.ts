@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { DESKTOP, test } from '../support/browser';
 import { button, field, heading, record, screen, sheet, tab } from '../support/screen';
+import { loseReplyTo } from '../support/signal';
 
 test('a form keeps what was typed through its errors and a lost reply, and carries on as an edit', async ({
   server,
@@ -20,7 +21,7 @@ test('a form keeps what was typed through its errors and a lost reply, and carri
 
   await field(page, 'Radius').fill('150');
   await field(page, 'Coordinates').fill('41, -73');
-  await page.route('**/api/v1/sites', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReplyTo(page, '**/api/v1/sites');
   await button(page, 'Save site').click();
   await expect(screen(page)).toContainText('The server did not answer');
 

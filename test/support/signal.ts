@@ -48,3 +48,7 @@ export async function restartWithNoSignal(page, meanwhile = () => {}) {
 }
 
 export const regainSignal = (page) => page.context().setOffline(false);
+
+/** The next request to this address reaches the server, and its reply never comes back. */
+export const loseReplyTo = (page, address) =>
+  page.route(address, (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -13,3 +13,6 @@ export const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status < 500 && error.status !== 401 && error.status !== 429;
 
 export const isUnreachable = (error: unknown) => error instanceof Problem && error.code === 'unreachable';
+
+export const wasSavedDifferently = (error: unknown) =>
+  error instanceof ApiError && error.body.code === 'client_id_reused';

@@ -32,3 +32,13 @@ test.each([
   }
   expect(used).toEqual(expected);
 });
+
+test('a stock move that is edited after a lost reply keeps its id, until its sender knows that it counted', async () => {
+  let count = 0;
+  const withId = createWriteIds(() => ++count);
+  const move = (reason, answer) => withId('adjustStock', { id: 'part', delta: 10, reason }, answer);
+  await move('Delivry', () => Promise.reject(lost)).catch(() => {});
+  const refusingTheFirstId = async (id) => (id === 1 ? Promise.reject(refused) : id);
+  await expect(move('Delivery', refusingTheFirstId)).rejects.toThrow('counted_already');
+  expect(await move('Delivery', refusingTheFirstId)).toBe(2);
+});

@@ -1,8 +1,9 @@
 import { contract, type EndpointName, type Reply, type Sent } from '@keyround/core/api/contract';
+import { Problem } from '@keyround/core/problems/problem';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Api } from '../api/api';
-import { ApiError } from '../api/apiError';
+import { wasSavedDifferently } from '../api/failure';
 import { createWriteIds } from '../api/writeIds';
 import { useDevice } from '../domain/device';
 import { toast } from '../feedback/toast';
@@ -26,6 +27,16 @@ export function useAction<Input = void>(work: (input: Input) => Promise<unknown>
   return { run: mutate, busy: isPending };
 }
 
+/** An edit passes over what only a create can set, such as the site. */
+function checkReferencesTaken(sent: object, saved: object) {
+  const stored = new Map(Object.entries(saved));
+  const passedOver = Object.entries(sent).find(
+    ([field, id]) => field.endsWith('_id') && id && stored.has(field) && stored.get(field) !== id,
+  );
+  if (passedOver)
+    throw new Problem('invalid_input', {}, { [passedOver[0]]: new Problem('fixed_by_first_try') });
+}
+
 /**
  * An editor's save: an edit of record `id`, or else a create under an id made when the form opened. If a create that
  * timed out did arrive, and the form has been changed since, it carries on as an edit.
@@ -34,15 +45,19 @@ export function useSave<Create extends EndpointName, Edit extends EndpointName>(
   create: Create,
   edit: Edit,
   id?: string,
+  formsId?: string,
 ) {
   const write = useWrite();
-  const [clientId] = useState(useDevice().newId);
+  const { newId } = useDevice();
+  const [clientId] = useState(formsId ?? newId);
   return async (values: Sent<Create>): Promise<Reply<Create> | Reply<Edit>> => {
     const asEdit = () => write(edit, { ...values, id: id ?? clientId } as unknown as Sent<Edit>);
     if (id) return asEdit();
-    return write(create, { ...values, client_id: clientId }).catch((error: unknown) => {
-      if (error instanceof ApiError && error.body.code === 'client_id_reused') return asEdit();
-      throw error;
+    return write(create, { ...values, client_id: clientId }).catch(async (error: unknown) => {
+      if (!wasSavedDifferently(error)) throw error;
+      const edited = await asEdit();
+      checkReferencesTaken(values, edited);
+      return edited;
     });
   };
 }

@@ -1,5 +1,6 @@
+import type { Me } from '@keyround/core/users/contract';
 import { focusManager, onlineManager, useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../domain/device';
 import { useOnReturn } from '../hooks/useOnReturn';
@@ -36,7 +37,12 @@ export function KeepCurrent() {
     ...(!isReachable && { refetchInterval: PROBE_MS }),
     persister: undefined,
   });
-  useEffect(() => void (latestMe && dispatch(meRefreshed(latestMe))), [latestMe, dispatch]);
+  const follow = useEffectEvent((latest: Me) => {
+    const hasLostReach = latest.role !== me.role || me.site_ids.some((id) => !latest.site_ids.includes(id));
+    if (hasLostReach) void cache.forgetLists();
+    dispatch(meRefreshed(latest));
+  });
+  useEffect(() => latestMe && follow(latestMe), [latestMe]);
 
   // The system's word is only a hint, which the next request confirms or overturns.
   useEffect(() => network.watch((connected) => reachable.set(connected)), [network, reachable]);

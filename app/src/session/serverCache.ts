@@ -35,10 +35,15 @@ export async function openServerCache({ api, store: disk, exclusively, keptNames
   };
   const listStore = storeUnder(store, 'lists/');
   const lists = createListCache(listStore);
+  const isKept = ({ queryKey: [name] }: Pick<Query, 'queryKey'>) => keptNames.includes(name as EndpointName);
   const queries = new QueryClient({
     queryCache: new QueryCache({
-      // What a person may no longer see must not come back when they are offline.
-      onError: (error, { queryHash }) => void (isRefusal(error) && lists.forget(queryHash)),
+      // What a person may no longer see must neither stay on the screen nor come back when they are offline.
+      onError(error, query) {
+        if (!isRefusal(error) || isKept(query)) return;
+        void lists.forget(query.queryHash);
+        if (error.status === 403 || error.status === 404) query.setState({ data: undefined });
+      },
     }),
     defaultOptions: {
       queries: {
@@ -110,6 +115,11 @@ export async function openServerCache({ api, store: disk, exclusively, keptNames
       const showsThem = ({ queryKey: [name] }: Query) =>
         contract[name as EndpointName]?.records.some((type: RecordType) => types.includes(type));
       await Promise.all(queries.getQueryCache().getAll().filter(showsThem).map(fetchAgain));
+    },
+    /** For someone who has lost a site or a role. What is on the screen is fetched again, and judged by the server. */
+    async forgetLists() {
+      await emptyStore(listStore);
+      await queries.resetQueries({ type: 'inactive', predicate: (query) => !isKept(query) });
     },
     async clear() {
       queries.clear();

@@ -18,8 +18,8 @@ export const generalProblems = {
   },
   client_id_reused: {
     status: 409,
-    en: 'This was already saved with different content.',
-    es: 'Esto ya se guardó con otro contenido.',
+    en: 'An earlier try of this was saved, without these changes.',
+    es: 'Se guardó un intento anterior, sin estos cambios.',
   },
   conflict: {
     status: 409,
@@ -52,6 +52,16 @@ export const generalProblems = {
     status: 503,
     en: 'The server did not answer. Check your connection and try again.',
     es: 'El servidor no respondió. Revisa tu conexión y vuelve a intentarlo.',
+  },
+  counted_already: {
+    status: 409,
+    en: 'Your earlier try was saved after all, without these changes. Saving again adds a second entry.',
+    es: 'Tu intento anterior sí se guardó, sin estos cambios. Si guardas otra vez, se añade un segundo registro.',
+  },
+  fixed_by_first_try: {
+    status: 409,
+    en: 'Your earlier try was saved after all, and this can’t be changed afterwards. Put it back to go on.',
+    es: 'Tu intento anterior sí se guardó, y esto ya no se puede cambiar. Déjalo como estaba para seguir.',
   },
   not_stored: {
     status: 500,

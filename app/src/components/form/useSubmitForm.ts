@@ -23,7 +23,7 @@ type FormSchema = z.ZodType<unknown, FieldValues>;
 
 interface Options<Schema extends FormSchema> {
   schema: Schema;
-  /** Read once. A field that has no default is left out of the values while it is empty. */
+  /** Each is read once, when it first has a value. A field that has none is left out of the values while it is empty. */
   defaults: Partial<Draft<z.input<Schema>>>;
   /** Saves, and may then navigate. What it throws is shown on the form. */
   onSubmit: (values: z.output<Schema>) => unknown;
@@ -67,8 +67,8 @@ export function useSubmitForm<Schema extends FormSchema>({
     return () => void (mounted.current = false);
   }, []);
 
+  const given: FieldValues = defaults;
   function check(values: FieldValues) {
-    const given: FieldValues = defaults;
     const entries = Object.entries(values).filter(
       ([name, value]) => value !== null || given[name] !== undefined,
     );
@@ -86,6 +86,19 @@ export function useSubmitForm<Schema extends FormSchema>({
       for (const { field, message } of faults) set(errors, field, { type: 'validate', message });
       return { values: {}, errors };
     },
+  });
+
+  // A form that is opened by a link can be drawn before the person's sites have arrived.
+  const [awaited] = useState(
+    () => new Set(Object.keys(defaults).filter((name) => given[name] === undefined)),
+  );
+  useEffect(() => {
+    for (const name of awaited) {
+      if (given[name] === undefined) continue;
+      awaited.delete(name);
+      const field = name as FieldPath<Values>;
+      if (form.getValues(field) === undefined) form.setValue(field, given[name] as never);
+    }
   });
 
   function showRefusal(error: unknown) {

@@ -9,18 +9,18 @@ import { TextField } from '../../components/form/TextField';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { useDevice } from '../../domain/device';
 import { useTexts } from '../../i18n/useTexts';
-import { useWrite } from '../../services/useWrite';
+import { useSave } from '../../services/useWrite';
 import { Cover } from '../auth/Cover';
 import { TimeZoneField } from '../sites/TimeZoneField';
 import { WaysOut } from './WaysOut';
 
 export function OrganizationSetup({ onBack }: { onBack?: () => void }) {
   const t = useTexts('organizations');
-  const write = useWrite();
+  const save = useSave('createOrganization', 'editOrganization');
   const form = useSubmitForm({
     schema: organizationEndpoints.createOrganization.input,
     defaults: { timezone: useDevice().region().timeZone, currency: 'USD' },
-    onSubmit: (values) => write('createOrganization', values),
+    onSubmit: save,
   });
   const currency = useWatch({ control: form.control, name: 'currency' }) ?? '';
   return (

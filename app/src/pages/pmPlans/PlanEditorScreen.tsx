@@ -17,7 +17,7 @@ import { go, goBack, useParams } from '../../routes/navigate';
 import { useSites } from '../../services/sites';
 import { useFreshRead } from '../../services/useRead';
 import { useSiteToday } from '../../services/useSiteToday';
-import { useAction, useWrite } from '../../services/useWrite';
+import { useAction, useSave, useWrite } from '../../services/useWrite';
 import { changedFields } from '../../utils/changedFields';
 import { ArchiveItem } from '../ArchiveItem';
 import { PlanAssetsField } from './PlanAssetsField';
@@ -49,6 +49,7 @@ function NewPlans({ plan }: { plan?: PmPlan }) {
   const { chosen } = useSites();
   const write = useWrite();
   const [client_id] = useState(newId);
+  const saveOne = useSave('createPmPlan', 'editPmPlan', undefined, client_id);
   const today = useSiteToday();
   const form = useSubmitForm({
     schema,
@@ -61,9 +62,11 @@ function NewPlans({ plan }: { plan?: PmPlan }) {
       active: true,
       asset_ids: [],
     },
-    async onSubmit(values) {
-      const { created } = await write('applyPmPlan', { ...values, client_id });
-      toast.success(t('saved', { count: created }));
+    async onSubmit({ asset_ids, ...fields }) {
+      const [asset_id, another] = asset_ids;
+      if (asset_id && !another) await saveOne({ ...fields, asset_id });
+      else await write('applyPmPlan', { ...fields, asset_ids, client_id });
+      toast.success(t('saved', { count: asset_ids.length }));
       goBack();
     },
   });
