@@ -26,21 +26,22 @@ test('a fast phone’s records from before a change of label or sites are kept, 
   expect((await guard.call(...arrived('10:11'))).flags).toEqual(['clock_skew', 'left_site']);
 });
 
-test('a check-in is flagged if its shift was moved before it arrived, and not if only later ones were', async () => {
+test('a check-in is flagged if its shift was moved before it arrived, and not if only a later one was', async () => {
   const { admin, site, add } = await server.organization();
   const [early, afterwards, working] = await Promise.all(
     ['guard', 'guard', 'guard'].map((role) => add(role)),
   );
   const shift = await addShift(admin, site, '10:00-18:00');
   for (const guard of [early, afterwards]) await putOnShift(admin, shift, guard);
-  await putOnShift(admin, shift, working, '01-13');
+  for (const each of [await addShift(admin, site, '06:00-09:00'), shift])
+    await putOnShift(admin, each, working);
   server.clock.set(at('09:45'));
   await admin.call('editShiftTemplate', { id: shift.id, start_time: '12:00' });
 
   server.clock.set(at('09:50'));
   expect((await checkIn(early, site, at('09:40'))).flags).toEqual(['shift_changed']);
   expect((await checkIn(afterwards, site, at('09:46'))).flags).toEqual([]);
-  expect((await checkIn(working, site, at('09:40'))).flags).toEqual([]);
+  expect((await checkIn(working, site, at('06:00'))).flags).toEqual(['received_late']);
 });
 
 test('a start is flagged if its time was taken off the route before it arrived', async () => {

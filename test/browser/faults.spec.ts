@@ -112,5 +112,6 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   await inspect(workshop, 'order-thread');
   await goTo(workshop, `/equipment/${asset.id}`);
   await expect(screen(workshop)).toContainText(thread);
+  await expect(screen(workshop)).not.toContainText('east door');
   await inspect(workshop, 'asset-thread');
 });

@@ -25,9 +25,8 @@ test('a guard’s second site gets their report and check-out, in its own time, 
     .poll(async () => (await admin.call('listIncidents')).items)
     .toMatchObject([{ site_id: yard.id }]);
 
-  const told = page.waitForResponse(/me\/sites/);
   await admin.call('editUser', { id: guard.id, site_ids: [site.id] });
-  await told;
+  await expect(screen(page)).toContainText('Guard · Harbour Tower');
   await server.moveClocks(siteTime('01-12 17:00'));
   await button(page, 'Check out').click();
   await expect(screen(page)).toContainText(/Mill Yard · Day shift.*Inside site area/);

@@ -3,7 +3,7 @@ import { Problem } from '@keyround/core/problems/problem';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Api } from '../api/api';
-import { wasSavedDifferently } from '../api/failure';
+import { isRefusal, wasSavedDifferently } from '../api/failure';
 import { createWriteIds } from '../api/writeIds';
 import { useDevice } from '../domain/device';
 import { toast } from '../feedback/toast';
@@ -55,7 +55,10 @@ export function useSave<Create extends EndpointName, Edit extends EndpointName>(
     if (id) return asEdit();
     return write(create, { ...values, client_id: clientId }).catch(async (error: unknown) => {
       if (!wasSavedDifferently(error)) throw error;
-      const edited = await asEdit();
+      const edited = await asEdit().catch((failure: unknown) => {
+        // The first try made something other than this one record.
+        throw isRefusal(failure) && failure.status === 404 ? error : failure;
+      });
       checkReferencesTaken(values, edited);
       return edited;
     });

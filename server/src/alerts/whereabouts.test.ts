@@ -29,6 +29,11 @@ test('the site is that of the newer of check-in and run, else of the roster, els
   await checkIn(guard, checkedIn, later());
   expect(await siteOfSos()).toBe(checkedIn.id);
   expect(await siteOfSos({ site_id: first.id })).toBe(first.id);
+  later();
+  await admin.call('editUser', { id: guard.id, site_ids: [first.id] });
+  expect(await siteOfSos()).toBe(checkedIn.id);
+  await checkOut(guard, checkedIn, later());
+  expect(await siteOfSos({ site_id: checkedIn.id })).toBe(first.id);
 });
 
 test('the last checkpoint counts scans that the SOS overtook, and stands still once it is resolved', async () => {

@@ -3,7 +3,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { sql } from 'kysely';
 import type { MemberContext } from '../platform/context';
 import { onOurClock } from '../platform/deviceClock';
-import { atOwnSites } from '../platform/scope';
+import { atOwnSites, inOrganization } from '../platform/scope';
 
 /** A shift places someone at its site from this long before it starts until this long after it ends. */
 const AROUND_SHIFT_MS = 2 * HOUR_MS;
@@ -37,10 +37,15 @@ export async function siteOfSos(
     where user_id = ${caller.id} and site_id = sites.id and date >= ${now.slice(0, 10)}::date - 3
       and starts_at <= ${plusMs(now, AROUND_SHIFT_MS)} and ends_at > ${plusMs(now, -AROUND_SHIFT_MS)}
   )`;
+  // Being moved off a site on paper moves nobody out of the building.
+  const isStillThere = sql<boolean>`id = (
+    select site_id from stays where user_id = ${caller.id} and open and overdue_at > ${now}
+  )`;
   const site = await db
     .selectFrom('sites')
     .select('id')
-    .where(atOwnSites(caller, 'sites', 'id'))
+    .where(inOrganization(caller, 'sites'))
+    .where((eb) => eb.or([atOwnSites(caller, 'sites', 'id'), isStillThere]))
     .where('archived', 'is', false)
     .orderBy(sql`id is not distinct from ${namedId ?? null}`, 'desc')
     .orderBy(presentSince, (order) => order.desc().nullsLast())

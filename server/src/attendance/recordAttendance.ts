@@ -1,10 +1,11 @@
 import type { Received } from '@keyround/core/api/contract';
 import { MAX_AHEAD_MS, stayInTheWay, stayToClose, withCheckOut } from '@keyround/core/attendance/ledger';
 import type { AttendanceFlag } from '@keyround/core/attendance/records';
+import { matchShift, type Shift } from '@keyround/core/attendance/shiftMatch';
 import { Problem } from '@keyround/core/problems/problem';
 import type { Site } from '@keyround/core/sites/contract';
 import { metresBetween } from '@keyround/core/values/geo';
-import { isBefore, msBetween } from '@keyround/core/values/time';
+import { isBefore, msBetween, type Instant } from '@keyround/core/values/time';
 import type { MemberContext } from '../platform/context';
 import { insertRows } from '../platform/database/manyRows';
 import { together } from '../platform/database/together';
@@ -35,6 +36,13 @@ function stayAfter(input: Input, userId: string, site: Site, ledger: StoredStay[
   });
 }
 
+/** Whether the shift that a record matches, or with none any that it might have, was moved after it was made. */
+function wasRetimedSince(shifts: (Shift & { retimed_at: Instant | null })[] = [], site: Site, at: Instant) {
+  const here = shifts.filter(({ site_id }) => site_id === site.id);
+  const matched = matchShift(here, at);
+  return (matched ? [matched] : here).some(({ retimed_at }) => retimed_at && isBefore(at, retimed_at));
+}
+
 export async function recordAttendance(ctx: MemberContext, input: Input) {
   const { client_id: id, type, at, lat, lng, accuracy_m, check_in_id } = input;
   const { orgId, id: userId } = ctx.caller;
@@ -57,8 +65,7 @@ export async function recordAttendance(ctx: MemberContext, input: Input) {
   const flags: AttendanceFlag[] = timingFlags(ctx, at);
   if (ctx.fromBrowser) flags.push('browser');
   if (isInDoubt) flags.push('site_changed');
-  if (shifts.shiftsOf.get(userId)?.some(({ retimed_at }) => retimed_at && isBefore(earliest, retimed_at)))
-    flags.push('shift_changed');
+  if (wasRetimedSince(shifts.shiftsOf.get(userId), site, earliest)) flags.push('shift_changed');
   if (site.left_at) flags.push('left_site');
 
   stay.flags = [...new Set([...stay.flags, ...flags])];

@@ -34,5 +34,12 @@ export async function getAssetFaults(ctx: MemberContext, asset: { id: string }) 
     .orderBy('number')
     .limit(sql.lit(FAULTS_SHOWN))
     .execute();
-  return { faults: faults.map((fault) => ({ ...fault, title: titleAndBody(fault.title).title })) };
+  return {
+    faults: faults.map((fault) => ({
+      ...fault,
+      title: titleAndBody(fault.title).title,
+      // What a reporter adds is for those who read the report or work its order.
+      thread: fault.thread.filter(({ kind }) => kind !== 'added'),
+    })),
+  };
 }

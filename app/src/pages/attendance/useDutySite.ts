@@ -6,18 +6,23 @@ import { useSites } from '../../services/sites';
 import { useMember } from '../../session/useSession';
 import { dutyAt } from './dutyAt';
 
-/** Where the person is checked in or next due. */
+/** Of the person's sites, the one where they are checked in or next due. */
 export function useDutySite() {
-  const { byId, current } = useSites();
+  const { active, current } = useSites();
   const mine = useKept('getMyAttendance').data;
   const now = useNow(MINUTE_MS);
   const duty = mine && dutyAt(mine, now);
-  return byId((duty?.stay ?? duty?.shift)?.site_id) ?? current;
+  const siteId = (duty?.stay ?? duty?.shift)?.site_id;
+  return active.find(({ id }) => id === siteId) ?? current;
 }
 
 /** Where something that is reported now belongs: a manager's chosen site, or else where the person is. */
 export function useReportingSite() {
-  const { chosen } = useSites();
+  const { active, chosen } = useSites();
+  const { role } = useMember();
+  const { data, isFetching } = useKept('getMyAttendance');
   const onDuty = useDutySite();
-  return (isManager(useMember().role) && chosen) || onDuty;
+  if (chosen && (isManager(role) || active.length === 1)) return chosen;
+  // A form keeps the first site that it is given.
+  return !data && isFetching ? undefined : onDuty;
 }

@@ -21,10 +21,14 @@ export function SiteNotesScreen() {
   const t = useTexts('handover');
   const manages = useCan('attendance.manage');
   const sites = useKept('getMySites');
-  const { byId, current } = useSites();
+  const { active, current } = useSites();
   const [{ site_id }] = useParams<'SiteNotes'>();
   if (current)
-    return manages ? <ManagedNotes site={current} /> : <KeptNotes site={byId(site_id) ?? current} />;
+    return manages ? (
+      <ManagedNotes site={current} />
+    ) : (
+      <KeptNotes site={active.find(({ id }) => id === site_id) ?? current} />
+    );
   return (
     <Screen title={t('title')}>
       <QueryState query={sites}>

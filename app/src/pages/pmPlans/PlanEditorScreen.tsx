@@ -7,6 +7,7 @@ import { useState, type ComponentType } from 'react';
 import { Banner } from '../../components/Banner';
 import { Menu, MenuItem } from '../../components/detail/Menu';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useChangedFields } from '../../components/form/useChangedFields';
 import { useSubmitForm } from '../../components/form/useSubmitForm';
 import { Screen } from '../../components/screen/Screen';
 import { NotLoaded } from '../../components/states/QueryState';
@@ -18,7 +19,6 @@ import { useSites } from '../../services/sites';
 import { useFreshRead } from '../../services/useRead';
 import { useSiteToday } from '../../services/useSiteToday';
 import { useAction, useSave, useWrite } from '../../services/useWrite';
-import { changedFields } from '../../utils/changedFields';
 import { ArchiveItem } from '../ArchiveItem';
 import { PlanAssetsField } from './PlanAssetsField';
 import { PlanFields } from './PlanFields';
@@ -83,13 +83,14 @@ function PlanEditor({ plan }: { plan: PmPlan }) {
   const t = useTexts('pmPlans');
   const write = useWrite();
   const [opening] = useState({ ...plan, asset_ids: [plan.asset_id] });
+  const changesIn = useChangedFields(opening);
   const { id, active, archived } = plan;
   const idle = whyIdle(plan);
   const form = useSubmitForm({
     schema,
     defaults: opening,
     async onSubmit(values) {
-      await write('editPmPlan', { ...changedFields(opening, values), id });
+      await write('editPmPlan', { ...changesIn(values), id });
       toast.success(t('saved', { count: 1 }));
       goBack();
     },

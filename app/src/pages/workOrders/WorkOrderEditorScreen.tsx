@@ -1,5 +1,6 @@
 import type { WorkOrder } from '@keyround/core/workOrders/records';
 import { useState } from 'react';
+import { useChangedFields } from '../../components/form/useChangedFields';
 import { useDevice } from '../../domain/device';
 import { useTexts } from '../../i18n/useTexts';
 import { useQueue } from '../../outbox/useOutbox';
@@ -7,7 +8,6 @@ import { goBack, goInstead, useParams } from '../../routes/navigate';
 import { useFreshRead } from '../../services/useRead';
 import { useSave, useWrite } from '../../services/useWrite';
 import { useAddOrderPhoto, useWorksOffline } from '../../services/workOrders';
-import { changedFields } from '../../utils/changedFields';
 import { wallClock } from '../../utils/wallClock';
 import { useReportingSite } from '../attendance/useDutySite';
 import { usePickedPhotos } from '../photos/usePhotoDraft';
@@ -73,6 +73,7 @@ function OrderEditor({ order }: { order: WorkOrder }) {
   const t = useTexts('workOrders');
   const [write, queue, worksOffline] = [useWrite(), useQueue(), useWorksOffline()];
   const [opening] = useState(() => draftOf(order));
+  const changesIn = useChangedFields(opening);
   return (
     <OrderForm
       title={order.number ? t('numbered', { number: order.number }) : t('one')}
@@ -80,8 +81,8 @@ function OrderEditor({ order }: { order: WorkOrder }) {
       assetName={order.asset_name}
       defaults={opening}
       onSubmit={async ({ due_date, due_time, ...values }) => {
-        const dueChanged = due_date !== opening.due_date || due_time !== opening.due_time;
-        const changes = { id: order.id, ...changedFields(opening, values) };
+        const dueChanged = Object.keys(changesIn({ due_date, due_time })).length > 0;
+        const changes = { id: order.id, ...changesIn(values) };
         if (worksOffline) await queue('rewordWorkOrder', changes);
         else await write('editWorkOrder', { ...changes, ...(dueChanged && { due_date, due_time }) });
         goBack();

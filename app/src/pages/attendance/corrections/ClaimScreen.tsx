@@ -20,6 +20,7 @@ import { useSites } from '../../../services/sites';
 import { useRead } from '../../../services/useRead';
 import { useSession } from '../../../session/useSession';
 import { SiteField } from '../../sites/SiteField';
+import { useDutySite } from '../useDutySite';
 import { TimesFields } from './TimesFields';
 import { changedTimes, fromTyped, likelyCheckOut, toTyped, typedTimes } from './typedTimes';
 
@@ -36,8 +37,9 @@ export function ClaimScreen() {
   const needsOlder = Boolean(params.stay_id && mine.data && !kept);
   const older = useRead('getStay', needsOlder && stayId ? { id: stayId } : null);
   const stay = kept ?? older.data;
+  const { loaded } = useSites();
 
-  if (mine.data && (stay || !needsOlder)) {
+  if (mine.data && loaded && (stay || !needsOlder)) {
     return (
       <ClaimForm
         stay={stay}
@@ -68,12 +70,13 @@ function ClaimForm({ stay: about, shifts, parked, siteId }: FormProps) {
   const t = useTexts('attendance');
   const { clock, newId } = useDevice();
   const { outbox } = useSession();
-  const { active, current, zoneOf, nameOf } = useSites();
+  const { active, zoneOf, nameOf } = useSites();
+  const onDuty = useDutySite();
   const queue = useQueue();
   const refused = refusedIn(parked);
   // A cancelled stay is claimed afresh, as a whole.
   const stay = about?.cancelled ? undefined : about;
-  const site_id = about?.site_id ?? refused?.site_id ?? siteId ?? current?.id;
+  const site_id = about?.site_id ?? refused?.site_id ?? siteId ?? onDuty?.id;
 
   const [{ clientId, offered }] = useState(() => {
     const now = clock.now();

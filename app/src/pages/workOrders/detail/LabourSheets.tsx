@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { Chip } from '../../../components/Chip';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { NumberField } from '../../../components/form/NumberField';
+import { useChangedFields } from '../../../components/form/useChangedFields';
 import { useSubmitForm } from '../../../components/form/useSubmitForm';
 import { Row } from '../../../components/Stack';
 import { useFormat } from '../../../i18n/useFormat';
@@ -16,7 +17,6 @@ import { useTexts } from '../../../i18n/useTexts';
 import { useWrite } from '../../../services/useWrite';
 import { useProgress } from '../../../services/workOrders';
 import { useMember } from '../../../session/useSession';
-import { changedFields } from '../../../utils/changedFields';
 import { CorrectionReason } from './CorrectionReason';
 
 type Props = { order: WorkOrder; onClose: () => void };
@@ -80,12 +80,13 @@ export function CorrectLabourSheet({ order, onClose }: Props) {
   const { currency } = useMember().organization;
   const write = useWrite();
   const [opening] = useState({ labour_hours: order.labour_hours, labour_rate: order.labour_rate });
+  const changesIn = useChangedFields(opening);
   const form = useSubmitForm({
     schema: correction,
     defaults: opening,
     async onSubmit(values) {
       // What is untouched must neither undo hours that were logged meanwhile, nor fix a rate before there are any.
-      await write('editWorkOrder', { ...changedFields(opening, values), id: order.id });
+      await write('editWorkOrder', { ...changesIn(values), id: order.id });
       onClose();
     },
   });
