@@ -2,13 +2,13 @@ import { expect } from '@playwright/test';
 import { text } from 'node:stream/consumers';
 import { checkIn, siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
-import { button, field, screen, sheet, tab } from '../support/screen';
+import { button, choose, field, inspect, screen, sheet, tab } from '../support/screen';
 
 test('a week: roster, copy, late arrival, forgotten check-out, correction, payroll file', async ({
   server,
   openApp,
 }) => {
-  const { site, add } = await server.organization();
+  const { admin, site, add, addSite } = await server.organization();
   const [supervisor, guard] = [await add('supervisor'), await add('guard')];
   const desk = await openApp(supervisor, { viewport: DESKTOP, path: '/attendance' });
 
@@ -74,4 +74,13 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   expect(rows[5]).toBe(',Test guard,2027-01-22,Harbour Tower,0.0000,0.0000,0.0000,0.0000,holiday,8.0000,');
   await button(desk, /^Test guard/).click();
   await expect(screen(desk)).toContainText('Once · 30 min');
+
+  // An archived site's hours still have to be paid.
+  await admin.call('editUser', { id: supervisor.id, site_ids: [site.id, (await addSite()).id] });
+  await admin.call('editSite', { id: site.id, archived: true });
+  await button(desk, 'Back').click();
+  await expect(screen(desk).getByRole('row', { name: /Test guard.*16 h.*8 h 15 min/ })).toBeVisible();
+  await choose(desk, /^Site: /, /Harbour Tower.*Archived/);
+  await expect(desk).toHaveURL(new RegExp(site.id));
+  await inspect(desk, 'archived-site-hours');
 });

@@ -1,3 +1,4 @@
+import { isManager } from '@keyround/core/access/roles';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSiteChoice } from '../routes/useSiteChoice';
@@ -7,23 +8,31 @@ import { useMember, useSession } from '../session/useSession';
 export function useSites() {
   // They are kept current for the whole app, so the many parts that use them needn't follow which screen is shown.
   const { data } = useQuery({ ...useSession().cache.readOptions('getMySites', {}), staleTime: Infinity });
-  const { timezone } = useMember().organization;
+  const { role, organization } = useMember();
+  const { timezone } = organization;
   const chosenId = useSiteChoice();
   return useMemo(() => {
     const all = new Map(data?.sites.map((site) => [site.id, site]));
-    const active = data?.sites.filter((site) => !site.archived && !site.left_at) ?? [];
+    const own = data?.sites.filter((site) => !site.left_at) ?? [];
+    const active = own.filter((site) => !site.archived);
+    const choices = isManager(role) ? [...active, ...own.filter((site) => site.archived)] : active;
     const byId = (id: string | null | undefined) => all.get(id ?? '');
-    const chosen = active.length === 1 ? active[0] : active.find((site) => site.id === chosenId);
+    const chosen = choices.length === 1 ? choices[0] : choices.find((site) => site.id === chosenId);
+    const implied = active.length === 1 ? active[0] : active.find((site) => site === chosen);
     return {
       loaded: data !== undefined,
       active,
+      /** What the switcher offers. An archived site's hours and history still count for its managers. */
+      choices,
       /** What the switcher is on; undefined for all sites. */
       chosen,
+      /** Where a new record goes without asking: the chosen site, or the only one in use. */
+      implied,
       /** For a form or screen that needs exactly one. */
-      current: chosen ?? active[0],
+      current: implied ?? active[0],
       byId,
       nameOf: (id: string | null | undefined) => byId(id)?.name ?? '',
       zoneOf: (id: string | null | undefined) => byId(id)?.timezone ?? timezone,
     };
-  }, [data, chosenId, timezone]);
+  }, [data, chosenId, role, timezone]);
 }

@@ -27,6 +27,7 @@ const pmPlan = z.object({
   asset_code: z.string(),
   asset_name: z.string(),
   asset_retired: z.boolean(),
+  site_archived: z.boolean(),
   site_id: reply.id,
   task: z.string(),
   interval_unit: z.enum(intervalUnits),

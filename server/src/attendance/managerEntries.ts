@@ -3,6 +3,7 @@ import type { Received } from '@keyround/core/api/contract';
 import { checkTimes } from '@keyround/core/attendance/claims';
 import { withTimes, type Times } from '@keyround/core/attendance/ledger';
 import { Problem } from '@keyround/core/problems/problem';
+import type { NotNull } from 'kysely';
 import type { Context, MemberContext } from '../platform/context';
 import type { Events } from '../platform/events';
 import { newRecordId } from '../platform/http/handler';
@@ -14,10 +15,22 @@ import { addCorrection, checkNoOverlap, openStay } from './saveCorrection';
 import { saveInLedger } from './saveStays';
 import { newStay, openLedger } from './storedStays';
 
+/** Someone who has been moved off the site since, and whose hours there are still its managers' to mend. */
+const formerMember = ({ db }: MemberContext, { user_id, site_id, in_at }: Received<'recordStay'>) =>
+  db
+    .selectFrom('site_members')
+    .innerJoin('users', 'users.id', 'user_id')
+    .select(['users.id', 'name', 'role', 'active'])
+    .$narrowType<{ role: NotNull }>()
+    .where((eb) => eb.and({ user_id, site_id }))
+    .whereRef('users.org_id', '=', 'site_members.org_id')
+    .where('left_at', '>', in_at)
+    .executeTakeFirst();
+
 /** A deactivated person's time can be recorded too, since their phone can no longer send it. */
 export async function recordStay(ctx: MemberContext, input: Received<'recordStay'>) {
   const site = await getSite(ctx, { id: input.site_id });
-  const person = await getUser(ctx, { id: input.user_id });
+  const person = (await formerMember(ctx, input)) ?? (await getUser(ctx, { id: input.user_id }));
   if (!isStaff(person.role) || !(person.active || input.out_at))
     throw new Problem('not_active_staff', { name: person.name });
   await checkMayDecide(ctx, input);

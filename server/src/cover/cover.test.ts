@@ -277,3 +277,15 @@ test('before leave that is days away, only the work that falls due in it is at r
   await supervisor.call('coverShift', { id, user_id: relief.id, start_time: '10:00', move_orders: false });
   expect((await relief.call('listWorkOrders')).items).toEqual([]);
 });
+
+test('cover from the shift’s own start is not copied to next week, and a successor does not double it', async () => {
+  const { admin, absent, relief, site, add, cover } = await rostered();
+  await sendOnLeave(admin, absent, '01-12');
+  await admin.call('coverShift', cover({ start_time: '10:00' }));
+  const peopleOn = async (date) =>
+    (await admin.call('listRosterEntries', { date })).items.map(({ user_id }) => user_id);
+  await admin.call('copyRosterWeek', { site_id: site.id, from: '2027-01-11' });
+  expect(await peopleOn('2027-01-19')).toEqual([absent.id]);
+  await admin.call('editUser', { id: absent.id, active: false, successor_id: (await add('guard')).id });
+  expect(await peopleOn('2027-01-12')).toEqual([relief.id]);
+});

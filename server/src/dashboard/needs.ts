@@ -15,7 +15,7 @@ import { atOwnSites } from '../platform/scope';
 import { filteredRequests } from '../requests/visibleRequests';
 import { isUnassignedOrder } from '../workOrders/conditions';
 import { ordersIn } from './figures';
-import { scopeOf, type Scope } from './scope';
+import { todayAcross, type Scope } from './scope';
 
 const TITLE_CHARS = 120;
 
@@ -83,9 +83,9 @@ const waiting: Record<NeedKind, Waiting> = {
 };
 
 export async function getNeeds(ctx: MemberContext, { site_id }: Received<'getNeeds'>) {
-  const { to } = await scopeOf(ctx, { site_id });
+  const { from, to } = await todayAcross(ctx, { site_id });
   // Nothing settles a missed round, so it stays until the morning after has had its chance to see it.
-  const missed_within = { from: plusDays(to, -1), to };
+  const missed_within = { from: plusDays(from, -1), to };
   const oldestOfEach = needKinds.map((kind) => {
     const records = waiting[kind](ctx, { site_id, ...missed_within });
     // The sum keeps PostgreSQL from walking the whole history in time order to find the few that still wait.

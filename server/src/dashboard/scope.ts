@@ -22,11 +22,18 @@ export const sitesIn = (ctx: MemberContext, { site_id }: DashboardFilters) =>
 
 /** Checks the site and the period. Across time zones "today" is the latest one, so that no site's day is cut off. */
 export async function scopeOf(ctx: MemberContext, filters: DashboardFilters): Promise<Scope> {
-  const zones = await sitesIn(ctx, filters).select('timezone').distinct().execute();
-  if (filters.site_id && zones.length === 0) throw notFound();
-  const todays = zones.map(({ timezone }) => dateAt(ctx.now, timezone));
-  const to = filters.to ?? todays.sort().at(-1) ?? dateAt(ctx.now, 'UTC');
+  const today = await todayAcross(ctx, filters);
+  const to = filters.to ?? today.to;
   const scope = { site_id: filters.site_id, from: filters.from ?? plusDays(to, 1 - USUAL_PERIOD_DAYS), to };
   checkRange(scope);
   return scope;
+}
+
+/** The earliest and the latest of the dates that it is now at these sites. */
+export async function todayAcross(ctx: MemberContext, filters: DashboardFilters) {
+  const zones = await sitesIn(ctx, filters).select('timezone').distinct().execute();
+  if (filters.site_id && zones.length === 0) throw notFound();
+  const todays = zones.map(({ timezone }) => dateAt(ctx.now, timezone)).sort();
+  const from = todays[0] ?? dateAt(ctx.now, 'UTC');
+  return { from, to: todays.at(-1) ?? from };
 }

@@ -27,10 +27,11 @@ export const plansWithAssets = ({ db }: Context) =>
 const visiblePlans = (ctx: MemberContext) => plansWithAssets(ctx).where(atOwnSites(ctx.caller, 'assets'));
 
 const assetIsRetired = sql<boolean>`(assets.edited_status = 'retired')`;
-
-export const makesOrders = sql<boolean>`(pm_plans.active and not pm_plans.archived and not ${assetIsRetired} and not exists(
+const siteIsArchived = sql<boolean>`exists(
   select from sites where sites.org_id = assets.org_id and sites.id = assets.site_id and sites.archived
-))`;
+)`;
+
+export const makesOrders = sql<boolean>`(pm_plans.active and not pm_plans.archived and not ${assetIsRetired} and not ${siteIsArchived})`;
 
 export const planColumns = [
   ...scheduleColumns,
@@ -49,7 +50,8 @@ export const planColumns = [
 const wholePlans = (ctx: MemberContext) =>
   visiblePlans(ctx)
     .select(planColumns)
-    .select(['assets.code as asset_code', 'assets.name as asset_name', assetIsRetired.as('asset_retired')]);
+    .select(['assets.code as asset_code', 'assets.name as asset_name', assetIsRetired.as('asset_retired')])
+    .select(siteIsArchived.as('site_archived'));
 
 export const getPmPlan = (ctx: MemberContext, { id }: { id: string }) =>
   wholePlans(ctx).where('pm_plans.id', '=', id).executeTakeFirstOrThrow(notFound);

@@ -7,6 +7,7 @@ import type { MemberContext } from '../platform/context';
 import { matching } from '../platform/database/conditions';
 import { getSite } from '../sites/readSites';
 import { addShifts } from './addShifts';
+import { isCover } from './readEntries';
 import { worksAt } from './readWeek';
 import { datedWithin } from './scope';
 import { shiftOn } from './shiftTimes';
@@ -27,6 +28,7 @@ export async function copyRosterWeek(ctx: MemberContext, input: Received<'copyRo
     .select(['template_id', 'user_id', 'date'])
     .where(matching({ 'entry.org_id': site.org_id, 'entry.site_id': site.id, agreed_start: false }))
     .where(datedWithin('date', sevenDaysFrom(input.from)))
+    .where((eb) => eb.not(isCover('entry')))
     .where(worksAt(site.id))
     .execute();
 

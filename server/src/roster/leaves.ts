@@ -115,7 +115,7 @@ const rowOf = ({ from, to, ...leave }: Leave) => ({ ...leave, from_date: from, t
 export async function recordLeave(ctx: MemberContext, input: Received<'recordLeave'>) {
   const { user_id, kind, from, to, note = '' } = input;
   const leave = { id: newRecordId(input), user_id, kind, from, to, note };
-  await getPerson(ctx, user_id, { roles: staffRoles, field: 'user_id' });
+  await getPerson(ctx, user_id, { roles: staffRoles, orDeactivated: true, field: 'user_id' });
   await lockPeople(ctx, [user_id]);
   await checkDates(ctx, leave);
   await ctx.db

@@ -16,6 +16,11 @@ export const isCheckedInto = sql<boolean>`exists(
     and part.position = 0 and stays.in_status != 'unscheduled'
 )`;
 
+/** Whether the row of `table` stands in for someone else's shift. */
+export const isCover = (table: string) => sql<boolean>`exists(
+  select from roster_entries gap where gap.org_id = ${sql.id(table, 'org_id')} and gap.cover_entry_id = ${sql.id(table, 'id')}
+)`;
+
 const visibleEntries = ({ db, caller }: MemberContext) =>
   db.selectFrom('roster_entries').selectAll().where(listedFor(caller, 'roster_entries'));
 

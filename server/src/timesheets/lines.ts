@@ -44,6 +44,12 @@ export const flagsOfPart = (now: Instant) => sql`(stays.flags || array[
   case when 'manager' in (in_source, out_source) then 'corrected' end
 ])`;
 
+/** A day of leave belongs where its shifts were, or with none, at the person's sites. */
+const isLeaveAt = (siteIds: string[]) => sql`coalesce(
+  (select bool_or(${isAnyOf('site_id', siteIds)}) from roster_entries where user_id = users.id and date = day.date),
+  ${belongsAt(siteIds)}
+)`;
+
 /**
  * All that counts towards the pay of the enclosing query's `users` row: a line for each part of a stay, each shift and
  * each day of leave. Timesheets and the payroll file are sums of these, so they cannot disagree.
@@ -62,11 +68,13 @@ export function linesByKind(ctx: MemberContext, period: Period) {
     select date, site_id, 0, 0, 0,
       case when state = 'on_leave' then 0 else length_ms end,
       case when state = 'late' then delay_ms else 0 end,
-      case when state = 'on_leave' then length_ms else 0 end,
+      case when on_leave then greatest(0, length_ms - (
+        select coalesce(sum(inside_ms), 0)::bigint from stay_parts where org_id = shift.org_id and roster_entry_id = shift.id
+      )) else 0 end,
       null, false,
       array[case when state in ('late', 'absent') then state end, case when left_early then 'early_leave' end]
     from (
-      select date, site_id, ${shiftState(ctx.now)} as state, ${leftEarly} as left_early,
+      select org_id, id, date, site_id, on_leave, ${shiftState(ctx.now)} as state, ${leftEarly} as left_early,
         (date_part('epoch', ends_at - starts_at) * 1000)::bigint as length_ms,
         (date_part('epoch', arrived_at - starts_at) * 1000)::bigint as delay_ms
       from roster_entries where ${counted('roster_entries')}
@@ -76,7 +84,7 @@ export function linesByKind(ctx: MemberContext, period: Period) {
       0, 0, 0, 0, 0, 0, kind, false, '{}'
     from leaves, lateral (select from_date + days as date from generate_series(0, to_date - from_date) as days) as day
     where leaves.user_id = users.id and to_date >= ${period.from} and ${datedWithin('day.date', period)}
-      and ${siteIds ? belongsAt(siteIds) : sql`true`}`;
+      and ${siteIds ? isLeaveAt(siteIds) : sql`true`}`;
   // Few stays need settling, and an index finds them.
   const partsToSettle = sql`${parts} and users.id = any(array(
     select user_id from stays where ${inOrganization(ctx.caller, 'stays')} and ${needsSettling(ctx.now)}

@@ -22,7 +22,7 @@ const hours = (kind: string) => sql`${asHours(sql.raw(`sum(${kind}_ms)`))} as ${
 function payrollDays(ctx: MemberContext, period: Period, userIds: string[]) {
   const days = sql<PayrollDay>`(
     select date, site_id, ${sql.join(['scheduled', 'inside', 'outside', 'unsettled', 'leave'].map(hours))},
-      max(leave) as leave, string_agg(array_to_string(flags, ' '), ' ') as flags
+      max(max(leave)) over (partition by date) as leave, string_agg(array_to_string(flags, ' '), ' ') as flags
     from ${linesOfPerson(ctx, period)} group by date, site_id
   )`;
   return ctx.db

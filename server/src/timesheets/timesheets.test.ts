@@ -3,6 +3,7 @@ import {
   checkIn,
   guardedSite,
   putOnShift,
+  siteTime,
   timesheetOf,
   work,
 } from '@keyround/test/support/attendance';
@@ -125,4 +126,28 @@ test('the payroll file names someone who has given no name by their address', as
   await server.db.updateTable('users').set({ name: '' }).where('id', '=', guard.id).execute();
   await work(guard, site, '01-11 08:00', '01-11 09:00');
   expect((await payrollLines(admin))[1]).toContain(`,${guard.email},2027-01-11,`);
+});
+
+test('leave keeps its kind at each site of the day, less what was worked, wherever its person is by then', async () => {
+  const { admin, guard, site, add, addSite } = await guardedSite(server);
+  const [yard, annex, supervisor] = [
+    await addSite(),
+    await addSite({ name: 'Annex' }),
+    await add('supervisor'),
+  ];
+  await putOnShift(admin, await addShift(admin, site, '08:00-12:00'), guard, '01-05');
+  await putOnShift(admin, await addShift(admin, yard, '13:00-17:00'), guard, '01-05');
+  await admin.call('editUser', { id: guard.id, site_ids: [annex.id] });
+  await admin.call('editUser', { id: guard.id, active: false });
+  const hour = { in_at: siteTime('01-05 08:00'), out_at: siteTime('01-05 09:00') };
+  await supervisor.call('recordStay', { ...hour, user_id: guard.id, site_id: site.id, reason: 'Went home' });
+  await admin.call('recordLeave', { user_id: guard.id, kind: 'sick', from: '2027-01-05', to: '2027-01-05' });
+
+  const leaveAt = async (place) =>
+    (await payrollLines(admin, { ...january, site_id: place?.id }))
+      .slice(1)
+      .map((line) => line.split(',').slice(8, 10).join());
+  expect(await leaveAt()).toEqual(['sick,3.0000', 'sick,4.0000']);
+  expect(await leaveAt(site)).toEqual(['sick,3.0000']);
+  expect(await leaveAt(annex)).toEqual([]);
 });

@@ -13,7 +13,7 @@ declare module '../../routes/screen' {
     /** About a stay, a parked check-in or check-out, or else a check-in that was missed. */
     Claim: { stay_id?: string; parked?: string; site_id?: string };
     Attendance: { view?: BoardView; state?: BoardState; q?: string; from?: string; to?: string };
-    RecordStay: { user_id?: string; site_id?: string; in_at?: string };
+    RecordStay: { user_id?: string; name?: string; site_id?: string; in_at?: string };
     Stay: { id: string };
   }
 }

@@ -21,10 +21,10 @@ const schema = inviteTerms.safeExtend({ emails: pastedAddresses });
 export function InviteForm() {
   const t = useTexts('invites');
   const write = useWrite();
-  const { chosen } = useSites();
+  const { implied } = useSites();
   const form = useSubmitForm({
     schema,
-    defaults: { emails: '', role: null, site_ids: chosen ? [chosen.id] : [], language: useLanguage() },
+    defaults: { emails: '', role: null, site_ids: implied ? [implied.id] : [], language: useLanguage() },
     clearOnSave: true,
     async onSubmit(values) {
       const { invited, already_members } = await write('createInvites', values);

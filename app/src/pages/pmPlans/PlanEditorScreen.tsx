@@ -46,7 +46,7 @@ function WithPlan({ show: Form }: { show: ComponentType<{ plan: PmPlan }> }) {
 function NewPlans({ plan }: { plan?: PmPlan }) {
   const t = useTexts('pmPlans');
   const { newId } = useDevice();
-  const { chosen } = useSites();
+  const { implied } = useSites();
   const write = useWrite();
   const [client_id] = useState(newId);
   const saveOne = useSave('createPmPlan', 'editPmPlan', undefined, client_id);
@@ -72,8 +72,8 @@ function NewPlans({ plan }: { plan?: PmPlan }) {
   });
   return (
     <FormScreen form={form} title={t(plan ? 'applyToOthers' : 'new')} submitLabel={t('save')}>
-      <PlanFields form={form} siteId={chosen?.id}>
-        <PlanAssetsField form={form} siteId={chosen?.id} />
+      <PlanFields form={form} siteId={implied?.id}>
+        <PlanAssetsField form={form} siteId={implied?.id} />
       </PlanFields>
     </FormScreen>
   );

@@ -39,6 +39,7 @@ export function LeaveSheet({ leave, userId, date, onClose }: Props) {
         name="user_id"
         label={t('person')}
         roles={staffRoles}
+        withDeactivated
         disabled={leave !== undefined}
       />
       <ChipsField

@@ -8,13 +8,19 @@ type Props = { required?: boolean };
 /** The site switcher, for people with several. The choice holds on every screen: read it from `useSites`. */
 export function SiteChip({ required }: Props) {
   const t = useTexts('common');
+  const siteTexts = useTexts('sites');
   const onChange = useChooseSite();
-  const { active, chosen, current } = useSites();
-  useSiteNamedInUrl(active.length > 1);
-  if (active.length < 2) return null;
+  const { active, choices, chosen, current } = useSites();
+  const offered = required ? active : choices;
+  useSiteNamedInUrl(offered.length > 1);
+  if (offered.length < 2) return null;
   const shared = {
     label: t('site'),
-    options: active.map(({ id, name }) => ({ value: id, label: name })),
+    options: offered.map(({ id, name, archived }) => ({
+      value: id,
+      label: name,
+      meta: archived && siteTexts('isArchived'),
+    })),
     onChange,
   };
   return required ? (

@@ -47,7 +47,7 @@ export function TimesheetScreen() {
             icon={Add}
             label={attendance('entry.title')}
             variant="accent"
-            onPress={() => go('RecordStay', { user_id, site_id })}
+            onPress={() => go('RecordStay', { user_id, name: sheet.data?.name, site_id })}
           />
         )
       }

@@ -41,11 +41,11 @@ export function useImport(kind: ListKind) {
   const t = useTexts('transfer');
   const { files, newId } = useDevice();
   const { api } = useSession();
-  const { chosen } = useSites();
+  const { implied } = useSites();
   const write = useWrite();
   const [draft, setDraft] = useState<Draft>();
 
-  const { site_id = chosen?.id, role } = draft?.options ?? {};
+  const { site_id = implied?.id, role } = draft?.options ?? {};
   const firstOptions = { site_id, role };
 
   async function tryOut({ id, file, options, earlierHeadings }: Draft, signal: AbortSignal) {

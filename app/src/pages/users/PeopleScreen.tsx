@@ -29,7 +29,7 @@ export function PeopleScreen() {
   const common = useTexts('common');
   const me = useMember();
   const mayManage = useCan('users.manage');
-  const { chosen, active: sites } = useSites();
+  const { chosen, choices: sites } = useSites();
   const sitesOf = useSiteNames();
   const [{ q, role, deactivated }, setFilters] = useParams<'People'>();
   const clearable = useClearable();

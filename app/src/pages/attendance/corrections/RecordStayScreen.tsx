@@ -1,5 +1,6 @@
 import { staffRoles } from '@keyround/core/access/roles';
 import * as input from '@keyround/core/api/inputs';
+import { Fact } from '../../../components/detail/Fact';
 import { FormCard } from '../../../components/form/FormCard';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useSubmitForm } from '../../../components/form/useSubmitForm';
@@ -40,7 +41,11 @@ export function RecordStayScreen() {
   return (
     <FormScreen form={form} title={t('entry.title')} subtitle={t('entry.subtitle')}>
       <FormCard>
-        <PersonField form={form} name="user_id" label={t('person')} roles={staffRoles} withDeactivated />
+        {params.name ? (
+          <Fact label={t('person')} value={params.name} />
+        ) : (
+          <PersonField form={form} name="user_id" label={t('person')} roles={staffRoles} withDeactivated />
+        )}
         {active.length !== 1 && <SiteField form={form} name="site_id" />}
       </FormCard>
       <FormCard>
