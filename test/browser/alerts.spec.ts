@@ -114,6 +114,12 @@ test('with no signal an SOS says so, offers calls, and keeps them through a forc
   await expect(button(page, /^Text supervisor/)).toBeVisible();
   await expect(button(page, /^Call emergency number/)).toContainText('911');
   await inspect(page, 'sos-not-sent');
+  await button(sheet(page), 'Back').click();
+  await button(page, 'Sign out').click();
+  await expect(sheet(page)).toContainText('Your SOS has reached nobody');
+  await inspect(page, 'sign-out-with-sos');
+  await button(page, 'Cancel').click();
+  await button(page, 'Your SOS · Not sent').click();
   await regainSignal(page);
   await expect(heading(page, /^Sent$/)).toBeVisible();
   expect((await admin.call('listAlerts')).items).toMatchObject([{ user_id: guard.id, lat: null }]);

@@ -1,9 +1,21 @@
 import { expect } from '@playwright/test';
 import { addShift, checkIn, putOnShift, siteTime } from '../support/attendance';
 import { test } from '../support/browser';
-import { addOrder } from '../support/maintenance';
-import { button, choose, field, goTo, heading, inspect, radio, screen } from '../support/screen';
-import { loseReplyTo, loseSignal } from '../support/signal';
+import { addOrder, addStartedOrder } from '../support/maintenance';
+import {
+  button,
+  choose,
+  field,
+  goTo,
+  heading,
+  inspect,
+  radio,
+  record,
+  screen,
+  sheet,
+  takePhoto,
+} from '../support/screen';
+import { loseReplyTo, loseSignal, regainSignal } from '../support/signal';
 
 test('a guard’s second site gets their report and check-out, in its own time, even once they are moved off it', async ({
   server,
@@ -37,7 +49,7 @@ test('a guard’s second site gets their report and check-out, in its own time, 
   await admin.call('editUser', { id: guard.id, site_ids: [site.id, yard.id] });
   await checkIn(guard, yard, server.clock.now());
   await button(page, 'Done').click();
-  await expect(button(page, 'Check out')).toBeVisible();
+  await expect(screen(page)).toContainText('Guard · Mill Yard');
   await admin.call('signOutUser', { id: guard.id });
   await expect(button(page, /^Call supervisor/)).toContainText('+1 213 555 0199');
 });
@@ -72,4 +84,62 @@ test('a site can’t be changed after a lost reply, and a supervisor who loses o
   await loseSignal(page);
   await goTo(page, `/work-orders/${earlier.id}`);
   await expect(heading(page, 'No connection')).toBeVisible();
+});
+
+test('a technician at another’s site follows an order up, and mends a finish and a check-in that were overtaken', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, site, add, addSite } = await server.organization();
+  const [technician, yard] = [await add('technician'), await addSite()];
+  const checklist = [{ kind: 'pass_fail', label: 'Seal is dry' }];
+  const order = await addStartedOrder({ admin, site: yard }, technician, { checklist });
+  const roll = await admin.call('startEvacuation', { site_id: yard.id });
+  expect(roll.people).toMatchObject([{ user_id: technician.id }]);
+  const page = await openApp(technician);
+  await loseSignal(page);
+  await button(page, 'Check in').click();
+  await button(page, 'Check in as unscheduled').click();
+  await button(page, 'Done').click();
+  const radioed = { user_id: technician.id, site_id: site.id, in_at: siteTime('01-12 08:55') };
+  const stay = await admin.call('recordStay', { ...radioed, reason: 'Radioed in' });
+
+  await record(page, 'Dock door sticks').click();
+  await radio(page, 'Fail').click();
+  await button(page, 'Follow up').click();
+  await button(page, 'Create work order').click();
+  await expect(screen(page)).toContainText('It has a follow-up order');
+  await button(page, 'Mark done').click();
+  await field(page, 'What was done').fill('New seal');
+  await takePhoto(page);
+  await button(sheet(page), 'Mark done').click();
+  await button(page, 'Back').click();
+  await server.moveClocks(siteTime('01-12 12:00'));
+  await button(page, 'Check out').click();
+  await expect(screen(page)).toContainText('Inside site area');
+  await button(page, 'Check out').click();
+  await button(page, 'Done').click();
+
+  const added = { kind: 'tick', label: 'Lock the hatch', required: true };
+  await admin.call('editWorkOrder', { id: order.id, checklist: [...order.checklist, added] });
+  await regainSignal(page);
+  for (const reason of ['I came at nine', 'I left at noon']) {
+    await button(page, 'Send as a claim').click();
+    await field(page, 'Reason').fill(reason);
+    await button(page, 'Send claim').click();
+    await expect(field(page, 'Reason')).toBeHidden();
+  }
+  await expect
+    .poll(async () => (await admin.call('listStays')).items)
+    .toMatchObject([{ id: stay.id, open: false, in_claimed: true, out_claimed: true }]);
+
+  await record(page, 'Dock door sticks').click();
+  await page.getByRole('checkbox', { name: 'Lock the hatch' }).click();
+  await expect(screen(page)).toContainText('2 of 2');
+  await button(page, 'Mark done').click();
+  await expect(field(page, 'What was done')).toHaveValue('New seal');
+  await button(sheet(page), 'Mark done').click();
+  await expect
+    .poll(async () => (await admin.call('getWorkOrder', { id: order.id })).events.at(-1))
+    .toMatchObject({ kind: 'done', photos: [{}] });
 });

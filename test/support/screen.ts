@@ -26,7 +26,7 @@ export async function choose(page, select, option) {
 
 /** Adds a form's first photo, from the camera. */
 export async function takePhoto(page) {
-  await button(page, 'Take photo').click();
+  await button(foremost(page), 'Take photo').click();
   await button(sheet(page), 'Take photo').click();
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 }

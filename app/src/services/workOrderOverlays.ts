@@ -125,7 +125,11 @@ export const withPartReturned = progress<Stamped<'returnPart'>>((order, { part_i
 
 export function withNewOrder(mine: Mine, input: Stamped<'createWorkOrder'>, me: Me, kept: LookUpKept): Mine {
   const { client_id: id, follows_id, follows_step } = input;
-  const site = keptSite(kept, input.site_id);
+  // An order can be followed up at a site that is not one's own.
+  const followed = mine.orders.find((order) => order.id === follows_id);
+  const site =
+    keptSite(kept, input.site_id) ??
+    (followed && { ...followed, id: followed.site_id, name: followed.site_name });
   if (!site || mine.orders.some((order) => order.id === id)) return mine;
   const created: WorkOrder = {
     id,

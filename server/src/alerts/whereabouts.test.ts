@@ -53,3 +53,13 @@ test('the last checkpoint counts scans that the SOS overtook, and stands still o
     at: madeOfflineAt,
   });
 });
+
+test('a forgotten check-out gives way to a running shift, but not to the person’s first site', async () => {
+  const { admin, site, add, addSite } = await server.organization();
+  const [forgotten, rostered] = [await addSite(), await addSite()];
+  const guard = await add('guard', { sites: [site, forgotten, rostered] });
+  await checkIn(guard, forgotten, '01-10 08:00');
+  expect((await guard.call('raiseAlert', server.stamp())).site_id).toBe(forgotten.id);
+  await putOnShift(admin, await addShift(admin, rostered), guard);
+  expect((await guard.call('raiseAlert', server.stamp())).site_id).toBe(rostered.id);
+});

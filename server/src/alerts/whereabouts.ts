@@ -19,8 +19,8 @@ export function newerPosition(ctx: MemberContext, sent: Received<'locateSos'>, k
 
 /**
  * Of the caller's own sites: the one that their phone names, since it knows of check-ins that we don't yet; else that
- * of their open check-in or run, whichever is newer; else that of their shift; else that of their earlier hold;
- * else their first.
+ * of their open check-in or run, whichever is newer; else that of their shift; else that of a check-in whose check-out
+ * is overdue; else that of their earlier hold; else their first.
  */
 export async function siteOfSos(
   { db, caller, now }: MemberContext,
@@ -28,7 +28,7 @@ export async function siteOfSos(
   earlierId?: string | null,
 ) {
   const presentSince = sql`greatest(
-    (select in_at from stays where user_id = ${caller.id} and open and site_id = sites.id),
+    (select in_at from stays where user_id = ${caller.id} and open and overdue_at > ${now} and site_id = sites.id),
     (select started_at from patrol_runs
       where org_id = sites.org_id and guard_id = ${caller.id} and status = 'in_progress' and site_id = sites.id)
   )`;
@@ -50,6 +50,10 @@ export async function siteOfSos(
     .orderBy(sql`id is not distinct from ${namedId ?? null}`, 'desc')
     .orderBy(presentSince, (order) => order.desc().nullsLast())
     .orderBy(timeFromShift)
+    .orderBy(
+      sql`exists(select from stays where user_id = ${caller.id} and open and site_id = sites.id)`,
+      'desc',
+    )
     .orderBy(sql`array_position(${[earlierId ?? null, ...caller.siteIds]}::uuid[], id)`)
     .orderBy('created_at')
     .limit(1)

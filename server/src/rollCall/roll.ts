@@ -2,6 +2,7 @@ import type { Role } from '@keyround/core/access/roles';
 import type { Instant } from '@keyround/core/values/time';
 import { sql } from 'kysely';
 import { isTodaysShift } from '../attendance/conditions';
+import { lastMoment } from '../attendance/storedStays';
 import { lookUp } from '../platform/database/lookUp';
 import { lastSeen } from './lastSeen';
 
@@ -12,7 +13,7 @@ export interface Place {
 
 /**
  * Whoever may be in the building. A round needs no check-in, and a check-in can wait on a phone with no signal, so those
- * on a round or a shift count too.
+ * on a round or a shift count too. So does someone who has started a job here lately and not checked out since.
  */
 export function mayBeInside({ org_id, site_id }: Place, now: Instant) {
   const here = sql`org_id = ${org_id} and site_id = ${site_id}`;
@@ -22,6 +23,15 @@ export function mayBeInside({ org_id, site_id }: Place, now: Instant) {
       select user_id, id as stay_id from stays where ${here} and open
       union all
       select guard_id, null from patrol_runs where ${here} and status = 'in_progress'
+      union all
+      select assignee_id, null from work_orders job where ${here} and status = 'in_progress' and exists(
+        select from work_order_events event
+        where event.org_id = job.org_id and event.work_order_id = job.id and event.user_id = job.assignee_id
+          and event.kind = 'in_progress' and event.at > greatest(
+            ${now}::timestamptz - interval '12 hours',
+            (select max(out_at) from stays where user_id = job.assignee_id and ${lastMoment} > event.at)
+          )
+      )
       union all
       select user_id, null from roster_entries
       where ${here} and ${isTodaysShift(now)} and starts_at <= ${now} and ends_at > ${now}

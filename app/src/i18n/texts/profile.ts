@@ -55,6 +55,7 @@ export const profile = defineTexts({
       '{{count}} record has not been sent. It waits on this device until you sign in here again.',
     'unsent.kept_other':
       '{{count}} records have not been sent. They wait on this device until you sign in here again.',
+    'unsent.sos': 'Your SOS has reached nobody, and stops trying if you go on.',
     'unsent.lost_one': '{{count}} record has not been sent, and never will be.',
     'unsent.lost_other': '{{count}} records have not been sent, and never will be.',
     signOut: 'Sign out',
@@ -157,6 +158,7 @@ export const profile = defineTexts({
       'Hay {{count}} registro sin enviar. Esperará en este dispositivo hasta que vuelvas a entrar aquí.',
     'unsent.kept_other':
       'Hay {{count}} registros sin enviar. Esperarán en este dispositivo hasta que vuelvas a entrar aquí.',
+    'unsent.sos': 'Tu SOS no le ha llegado a nadie, y dejará de intentarse si sigues.',
     'unsent.lost_one': 'Hay {{count}} registro sin enviar, que ya no se enviará.',
     'unsent.lost_other': 'Hay {{count}} registros sin enviar, que ya no se enviarán.',
     signOut: 'Cerrar sesión',

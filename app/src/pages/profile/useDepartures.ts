@@ -27,16 +27,18 @@ export function useDepartures() {
 
 function useDeparture(name: Departure, depart: () => Promise<void>) {
   const t = useTexts('profile');
-  const count = useOutboxItems().length;
+  const items = useOutboxItems();
+  const count = items.length;
   const { run, busy } = useAction(depart);
 
   async function askFirst() {
     if (name === 'signOut' && count === 0) return run();
     const canReturn = name === 'signOut' || name === 'signOutEverywhere';
     const unsent = count > 0 ? `${t(canReturn ? 'unsent.kept' : 'unsent.lost', { count })} ` : '';
+    const sos = items.some(({ endpoint }) => endpoint === 'raiseAlert') ? `${t('unsent.sos')} ` : '';
     const question = {
       title: t(`${name}.title`),
-      message: unsent + t(`${name}.message`),
+      message: sos + unsent + t(`${name}.message`),
       confirmLabel: t(name),
       destructive: true,
     };

@@ -18,7 +18,7 @@ export function OwnRequestsScreen() {
   const t = useTexts('requests');
   const format = useFormat();
   const words = useRequestWords();
-  const { current, chosen, zoneOf } = useSites();
+  const { active, current, chosen, nameOf, zoneOf } = useSites();
   const requests = usePages('listRequests', {});
 
   return (
@@ -41,6 +41,7 @@ export function OwnRequestsScreen() {
           ...words.row(request),
           meta: [
             request.location,
+            active.length > 1 && nameOf(request.site_id),
             format.dayOf(request.created_at, zoneOf(request.site_id)),
             request.rating !== null && t('rated', { rating: request.rating }),
           ],

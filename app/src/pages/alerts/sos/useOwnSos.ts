@@ -1,5 +1,6 @@
 import { isManager } from '@keyround/core/access/roles';
 import { newestPresence } from '@keyround/core/alerts/rules';
+import { isBefore } from '@keyround/core/values/time';
 import { useState } from 'react';
 import { useDevice } from '../../../domain/device';
 import { useKept, useOutboxItems, useQueue } from '../../../outbox/useOutbox';
@@ -14,12 +15,15 @@ import { useInterruptedHold } from './useInterruptedHold';
 /** Where this device believes its person to be, counting what it has not been able to send. */
 function useWhereabouts() {
   const { cache, overlays, outbox, me } = useSession();
+  const { clock } = useDevice();
   const stay = useOpenStay();
   function siteId() {
     const patrols = cache.kept('getMyPatrols');
     const runs = patrols ? overlays.withWaiting('getMyPatrols', patrols, outbox.items.get(), me).runs : [];
     return newestPresence([
-      ...(stay ? [{ site_id: stay.site_id, since: stay.in_at }] : []),
+      ...(stay && isBefore(clock.now(), stay.overdue_at)
+        ? [{ site_id: stay.site_id, since: stay.in_at }]
+        : []),
       ...runs.flatMap(({ site_id, started_at, status, guard_id }) =>
         status === 'in_progress' && guard_id === me.id && started_at ? { site_id, since: started_at } : [],
       ),

@@ -1,8 +1,10 @@
 import * as input from '@keyround/core/api/inputs';
 import { checkClaim } from '@keyround/core/attendance/claims';
+import { stayInTheWay, stayToClose } from '@keyround/core/attendance/ledger';
 import type { Stay } from '@keyround/core/attendance/records';
 import type { Shift } from '@keyround/core/attendance/shiftMatch';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
+import { isBefore } from '@keyround/core/values/time';
 import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { FormCard } from '../../../components/form/FormCard';
@@ -32,8 +34,10 @@ export function ClaimScreen() {
   const [params] = useParams<'Claim'>();
   const [parked] = useState(useUnsent(params.parked));
   const mine = useKept('getMyAttendance');
-  const stayId = params.stay_id ?? refusedIn(parked)?.check_in_id;
-  const kept = mine.data?.stays.find(({ id }) => id === stayId);
+  const refused = refusedIn(parked);
+  const stayId = params.stay_id ?? refused?.check_in_id;
+  const stays = mine.data?.stays ?? [];
+  const kept = stays.find(({ id }) => id === stayId) ?? (refused && sameVisit(stays, refused));
   const needsOlder = Boolean(params.stay_id && mine.data && !kept);
   const older = useRead('getStay', needsOlder && stayId ? { id: stayId } : null);
   const stay = kept ?? older.data;
@@ -59,6 +63,14 @@ export function ClaimScreen() {
 const refusedIn = (parked: OutboxItem | undefined) =>
   parked?.input as Stamped<'recordAttendance'> | undefined;
 
+/** The stay that a manager recorded while this check-in or check-out waited on the phone. */
+function sameVisit(stays: Stay[], { type, site_id, at }: Stamped<'recordAttendance'>) {
+  const stay = type === 'in' ? stayInTheWay(stays, at) : stayToClose(stays, { site_id, at });
+  return stay?.site_id === site_id && stay.in_source === 'manager' && isBefore(at, stay.overdue_at)
+    ? stay
+    : undefined;
+}
+
 type FormProps = {
   stay: Stay | undefined;
   shifts: Shift[];
@@ -80,9 +92,11 @@ function ClaimForm({ stay: about, shifts, parked, siteId }: FormProps) {
 
   const [{ clientId, offered }] = useState(() => {
     const now = clock.now();
-    const in_at = about?.in_at ?? refused?.at ?? now;
+    const in_at = refused?.type === 'in' ? refused.at : (about?.in_at ?? refused?.at ?? now);
     const out_at =
-      refused?.type === 'out' ? refused.at : about && (about.out_at ?? likelyCheckOut(about, shifts, now));
+      refused?.type === 'out'
+        ? refused.at
+        : (about?.out_at ?? (about && !refused ? likelyCheckOut(about, shifts, now) : undefined));
     return { clientId: newId(), offered: { in_at, out_at } };
   });
 

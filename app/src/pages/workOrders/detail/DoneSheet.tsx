@@ -9,6 +9,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useSubmitForm } from '../../../components/form/useSubmitForm';
 import { useDevice } from '../../../domain/device';
 import { useTexts } from '../../../i18n/useTexts';
+import { useOutboxItems } from '../../../outbox/useOutbox';
 import { useAddOrderPhoto, useProgress } from '../../../services/workOrders';
 import { PhotoField } from '../../photos/PhotoField';
 import { usePickedPhotos } from '../../photos/usePhotoDraft';
@@ -24,12 +25,17 @@ export function DoneSheet({ order, onClose }: Props) {
   const addPhoto = useAddOrderPhoto();
   const photos = usePickedPhotos();
   const once = useOnce();
-  const [client_id] = useState(useDevice().newId);
+  const { newId } = useDevice();
+  // A refused try is replaced under its id, which its photos are waiting for.
+  const refused = useOutboxItems().find(
+    ({ input, refusal }) => refusal && input.id === order.id && input.status === 'done',
+  );
+  const [client_id] = useState(refused?.id ?? newId);
   const [asksHours] = useState(Number(order.labour_hours) === 0);
   const { id } = order;
   const form = useSubmitForm({
     schema,
-    defaults: {},
+    defaults: { note: refused?.input.note as string | undefined },
     async onSubmit({ note, hours }) {
       // A quick job is often finished before anyone thinks of pressing Start.
       if (order.status === 'assigned' || order.status === 'on_hold') {

@@ -17,6 +17,7 @@ import { useTexts } from '../../../i18n/useTexts';
 import { useUnsent } from '../../../outbox/useOutbox';
 import { go } from '../../../routes/navigate';
 import { useAsset } from '../../../services/assets';
+import { useSites } from '../../../services/sites';
 import { useCan } from '../../../session/useSession';
 import { joinMeta } from '../../../utils/joinMeta';
 import { useOrderWords } from '../useOrderWords';
@@ -27,6 +28,7 @@ export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Acti
   const t = useTexts('workOrders');
   const format = useFormat();
   const words = useOrderWords();
+  const { active } = useSites();
   const manages = useCan('work_orders.manage');
   const { asset_id, asset_code, asset_name, asset_location, skipped_dates, status } = order;
   // An order made from a request or an incident keeps its whole text, title included.
@@ -55,7 +57,13 @@ export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Acti
       {description ? <Text selectable>{description}</Text> : null}
       {asset_id &&
         (asset_name ? (
-          <AssetFacts id={asset_id} code={asset_code} name={asset_name} location={asset_location} />
+          <AssetFacts
+            id={asset_id}
+            code={asset_code}
+            name={asset_name}
+            location={asset_location}
+            outOfReach={!active.some(({ id }) => id === order.site_id) && !manages}
+          />
         ) : (
           <KeptAssetFacts id={asset_id} />
         ))}
@@ -78,7 +86,7 @@ export function OrderFacts({ order, actions }: { order: WorkOrder; actions: Acti
   );
 }
 
-function AssetFacts({ id, code, name, location }: AssetProps) {
+function AssetFacts({ id, code, name, location, outOfReach }: AssetProps & { outOfReach?: boolean }) {
   const t = useTexts('workOrders');
   return (
     <>
@@ -86,7 +94,7 @@ function AssetFacts({ id, code, name, location }: AssetProps) {
         icon={Box}
         label={t('asset')}
         value={joinMeta([code, name])}
-        onPress={() => go('Asset', { id })}
+        onPress={outOfReach ? undefined : () => go('Asset', { id })}
       />
       <Fact icon={Location} label={t('where')} value={location} />
     </>
