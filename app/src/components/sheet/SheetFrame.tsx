@@ -1,6 +1,6 @@
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '../../feedback/ToastHost';
 import { useTexts } from '../../i18n/useTexts';
@@ -11,6 +11,7 @@ import { Reveal } from '../Reveal';
 import { RoundButton } from '../RoundButton';
 import { Text } from '../Text';
 import { ForemostControl, ModalRoot } from './foremost';
+import { StackedModal } from './StackedModal';
 
 export type SheetFrameProps = {
   title: string;
@@ -36,13 +37,7 @@ export function SheetFrame({ title, message, onClose, scroll = true, footer, chi
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <StackedModal transparent aria-label={title} onRequestClose={onClose}>
       <ModalRoot>
         <KeyboardAvoidingView
           behavior="padding"
@@ -86,7 +81,7 @@ export function SheetFrame({ title, message, onClose, scroll = true, footer, chi
         </View>
         <ToastHost position="top" />
       </ModalRoot>
-    </Modal>
+    </StackedModal>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { StackedModal } from '../../components/sheet/StackedModal';
 
 type Props = { label: string; onClose?: () => void; children: ReactNode };
 
@@ -8,12 +9,12 @@ export const Cover = Platform.OS === 'web' ? BrowserCover : PhoneCover;
 
 function BrowserCover({ label, onClose, children }: Props) {
   return (
-    <Modal aria-label={label} onRequestClose={onClose}>
+    <StackedModal aria-label={label} onRequestClose={onClose}>
       {/* It takes the focus itself, or a key that is down as it opens would press its first button. */}
       <View tabIndex={-1} style={styles.focusRest}>
         {children}
       </View>
-    </Modal>
+    </StackedModal>
   );
 }
 

@@ -1,9 +1,10 @@
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../components/RoundButton';
 import { ForemostControl, ModalRoot } from '../../components/sheet/foremost';
+import { StackedModal } from '../../components/sheet/StackedModal';
 import { Text } from '../../components/Text';
 import { ConfirmHost } from '../../feedback/confirm';
 import { useTexts } from '../../i18n/useTexts';
@@ -24,7 +25,7 @@ export function Darkroom({ title, onClose, actions, controls, children }: Props)
   const t = useTexts('common');
   const insets = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <StackedModal aria-label={title} onRequestClose={onClose}>
       <ModalRoot>
         <AlwaysDark>
           <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -42,7 +43,7 @@ export function Darkroom({ title, onClose, actions, controls, children }: Props)
           <ConfirmHost />
         </AlwaysDark>
       </ModalRoot>
-    </Modal>
+    </StackedModal>
   );
 }
 
