@@ -24,13 +24,12 @@ export function mayBeInside({ org_id, site_id }: Place, now: Instant) {
       union all
       select guard_id, null from patrol_runs where ${here} and status = 'in_progress'
       union all
-      select assignee_id, null from work_orders job where ${here} and status = 'in_progress' and exists(
+      select assignee_id, null from work_orders job
+      where ${here} and closed_at is null and status = 'in_progress' and exists(
         select from work_order_events event
         where event.org_id = job.org_id and event.work_order_id = job.id and event.user_id = job.assignee_id
-          and event.kind = 'in_progress' and event.at > greatest(
-            ${now}::timestamptz - interval '12 hours',
-            (select max(out_at) from stays where user_id = job.assignee_id and ${lastMoment} > event.at)
-          )
+          and event.kind = 'in_progress' and event.at > ${now}::timestamptz - interval '12 hours'
+          and not exists(select from stays where user_id = event.user_id and not open and ${lastMoment} > event.at)
       )
       union all
       select user_id, null from roster_entries

@@ -181,3 +181,17 @@ test('assignees come on site first and on leave last, with the open work that th
   ]);
   expect(namesOf((await admin.call('listAssignees', { q: 'sofia' })).items)).toEqual(['Sofía']);
 });
+
+test('a job in progress puts its technician on the roll for 12 hours, or until they check out', async () => {
+  const { admin, site, add, addSite } = await server.organization();
+  const yard = await addSite();
+  const [longAgo, gone, atWork] = await Promise.all([1, 2, 3].map(() => add('technician')));
+  await addStartedOrder({ admin, site: yard }, longAgo);
+  server.clock.set('2027-01-13T14:00:00Z');
+  await checkIn(gone, site, server.clock.now());
+  for (const technician of [gone, atWork]) await addStartedOrder({ admin, site: yard }, technician);
+  await checkOut(gone, site, server.clock.set('2027-01-13T15:00:00Z'));
+  expect((await admin.call('startEvacuation', { site_id: yard.id })).people).toMatchObject([
+    { user_id: atWork.id },
+  ]);
+});
