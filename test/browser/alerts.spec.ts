@@ -206,4 +206,10 @@ test('alerts take over on opening the app and over a sheet, several at once, and
   await inspect(page, 'sos-beside-own');
   await button(page, 'SOS from Nadia Greene').click();
   await expect(heading(page, 'Nadia Greene needs help')).toBeVisible();
+  await button(page, 'Acknowledge').click();
+  await expect(button(page, 'Back to the app')).toBeVisible();
+  await button(page, 'Resolve').click();
+  await technician.call('raiseAlert', server.stamp());
+  await expect(sheet(page)).toContainText('New: SOS from Tomasz Wren');
+  await inspect(page, 'sos-while-resolving');
 });

@@ -120,6 +120,7 @@ test('a technician at another’s site follows an order up, and mends a finish a
   await button(page, 'Check out').click();
   await button(page, 'Done').click();
 
+  await admin.call('correctStay', { id: stay.id, out_at: siteTime('01-12 11:30'), reason: 'Seen leaving' });
   const added = { kind: 'tick', label: 'Lock the hatch', required: true };
   await admin.call('editWorkOrder', { id: order.id, checklist: [...order.checklist, added] });
   await regainSignal(page);
@@ -133,12 +134,15 @@ test('a technician at another’s site follows an order up, and mends a finish a
     .poll(async () => (await admin.call('listStays')).items)
     .toMatchObject([{ id: stay.id, open: false, in_claimed: true, out_claimed: true }]);
 
+  await loseSignal(page);
   await record(page, 'Dock door sticks').click();
   await page.getByRole('checkbox', { name: 'Lock the hatch' }).click();
   await expect(screen(page)).toContainText('2 of 2');
   await button(page, 'Mark done').click();
   await expect(field(page, 'What was done')).toHaveValue('New seal');
   await button(sheet(page), 'Mark done').click();
+  await expect(screen(page)).toContainText('Done · Saved on this phone');
+  await regainSignal(page);
   await expect
     .poll(async () => (await admin.call('getWorkOrder', { id: order.id })).events.at(-1))
     .toMatchObject({ kind: 'done', photos: [{}] });

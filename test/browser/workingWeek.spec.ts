@@ -83,4 +83,10 @@ test('a week: roster, copy, late arrival, forgotten check-out, correction, payro
   await choose(desk, /^Site: /, /Harbour Tower.*Archived/);
   await expect(desk).toHaveURL(new RegExp(site.id));
   await inspect(desk, 'archived-site-hours');
+  await button(desk, /^Test guard/).click();
+  await button(desk, 'Record a time').click();
+  await expect(screen(desk)).toContainText(/PersonTest guardSiteHarbour Tower/);
+  await inspect(desk, 'record-at-archived-site');
+  await tab(desk, 'Overview').click();
+  await expect(button(desk, 'Site: All sites')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import type { KeyValueStore } from '../domain/storage';
 import { createDelivery, type DeliveryNeeds } from './delivery';
 import { openItemStore } from './itemStore';
 import type { OutboxItem } from './queuedWrite';
-import { laneOf } from './sendingOrder';
+import { heldUpBy, laneOf } from './sendingOrder';
 
 type Write = Pick<OutboxItem, 'endpoint' | 'input'>;
 type Unstamped = { client_id?: string; at?: string } & Record<string, unknown>;
@@ -49,11 +49,15 @@ export async function openOutbox(needs: Needs) {
     const item = {
       ...write,
       id,
-      position: twin?.position ?? nextPosition(),
+      position: nextPosition(),
       title: titleOf(write, items.get()),
       timeZone: timeZoneOf(write),
       hasPhoto: photoUri !== undefined,
     };
+    // A correction goes after whatever was done to mend it. What waits for it moves first, so that it is never ahead.
+    const waiting = twin ? heldUpBy([twin], items.get(), kindOf) : [];
+    for (const [index, each] of [...waiting.entries()].reverse())
+      await save({ ...each, position: item.position + index + 1 });
     // An SOS goes even from a phone that can store nothing.
     if (laneOf(item, kindOf) === 'urgent') await save(item, photoUri).catch(() => stored.hold(item));
     else await save(item, photoUri);

@@ -4,8 +4,11 @@ import { useMemo } from 'react';
 import { useSiteChoice } from '../routes/useSiteChoice';
 import { useMember, useSession } from '../session/useSession';
 
-/** The person's sites, which are always on the device. Records name theirs only by id. */
-export function useSites() {
+/**
+ * The person's sites, which are always on the device. Records name theirs only by id.
+ * Only a screen about the past lets an archived one be chosen. Elsewhere it would hide what is happening now.
+ */
+export function useSites({ withArchived = false } = {}) {
   // They are kept current for the whole app, so the many parts that use them needn't follow which screen is shown.
   const { data } = useQuery({ ...useSession().cache.readOptions('getMySites', {}), staleTime: Infinity });
   const { role, organization } = useMember();
@@ -15,14 +18,17 @@ export function useSites() {
     const all = new Map(data?.sites.map((site) => [site.id, site]));
     const own = data?.sites.filter((site) => !site.left_at) ?? [];
     const active = own.filter((site) => !site.archived);
-    const choices = isManager(role) ? [...active, ...own.filter((site) => site.archived)] : active;
+    // An archived site's hours and history still count for its managers.
+    const counted = isManager(role) ? [...active, ...own.filter((site) => site.archived)] : active;
+    const choices = withArchived ? counted : active;
     const byId = (id: string | null | undefined) => all.get(id ?? '');
-    const chosen = choices.length === 1 ? choices[0] : choices.find((site) => site.id === chosenId);
+    const chosen = counted.length === 1 ? choices[0] : choices.find((site) => site.id === chosenId);
     const implied = active.length === 1 ? active[0] : active.find((site) => site === chosen);
     return {
       loaded: data !== undefined,
       active,
-      /** What the switcher offers. An archived site's hours and history still count for its managers. */
+      hasSeveral: counted.length > 1,
+      /** What the switcher offers. */
       choices,
       /** What the switcher is on; undefined for all sites. */
       chosen,
@@ -34,5 +40,5 @@ export function useSites() {
       nameOf: (id: string | null | undefined) => byId(id)?.name ?? '',
       zoneOf: (id: string | null | undefined) => byId(id)?.timezone ?? timezone,
     };
-  }, [data, chosenId, role, timezone]);
+  }, [data, chosenId, role, timezone, withArchived]);
 }

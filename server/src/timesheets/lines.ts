@@ -66,11 +66,7 @@ export function linesByKind(ctx: MemberContext, period: Period) {
     where ${counted('part')}`;
   const shifts = sql`
     select date, site_id, 0, 0, 0,
-      case when state = 'on_leave' then 0 else length_ms end,
-      case when state = 'late' then delay_ms else 0 end,
-      case when on_leave then greatest(0, length_ms - (
-        select coalesce(sum(inside_ms), 0)::bigint from stay_parts where org_id = shift.org_id and roster_entry_id = shift.id
-      )) else 0 end,
+      length_ms - leave_ms, case when state = 'late' then delay_ms else 0 end, leave_ms,
       null, false,
       array[case when state in ('late', 'absent') then state end, case when left_early then 'early_leave' end]
     from (
@@ -78,7 +74,16 @@ export function linesByKind(ctx: MemberContext, period: Period) {
         (date_part('epoch', ends_at - starts_at) * 1000)::bigint as length_ms,
         (date_part('epoch', arrived_at - starts_at) * 1000)::bigint as delay_ms
       from roster_entries where ${counted('roster_entries')}
-    ) as shift`;
+    ) as shift, lateral (
+      select case
+        when state = 'on_leave' then length_ms
+        when on_leave and (left_early or state = 'late' and left_early is not null) then greatest(0, length_ms - (
+          select sum(inside_ms + unsettled_ms)::bigint from stay_parts
+          where org_id = shift.org_id and roster_entry_id = shift.id
+        ))
+        else 0
+      end as leave_ms
+    ) as away`;
   const leave = sql`
     select day.date, (select site_id from roster_entries where ${counted('roster_entries')} and date = day.date limit 1),
       0, 0, 0, 0, 0, 0, kind, false, '{}'

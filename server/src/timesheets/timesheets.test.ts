@@ -128,6 +128,22 @@ test('the payroll file names someone who has given no name by their address', as
   expect((await payrollLines(admin))[1]).toContain(`,${guard.email},2027-01-11,`);
 });
 
+test('a shift that was worked on a day of leave, or whose check-out is missing, has no leave hours', async () => {
+  const { admin, guard, site } = await guardedSite(server);
+  const shift = await addShift(admin, site);
+  for (const day of ['01-05', '01-06', '01-07']) await putOnShift(admin, shift, guard, day);
+  await work(guard, site, '01-05 08:04', '01-05 15:58');
+  await work(guard, site, '01-06 12:00', '01-06 16:00');
+  await checkIn(guard, site, '01-07 09:00');
+  await admin.call('recordLeave', { user_id: guard.id, kind: 'sick', from: '2027-01-05', to: '2027-01-07' });
+  const rows = (await payrollLines(admin)).slice(1).map((line) => line.split(',').map(Number));
+  expect(rows.map((cells) => ({ scheduled: cells[4], leave: cells[9] }))).toEqual([
+    { scheduled: 8, leave: 0 },
+    { scheduled: 4, leave: 4 },
+    { scheduled: 8, leave: 0 },
+  ]);
+});
+
 test('leave keeps its kind at each site of the day, less what was worked, wherever its person is by then', async () => {
   const { admin, guard, site, add, addSite } = await guardedSite(server);
   const [yard, annex, supervisor] = [

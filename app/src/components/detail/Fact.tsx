@@ -26,7 +26,7 @@ export function Fact({ label, value, icon, color, onPress }: Props) {
   const content = (
     <>
       {icon && <Icon icon={icon} size={18} />}
-      <Text variant="small" color="secondary" style={styles.label}>
+      <Text variant="small" color="secondary" style={onPress ? styles.labelOfLink : styles.label}>
         {label}
       </Text>
       <View style={styles.value}>
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   fact: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.small },
   link: { minHeight: height.touch, marginVertical: -space.gap / 2 },
   label: { maxWidth: '50%' },
+  labelOfLink: { maxWidth: '42%' },
   value: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -18,7 +18,8 @@ export const sites = defineTexts({
     saved: 'Site saved',
     archive: 'Archive site',
     'archive.title': 'Archive {{name}}?',
-    'archive.message': 'It leaves the lists and pickers. Its history stays, and you can restore it.',
+    'archive.message':
+      'Nothing new can be planned there. Its history and hours stay, and you can restore it.',
     'archive.done': 'Site archived',
     restore: 'Restore site',
     'restore.done': 'Site restored',
@@ -58,7 +59,7 @@ export const sites = defineTexts({
     archive: 'Archivar sede',
     'archive.title': '¿Archivar {{name}}?',
     'archive.message':
-      'Deja de aparecer en listas y selectores. Su historial se conserva y puedes restaurarla.',
+      'No se podrá planificar nada nuevo en ella. Su historial y sus horas se conservan, y puedes restaurarla.',
     'archive.done': 'Sede archivada',
     restore: 'Restaurar sede',
     'restore.done': 'Sede restaurada',

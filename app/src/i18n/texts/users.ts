@@ -63,7 +63,7 @@ export const users = defineTexts({
     successor: 'Hand over to',
     'successor.none': 'Nobody for now',
     'successor.hint':
-      'They take what is at their own sites, and the shifts that they are free for. The rest is left unassigned.',
+      'They take what is at their own sites, and the regular shifts that they are free for. The rest is left unassigned.',
   },
   es: {
     title: 'Personas',
@@ -127,6 +127,6 @@ export const users = defineTexts({
     successor: 'Traspasar a',
     'successor.none': 'Nadie por ahora',
     'successor.hint':
-      'Asume lo de sus propias sedes y los turnos en que esté libre. El resto queda sin asignar.',
+      'Asume lo de sus propias sedes y los turnos habituales en que esté libre. El resto queda sin asignar.',
   },
 });

@@ -28,7 +28,11 @@ export function useAnswer(alert: Alert) {
     sheet: resolving && (
       <NoteSheet
         title={alertTitle(t, resolving)}
-        message={t('resolve.message')}
+        message={
+          alert.id !== resolving.id && alert.status === 'active'
+            ? t('resolve.another', { title: alertTitle(t, alert) })
+            : t('resolve.message')
+        }
         label={t('resolve.note')}
         optional={resolving.drill}
         submitLabel={t(resolving.drill ? 'drill.end' : 'resolve.submit')}

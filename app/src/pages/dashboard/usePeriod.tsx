@@ -16,10 +16,10 @@ import { periodFrom, periodNames, type PeriodName } from './periods';
 export const everyMinute = { refetchInterval: MINUTE_MS, placeholderData: keepPreviousData };
 
 /** The site and period that a screen's figures are of, and the chips that change them. */
-export function usePeriod(usual: PeriodName) {
+export function usePeriod(usual: PeriodName, { withArchived = false } = {}) {
   const t = useTexts('dashboard');
   const now = useNow(MINUTE_MS);
-  const { active, chosen, zoneOf } = useSites();
+  const { active, chosen, zoneOf } = useSites({ withArchived });
   const [params, setParams] = useParams<'Overview' | 'Trends'>();
   const [isChoosing, setChoosing] = useState(false);
 
@@ -31,7 +31,7 @@ export function usePeriod(usual: PeriodName) {
 
   const chips = (
     <>
-      <SiteChip />
+      <SiteChip withArchived={withArchived} />
       <ChoiceChip
         required
         label={t('period')}

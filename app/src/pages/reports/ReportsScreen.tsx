@@ -51,9 +51,9 @@ export function ReportsScreen() {
   const common = useTexts('common');
   const format = useFormat();
   const isWide = useIsWide();
-  const { chosen } = useSites();
+  const { chosen } = useSites({ withArchived: true });
   const [params, setParams] = useParams<'Reports'>();
-  const { chips, scope } = usePeriod('30-days');
+  const { chips, scope } = usePeriod('30-days', { withArchived: true });
   const refusal = refusalOf(scope, useLanguage());
   const layouts: Layouts = {
     attendance: useAttendanceLayout(),

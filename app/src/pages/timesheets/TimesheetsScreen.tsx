@@ -33,7 +33,7 @@ export function TimesheetsScreen() {
   const isWide = useIsWide();
   const search = useSearch(t('search'));
   const period = usePayPeriod();
-  const { chosen } = useSites();
+  const { chosen } = useSites({ withArchived: true });
   const filters = { ...period.range, site_id: chosen?.id };
   const { order, sortable } = useSort(timesheetSorts);
   const sheets = usePages('listTimesheets', { ...filters, ...order, q: search.value });
@@ -84,7 +84,7 @@ export function TimesheetsScreen() {
         keyOf={(sheet) => sheet.user_id}
         header={
           <PeriodBar {...period} search={search}>
-            <SiteChip />
+            <SiteChip withArchived />
             <PayPeriodChips {...period} />
           </PeriodBar>
         }

@@ -29,13 +29,13 @@ export function PeopleScreen() {
   const common = useTexts('common');
   const me = useMember();
   const mayManage = useCan('users.manage');
-  const { chosen, choices: sites } = useSites();
+  const { chosen, hasSeveral } = useSites();
   const sitesOf = useSiteNames();
   const [{ q, role, deactivated }, setFilters] = useParams<'People'>();
   const clearable = useClearable();
   const search = useSearch(t(isManager(me.role) ? 'search.all' : 'search.names'));
   // With one site there is no switcher, and someone who is at no site must still be found.
-  const site_id = sites.length > 1 ? chosen?.id : undefined;
+  const site_id = hasSeveral ? chosen?.id : undefined;
   const { order, sortable } = useSort(userSorts);
   const people = usePages('listUsers', { q, role, site_id, active: !deactivated, ...order });
   const onlyDeactivated = useToggle('deactivated');

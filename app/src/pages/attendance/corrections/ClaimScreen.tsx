@@ -65,7 +65,8 @@ const refusedIn = (parked: OutboxItem | undefined) =>
 
 /** The stay that a manager recorded while this check-in or check-out waited on the phone. */
 function sameVisit(stays: Stay[], { type, site_id, at }: Stamped<'recordAttendance'>) {
-  const stay = type === 'in' ? stayInTheWay(stays, at) : stayToClose(stays, { site_id, at });
+  const check_in_id = stays.findLast((each) => !each.cancelled && !isBefore(at, each.in_at))?.id;
+  const stay = type === 'in' ? stayInTheWay(stays, at) : stayToClose(stays, { site_id, at, check_in_id });
   return stay?.site_id === site_id && stay.in_source === 'manager' && isBefore(at, stay.overdue_at)
     ? stay
     : undefined;

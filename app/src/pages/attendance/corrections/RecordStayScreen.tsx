@@ -18,11 +18,13 @@ const schema = typedTimes.extend({ user_id: input.id, site_id: input.id });
 
 export function RecordStayScreen() {
   const t = useTexts('attendance');
+  const common = useTexts('common');
   const [params] = useParams<'RecordStay'>();
   const { clock } = useDevice();
-  const { active, current, zoneOf } = useSites();
+  const { hasSeveral, current, byId, zoneOf } = useSites();
   const write = useWrite();
   const site_id = params.site_id ?? current?.id;
+  const site = byId(site_id);
   const in_at = input.instant.safeParse(params.in_at).data ?? clock.now();
   const form = useSubmitForm({
     schema,
@@ -46,7 +48,11 @@ export function RecordStayScreen() {
         ) : (
           <PersonField form={form} name="user_id" label={t('person')} roles={staffRoles} withDeactivated />
         )}
-        {active.length !== 1 && <SiteField form={form} name="site_id" />}
+        {site?.archived ? (
+          <Fact label={common('site')} value={site.name} />
+        ) : (
+          (hasSeveral || !site) && <SiteField form={form} name="site_id" />
+        )}
       </FormCard>
       <FormCard>
         <TimesFields form={form} mayBeOpen />

@@ -50,7 +50,7 @@ export function useReportWords() {
   const t = useTexts('reports');
   const common = useTexts('common');
   const format = useFormat();
-  const { chosen, zoneOf } = useSites();
+  const { chosen, zoneOf } = useSites({ withArchived: true });
   const partOfWhole = (part: number, whole: number) =>
     common('partOfWhole', { part: format.number(part, 1), whole: format.number(whole, 1) });
   return {
