@@ -66,6 +66,7 @@ test('a site can’t be changed after a lost reply, and a supervisor who loses o
   await expect(screen(page)).toContainText('Dock door sticks');
 
   await goTo(page, '/work-orders/new');
+  await expect(button(page, 'Site: Harbour Tower')).toBeVisible();
   await field(page, 'Title').fill('Lift 2 is stuck');
   await loseReplyTo(page, '**/api/v1/work-orders');
   await button(page, 'Create work order').click();

@@ -97,7 +97,8 @@ export function useSubmitForm<Schema extends FormSchema>({
       if (given[name] === undefined) continue;
       awaited.delete(name);
       const field = name as FieldPath<Values>;
-      if (form.getValues(field) === undefined) form.setValue(field, given[name] as never);
+      if (form.getValues(field) === undefined)
+        form.setValue(field, given[name] as never, { shouldValidate: true });
     }
   });
 
