@@ -4,7 +4,7 @@ import { addAsset } from '../support/assets';
 import { DESKTOP, test } from '../support/browser';
 import { printedPages } from '../support/printout';
 import { button, field, goTo, heading, inspect, screen, sheet, tab } from '../support/screen';
-import { loseSignal, restartWithNoSignal } from '../support/signal';
+import { loseSignal, goOffline } from '../support/signal';
 
 const PLANT_ROOM = 'dev/device/pictures/plant-room.jpg';
 
@@ -133,7 +133,7 @@ test('with no signal a technician scans and searches assets, and a guard gets on
   await addAsset(ours, { code: 'AHU-03', name: 'Air handler', location: 'Ático' });
 
   const technician = await openApp(await ours.add('technician'));
-  await restartWithNoSignal(technician);
+  await goOffline(technician);
   await button(technician, 'Scan').click();
   await field(technician, 'Or type an asset’s code').fill('nothing');
   await button(technician, 'Find').click();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { addShift, putOnShift, siteTime } from '../support/attendance';
 import { DESKTOP, test } from '../support/browser';
 import { button, field, goTo, heading, inspect, screen, sheet } from '../support/screen';
-import { regainSignal, restartWithNoSignal } from '../support/signal';
+import { regainSignal, goOffline } from '../support/signal';
 
 const standAt = (page, latitude, accuracy = 12) =>
   page.context().setGeolocation({ latitude, longitude: -74, accuracy });
@@ -83,7 +83,7 @@ test('with no signal the verdict comes at once, and a refused check-in goes on a
   const { admin, guard, site } = await guardOnShift(server);
   const page = await openApp(guard);
   await expect(heading(page, 'Day shift')).toBeVisible();
-  await restartWithNoSignal(page, () => server.moveClocks(siteTime('01-13 08:20')));
+  await goOffline(page, () => server.moveClocks(siteTime('01-13 08:20')));
   await admin.call('editSite', { id: site.id, selfie_required: true });
 
   await button(page, 'Check in').click();

@@ -19,7 +19,7 @@ import {
   slideToStart,
   tab,
 } from '../support/screen';
-import { regainSignal, restartWithNoSignal } from '../support/signal';
+import { regainSignal, goOffline } from '../support/signal';
 
 test('a fault is shown where it was found, repaired twice, and verified with no signal', async ({
   server,
@@ -73,7 +73,7 @@ test('a fault is shown where it was found, repaired twice, and verified with no 
   await button(phone, 'Finish patrol').click();
   await button(phone, 'Done').click();
 
-  await restartWithNoSignal(phone);
+  await goOffline(phone);
   await walkToDock();
   await inspect(phone, 'is-it-fixed');
   await button(phone, 'Not fixed').click();

@@ -5,7 +5,7 @@ import { reportIncident } from '../support/incidents';
 import { addRoute } from '../support/patrols';
 import { staffedWith } from '../support/people';
 import { button, field, inspect, record, screen, sheet } from '../support/screen';
-import { loseSignal, regainSignal, restartWithNoSignal } from '../support/signal';
+import { loseSignal, regainSignal, goOffline } from '../support/signal';
 
 /** The two taps that it takes from Today. */
 async function passGate(page, action) {
@@ -57,7 +57,7 @@ test('a technician hands over to a guard with no signal, and the supervisor sees
   await regainSignal(leaving);
 
   await expect(record(arriving, 'Lift 2 is isolated')).toContainText('New');
-  await restartWithNoSignal(arriving);
+  await goOffline(arriving);
   await passGate(arriving, 'Check in');
   await expect(screen(arriving)).toContainText(
     /Checked in.*Tomas Reyes.*Lift 2 is isolated.*master key.*While you were away\s*Dock door sticks\s*Being fixed/,

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { isThorough } from './depth';
 import { installApp } from './installation';
 import { button } from './screen';
 
@@ -45,6 +46,13 @@ export async function restartWithNoSignal(page, meanwhile = () => {}) {
   await loseSignal(page);
   await meanwhile();
   await page.reload();
+}
+
+/** For a journey that is not about restarting: only a thorough run also opens the app afresh. */
+export async function goOffline(page, meanwhile = () => {}) {
+  if (isThorough) return restartWithNoSignal(page, meanwhile);
+  await loseSignal(page);
+  await meanwhile();
 }
 
 export const regainSignal = (page) => page.context().setOffline(false);
